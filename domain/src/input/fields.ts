@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { limits } from '../limits';
+
+// Ids are compared as text outside the database, so they have one spelling.
+export const idSchema = z.guid('This is not a valid id.').toLowerCase();
+
+export const instantSchema = z.iso.datetime({ offset: true, error: 'Enter a date and time.' });
+
+export function textUpTo(length: number): z.ZodString {
+  return z
+    .string('Enter some text.')
+    .trim()
+    .max(length, `Use at most ${length.toLocaleString('en-US')} characters.`);
+}
+
+export const titleSchema = textUpTo(limits.titleLength).min(1, 'Enter a title.');
+export const nameSchema = textUpTo(limits.nameLength).min(1, 'Enter a name.');
+export const notesSchema = textUpTo(limits.notesLength);
+
+export const idParamsSchema = z.object({ id: idSchema });

@@ -1,0 +1,6 @@
+import { z } from 'zod';
+
+export const languageSchema = z.enum(['en', 'es']);
+export type Language = z.infer<typeof languageSchema>;
+
+export type Translated<Text> = Record<Language, Text>;

@@ -1,0 +1,66 @@
+import type { StaffUser } from '../accounts/user';
+import type { Props } from '../objectTypes/fields';
+import type { ObjectType } from '../objectTypes/objectType';
+import type { NewObject, ObjectChange, WholeObject } from './mapObject';
+import type { Sharing } from './visibility';
+
+// The phone shows an unsent write with these same functions, so it looks as it will once saved.
+
+function sharingAfter(before: Sharing, change: ObjectChange): Omit<Sharing, 'ownerDeptId'> {
+  if (change.visibility === 'department') return { visibility: 'department', sharedWith: [] };
+
+  const named = new Set(change.sharedWith ?? before.sharedWith);
+  const sharedWith = [...named].filter((id) => id !== before.ownerDeptId);
+  if (change.visibility) return { visibility: change.visibility, sharedWith };
+  if (before.visibility === 'public') return { visibility: 'public', sharedWith };
+  return { visibility: sharedWith.length > 0 ? 'shared' : 'department', sharedWith };
+}
+
+function propsAfter(before: Props, change: Props = {}): Props {
+  return Object.fromEntries(
+    Object.entries({ ...before, ...change }).filter(([, value]) => value !== null),
+  );
+}
+
+export function applyChange(object: WholeObject, change: ObjectChange, now: Date): WholeObject {
+  return {
+    ...object,
+    ...change,
+    ...sharingAfter(object, change),
+    props: propsAfter(object.props, change.props),
+    updatedAt: now.toISOString(),
+  };
+}
+
+interface Origin {
+  id: string;
+  type: ObjectType;
+  author: Pick<StaffUser, 'id' | 'displayName'>;
+  now: Date;
+}
+
+export function buildObject(input: NewObject, { id, type, author, now }: Origin): WholeObject {
+  const defaults: WholeObject = {
+    id,
+    typeId: type.id,
+    ownerDeptId: type.departmentId,
+    title: input.title,
+    notes: '',
+    geometry: input.geometry,
+    props: {},
+    visibility: 'department',
+    sharedWith: [],
+    isHazard: type.category === 'hazard',
+    hazardRadiusM: type.hazardRadiusM,
+    hazardExpiresAt: null,
+    source: 'user',
+    connectorId: null,
+    unverified: false,
+    publicProps: null,
+    createdBy: author.id,
+    createdByName: author.displayName,
+    createdAt: now.toISOString(),
+    updatedAt: now.toISOString(),
+  };
+  return applyChange(defaults, input, now);
+}

@@ -1,0 +1,55 @@
+import { canDispatch, type Viewer } from '../accounts/roles';
+import { audience, audiencesOf, pickView, type Audience, type View } from '../sync/audience';
+import type { MapObject, WholeObject } from './mapObject';
+
+export type Sharing = Pick<WholeObject, 'ownerDeptId' | 'visibility' | 'sharedWith'>;
+
+/** The owner and the departments it shares with: those who see the whole object. */
+export function insidersOf({ ownerDeptId, sharedWith }: Sharing): Audience[] {
+  return [ownerDeptId, ...sharedWith].map(audience.department);
+}
+
+/** Names each field it keeps, so that a field added later stays internal until it is listed. */
+export function publicViewOf(object: WholeObject): MapObject {
+  const { publicProps } = object;
+  const props = Object.entries(object.props).filter(([key]) => publicProps?.includes(key) ?? true);
+  return {
+    id: object.id,
+    typeId: object.typeId,
+    ownerDeptId: object.ownerDeptId,
+    title: object.title,
+    notes: object.notes,
+    geometry: object.geometry,
+    props: Object.fromEntries(props),
+    visibility: object.visibility,
+    isHazard: object.isHazard,
+    hazardRadiusM: object.hazardRadiusM,
+    hazardExpiresAt: object.hazardExpiresAt,
+    source: object.source,
+    connectorId: object.connectorId,
+    unverified: object.unverified,
+    createdAt: object.createdAt,
+    updatedAt: object.updatedAt,
+  };
+}
+
+/** The visibility rule. */
+export function viewsOf(object: WholeObject): View<MapObject>[] {
+  const whole = { audiences: insidersOf(object), record: object };
+  if (object.visibility !== 'public') return [whole];
+  return [whole, { audiences: [audience.everyone], record: publicViewOf(object) }];
+}
+
+export function objectAsSeenBy(viewer: Viewer, object: WholeObject): MapObject | null {
+  return pickView(viewsOf(object), audiencesOf(viewer));
+}
+
+export function isWhole(object: MapObject): object is WholeObject {
+  return object.sharedWith !== undefined;
+}
+
+export function mayChangeObject(viewer: Viewer, object: MapObject): boolean {
+  return (
+    object.source === 'user' && viewer.departmentId === object.ownerDeptId && canDispatch(viewer)
+  );
+}
