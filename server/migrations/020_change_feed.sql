@@ -1,0 +1,66 @@
+-- Each record that phones keep, as each of its audiences sees it.
+create table published (
+  kind text not null,
+  id uuid not null,
+  audiences text[] not null,
+  former_audiences text[] not null default '{}',
+  views json not null,
+  urgent boolean not null,
+  primary key (kind, id)
+);
+create index on published (kind) where urgent;
+
+-- `audiences` holds who could see the record before the change or after it.
+-- A cursor carries the `stamp`, so a number reused after a restore is not mistaken for the original.
+create table changes (
+  seq bigint primary key,
+  stamp uuid not null default gen_random_uuid(),
+  kind text not null,
+  record_id uuid not null,
+  audiences text[] not null,
+  made_at timestamptz not null default now()
+);
+insert into changes (seq, kind, record_id, audiences) values (0, 'start', gen_random_uuid(), '{}');
+
+create table change_counter (seq bigint not null);
+insert into change_counter values (0);
+
+-- Changes wait here until their transaction commits. The counter row's lock, taken only then, numbers
+-- them in commit order: a reader that has seen a number has seen all that come before it.
+create unlogged table uncommitted_changes (
+  id uuid primary key default gen_random_uuid(),
+  kind text not null,
+  records json not null
+);
+
+create function number_changes() returns trigger language plpgsql as $$
+declare
+  size integer := json_array_length(new.records);
+  previous bigint;
+begin
+  update change_counter set seq = seq + size returning seq - size into previous;
+  insert into changes (seq, stamp, kind, record_id, audiences)
+  select previous + row_number() over (), new.id, new.kind, changed.id, changed.audiences
+  from json_to_recordset(new.records) as changed (id uuid, audiences text[]);
+  delete from uncommitted_changes where id = new.id;
+  notify changes_committed;
+  return null;
+end $$;
+
+create constraint trigger number_at_commit after insert on uncommitted_changes
+  deferrable initially deferred for each row execute function number_changes();
+
+-- The answer to each write that carried an Idempotency-Key, kept for its replays.
+create table answered_writes (
+  user_id uuid not null references users,
+  key uuid not null,
+  answer json,
+  made_at timestamptz not null,
+  primary key (user_id, key)
+);
+
+create table socket_io_attachments (
+  id bigserial unique,
+  created_at timestamptz default now(),
+  payload bytea
+);

@@ -1,0 +1,45 @@
+create table object_types (
+  id uuid primary key,
+  department_id uuid not null references departments,
+  name text not null,
+  icon_key text not null,
+  color text not null,
+  category text not null,
+  -- json rather than jsonb, which would lose the order of the fields.
+  fields json not null,
+  hazard_radius_m integer not null,
+  hazard_advice text not null,
+  residents_may_report boolean not null,
+  archived boolean not null default false,
+  -- The audiences that have been shown an object of this type.
+  shown_to text[] not null default '{}'
+);
+create index on object_types (department_id);
+
+create table objects (
+  id uuid primary key,
+  type_id uuid not null references object_types,
+  owner_dept_id uuid not null references departments,
+  title text not null,
+  notes text not null,
+  geometry json not null,
+  shape geometry (geometry, 4326) not null
+    generated always as (st_force2d(st_geomfromgeojson(geometry::text))) stored,
+  props json not null,
+  visibility text not null,
+  shared_with uuid[] not null,
+  is_hazard boolean not null,
+  hazard_radius_m integer not null,
+  hazard_expires_at timestamptz,
+  source text not null,
+  connector_id uuid,
+  unverified boolean not null,
+  public_props text[],
+  created_by uuid references users,
+  created_by_name text,
+  created_at timestamptz not null,
+  updated_at timestamptz not null,
+  deleted_at timestamptz
+);
+create index on objects using gist (shape);
+create index on objects (type_id);

@@ -1,0 +1,34 @@
+import type { FastifyBaseLogger, FastifyInstance, RawServerDefault } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { IncomingMessage, ServerResponse } from 'node:http';
+import type { Clock, Database } from './database/transaction';
+import type { JobRunner } from './jobs';
+import type { Mailer } from './mail';
+import type { Reactions } from './reactions';
+import type { Realtime } from './realtime/realtime';
+import type { Settings } from './settings';
+
+export type App = FastifyInstance<
+  RawServerDefault,
+  IncomingMessage,
+  ServerResponse,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+/** What an entry point hands in. */
+export interface Dependencies {
+  settings: Settings;
+  clock: Clock;
+  mailer: Mailer;
+  logLevel: 'info' | 'warn' | 'error';
+}
+
+/** What each feature is registered with. */
+export interface Context extends Dependencies {
+  db: Database;
+  jobs: JobRunner;
+  reactions: Reactions;
+  realtime: Realtime;
+  log: FastifyBaseLogger;
+}

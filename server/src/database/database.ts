@@ -1,0 +1,55 @@
+import type pg from 'pg';
+import type { Sql } from 'sql-template-tag';
+
+/** Rows come back with camelCase keys, instants as ISO text and counts as numbers. */
+export interface Queryable {
+  all: <Row>(query: Sql) => Promise<Row[]>;
+  first: <Row>(query: Sql) => Promise<Row | undefined>;
+  /** For a query that always returns a row. */
+  one: <Row>(query: Sql) => Promise<Row>;
+  run: (query: Sql) => Promise<void>;
+}
+
+function toCamelCase(column: string): string {
+  return column.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase());
+}
+
+function toSnakeCase(key: string): string {
+  return key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}
+
+/** Records as JSON with column names for keys, which `json_populate_recordset` turns into rows. */
+export function toJsonRows(records: object[]): string {
+  const rows = records.map((record) =>
+    Object.fromEntries(Object.entries(record).map(([key, value]) => [toSnakeCase(key), value])),
+  );
+  return JSON.stringify(rows);
+}
+
+export function queryableOn(connection: pg.Pool | pg.PoolClient): Queryable {
+  async function all<Row>({ text, values }: Sql): Promise<Row[]> {
+    const { fields, rows } = await connection.query<unknown[]>({ text, values, rowMode: 'array' });
+    const keys = fields.map((field) => toCamelCase(field.name));
+    return rows.map((cells) => {
+      const row: Record<string, unknown> = {};
+      keys.forEach((key, index) => (row[key] = cells[index]));
+      return row as Row;
+    });
+  }
+
+  async function first<Row>(query: Sql): Promise<Row | undefined> {
+    return (await all<Row>(query))[0];
+  }
+
+  async function one<Row>(query: Sql): Promise<Row> {
+    const row = await first<Row>(query);
+    if (!row) throw new Error(`Expected a row from: ${query.text}`);
+    return row;
+  }
+
+  async function run(query: Sql): Promise<void> {
+    await all(query);
+  }
+
+  return { all, first, one, run };
+}

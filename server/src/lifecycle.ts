@@ -1,0 +1,36 @@
+import type { App, Context, Dependencies } from './context';
+import { createPool, rowTypes } from './database/pool';
+import { createDatabase } from './database/transaction';
+import { JobRunner } from './jobs';
+import { Reactions } from './reactions';
+import { createRealtime } from './realtime/realtime';
+
+type Stop = () => Promise<void> | void;
+
+/** Starts background work once the server is ready, and stops it before the database closes. */
+export function whileRunning(app: App, start: () => Promise<Stop> | Stop): void {
+  let stop: Stop | undefined;
+  app.addHook('onReady', async () => {
+    stop = await start();
+  });
+  app.addHook('preClose', async () => stop?.());
+}
+
+export function createContext(app: App, dependencies: Dependencies): Context {
+  const { settings, clock } = dependencies;
+  const { log } = app;
+
+  const pool = createPool({ connectionString: settings.DATABASE_URL, types: rowTypes }, log);
+  app.addHook('onClose', () => pool.end());
+
+  const reactions = new Reactions();
+  const db = createDatabase(pool, clock, reactions);
+
+  const jobs = new JobRunner();
+  whileRunning(app, () => jobs.start(settings.DATABASE_URL, log));
+
+  const realtime = createRealtime(app.server, settings.DATABASE_URL, log);
+  app.addHook('preClose', () => realtime.close());
+
+  return { ...dependencies, db, jobs, reactions, realtime, log };
+}

@@ -1,0 +1,20 @@
+import { buildApp } from './app';
+import { migrate } from './database/migrate';
+import { createSmtpMailer } from './mail';
+import { runProgram } from './runProgram';
+import { readSettings } from './settings';
+
+await runProgram(async () => {
+  const settings = readSettings(process.env);
+  await migrate(settings.DATABASE_URL);
+
+  const { app } = await buildApp({
+    settings,
+    clock: { now: () => new Date() },
+    mailer: createSmtpMailer(settings),
+    logLevel: 'info',
+  });
+  await app.listen({ host: settings.HOST, port: settings.PORT });
+
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
+});

@@ -1,0 +1,46 @@
+import type { User } from '@muster/domain/accounts/user';
+import type { App, Context } from '../../context';
+import { whileRunning } from '../../lifecycle';
+import { toRefusal } from '../../refusals';
+import { authenticate } from './sessions';
+import { watchSocketAccess } from './socketAccess';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Opts a route out of authentication. Its requests have no `user`. */
+    anonymous?: boolean;
+  }
+  interface FastifyRequest {
+    user: User;
+    sessionId: string;
+  }
+}
+
+/** Every socket, and every route that does not opt out, needs a live session. */
+export function requireSessions(app: App, context: Context): void {
+  const { db, clock, realtime, log } = context;
+
+  app.decorateRequest('user');
+  app.decorateRequest('sessionId', '');
+  app.addHook('onRequest', async (request) => {
+    if (request.routeOptions.config.anonymous) return;
+    const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+    const { user, sessionId } = await authenticate(db, token, clock.now());
+    request.user = user;
+    request.sessionId = sessionId;
+  });
+
+  realtime.io.use(async (socket, next) => {
+    const given: unknown = socket.handshake.auth.token;
+    const token = typeof given === 'string' ? given : '';
+    try {
+      const { user, sessionId } = await authenticate(db, token, clock.now());
+      socket.data = { user, sessionId };
+      next();
+    } catch (error) {
+      const { problem } = toRefusal(error, log);
+      next(Object.assign(new Error(problem.message), { data: problem }));
+    }
+  });
+  whileRunning(app, () => watchSocketAccess(context));
+}

@@ -1,0 +1,45 @@
+import type { CodeRequest, SignedIn, SignIn } from '@muster/domain/accounts/signIn';
+import type { User } from '@muster/domain/accounts/user';
+import type { Context } from '../../context';
+import type { Happening } from '../../reactions';
+import { forbidden, Refusal, unavailable } from '../../refusals';
+import { findOrCreateUser } from '../accounts/service';
+import { redeemJoinCode } from '../joinCodes/service';
+import { startSession } from './sessions';
+import { issueSignInCode, spendSignInCode, withdrawSignInCode } from './signInCodes';
+import { signInMail } from './wording';
+
+export const signedIn: Happening<{ user: User; deviceName?: string }> = { name: 'signed in' };
+
+export async function mailSignInCode(
+  context: Context,
+  { email, language }: CodeRequest,
+): Promise<void> {
+  const { db, mailer, settings, log } = context;
+  const { id, code } = await db.transaction((tx) =>
+    issueSignInCode(tx, settings.SECRET_KEY, email),
+  );
+  try {
+    await mailer.send({ to: email, ...signInMail(code)[language] });
+  } catch (error) {
+    log.warn(error, 'Could not mail a sign-in code');
+    await withdrawSignInCode(db, id);
+    throw unavailable('The code could not be mailed. Try again shortly.');
+  }
+}
+
+export async function signIn({ db, settings }: Context, input: SignIn): Promise<SignedIn> {
+  const session = await db.transaction(async (tx) => {
+    // Returning commits the spent try, which a throw would roll back.
+    if (!(await spendSignInCode(tx, settings.SECRET_KEY, input))) return null;
+
+    const known = await findOrCreateUser(tx, input.email);
+    if (!known.active) throw forbidden('This account was deactivated. Ask your admin.');
+    const user = input.joinCode ? await redeemJoinCode(tx, known, input.joinCode) : known;
+
+    await tx.announce(signedIn, { user, deviceName: input.deviceName });
+    return { user, token: await startSession(tx, user.id, input.deviceName) };
+  });
+  if (session) return session;
+  throw new Refusal(401, { code: 'wrong_code', message: 'That code is wrong or has expired.' });
+}

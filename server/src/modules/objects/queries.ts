@@ -1,0 +1,77 @@
+import type { Viewer } from '@muster/domain/accounts/roles';
+import { splitAtAntimeridian, type Bounds } from '@muster/domain/geometry/bounds';
+import type { Geometry } from '@muster/domain/geometry/schema';
+import type { ObjectQuery, WholeObject } from '@muster/domain/objects/mapObject';
+import sql, { join, type Sql } from 'sql-template-tag';
+import { toJsonRows, type Queryable } from '../../database/database';
+import { pageById } from '../../database/paging';
+import type { Transaction } from '../../database/transaction';
+
+export const objectColumns = sql`
+  id, type_id, owner_dept_id, title, notes, geometry, props, visibility, shared_with, is_hazard,
+  hazard_radius_m, hazard_expires_at, source, connector_id, unverified, public_props, created_by,
+  created_by_name, created_at, updated_at`;
+
+/** The visibility rule, for a department's id, a column that holds one, or a resident's null. */
+export function visibleTo(departmentId: string | null | Sql): Sql {
+  return sql`(objects.deleted_at is null and (
+    objects.visibility = 'public'
+    or objects.owner_dept_id = ${departmentId}
+    or ${departmentId} = any(objects.shared_with)))`;
+}
+
+function within(bounds: Bounds): Sql {
+  const boxes = splitAtAntimeridian(bounds).map(
+    (box) => sql`st_intersects(shape, st_makeenvelope(${join(box)}, 4326))`,
+  );
+  return sql`(${join(boxes, ' or ')})`;
+}
+
+export function listVisibleObjects(
+  db: Queryable,
+  viewer: Viewer,
+  query: ObjectQuery,
+): Promise<WholeObject[]> {
+  return db.all(sql`
+    select ${objectColumns} from objects
+    where ${visibleTo(viewer.departmentId)} and ${query.bbox ? within(query.bbox) : sql`true`}
+      and ${pageById(query)}`);
+}
+
+export function findObjects(db: Queryable, ids: string[]): Promise<WholeObject[]> {
+  return db.all(sql`
+    select ${objectColumns} from objects where id = any(${ids}) and deleted_at is null`);
+}
+
+export function lockObjects(tx: Transaction, ids: string[]): Promise<WholeObject[]> {
+  return tx.all(sql`
+    select ${objectColumns} from objects where id = any(${ids}) and deleted_at is null
+    order by id for no key update`);
+}
+
+/** Returns the ids that were new. */
+export async function insertObjects(tx: Transaction, objects: WholeObject[]): Promise<Set<string>> {
+  const inserted = await tx.all<{ id: string }>(sql`
+    insert into objects (${objectColumns})
+    select ${objectColumns} from json_populate_recordset(null::objects, ${toJsonRows(objects)})
+    on conflict (id) do nothing returning id`);
+  return new Set(inserted.map(({ id }) => id));
+}
+
+export async function updateObjects(tx: Transaction, objects: WholeObject[]): Promise<void> {
+  await tx.run(sql`
+    update objects set (${objectColumns}) = (select ${objectColumns} from (select given.*) as one)
+    from json_populate_recordset(null::objects, ${toJsonRows(objects)}) as given
+    where objects.id = given.id`);
+}
+
+export async function markDeleted(tx: Transaction, ids: string[]): Promise<void> {
+  await tx.run(sql`update objects set deleted_at = ${tx.now} where id = any(${ids})`);
+}
+
+/** PostGIS's reason why a shape is invalid, such as an outline that crosses itself. */
+export async function findShapeFault(db: Queryable, geometry: Geometry): Promise<string | null> {
+  const { reason } = await db.one<{ reason: string | null }>(sql`
+    select reason from st_isvaliddetail(st_geomfromgeojson(${JSON.stringify(geometry)}::text))`);
+  return reason;
+}

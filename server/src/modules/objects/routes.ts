@@ -1,0 +1,77 @@
+import { idParamsSchema } from '@muster/domain/input/fields';
+import { listSchemaOf } from '@muster/domain/input/list';
+import {
+  mapObjectSchema,
+  newObjectSchema,
+  objectChangeSchema,
+  objectQuerySchema,
+} from '@muster/domain/objects/mapObject';
+import type { App, Context } from '../../context';
+import { writeOnce } from '../../http/writeOnce';
+import { changeObject, createObject, deleteObject, getObject, listObjects } from './service';
+
+export function registerObjects(app: App, { db }: Context): void {
+  app.get(
+    '/objects',
+    {
+      schema: {
+        summary: 'List the objects that I may see',
+        querystring: objectQuerySchema,
+        response: { 200: listSchemaOf(mapObjectSchema) },
+      },
+    },
+    ({ user, query }) => listObjects(db, user, query),
+  );
+
+  app.get(
+    '/objects/:id',
+    {
+      schema: {
+        summary: 'Read an object',
+        params: idParamsSchema,
+        response: { 200: mapObjectSchema },
+      },
+    },
+    ({ user, params }) => getObject(db, user, params.id),
+  );
+
+  app.post(
+    '/objects',
+    {
+      schema: {
+        summary: 'Add an object',
+        body: newObjectSchema,
+        response: { 201: mapObjectSchema },
+      },
+    },
+    (request, reply) => {
+      reply.code(201);
+      return writeOnce(db, request, (tx) => createObject(tx, request.user, request.body));
+    },
+  );
+
+  app.patch(
+    '/objects/:id',
+    {
+      schema: {
+        summary: 'Edit or share an object',
+        params: idParamsSchema,
+        body: objectChangeSchema,
+        response: { 200: mapObjectSchema },
+      },
+    },
+    (request) =>
+      writeOnce(db, request, (tx) =>
+        changeObject(tx, request.user, request.params.id, request.body),
+      ),
+  );
+
+  app.delete(
+    '/objects/:id',
+    { schema: { summary: 'Delete an object', params: idParamsSchema } },
+    async (request, reply) => {
+      await writeOnce(db, request, (tx) => deleteObject(tx, request.user, request.params.id));
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,88 @@
+import type { User } from '@muster/domain/accounts/user';
+import { toList, type List } from '@muster/domain/input/list';
+import { applyChange, buildObject } from '@muster/domain/objects/editing';
+import type {
+  MapObject,
+  NewObject,
+  ObjectChange,
+  ObjectQuery,
+  WholeObject,
+} from '@muster/domain/objects/mapObject';
+import { mayChangeObject, objectAsSeenBy } from '@muster/domain/objects/visibility';
+import { randomUUID } from 'node:crypto';
+import type { Queryable } from '../../database/database';
+import type { Transaction } from '../../database/transaction';
+import { forbidden, idTaken, notFound } from '../../refusals';
+import { requireStaff } from '../auth/permissions';
+import { findObjects, listVisibleObjects, lockObjects } from './queries';
+import { addObjects, removeObjects, reviseObjects } from './store';
+import { checkProps, checkShape, checkSharing, requireOwnType } from './validation';
+
+export async function listObjects(
+  db: Queryable,
+  user: User,
+  query: ObjectQuery,
+): Promise<List<MapObject>> {
+  const objects = await listVisibleObjects(db, user, query);
+  const seen = objects.flatMap((object) => objectAsSeenBy(user, object) ?? []);
+  return toList(seen, query.limit);
+}
+
+export async function getObject(db: Queryable, user: User, id: string): Promise<MapObject> {
+  const [object] = await findObjects(db, [id]);
+  const seen = object && objectAsSeenBy(user, object);
+  if (!seen) throw notFound('object');
+  return seen;
+}
+
+export async function lockForChange(tx: Transaction, user: User, id: string): Promise<WholeObject> {
+  const [object] = await lockObjects(tx, [id]);
+  if (!object || !objectAsSeenBy(user, object)) throw notFound('object');
+  if (mayChangeObject(user, object)) return object;
+  throw forbidden(
+    object.source === 'connector'
+      ? 'This object comes from a feed, so it is read-only.'
+      : 'Only the owning department’s dispatchers and admins can change this object.',
+  );
+}
+
+export async function createObject(
+  tx: Transaction,
+  user: User,
+  input: NewObject,
+): Promise<MapObject> {
+  const author = requireStaff(user);
+  const type = await requireOwnType(tx, author.departmentId, input.typeId);
+  const object = buildObject(input, { id: input.id ?? randomUUID(), type, author, now: tx.now });
+  checkProps(type, object);
+  await checkShape(tx, input);
+  await checkSharing(tx, object);
+
+  const [added] = await addObjects(tx, user, [object]);
+  if (added) return added;
+
+  const [earlier] = await findObjects(tx, [object.id]);
+  if (earlier?.createdBy !== user.id) throw idTaken();
+  return getObject(tx, user, object.id);
+}
+
+export async function changeObject(
+  tx: Transaction,
+  user: User,
+  id: string,
+  change: ObjectChange,
+): Promise<MapObject> {
+  const before = await lockForChange(tx, user, id);
+  const after = applyChange(before, change, tx.now);
+  const type = await requireOwnType(tx, after.ownerDeptId, after.typeId);
+  checkProps(type, after, Object.keys(change.props ?? {}));
+  await checkShape(tx, change);
+  if (change.visibility || change.sharedWith) await checkSharing(tx, after);
+
+  await reviseObjects(tx, user, [{ before, after }]);
+  return after;
+}
+
+export async function deleteObject(tx: Transaction, user: User, id: string): Promise<void> {
+  await removeObjects(tx, user, [await lockForChange(tx, user, id)]);
+}

@@ -1,0 +1,50 @@
+import type { ObjectChange, WholeObject } from '@muster/domain/objects/mapObject';
+import { propProblems, propsSchema } from '@muster/domain/objectTypes/fields';
+import type { ObjectType } from '@muster/domain/objectTypes/objectType';
+import { z } from 'zod';
+import type { Transaction } from '../../database/transaction';
+import { parseInput } from '../../http/input';
+import { invalid } from '../../refusals';
+import { partnerIdsOf } from '../agreements/partners';
+import { findObjectType } from '../objectTypes/queries';
+import { findShapeFault } from './queries';
+
+const mergedPropsSchema = z.object({ props: propsSchema });
+
+export async function requireOwnType(
+  tx: Transaction,
+  departmentId: string,
+  typeId: string,
+): Promise<ObjectType> {
+  const type = await findObjectType(tx, typeId);
+  if (type?.departmentId !== departmentId) {
+    throw invalid({ typeId: 'Choose one of your department’s types.' });
+  }
+  return type;
+}
+
+export function checkProps(type: ObjectType, { props }: WholeObject, keys?: string[]): void {
+  parseInput(mergedPropsSchema, { props });
+  const problems = Object.entries(propProblems(type.fields, props, keys));
+  if (problems.length === 0) return;
+  throw invalid(Object.fromEntries(problems.map(([key, problem]) => [`props.${key}`, problem])));
+}
+
+export async function checkShape(tx: Transaction, { geometry }: ObjectChange): Promise<void> {
+  if (!geometry || geometry.type === 'Point') return;
+  const fault = await findShapeFault(tx, geometry);
+  if (fault) throw invalid({ geometry: `The shape is not valid: ${fault.toLowerCase()}.` });
+}
+
+export async function checkSharing(tx: Transaction, object: WholeObject): Promise<void> {
+  if (object.sharedWith.length === 0) {
+    if (object.visibility !== 'shared') return;
+    throw invalid({ sharedWith: 'Choose at least one other department.' });
+  }
+  const partnerIds = await partnerIdsOf(tx, object.ownerDeptId);
+  if (object.sharedWith.every((id) => partnerIds.includes(id))) return;
+  throw invalid({
+    sharedWith:
+      'Choose departments of your organization, or those it has a sharing agreement with.',
+  });
+}

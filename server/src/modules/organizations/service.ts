@@ -1,0 +1,58 @@
+import type { User } from '@muster/domain/accounts/user';
+import {
+  departmentRecords,
+  type Department,
+  type Discipline,
+} from '@muster/domain/organizations/department';
+import { organizationRecords, type Organization } from '@muster/domain/organizations/organization';
+import { audience } from '@muster/domain/sync/audience';
+import type { Transaction } from '../../database/transaction';
+import { conflict } from '../../refusals';
+import { changeUser, findOrCreateUser } from '../accounts/service';
+import { publish } from '../feed/publish';
+import { findOrInsertOrganization, insertDepartment } from './queries';
+
+export interface NewDepartment {
+  organization: string;
+  kind: Organization['kind'];
+  name: string;
+  discipline: Discipline;
+  admin: string;
+}
+
+export async function publishOrganization(
+  tx: Transaction,
+  organization: Organization,
+): Promise<void> {
+  const views = [
+    { audiences: [audience.organizationStaff(organization.id)], record: organization },
+    { audiences: [audience.everyone], record: { ...organization, baseMap: null } },
+  ];
+  await publish(tx, organizationRecords, [{ id: organization.id, views, urgent: true }]);
+}
+
+export async function addDepartment(
+  tx: Transaction,
+  input: NewDepartment,
+): Promise<{ department: Department; admin: User }> {
+  const { name, discipline, kind } = input;
+  const organization = await findOrInsertOrganization(tx, { name: input.organization, kind });
+  await publishOrganization(tx, organization);
+
+  const department = await insertDepartment(tx, { orgId: organization.id, name, discipline });
+  if (!department) throw conflict('name_taken', `${organization.name} already has ${name}.`);
+  const views = [{ audiences: [audience.everyone], record: department }];
+  await publish(tx, departmentRecords, [{ id: department.id, views, urgent: true }]);
+
+  const user = await findOrCreateUser(tx, input.admin);
+  if (user.role === 'admin') {
+    throw conflict('already_admin', `${user.email} is already the admin of another department.`);
+  }
+  const admin = await changeUser(tx, user.id, {
+    role: 'admin',
+    departmentId: department.id,
+    orgId: organization.id,
+    active: true,
+  });
+  return { department, admin };
+}
