@@ -1,0 +1,77 @@
+import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
+
+const APP_ID = 'app.muster.field';
+const OLIVE = '#4F6E2C';
+
+// Android's default of 6 MB holds only a few thousand objects.
+const STORAGE_MB = 512;
+
+function withLargerStorage(expoConfig: ExpoConfig): ExpoConfig {
+  const key = 'AsyncStorage_db_size_in_MB';
+  return withGradleProperties(expoConfig, (gradle) => {
+    const others = gradle.modResults.filter((item) => item.type !== 'property' || item.key !== key);
+    gradle.modResults = [...others, { type: 'property', key, value: String(STORAGE_MB) }];
+    return gradle;
+  });
+}
+
+const LOCATION_USE =
+  'Muster shows where you are on the map and warns you when you come near a hazard.';
+const BACKGROUND_LOCATION_USE =
+  'Muster checks your position against hazards while the phone is locked, so it can warn you.';
+const CAMERA_USE = 'Muster uses the camera for photos of what you add to the map.';
+const MICROPHONE_USE = 'Muster uses the microphone for calls and broadcasts.';
+const PHOTOS_USE = 'Muster attaches the photos that you pick to objects, reports and messages.';
+
+const config: ExpoConfig = {
+  name: 'Muster',
+  slug: 'muster',
+  scheme: 'muster',
+  version: '0.1.0',
+  platforms: ['ios', 'android'],
+  icon: './assets/icon.png',
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: OLIVE },
+  },
+  plugins: [
+    'expo-router',
+    'expo-localization',
+    '@rnmapbox/maps',
+    '@sentry/react-native',
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 160, backgroundColor: OLIVE },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_USE,
+        locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_USE,
+        locationAlwaysPermission: BACKGROUND_LOCATION_USE,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: PHOTOS_USE,
+        cameraPermission: CAMERA_USE,
+        microphonePermission: MICROPHONE_USE,
+      },
+    ],
+  ],
+};
+
+export default withLargerStorage(config);

@@ -1,0 +1,2 @@
+export { CrashScreen as ErrorBoundary } from '@/modules/shell/screens/CrashScreen';
+export { RootLayout as default } from '@/modules/shell/screens/RootLayout';

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { t } from '@/configs/translations';
+import { useSetStored, useStored } from '@/hooks/useStored';
+import type { StoreDefinition } from '@/store/stores';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { Drawer } from './Drawer';
+
+interface Question {
+  /** Names the target: "Delete Hydrant H-12?" */
+  title: string;
+  message: string;
+  action: string;
+  cancel?: string;
+  /** For a weighty step that destroys nothing. */
+  harmless?: boolean;
+}
+
+type OpenQuestion = Question & { resolve: (isConfirmed: boolean) => void };
+
+const questionStore: StoreDefinition<{ question: OpenQuestion | null }> = {
+  name: 'question',
+  keep: 'memory',
+  initial: { question: null },
+};
+
+export function useConfirm(): (question: Question) => Promise<boolean> {
+  const setState = useSetStored(questionStore);
+  return (question) => new Promise((resolve) => setState({ question: { ...question, resolve } }));
+}
+
+/** Shows the question that `useConfirm` asks. Mounted once, above every screen. */
+export function Confirmation(): ReactElement | null {
+  const question = useStored(questionStore, (state) => state.question);
+  const setState = useSetStored(questionStore);
+  if (!question) return null;
+
+  const { title, message, action, cancel = t('common.cancel'), harmless, resolve } = question;
+  function answer(isConfirmed: boolean): void {
+    setState({ question: null });
+    resolve(isConfirmed);
+  }
+
+  return (
+    <Drawer
+      title={title}
+      onClose={() => answer(false)}
+      footer={
+        <>
+          <Button grow variant="outline" label={cancel} onPress={() => answer(false)} />
+          <Button
+            grow
+            variant={harmless ? 'filled' : 'danger'}
+            label={action}
+            onPress={() => answer(true)}
+          />
+        </>
+      }
+    >
+      <Text color="muted">{message}</Text>
+    </Drawer>
+  );
+}

@@ -1,0 +1,55 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { FetchedList } from '@/hooks/useFetchedList';
+import { useServices } from '@/hooks/useServices';
+import { spacing } from '@/styles/theme';
+import { ADD_BUTTON_SIZE } from '../ui/AddButton';
+import { Empty, Failed, Loading, type EmptyProps } from '../ui/Placeholders';
+
+interface Props<Item> extends Partial<Omit<FetchedList<Item>, 'items'>> {
+  items: readonly Item[];
+  renderItem: (item: Item) => ReactElement | null;
+  empty: EmptyProps;
+  header?: ReactElement;
+}
+
+/** Virtualised, with pull to refresh. Give it records from the copy, or spread a `FetchedList`. */
+export function List<Item extends { id: string }>(props: Props<Item>): ReactElement {
+  const { sync } = useServices();
+  const { items, renderItem, empty, header, isLoading, error, loadMore } = props;
+  const { refresh = () => sync.catchUp() } = props;
+  const [isRefreshing, setRefreshing] = useState(false);
+
+  function pull(): void {
+    setRefreshing(true);
+    void refresh().finally(() => setRefreshing(false));
+  }
+
+  function placeholder(): ReactElement {
+    if (isLoading) return <Loading />;
+    return error ? <Failed error={error} onRetry={pull} /> : <Empty {...empty} />;
+  }
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={({ item }) => renderItem(item)}
+      keyExtractor={({ id }) => id}
+      ListHeaderComponent={header}
+      ListEmptyComponent={placeholder()}
+      refreshing={isRefreshing}
+      onRefresh={pull}
+      onEndReached={loadMore}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      // By default a row added at the top would stay scrolled out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: ADD_BUTTON_SIZE + spacing.xxl },
+});

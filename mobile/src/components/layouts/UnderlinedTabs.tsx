@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { spacing, themed, TOUCH_SIZE } from '@/styles/theme';
+import type { Option } from '../ui/option';
+import { Tappable } from '../ui/Tappable';
+import { Text } from '../ui/Text';
+
+interface Props<Value> {
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function UnderlinedTabs<Value>({ options, value, onChange }: Props<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="tablist">
+      <ScrollView
+        horizontal
+        bounces={false}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.tabs}
+      >
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Tappable
+              key={String(option.value)}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onChange(option.value)}
+              style={[styles.tab, isSelected && styles.selected]}
+            >
+              <Text variant="rowTitle" color={isSelected ? 'action' : 'muted'}>
+                {option.label}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  tabs: { flexGrow: 1 },
+  tab: {
+    flexGrow: 1,
+    minHeight: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderBottomWidth: 2,
+    borderBottomColor: colors.divider,
+  },
+  selected: { borderBottomColor: colors.accent },
+}));

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { spacing, themed, useColors, type ColorName } from '@/styles/theme';
+import { CaretRightIcon, type Icon } from './icons';
+import { IconTile } from './IconTile';
+import { Tappable } from './Tappable';
+import { TitleAndDetail } from './TitleAndDetail';
+
+interface Props {
+  title: string;
+  detail?: string;
+  detailLines?: number;
+  icon?: Icon;
+  iconColor?: ColorName;
+  /** Takes the icon's place. */
+  leading?: ReactNode;
+  /** Takes the place of the caret that a row with `onPress` has. */
+  trailing?: ReactNode;
+  /** Goes under the text, as pills do. */
+  children?: ReactNode;
+  onPress?: () => void;
+}
+
+/** A flat list row that runs from edge to edge. */
+export function Row({ icon, iconColor, leading, trailing, onPress, ...text }: Props): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} color={iconColor} />)}
+      <TitleAndDetail {...text} />
+      {trailing ? (
+        <View style={styles.trailing}>{trailing}</View>
+      ) : (
+        onPress && <CaretRightIcon size={18} color={colors.muted} />
+      )}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Tappable onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Tappable>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  trailing: { maxWidth: '42%', alignItems: 'flex-end', gap: spacing.xs },
+}));

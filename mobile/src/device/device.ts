@@ -1,0 +1,33 @@
+import type { DatePicker } from './datePicker/types';
+import type { FilesAdapter } from './files/types';
+import type { KeepAwakeAdapter } from './keepAwake/types';
+import type { LocationAdapter } from './location/types';
+import type { MapAdapter } from './map/types';
+import type { NetworkAdapter } from './network/types';
+import type { NotificationsAdapter } from './notifications/types';
+import type { PhotosAdapter } from './photos/types';
+import type { SecretsAdapter } from './secrets/types';
+import type { SpeechAdapter } from './speech/types';
+import type { StorageAdapter } from './storage/types';
+import type { TrackingAdapter } from './tracking/types';
+
+/** All that the app needs from the phone. Each entry point hands in its own. */
+export interface Device {
+  apiUrl: string;
+  /** What an admin sees in a member's list of devices. */
+  modelName: string;
+  randomId: () => string;
+  reportError: (error: unknown) => void;
+  DatePicker: DatePicker;
+  files: FilesAdapter;
+  keepAwake: KeepAwakeAdapter;
+  location: LocationAdapter;
+  map: MapAdapter;
+  network: NetworkAdapter;
+  notifications: NotificationsAdapter;
+  photos: PhotosAdapter;
+  secrets: SecretsAdapter;
+  speech: SpeechAdapter;
+  storage: StorageAdapter;
+  tracking: TrackingAdapter;
+}

@@ -1,0 +1,3 @@
+import type { KeepAwakeAdapter } from './types';
+
+export const nativeKeepAwake: KeepAwakeAdapter = {};

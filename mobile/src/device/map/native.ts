@@ -1,0 +1,3 @@
+import type { MapAdapter } from './types';
+
+export const nativeMap: MapAdapter = {};

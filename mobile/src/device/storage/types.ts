@@ -1,0 +1,8 @@
+/** The part of AsyncStorage that the app uses. */
+export interface StorageAdapter {
+  getAllKeys: () => Promise<readonly string[]>;
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  multiGet: (keys: string[]) => Promise<readonly (readonly [string, string | null])[]>;
+  multiRemove: (keys: string[]) => Promise<void>;
+}

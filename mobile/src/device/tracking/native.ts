@@ -1,0 +1,3 @@
+import type { TrackingAdapter } from './types';
+
+export const nativeTracking: TrackingAdapter = {};

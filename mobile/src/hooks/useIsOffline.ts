@@ -1,0 +1,6 @@
+import { connectionStore } from '@/store/connection';
+import { useStored } from './useStored';
+
+export function useIsOffline(): boolean {
+  return useStored(connectionStore, ({ status }) => status === 'offline');
+}

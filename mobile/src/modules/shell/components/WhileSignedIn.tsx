@@ -1,0 +1,19 @@
+import { useEffect, type ReactElement } from 'react';
+import { useServices } from '@/hooks/useServices';
+import { useStored } from '@/hooks/useStored';
+import { useRefusalToasts } from '@/modules/sync/hooks/useRefusalToasts';
+import { followMyLocation } from '@/services/myLocation';
+import { sessionStore } from '@/store/session';
+
+function SessionWork(): ReactElement {
+  const services = useServices();
+  useEffect(() => followMyLocation(services), [services]);
+  useRefusalToasts();
+  return <></>;
+}
+
+/** What runs, and what is drawn above every screen and drawer, for as long as a user is signed in. */
+export function WhileSignedIn(): ReactElement | null {
+  const userId = useStored(sessionStore, ({ user }) => (user?.isNamed ? user.id : null));
+  return userId ? <SessionWork key={userId} /> : null;
+}

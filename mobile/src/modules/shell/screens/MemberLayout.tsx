@@ -1,0 +1,8 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useMe } from '@/hooks/useMe';
+
+export function MemberLayout(): ReactElement {
+  // Another user may sign in over an expired session, and inherits none of its screens' state.
+  return <Stack key={useMe().id} screenOptions={{ headerShown: false }} />;
+}

@@ -1,0 +1,61 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactElement } from 'react';
+import { useConfirm } from '@/components/layouts/Confirmation';
+import { MenuDrawer } from '@/components/layouts/MenuDrawer';
+import { ArrowClockwiseIcon, CopyIcon, TrashIcon } from '@/components/ui/icons';
+import { showToast } from '@/components/ui/Toasts';
+import { t } from '@/configs/translations';
+import { useServices } from '@/hooks/useServices';
+import type { OutboxEntry } from '@/store/outbox/entry';
+
+export function EntryMenu({
+  entry,
+  onClose,
+}: {
+  entry: OutboxEntry;
+  onClose: () => void;
+}): ReactElement {
+  const { outbox } = useServices();
+  const confirm = useConfirm();
+  const { id, label, text = '', state, mayHaveArrived } = entry;
+
+  function retry(): Promise<void> {
+    return outbox.update(id, { state: 'waiting', serverErrors: 0, reason: undefined });
+  }
+
+  async function copyText(): Promise<void> {
+    await setStringAsync(text);
+    showToast(t('sync.copied'));
+  }
+
+  async function discard(): Promise<void> {
+    const mayBeSaved = mayHaveArrived && state === 'waiting';
+    const isConfirmed = await confirm({
+      title: t('sync.discardTitle', { label }),
+      message: mayBeSaved ? t('sync.discardMaybeSent') : t('sync.discardMessage'),
+      action: t('common.discard'),
+    });
+    if (isConfirmed) await outbox.remove([id]);
+  }
+
+  return (
+    <MenuDrawer
+      title={label}
+      onClose={onClose}
+      items={[
+        state !== 'waiting' && {
+          icon: ArrowClockwiseIcon,
+          label: t('common.tryAgain'),
+          onPress: retry,
+        },
+        text !== '' && {
+          icon: CopyIcon,
+          label: t('sync.copyText'),
+          detail: text,
+          onPress: copyText,
+        },
+        { icon: TrashIcon, label: t('common.discard'), destructive: true, onPress: discard },
+      ]}
+    />
+  );
+}

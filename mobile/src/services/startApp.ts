@@ -1,0 +1,62 @@
+import { connectionStore } from '@/store/connection';
+import { sessionStore } from '@/store/session';
+import { onForeground } from './foreground';
+import { oncePerApp, type Services } from './services';
+
+/** Reads the saved stores and the outbox: all that a background task needs. */
+export const loadSession = oncePerApp(async ({ stores, account, outbox, tokens, device }) => {
+  await stores.load();
+  if (account.user) await outbox.open(account.user.id);
+  // An iPhone's keychain outlives the app, so a new install may find an old token.
+  else await tokens.retire().catch(device.reportError);
+});
+
+/** Reads all that the first screen needs. */
+export const loadFirstScreen = oncePerApp(async (services) => {
+  await loadSession(services);
+  await (services.account.user ? services.copy.loadFirstShelf() : services.copy.wipe());
+});
+
+const loadEverything = oncePerApp(async (services) => {
+  await loadFirstScreen(services);
+  await services.copy.loadOtherShelves();
+});
+
+function keepInTouch({ stores, sync, account, device, queries }: Services): () => void {
+  const session = stores.get(sessionStore);
+
+  function followSession(): void {
+    const { user, isExpired } = session.getState();
+    if (user && !isExpired) sync.start();
+    else sync.stop();
+  }
+
+  followSession();
+  account.endRetiredSession();
+  const subscriptions = [
+    session.subscribe(followSession),
+    device.network.watch(() => account.endRetiredSession()),
+    onForeground(() => account.endRetiredSession()),
+    stores.get(connectionStore).subscribe((now, before) => {
+      if (now.status === 'online' && before.status === 'offline') void queries.invalidateQueries();
+    }),
+  ];
+  return () => {
+    for (const unsubscribe of subscriptions) unsubscribe();
+    sync.stop();
+  };
+}
+
+/** Loads the rest of the copy, then syncs whenever a session is live, until told to stop. */
+export function startApp(services: Services): () => void {
+  let isStopped = false;
+  let stop: (() => void) | undefined;
+  loadEverything(services).then(() => {
+    if (!isStopped) stop = keepInTouch(services);
+  }, services.device.reportError);
+
+  return () => {
+    isStopped = true;
+    stop?.();
+  };
+}

@@ -1,0 +1,34 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@muster/domain/time';
+import { format, isThisYear, isToday, isTomorrow, isYesterday } from 'date-fns';
+import { t } from '@/configs/translations';
+
+type Instant = string | number | Date;
+
+export function formatClock(instant: Instant): string {
+  return format(instant, 'HH:mm');
+}
+
+export function formatDay(instant: Instant): string {
+  if (isToday(instant)) return t('time.today');
+  if (isYesterday(instant)) return t('time.yesterday');
+  if (isTomorrow(instant)) return t('time.tomorrow');
+  return format(instant, isThisYear(instant) ? 'MMM d' : 'PP');
+}
+
+/** "Yesterday, 16:20" */
+export function formatMoment(instant: Instant): string {
+  return `${formatDay(instant)}, ${formatClock(instant)}`;
+}
+
+/** "34 min" */
+export function formatDuration(ms: number): string {
+  if (ms < HOUR_MS) return t('time.minutes', { count: Math.max(1, Math.floor(ms / MINUTE_MS)) });
+  if (ms < DAY_MS) return t('time.hours', { count: Math.floor(ms / HOUR_MS) });
+  return t('time.days', { count: Math.floor(ms / DAY_MS) });
+}
+
+/** "7 min ago" */
+export function formatAge(instant: Instant, now: number): string {
+  const ms = now - new Date(instant).getTime();
+  return ms < MINUTE_MS ? t('time.justNow') : t('time.ago', { duration: formatDuration(ms) });
+}
