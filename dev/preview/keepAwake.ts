@@ -1,0 +1,3 @@
+import type { KeepAwakeAdapter } from '@/device/keepAwake/types';
+
+export const previewKeepAwake: KeepAwakeAdapter = {};

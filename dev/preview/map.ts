@@ -1,0 +1,3 @@
+import type { MapAdapter } from '@/device/map/types';
+
+export const previewMap: MapAdapter = {};

@@ -1,0 +1,3 @@
+import type { NotificationsAdapter } from '@/device/notifications/types';
+
+export const previewNotifications: NotificationsAdapter = {};

@@ -1,0 +1,3 @@
+import type { PhotosAdapter } from '@/device/photos/types';
+
+export const previewPhotos: PhotosAdapter = {};

@@ -1,0 +1,3 @@
+import type { SpeechAdapter } from '@/device/speech/types';
+
+export const previewSpeech: SpeechAdapter = {};

@@ -1,0 +1,3 @@
+import type { TrackingAdapter } from '@/device/tracking/types';
+
+export const previewTracking: TrackingAdapter = {};

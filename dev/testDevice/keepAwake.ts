@@ -1,0 +1,7 @@
+import type { KeepAwakeAdapter } from '@/device/keepAwake/types';
+
+export type TestKeepAwake = KeepAwakeAdapter;
+
+export function createTestKeepAwake(): TestKeepAwake {
+  return {};
+}

@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import type { Device } from '@/device/device';
+import { TestDatePicker } from './DatePicker';
+import { createTestFiles, type TestFiles } from './files';
+import { createTestKeepAwake, type TestKeepAwake } from './keepAwake';
+import { createTestLocation, type TestLocation } from './location';
+import { createTestMap, type TestMap } from './map';
+import { createTestNetwork, type TestNetwork } from './network';
+import { createTestNotifications, type TestNotifications } from './notifications';
+import { createTestPhotos, type TestPhotos } from './photos';
+import { createTestSecrets, type TestSecrets } from './secrets';
+import { createTestSpeech, type TestSpeech } from './speech';
+import { createTestStorage, type TestStorage } from './storage';
+import { createTestTracking, type TestTracking } from './tracking';
+
+/** A phone for tests. Each stand-in has controls beside its adapter's interface. */
+export interface TestDevice extends Device {
+  reportedErrors: unknown[];
+  files: TestFiles;
+  keepAwake: TestKeepAwake;
+  location: TestLocation;
+  map: TestMap;
+  network: TestNetwork;
+  notifications: TestNotifications;
+  photos: TestPhotos;
+  secrets: TestSecrets;
+  speech: TestSpeech;
+  storage: TestStorage;
+  tracking: TestTracking;
+}
+
+export function createTestDevice(apiUrl: string): TestDevice {
+  const reportedErrors: unknown[] = [];
+  const files = createTestFiles();
+  const location = createTestLocation();
+  return {
+    apiUrl,
+    modelName: 'Test phone',
+    randomId: randomUUID,
+    reportedErrors,
+    reportError: (error) => void reportedErrors.push(error),
+    DatePicker: TestDatePicker,
+    files,
+    keepAwake: createTestKeepAwake(),
+    location,
+    map: createTestMap(),
+    network: createTestNetwork(),
+    notifications: createTestNotifications(),
+    photos: createTestPhotos(files),
+    secrets: createTestSecrets(),
+    speech: createTestSpeech(),
+    storage: createTestStorage(),
+    tracking: createTestTracking(location),
+  };
+}

@@ -1,0 +1,33 @@
+import type { App, Context } from '@muster/server/context';
+import { buildDevApp } from '../server/devApp';
+import { registerControls, type Recordings } from './controls';
+import { createTestDatabase } from './testDatabase';
+
+export interface TestServer {
+  url: string;
+  app: App;
+  context: Context;
+  stop: () => Promise<void>;
+}
+
+/** The real server on loopback and a fresh database, with the controls that `World` uses. */
+export async function startTestServer(settings: NodeJS.Dict<string> = {}): Promise<TestServer> {
+  const database = await createTestDatabase();
+  const recordings: Recordings = { clockOffsetMs: 0, mails: [] };
+  const { app, context } = await buildDevApp(
+    { ...settings, DATABASE_URL: database.url },
+    {
+      clock: { now: () => new Date(Date.now() + recordings.clockOffsetMs) },
+      mailer: { send: async (mail) => void recordings.mails.push(mail) },
+      logLevel: 'error',
+    },
+  );
+  registerControls(app, context, recordings);
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+
+  async function stop(): Promise<void> {
+    await app.close();
+    await database.drop();
+  }
+  return { url, app, context, stop };
+}
