@@ -1,0 +1,68 @@
+import type { User } from '@muster/domain/accounts/user';
+import { isSeenBy } from '@muster/domain/incidents/access';
+import type { WholeIncident } from '@muster/domain/incidents/incident';
+import { timelineRecords, type TimelineKind } from '@muster/domain/incidents/timeline';
+import { audience } from '@muster/domain/sync/audience';
+import { randomUUID } from 'node:crypto';
+import type { Transaction } from '../../database/transaction';
+import { publish, unpublish } from '../feed/publish';
+import { lockIncidents } from '../incidents/queries';
+import { findLatestEntries, insertEntry } from './queries';
+
+const ENTRIES_ON_PHONES = 100;
+
+export interface TimelineEvent {
+  id?: string;
+  kind: TimelineKind;
+  /** Null when the server acts by itself. */
+  actor: User | null;
+  subject?: string;
+  value?: string | null;
+  /** Hides the entry from those who cannot see this object. */
+  objectId?: string;
+  /** When a phone says that it was done, if that was before it arrived. */
+  doneAt?: string;
+}
+
+/** A phone's clock may be wrong, so its time is held between `earliest` and now. */
+export function plausibleTime(tx: Transaction, earliest: string, claimed?: string): string {
+  const now = tx.now.getTime();
+  const time = claimed ? Math.max(Date.parse(claimed), Date.parse(earliest)) : now;
+  return new Date(Math.min(time, now)).toISOString();
+}
+
+/** Runs after each new entry, so at most one has dropped out of the latest. */
+export async function publishTimeline(tx: Transaction, incident: WholeIncident): Promise<void> {
+  const latest = await findLatestEntries(tx, incident.id, ENTRIES_ON_PHONES + 1);
+  const keptCount = incident.archived ? 0 : ENTRIES_ON_PHONES;
+  const publications = latest.slice(0, keptCount).map(({ sharing, ...record }) => {
+    const readerIds = incident.departmentIds.filter((id) => !sharing || isSeenBy(id, sharing));
+    return { id: record.id, views: [{ audiences: readerIds.map(audience.department), record }] };
+  });
+  const droppedIds = latest.slice(keptCount).map(({ id }) => id);
+  await publish(tx, timelineRecords, publications);
+  await unpublish(tx, timelineRecords, droppedIds);
+}
+
+export async function addTimelineEntry(
+  tx: Transaction,
+  incidentId: string,
+  { id = randomUUID(), kind, actor, subject, value, objectId, doneAt }: TimelineEvent,
+): Promise<void> {
+  const [incident] = await lockIncidents(tx, [incidentId]);
+  if (!incident) throw new Error('A timeline entry needs an incident.');
+  await insertEntry(tx, {
+    id,
+    incidentId,
+    kind,
+    actorId: actor?.id ?? null,
+    actorName: actor?.displayName ?? null,
+    actorDeptId: actor?.departmentId ?? null,
+    subject: subject ?? null,
+    value: value ?? null,
+    objectId: objectId ?? null,
+    doneAt: plausibleTime(tx, incident.createdAt, doneAt),
+    arrivedAt: tx.now.toISOString(),
+  });
+  await publishTimeline(tx, incident);
+}
