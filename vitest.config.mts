@@ -1,12 +1,25 @@
 import { defineConfig } from 'vitest/config';
 
+// These need pgRouting and MediaMTX, which only a deployment has.
+const DEPLOYMENT_TESTS = 'server/tests/deployment/**/*.test.ts';
+
 export default defineConfig({
   test: {
-    include: ['{domain,server}/tests/**/*.test.ts'],
     // Each test server holds up to 17 of PostgreSQL's default 100 connections.
     maxWorkers: 4,
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 15_000, interval: 20 } },
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'product',
+          include: ['{domain,server}/tests/**/*.test.ts'],
+          exclude: [DEPLOYMENT_TESTS],
+        },
+      },
+      { extends: true, test: { name: 'deployment', include: [DEPLOYMENT_TESTS] } },
+    ],
   },
 });

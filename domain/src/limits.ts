@@ -27,6 +27,11 @@ export const limits = {
   maxAlertRadiusM: 10_000,
   followedTypes: 200,
 
+  incidentObjects: 200,
+  incidentParticipants: 1000,
+  timelineEntriesOnPhone: 100,
+  finishedWorkOnPhoneMs: 3 * DAY_MS,
+
   iconBytes: 256 * KB,
   attachmentBytes: 25 * MB,
   imagePixels: 100_000_000,
