@@ -1,3 +1,51 @@
+import { fixSchema } from '@muster/domain/geometry/fix';
+import { listQuerySchema, listSchemaOf, toList } from '@muster/domain/input/list';
+import { livePositionSchema } from '@muster/domain/positions/position';
 import type { App, Context } from '../../context';
+import { forbidden } from '../../refusals';
+import { userChanged } from '../accounts/service';
+import { requireStaff } from '../auth/permissions';
+import { inBatches } from './inBatches';
+import { listVisiblePositions } from './queries';
+import { followUserChange, reportPositions, type SentFix } from './service';
+import { prunePositions } from './store';
 
-export function registerPositions(_app: App, _context: Context): void {}
+export function registerPositions(app: App, context: Context): void {
+  const { db, clock, jobs, reactions } = context;
+  // A replayed fix changes nothing, so reports need no `writeOnce` and can share a transaction.
+  const report = inBatches((sent: SentFix[]) => db.transaction((tx) => reportPositions(tx, sent)));
+
+  app.post(
+    '/positions',
+    {
+      // A city's phones call this thousands of times a second.
+      logLevel: 'warn',
+      schema: {
+        summary: 'Report where I am, and read back my latest position',
+        body: fixSchema,
+        response: { 201: livePositionSchema },
+      },
+    },
+    async ({ user, body }, reply) => {
+      const { id } = requireStaff(user);
+      const position = (await report({ userId: id, fix: body })).get(id);
+      if (!position) throw forbidden('Location sharing is off.');
+      return reply.code(201).send(position);
+    },
+  );
+
+  app.get(
+    '/positions',
+    {
+      schema: {
+        summary: 'List the latest positions that I may see',
+        querystring: listQuerySchema,
+        response: { 200: listSchemaOf(livePositionSchema) },
+      },
+    },
+    async ({ user, query }) => toList(await listVisiblePositions(db, user, query), query.limit),
+  );
+
+  reactions.on(userChanged, followUserChange);
+  jobs.hourly('prune_positions', () => prunePositions(db, clock.now()));
+}

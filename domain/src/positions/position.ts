@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { fixSchema } from '../geometry/fix';
+import { idSchema } from '../input/fields';
+import { MINUTE_MS } from '../time';
+
+export const subjectKindSchema = z.enum(['person', 'vehicle', 'drone']);
+export type SubjectKind = z.infer<typeof subjectKindSchema>;
+
+/** Only a subject's latest position is kept, so `id` and `subjectId` are the same. */
+export const livePositionSchema = fixSchema.extend({
+  id: idSchema,
+  subjectId: idSchema,
+  subjectKind: subjectKindSchema,
+  label: z.string(),
+  departmentId: idSchema,
+  connectorId: idSchema.nullable(),
+});
+export type LivePosition = z.infer<typeof livePositionSchema>;
+
+export const STALE_AFTER_MS = 5 * MINUTE_MS;
+
+export function isStale(recordedAt: string, now: number): boolean {
+  return now - Date.parse(recordedAt) > STALE_AFTER_MS;
+}

@@ -1,0 +1,42 @@
+import { isStaff, type Viewer } from '@muster/domain/accounts/roles';
+import type { StaffUser } from '@muster/domain/accounts/user';
+import type { ListQuery } from '@muster/domain/input/list';
+import type { LivePosition } from '@muster/domain/positions/position';
+import { audiencesOf } from '@muster/domain/sync/audience';
+import sql, { type Sql } from 'sql-template-tag';
+import type { Queryable } from '../../database/database';
+import { pageById } from '../../database/paging';
+import type { Transaction } from '../../database/transaction';
+import { userColumns } from '../accounts/queries';
+
+export const positionColumns = sql`
+  subject_id as id, subject_id, subject_kind, label, department_id, connector_id, lat, lng,
+  accuracy_m, heading, recorded_at`;
+
+/** Who sees a row of `positions`. */
+export function positionVisibleTo(viewer: Viewer): Sql {
+  if (!isStaff(viewer)) return sql`false`;
+  return sql`(positions.audiences && ${audiencesOf(viewer)})`;
+}
+
+export function listVisiblePositions(
+  db: Queryable,
+  viewer: Viewer,
+  query: ListQuery,
+): Promise<LivePosition[]> {
+  return db.all(sql`
+    select * from (select ${positionColumns} from positions where ${positionVisibleTo(viewer)}) seen
+    where ${pageById(query)}`);
+}
+
+export function findPositions(db: Queryable, subjectIds: string[]): Promise<LivePosition[]> {
+  return db.all(sql`select ${positionColumns} from positions where subject_id = any(${subjectIds})`);
+}
+
+/** Those of the users who share their location. None can stop until the transaction ends. */
+export function lockSharingUsers(tx: Transaction, ids: string[]): Promise<StaffUser[]> {
+  return tx.all(sql`
+    select ${userColumns} from users
+    where id = any(${ids}) and share_location and active and department_id is not null
+    order by id for share`);
+}
