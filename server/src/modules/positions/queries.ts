@@ -30,7 +30,9 @@ export function listVisiblePositions(
 }
 
 export function findPositions(db: Queryable, subjectIds: string[]): Promise<LivePosition[]> {
-  return db.all(sql`select ${positionColumns} from positions where subject_id = any(${subjectIds})`);
+  return db.all(
+    sql`select ${positionColumns} from positions where subject_id = any(${subjectIds})`,
+  );
 }
 
 /** Those of the users who share their location. None can stop until the transaction ends. */
