@@ -1,4 +1,5 @@
 import { migrate } from '@muster/server/database/migrate';
+import { createGorushSender } from '@muster/server/modules/push/gorush';
 import { runProgram } from '@muster/server/runProgram';
 import { spawn, type ChildProcess } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
@@ -48,6 +49,7 @@ await runProgram(async () => {
       mailer: {
         send: async ({ to, text }) => console.log(`Mail to ${to}: ${text.split('\n')[0]}`),
       },
+      createPushSender: createGorushSender,
       logLevel: 'warn',
     },
   );

@@ -4,6 +4,7 @@ import type { Mail } from '@muster/server/mail';
 import { startSession } from '@muster/server/modules/auth/sessions';
 import sql, { raw } from 'sql-template-tag';
 import { z } from 'zod';
+import type { SentPush } from '../server/recordingPushSender';
 import { fillDemoTown } from '../town/seed';
 import { seedEmptyTown } from '../town/town';
 import { dropJobs, finishDueJobs, hastenJobs } from './jobQueue';
@@ -11,6 +12,11 @@ import { dropJobs, finishDueJobs, hastenJobs } from './jobQueue';
 export interface Recordings {
   clockOffsetMs: number;
   mails: Mail[];
+  pushes: SentPush[];
+}
+
+export function noRecordings(): Recordings {
+  return { clockOffsetMs: 0, mails: [], pushes: [] };
 }
 
 const KEPT_TABLES = ['migrations', 'spatial_ref_sys', 'changes', 'change_counter'];
@@ -43,7 +49,7 @@ export function registerControls(app: App, context: Context, recordings: Recordi
   control('reset', z.object({ demo: z.boolean() }), async ({ demo }) => {
     await dropJobs(db);
     await db.transaction(emptyTables);
-    Object.assign(recordings, { clockOffsetMs: 0, mails: [] } satisfies Recordings);
+    Object.assign(recordings, noRecordings());
     return db.transaction(async (tx) => {
       const town = await seedEmptyTown(tx);
       if (demo) await fillDemoTown(tx, town, context);

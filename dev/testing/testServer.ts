@@ -1,6 +1,8 @@
 import type { App, Context } from '@muster/server/context';
+import { createGorushSender } from '@muster/server/modules/push/gorush';
 import { buildDevApp } from '../server/devApp';
-import { registerControls, type Recordings } from './controls';
+import { createRecordingPushSender } from '../server/recordingPushSender';
+import { noRecordings, registerControls } from './controls';
 import { createTestDatabase } from './testDatabase';
 
 export interface TestServer {
@@ -13,12 +15,15 @@ export interface TestServer {
 /** The real server on loopback and a fresh database, with the controls that `World` uses. */
 export async function startTestServer(settings: NodeJS.Dict<string> = {}): Promise<TestServer> {
   const database = await createTestDatabase();
-  const recordings: Recordings = { clockOffsetMs: 0, mails: [] };
+  const recordings = noRecordings();
   const { app, context } = await buildDevApp(
     { ...settings, DATABASE_URL: database.url },
     {
       clock: { now: () => new Date(Date.now() + recordings.clockOffsetMs) },
       mailer: { send: async (mail) => void recordings.mails.push(mail) },
+      createPushSender: (db, given) =>
+        createGorushSender(db, given) ??
+        createRecordingPushSender((push) => recordings.pushes.push(push)),
       logLevel: 'error',
     },
   );

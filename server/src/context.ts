@@ -4,6 +4,7 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { Clock, Database } from './database/transaction';
 import type { JobRunner } from './jobs';
 import type { Mailer } from './mail';
+import type { PushSender } from './modules/push/sender';
 import type { Reactions } from './reactions';
 import type { Realtime } from './realtime/realtime';
 import type { Settings } from './settings';
@@ -21,6 +22,8 @@ export interface Dependencies {
   settings: Settings;
   clock: Clock;
   mailer: Mailer;
+  /** Gives null when there is nowhere to push to. */
+  createPushSender: (db: Database, settings: Settings) => PushSender | null;
   logLevel: 'info' | 'warn' | 'error';
 }
 

@@ -1,6 +1,7 @@
 import { buildApp } from './app';
 import { migrate } from './database/migrate';
 import { createSmtpMailer } from './mail';
+import { createGorushSender } from './modules/push/gorush';
 import { runProgram } from './runProgram';
 import { readSettings } from './settings';
 
@@ -12,6 +13,7 @@ await runProgram(async () => {
     settings,
     clock: { now: () => new Date() },
     mailer: createSmtpMailer(settings),
+    createPushSender: createGorushSender,
     logLevel: 'info',
   });
   await app.listen({ host: settings.HOST, port: settings.PORT });

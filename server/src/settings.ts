@@ -21,6 +21,8 @@ const settingsSchema = z.object({
   TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
   CONNECTOR_ALLOWED_HOSTS: commaList,
   PUSH_GATEWAY_URL: z.url('must be an address').optional(),
+  /** The iOS app's bundle identifier. */
+  PUSH_IOS_TOPIC: z.string().default('app.muster.field'),
   TURN_URLS: commaList,
   TURN_SECRET: z.string().optional(),
   MEDIA_RELAY_URL: z.url('must be an address').optional(),

@@ -1,0 +1,126 @@
+import type { User } from '@muster/domain/accounts/user';
+import {
+  ALERT_LIFE_MS,
+  alertReadingRecords,
+  alertRecords,
+  newAlertEvent,
+  type Alert,
+  type AlertKind,
+  type AlertReading,
+  type AlertText,
+  type NewAlertReading,
+} from '@muster/domain/alerts/alert';
+import { pushDataOf } from '@muster/domain/alerts/push';
+import type { LatLng } from '@muster/domain/geometry/schema';
+import { toList, type List, type ListQuery } from '@muster/domain/input/list';
+import type { Translated } from '@muster/domain/language';
+import { audience, type Audience } from '@muster/domain/sync/audience';
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../../context';
+import type { Queryable } from '../../database/database';
+import type { Transaction } from '../../database/transaction';
+import { enqueue, type Job } from '../../jobs';
+import { publishTo, unpublish } from '../feed/publish';
+import { sendPush } from '../push/service';
+import {
+  deleteAlertsBefore,
+  deleteReadingsBefore,
+  findAlerts,
+  insertReading,
+  listAlertsOf,
+  type AlertRow,
+} from './queries';
+import { storeAlerts } from './store';
+
+export interface NewAlert {
+  /** Raising an id again rewords that alert and sounds it anew. */
+  id?: string;
+  kind: AlertKind;
+  to: Audience[];
+  text: Translated<AlertText>;
+  refId?: string;
+  link?: string;
+  place?: LatLng | null;
+  urgent?: boolean;
+}
+
+interface Announcement {
+  ids: string[];
+  push: boolean;
+}
+
+export const announceAlertsJob: Job<Announcement> = { name: 'announce_alerts' };
+
+function toRow(alert: NewAlert, now: Date): AlertRow {
+  return {
+    id: alert.id ?? randomUUID(),
+    kind: alert.kind,
+    text: alert.text,
+    lat: alert.place?.lat ?? null,
+    lng: alert.place?.lng ?? null,
+    refId: alert.refId ?? null,
+    link: alert.link ?? null,
+    urgent: alert.urgent ?? false,
+    audiences: [...new Set(alert.to)],
+    createdAt: now.toISOString(),
+  };
+}
+
+/** Puts alerts in their recipients' feeds and, once the transaction commits, pushes them. */
+export async function raiseAlerts(
+  tx: Transaction,
+  alerts: NewAlert[],
+  { push = true } = {},
+): Promise<void> {
+  if (alerts.length === 0) return;
+  const rows = alerts.map((alert) => toRow(alert, tx.now));
+  await storeAlerts(tx, rows);
+  await enqueue(tx, announceAlertsJob, { ids: rows.map(({ id }) => id), push });
+}
+
+export function raiseAlert(tx: Transaction, alert: NewAlert): Promise<void> {
+  return raiseAlerts(tx, [alert]);
+}
+
+export async function announceAlerts(
+  { db, realtime }: Context,
+  { ids, push }: Announcement,
+): Promise<void> {
+  await db.transaction(async (tx) => {
+    for (const { audiences, ...alert } of await findAlerts(tx, ids)) {
+      realtime.emit(audiences, newAlertEvent, { ...alert, ...alert.text.en, readBy: [] });
+      if (push) await sendPush(tx, { to: audiences, text: alert.text, ...pushDataOf(alert) });
+    }
+  });
+}
+
+export async function listAlerts(
+  db: Queryable,
+  user: User,
+  query: ListQuery,
+): Promise<List<Alert>> {
+  const alerts = (await listAlertsOf(db, user, query)).map(({ isRead, ...alert }) => ({
+    ...alert,
+    ...alert.text[user.language],
+    readBy: isRead ? [user.id] : [],
+  }));
+  return toList(alerts, query.limit);
+}
+
+export async function markRead(
+  tx: Transaction,
+  user: User,
+  { id = randomUUID(), alertIds }: NewAlertReading,
+): Promise<AlertReading> {
+  const reading = { id, alertIds };
+  if (await insertReading(tx, user.id, reading)) {
+    await publishTo(tx, alertReadingRecords, reading, [audience.user(user.id)]);
+  }
+  return reading;
+}
+
+export async function pruneAlerts(tx: Transaction): Promise<void> {
+  const cutoff = new Date(tx.now.getTime() - ALERT_LIFE_MS);
+  await unpublish(tx, alertRecords, await deleteAlertsBefore(tx, cutoff));
+  await unpublish(tx, alertReadingRecords, await deleteReadingsBefore(tx, cutoff));
+}

@@ -1,0 +1,73 @@
+import type { User } from '@muster/domain/accounts/user';
+import type { WholeObject } from '@muster/domain/objects/mapObject';
+import { viewsOf } from '@muster/domain/objects/visibility';
+import { audience, audiencesOf, type Audience } from '@muster/domain/sync/audience';
+import type { Transaction } from '../../database/transaction';
+import type { Revision } from '../objects/store';
+import { findRecipients } from '../push/queries';
+import { lockAlertsAbout, lockAlertsFor, type AlertRow } from './queries';
+import { storeAlerts } from './store';
+
+function takeFrom(tx: Transaction, alerts: AlertRow[], losers: Audience[]): Promise<void> {
+  const lost = new Set(losers);
+  const narrowed = alerts.map((alert) => ({
+    ...alert,
+    audiences: alert.audiences.filter((name) => !lost.has(name)),
+  }));
+  return storeAlerts(tx, narrowed);
+}
+
+function recipientsOf(alerts: AlertRow[]): Audience[] {
+  return alerts.flatMap(({ audiences }) => audiences);
+}
+
+/** Takes back every alert about these records. */
+export async function withdrawAlerts(tx: Transaction, refIds: string[]): Promise<void> {
+  const alerts = await lockAlertsAbout(tx, refIds);
+  await takeFrom(tx, alerts, recipientsOf(alerts));
+}
+
+/** Takes the alerts about a record from each audience with a member who is not among its viewers. */
+export async function restrictAlerts(
+  tx: Transaction,
+  refId: string,
+  viewers: Audience[],
+): Promise<void> {
+  const alerts = await lockAlertsAbout(tx, [refId]);
+  const memberships = (await findRecipients(tx, recipientsOf(alerts))).map(audiencesOf);
+  const maySee = (held: Audience[]): boolean => held.some((name) => viewers.includes(name));
+  const ofViewers = new Set([...viewers, ...memberships.filter(maySee).flat()]);
+  const ofOthers = new Set(memberships.filter((held) => !maySee(held)).flat());
+  const losers = recipientsOf(alerts).filter((name) => ofOthers.has(name) || !ofViewers.has(name));
+  await takeFrom(tx, alerts, losers);
+}
+
+function viewersOf(object: WholeObject | null): Audience[] {
+  return object ? viewsOf(object).flatMap(({ audiences }) => audiences) : [];
+}
+
+export async function followObjectAccess(tx: Transaction, revisions: Revision[]): Promise<void> {
+  const narrowed = new Map<string, Audience[]>();
+  for (const { before, after } of revisions) {
+    if (!before) continue;
+    const viewers = viewersOf(after);
+    if (viewersOf(before).some((name) => !viewers.includes(name))) narrowed.set(before.id, viewers);
+  }
+  if (narrowed.size === 0) return;
+
+  const alerts = await lockAlertsAbout(tx, [...narrowed.keys()]);
+  const alertedIds = new Set(alerts.map(({ refId }) => refId));
+  for (const [id, viewers] of narrowed) {
+    if (alertedIds.has(id)) await restrictAlerts(tx, id, viewers);
+  }
+}
+
+/** What a member was told in person stays behind when they leave their department. */
+export async function followMembership(
+  tx: Transaction,
+  { before, after }: { before: User; after: User },
+): Promise<void> {
+  if (!before.departmentId || before.departmentId === after.departmentId) return;
+  const leaver = audience.user(after.id);
+  await takeFrom(tx, await lockAlertsFor(tx, leaver), [leaver]);
+}
