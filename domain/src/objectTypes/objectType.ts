@@ -11,7 +11,7 @@ export const objectTypeSchema = z.object({
   id: idSchema,
   departmentId: idSchema,
   name: nameSchema,
-  /** A Phosphor name. One that the phone does not bundle is drawn as a map pin. */
+  /** An uploaded icon's id, or a Phosphor name. A name that the phone lacks is drawn as a pin. */
   iconKey: z.string().regex(/^[a-z0-9-]{1,60}$/, 'Choose an icon.'),
   color: z.string().regex(/^#[0-9a-fA-F]{6}$/, 'Use a colour like #0B6E8A.'),
   /** Objects of a type in the hazard category start as hazards. */
@@ -37,5 +37,10 @@ export const newObjectTypeSchema = objectTypeSchema
     residentsMayReport: z.boolean().default(false),
   });
 export type NewObjectType = z.infer<typeof newObjectTypeSchema>;
+
+export const objectTypeChangeSchema = objectTypeSchema
+  .omit({ id: true, departmentId: true })
+  .partial();
+export type ObjectTypeChange = z.infer<typeof objectTypeChangeSchema>;
 
 export const objectTypeRecords: RecordKind<ObjectType> = { name: 'objectType' };

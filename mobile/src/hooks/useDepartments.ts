@@ -1,3 +1,4 @@
+import { agreementRecords, partiesOf } from '@muster/domain/organizations/agreement';
 import { departmentRecords, type Department } from '@muster/domain/organizations/department';
 import { organizationRecords } from '@muster/domain/organizations/organization';
 import { useMemo } from 'react';
@@ -24,11 +25,12 @@ export function useDepartmentName(): (id: string | null | undefined) => string {
 export function usePartnerDepartments(): Department[] {
   const { orgId, departmentId } = useMe();
   const departments = useRecords(departmentRecords);
-  return useMemo(
-    () =>
-      departments
-        .filter((department) => department.orgId === orgId && department.id !== departmentId)
-        .sort((a, b) => a.name.localeCompare(b.name)),
-    [departments, orgId, departmentId],
-  );
+  const agreements = useRecords(agreementRecords);
+  return useMemo(() => {
+    const agreedIds = agreements.filter(({ state }) => state === 'active').flatMap(partiesOf);
+    return departments
+      .filter((department) => department.orgId === orgId || agreedIds.includes(department.id))
+      .filter((department) => department.id !== departmentId)
+      .sort((a, b) => a.name.localeCompare(b.name));
+  }, [departments, agreements, orgId, departmentId]);
 }

@@ -1,20 +1,37 @@
 import type { User } from '@muster/domain/accounts/user';
+import { idSchema } from '@muster/domain/input/fields';
 import {
   objectTypeRecords,
   type NewObjectType,
   type ObjectType,
+  type ObjectTypeChange,
 } from '@muster/domain/objectTypes/objectType';
 import { audience, type Audience } from '@muster/domain/sync/audience';
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../database/transaction';
-import { idTaken } from '../../refusals';
+import { conflict, idTaken, invalid, notFound } from '../../refusals';
+import { recordAudit } from '../audit/record';
 import { requireAdmin } from '../auth/permissions';
-import { publish } from '../feed/publish';
-import { addShownTo, findObjectType, insertObjectType, type StoredType } from './queries';
+import { publish, unpublish } from '../feed/publish';
+import { findIcon } from '../icons/queries';
+import { findDepartments } from '../organizations/queries';
+import {
+  addShownTo,
+  deleteUnusedType,
+  findObjectType,
+  insertObjectType,
+  lockObjectType,
+  removeShownTo,
+  updateObjectType,
+  type StoredType,
+} from './queries';
 
 async function publishType(tx: Transaction, { shownTo, ...type }: StoredType): Promise<void> {
   const audiences = [audience.department(type.departmentId), ...shownTo];
-  if (type.residentsMayReport) audiences.push(audience.everyone);
+  if (type.residentsMayReport && !type.archived) {
+    const owners = await findDepartments(tx, [type.departmentId]);
+    audiences.push(...owners.map(({ orgId }) => audience.community(orgId)));
+  }
   const views = [{ audiences, record: type }];
   await publish(tx, objectTypeRecords, [{ id: type.id, views, urgent: true }]);
 }
@@ -29,16 +46,66 @@ export async function revealType(
   if (type) await publishType(tx, type);
 }
 
+export async function concealTypes(
+  tx: Transaction,
+  departmentId: string,
+  from: Audience,
+): Promise<void> {
+  for (const type of await removeShownTo(tx, departmentId, from)) await publishType(tx, type);
+}
+
+async function checkIcon(tx: Transaction, { iconKey, departmentId }: ObjectType): Promise<void> {
+  const isUploaded = idSchema.safeParse(iconKey).success;
+  if (isUploaded && (await findIcon(tx, iconKey))?.departmentId !== departmentId) {
+    throw invalid({ iconKey: 'Choose an icon, or upload yours again.' });
+  }
+}
+
+async function lockOwnType(tx: Transaction, user: User, id: string): Promise<ObjectType> {
+  const type = await lockObjectType(tx, requireAdmin(user).departmentId, id);
+  if (!type) throw notFound('type');
+  return type;
+}
+
 export async function createObjectType(
   tx: Transaction,
   user: User,
   { id = randomUUID(), ...input }: NewObjectType,
 ): Promise<ObjectType> {
   const { departmentId } = requireAdmin(user);
-  const inserted = await insertObjectType(tx, { ...input, id, departmentId, archived: false });
+  const wanted = { ...input, id, departmentId, archived: false };
+  await checkIcon(tx, wanted);
+  const inserted = await insertObjectType(tx, wanted);
   if (inserted) await publishType(tx, inserted);
 
   const type = await findObjectType(tx, id);
   if (type?.departmentId !== departmentId) throw idTaken();
   return type;
+}
+
+/** Objects are left as they are: they keep the values of fields that change or go. */
+export async function changeObjectType(
+  tx: Transaction,
+  user: User,
+  id: string,
+  change: ObjectTypeChange,
+): Promise<ObjectType> {
+  const before = await lockOwnType(tx, user, id);
+  const after = { ...before, ...change };
+  await checkIcon(tx, after);
+  await publishType(tx, await updateObjectType(tx, after));
+  if (after.archived && !before.archived) {
+    const { departmentId, name: subject } = after;
+    await recordAudit(tx, { departmentId, action: 'type_archived', actorId: user.id, subject });
+  }
+  return after;
+}
+
+export async function deleteObjectType(tx: Transaction, user: User, id: string): Promise<void> {
+  const { departmentId, name: subject } = await lockOwnType(tx, user, id);
+  if (!(await deleteUnusedType(tx, id))) {
+    throw conflict('type_in_use', 'This type has been used, so it can only be archived.');
+  }
+  await unpublish(tx, objectTypeRecords, [id]);
+  await recordAudit(tx, { departmentId, action: 'type_deleted', actorId: user.id, subject });
 }

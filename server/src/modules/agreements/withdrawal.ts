@@ -1,0 +1,37 @@
+import { applyChange } from '@muster/domain/objects/editing';
+import sql from 'sql-template-tag';
+import type { Transaction } from '../../database/transaction';
+import { findObjects } from '../objects/queries';
+import { reviseObjects } from '../objects/store';
+import type { Parting } from './partners';
+
+const CHUNK_SIZE = 1000;
+
+export async function withdrawObjects(
+  tx: Transaction,
+  { departmentId, formerPartnerId }: Parting,
+): Promise<void> {
+  const shared = await tx.all<{ id: string }>(sql`
+    select id from objects
+    where owner_dept_id = ${departmentId} and ${formerPartnerId} = any(shared_with)
+    order by id for no key update`);
+  const ids = shared.map(({ id }) => id);
+
+  for (let start = 0; start < ids.length; start += CHUNK_SIZE) {
+    const objects = await findObjects(tx, ids.slice(start, start + CHUNK_SIZE));
+    const revisions = objects.map((before) => {
+      const sharedWith = before.sharedWith.filter((id) => id !== formerPartnerId);
+      return { before, after: applyChange(before, { sharedWith }, tx.now) };
+    });
+    await reviseObjects(tx, null, revisions);
+  }
+
+  // A deleted object is on no phone, but could be restored.
+  await tx.run(sql`
+    update objects set
+      shared_with = array_remove(shared_with, ${formerPartnerId}),
+      visibility = case
+        when visibility = 'shared' and cardinality(shared_with) = 1 then 'department'
+        else visibility end
+    where id = any(${ids}) and deleted_at is not null`);
+}
