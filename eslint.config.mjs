@@ -18,7 +18,7 @@ const MOBILE = banned(
 const IO = banned('^(node:|pg$|axios$|react|expo|socket\\.io)', 'domain/ does no I/O.');
 const MODULES = banned('(^@|\\.\\.)/modules/', 'Shared code never imports a feature module.');
 const NATIVE = banned(
-  '^(@rnmapbox/|@sentry/|@react-native-async-storage/|@react-native-community/|react-native-(webrtc|incall-manager)|expo-(location|task-manager|camera|sensors|video|notifications|secure-store|file-system|image-picker|image-manipulator|document-picker|sharing|speech|keep-awake)($|/))',
+  '^(@rnmapbox/|@sentry/|@react-native-async-storage/|@react-native-community/|@react-native-documents/|react-native-(webrtc|incall-manager)|expo-(location|task-manager|camera|sensors|video|notifications|secure-store|file-system|image-picker|image-manipulator|document-picker|sharing|speech|keep-awake)($|/))',
   'A library with a stand-in is imported only in src/device/.',
 );
 const ALL_ICONS = {

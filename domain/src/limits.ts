@@ -21,6 +21,9 @@ export const limits = {
   choiceCount: 100,
   sharedDepartments: 200,
   cachedObjects: 100_000,
+  attachmentsPerObject: 100,
+  fieldNotesOnPhone: 20,
+  deletionUndoMs: 30 * DAY_MS,
 
   hazardRadiusM: 50_000,
   minAlertRadiusM: 100,
@@ -37,6 +40,15 @@ export const limits = {
   imagePixels: 100_000_000,
   importBytes: 50 * MB,
   importRecords: 250_000,
+  readTimeMs: 2 * MINUTE_MS,
+
+  minPollSec: 15,
+  maxPollSec: 86_400,
+  pollPages: 300,
+  pollTimeMs: 2 * MINUTE_MS,
+  feedRequestTimeMs: 20_000,
+  connectorsPerDepartment: 100,
+  readingRetentionMs: 7 * DAY_MS,
 
   signInCodeLifeMs: 10 * MINUTE_MS,
   signInCodeTries: 5,

@@ -19,7 +19,8 @@ interface JobOptions {
   attempts?: number;
 }
 
-const CONCURRENCY = 8;
+// Most jobs wait on the network, so many run at once.
+const CONCURRENCY = 24;
 
 /** The job exists only if the transaction commits. One that throws is retried with backoff. */
 export async function enqueue<Payload>(

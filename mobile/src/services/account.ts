@@ -5,7 +5,12 @@ import { sessionStore, type SessionState } from '@/store/session';
 import type { Core } from './core';
 import type { Sync } from './sync';
 
-type CleanUp = () => Promise<void> | void;
+interface Wipe {
+  /** Another user is signing in over an expired session, whose unsent work waits on disk. */
+  keepsOutbox: boolean;
+}
+
+type CleanUp = (wipe: Wipe) => Promise<void> | void;
 
 /** Who is signed in, and what becomes of the phone's data when that changes. */
 export class Account {
@@ -40,7 +45,7 @@ export class Account {
 
     await this.wiping;
     const isAnotherUser = this.user?.id !== data.user.id;
-    if (isAnotherUser) await this.forgetUser();
+    if (isAnotherUser) await this.forgetUser({ keepsOutbox: true });
     await tokens.save(data.token);
     await outbox.open(data.user.id);
     this.session.setState({ user: data.user, isExpired: false, needsSetUp: isAnotherUser });
@@ -70,16 +75,16 @@ export class Account {
 
   private async wipe(): Promise<void> {
     const { tokens, outbox } = this.core;
-    await this.forgetUser();
+    await this.forgetUser({ keepsOutbox: false });
     await outbox.remove(outbox.entries.map(({ id }) => id));
     await tokens.retire();
     this.endRetiredSession();
   }
 
-  private async forgetUser(): Promise<void> {
+  private async forgetUser(wipe: Wipe): Promise<void> {
     const { stores, copy } = this.core;
     this.sync.stop();
-    await Promise.allSettled([...this.cleanUps].map(async (cleanUp) => cleanUp()));
+    await Promise.allSettled([...this.cleanUps].map(async (cleanUp) => cleanUp(wipe)));
     await Promise.all([stores.forgetUser(), copy.wipe()]);
   }
 }
