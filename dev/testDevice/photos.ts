@@ -1,7 +1,32 @@
+import type { LocalFile } from '@/device/files/types';
+import type { Permission } from '@/device/permission';
 import type { PhotosAdapter } from '@/device/photos/types';
+import { tinyJpeg } from '../testing/uploads';
+import type { TestFiles } from './files';
 
-export type TestPhotos = PhotosAdapter;
+export interface TestPhotos extends PhotosAdapter {
+  cameraPermission: Permission;
+  /** The next pick never returns, and its photo waits for `recover`, as after a kill on Android. */
+  outliveTheApp: () => void;
+}
 
-export function createTestPhotos(_files: object): TestPhotos {
-  return {};
+/** Each pick gives a small JPEG. */
+export function createTestPhotos(files: TestFiles): TestPhotos {
+  const pending: LocalFile[] = [];
+  let outlivesTheApp = false;
+
+  const photos: TestPhotos = {
+    cameraPermission: 'granted',
+    outliveTheApp: () => void (outlivesTheApp = true),
+    requestCamera: async () => photos.cameraPermission,
+    recover: async () => pending.shift() ?? null,
+    async pick() {
+      const photo = files.put({ name: 'photo.jpg', type: 'image/jpeg', content: tinyJpeg });
+      if (!outlivesTheApp) return photo;
+      outlivesTheApp = false;
+      pending.push(photo);
+      return new Promise(() => {});
+    },
+  };
+  return photos;
 }

@@ -3,6 +3,7 @@ import { audience, audiencesOf, pickView, type Audience, type View } from '../sy
 import type { MapObject, WholeObject } from './mapObject';
 
 export type Sharing = Pick<WholeObject, 'ownerDeptId' | 'visibility' | 'sharedWith'>;
+export type SharingChoice = Omit<Sharing, 'ownerDeptId'>;
 
 /** The owner and the departments it shares with: those who see the whole object. */
 export function insidersOf({ ownerDeptId, sharedWith }: Sharing): Audience[] {

@@ -69,6 +69,10 @@ export async function markDeleted(tx: Transaction, ids: string[]): Promise<void>
   await tx.run(sql`update objects set deleted_at = ${tx.now} where id = any(${ids})`);
 }
 
+export async function unmarkDeleted(tx: Transaction, ids: string[]): Promise<void> {
+  await tx.run(sql`update objects set deleted_at = null where id = any(${ids})`);
+}
+
 /** PostGIS's reason why a shape is invalid, such as an outline that crosses itself. */
 export async function findShapeFault(db: Queryable, geometry: Geometry): Promise<string | null> {
   const { reason } = await db.one<{ reason: string | null }>(sql`

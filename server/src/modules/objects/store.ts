@@ -5,7 +5,7 @@ import type { Transaction } from '../../database/transaction';
 import type { Happening } from '../../reactions';
 import { publish, unpublish } from '../feed/publish';
 import { revealType } from '../objectTypes/service';
-import { insertObjects, markDeleted, updateObjects } from './queries';
+import { insertObjects, markDeleted, unmarkDeleted, updateObjects } from './queries';
 
 // Every write to objects comes through this file, which saves, publishes and announces it.
 // The caller has checked that the write is allowed.
@@ -71,5 +71,19 @@ export async function removeObjects(
   await markDeleted(tx, ids);
   await unpublish(tx, objectRecords, ids);
   const revisions = objects.map((before) => ({ before, after: null }));
+  await tx.announce(objectsChanged, { actor, revisions });
+}
+
+/** Brings deleted objects back as given, with their field notes and attachments. */
+export async function restoreObjects(
+  tx: Transaction,
+  actor: User | null,
+  objects: WholeObject[],
+): Promise<void> {
+  const ids = objects.map(({ id }) => id);
+  await unmarkDeleted(tx, ids);
+  await updateObjects(tx, objects);
+  await publishObjects(tx, objects);
+  const revisions = objects.map((after) => ({ before: null, after }));
   await tx.announce(objectsChanged, { actor, revisions });
 }

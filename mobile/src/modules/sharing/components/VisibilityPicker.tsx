@@ -1,0 +1,87 @@
+import type { Visibility } from '@muster/domain/objects/mapObject';
+import type { SharingChoice } from '@muster/domain/objects/visibility';
+import { useState, type ReactElement } from 'react';
+import { Group } from '@/components/layouts/Group';
+import { Chips } from '@/components/ui/Chips';
+import { ChoiceCard } from '@/components/ui/ChoiceCard';
+import { Field } from '@/components/ui/Field';
+import { CheckIcon, PlusIcon } from '@/components/ui/icons';
+import { Text } from '@/components/ui/Text';
+import { t } from '@/configs/translations';
+import { useDepartmentName, usePartnerDepartments } from '@/hooks/useDepartments';
+import { useMe } from '@/hooks/useMe';
+import { toggled } from '@/utils/toggled';
+import { VISIBILITY_ICONS } from '../visibilityIcons';
+
+interface Props {
+  value: SharingChoice;
+  onChange: (value: SharingChoice) => void;
+  error?: string;
+  /** Shows the departments at once. Otherwise they unfold when a card is tapped. */
+  unfolded?: boolean;
+}
+
+/** Who may see something that the user's own department owns. */
+export function VisibilityPicker({ value, onChange, error, unfolded }: Props): ReactElement {
+  const { visibility, sharedWith } = value;
+  const { departmentId } = useMe();
+  const nameOf = useDepartmentName();
+  const partnerIds = usePartnerDepartments().map(({ id }) => id);
+  const [wasTapped, setTapped] = useState(false);
+  // One that is no longer a partner stays listed, so that it can be taken off.
+  const offeredIds = [...new Set([...partnerIds, ...sharedWith])];
+  const hasPartners = offeredIds.length > 0;
+  const isUnfolded = hasPartners && (unfolded || wasTapped || !!error);
+  const chosenNames = visibility === 'shared' && sharedWith.map(nameOf).sort().join(', ');
+
+  function card(choice: Visibility, detail: string): ReactElement {
+    return (
+      <ChoiceCard
+        icon={VISIBILITY_ICONS[choice]}
+        title={t(`sharing.${choice}`)}
+        detail={detail}
+        checked={choice === visibility}
+        disabled={choice === 'shared' && !hasPartners}
+        onPress={() => {
+          setTapped(true);
+          onChange({ visibility: choice, sharedWith: choice === 'department' ? [] : sharedWith });
+        }}
+      />
+    );
+  }
+
+  const departments = (
+    <Chips
+      role="checkbox"
+      options={offeredIds.map((id) => ({
+        value: id,
+        label: nameOf(id),
+        icon: sharedWith.includes(id) ? CheckIcon : PlusIcon,
+      }))}
+      chosen={sharedWith}
+      onPress={(id) => onChange({ visibility, sharedWith: toggled(sharedWith, id) })}
+    />
+  );
+
+  return (
+    <Field label={t('sharing.whoCanSee')} error={error}>
+      <Group>
+        {card('department', t('sharing.only', { department: nameOf(departmentId) }))}
+        {card(
+          'shared',
+          chosenNames || t(hasPartners ? 'sharing.chooseDepartments' : 'sharing.noPartners'),
+        )}
+        {isUnfolded && visibility === 'shared' && departments}
+        {card('public', t('sharing.everyone'))}
+        {isUnfolded && visibility === 'public' && (
+          <>
+            <Text variant="detail" color="muted">
+              {t('sharing.seeEverything')}
+            </Text>
+            {departments}
+          </>
+        )}
+      </Group>
+    </Field>
+  );
+}
