@@ -1,0 +1,37 @@
+import type { MapObject } from '@muster/domain/objects/mapObject';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { ClockIcon, WarningIcon } from '@/components/ui/icons';
+import { Pill, PillRow } from '@/components/ui/Pill';
+import { Row } from '@/components/ui/Row';
+import { t } from '@/configs/translations';
+import type { Local } from '@/store/records';
+import { useObjectSummary } from '../hooks/useObjectSummary';
+import { ObjectTile } from './ObjectTile';
+
+interface Props {
+  object: Local<MapObject>;
+  trailing?: ReactNode;
+  /** By default the row opens the object's detail. */
+  onPress?: () => void;
+}
+
+export function ObjectRow({ object, trailing, onPress }: Props): ReactElement {
+  const { id, title, isHazard, pendingLocal } = object;
+  return (
+    <Row
+      leading={<ObjectTile object={object} />}
+      title={title}
+      detail={useObjectSummary(object)}
+      trailing={trailing}
+      onPress={onPress ?? (() => router.push(`/objects/${id}`))}
+    >
+      {(isHazard || pendingLocal) && (
+        <PillRow>
+          {isHazard && <Pill tone="danger" icon={WarningIcon} label={t('objects.hazard')} />}
+          {pendingLocal && <Pill tone="pending" icon={ClockIcon} label={t('common.pending')} />}
+        </PillRow>
+      )}
+    </Row>
+  );
+}
