@@ -16,10 +16,15 @@ export interface Revision {
   after: WholeObject | null;
 }
 
-/** `actor` is null when the server itself made the change. */
-export const objectsChanged: Happening<{ actor: User | null; revisions: Revision[] }> = {
-  name: 'objects changed',
-};
+export interface ObjectsChanged {
+  /** Null when the server itself made the change. */
+  actor: User | null;
+  revisions: Revision[];
+  /** The objects are news to nobody, as those of an import are. */
+  quiet?: boolean;
+}
+
+export const objectsChanged: Happening<ObjectsChanged> = { name: 'objects changed' };
 
 async function publishObjects(tx: Transaction, objects: WholeObject[]): Promise<void> {
   const publications = objects.map((object) => ({
@@ -42,12 +47,13 @@ export async function addObjects(
   tx: Transaction,
   actor: User | null,
   objects: WholeObject[],
+  { quiet }: Pick<ObjectsChanged, 'quiet'> = {},
 ): Promise<WholeObject[]> {
   const newIds = await insertObjects(tx, objects);
   const added = objects.filter(({ id }) => newIds.has(id));
   await publishObjects(tx, added);
   const revisions = added.map((after) => ({ before: null, after }));
-  await tx.announce(objectsChanged, { actor, revisions });
+  await tx.announce(objectsChanged, { actor, revisions, quiet });
   return added;
 }
 
