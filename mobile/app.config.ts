@@ -41,6 +41,8 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    permissions: ['VIBRATE', 'RECEIVE_BOOT_COMPLETED'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: OLIVE },
   },
   plugins: [
@@ -48,6 +50,10 @@ const config: ExpoConfig = {
     'expo-localization',
     '@rnmapbox/maps',
     '@sentry/react-native',
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: OLIVE, defaultChannel: 'updates' },
+    ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',

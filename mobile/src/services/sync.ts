@@ -9,6 +9,10 @@ export class Sync {
 
   constructor(private readonly core: Core) {}
 
+  get isRunning(): boolean {
+    return this.running !== undefined;
+  }
+
   start(): void {
     if (this.running) return;
     this.core.stores.get(connectionStore).setState({ status: 'connecting' });

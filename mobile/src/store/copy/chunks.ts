@@ -62,8 +62,11 @@ export class Chunks {
     const chunk = this.chunkAt(shelf, number);
     const records = JSON.parse(json) as SyncedRecord[];
     for (const record of records) {
-      // A save that was cut short can leave a moved record in two chunks.
-      this.remove(record.id);
+      // A moved record can be left in two chunks. The first shelf loads first, and its version stands.
+      if (this.chunkById.has(record.id)) {
+        this.onChanged(chunk);
+        continue;
+      }
       chunk.records.set(record.id, record);
       this.chunkById.set(record.id, chunk);
     }
