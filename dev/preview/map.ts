@@ -1,3 +1,0 @@
-import type { MapAdapter } from '@/device/map/types';
-
-export const previewMap: MapAdapter = {};

@@ -1,7 +1,0 @@
-import type { MapAdapter } from '@/device/map/types';
-
-export type TestMap = MapAdapter;
-
-export function createTestMap(): TestMap {
-  return {};
-}

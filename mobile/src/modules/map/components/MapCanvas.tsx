@@ -1,0 +1,98 @@
+import type { Geometry, LatLng } from '@muster/domain/geometry/schema';
+import { project, unproject, viewportOf } from '@muster/domain/map/viewport';
+import {
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { View } from 'react-native';
+import type { MapViewHandle, MapViewProps } from '@/device/map/types';
+import { useServices } from '@/hooks/useServices';
+import { useSetStored } from '@/hooks/useStored';
+import { spacing, themed } from '@/styles/theme';
+import { useBaseStyle } from '../hooks/useBaseStyle';
+import { useCamera } from '../hooks/useCamera';
+import { CanvasContext, ViewportContext, type MapHandle } from '../hooks/useCanvas';
+import { useMapImages } from '../hooks/useMapImages';
+import { useMarkerTaps } from '../hooks/useMarkerTaps';
+import { baseMapStore } from '../stores';
+import { NoMap } from './NoMap';
+import { SpotDrawer } from './SpotDrawer';
+
+export type { MapHandle };
+
+interface Props {
+  ref?: Ref<MapHandle>;
+  /** What it shows first. Without it, the map starts where the home map is. */
+  fit?: Geometry | null;
+  /** False makes it a picture, which a page can scroll past. */
+  interactive?: boolean;
+  /** Sends taps on markers and shapes to `onPress` too, as a drawing tool needs. */
+  capturesTaps?: boolean;
+  creditsAt?: MapViewProps['creditsAt'];
+  onPress?: (place: LatLng, zoom: number) => void;
+  onLongPress?: (place: LatLng) => void;
+  /** `MapSource`s and `MapMarkers`. */
+  children?: ReactNode;
+}
+
+const CORNER = { left: spacing.sm, bottom: spacing.sm };
+
+/** A map that was panned around the world reports longitudes past 180. */
+function wrapped(place: LatLng): LatLng {
+  return Math.abs(place.lng) > 180 ? unproject(project(place)) : place;
+}
+
+/** The base map, filling its parent. */
+export function MapCanvas({ ref, ...props }: Props): ReactElement {
+  const { fit, interactive = true, capturesTaps = false, creditsAt = CORNER } = props;
+  const styles = useStyles();
+  const { map } = useServices().device;
+  const view = useRef<MapViewHandle>(null);
+  const { camera, size, handle, onMove, onResize } = useCamera(view, fit);
+  const { taps, spot, closeSpot } = useMarkerTaps(handle);
+  const { style, isDark } = useBaseStyle();
+  const images = useMapImages();
+  const setBaseMap = useSetStored(baseMapStore);
+
+  useImperativeHandle(ref, () => handle, [handle]);
+  const viewport = useMemo(() => viewportOf(camera, size), [camera, size]);
+  const canvas = useMemo(
+    () => ({ ...handle, ...taps, isDark, capturesTaps }),
+    [handle, taps, isDark, capturesTaps],
+  );
+
+  if (!map.isAvailable) return <NoMap />;
+  return (
+    <View
+      style={[styles.canvas, !interactive && styles.still]}
+      onLayout={({ nativeEvent }) => onResize(nativeEvent.layout)}
+    >
+      <map.View
+        ref={view}
+        initialCamera={camera}
+        baseStyle={style}
+        images={images}
+        interactive={interactive}
+        creditsAt={creditsAt}
+        onMove={onMove}
+        onPress={(place) => props.onPress?.(wrapped(place), handle.camera().zoom)}
+        onLongPress={(place) => props.onLongPress?.(wrapped(place))}
+        onStyleFailed={() => setBaseMap({ hasFailed: true })}
+      >
+        <CanvasContext value={canvas}>
+          <ViewportContext value={viewport}>{props.children}</ViewportContext>
+        </CanvasContext>
+      </map.View>
+      {spot && <SpotDrawer entries={spot} onClose={closeSpot} />}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  canvas: { flex: 1, overflow: 'hidden', backgroundColor: colors.tile },
+  still: { pointerEvents: 'none' },
+}));

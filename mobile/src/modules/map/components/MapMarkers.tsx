@@ -1,0 +1,48 @@
+import { metresBetween } from '@muster/domain/geometry/distance';
+import type { LatLng } from '@muster/domain/geometry/schema';
+import type { Feature } from 'geojson';
+import { useCallback, useEffect, useMemo, type ReactElement } from 'react';
+import type { MapLevel } from '@/device/map/types';
+import { collection } from '../drawing/geoJson';
+import { markerFeature, markerLayers, type Marker } from '../drawing/marker';
+import { useCanvas } from '../hooks/useCanvas';
+import { MapSource } from './MapSource';
+
+interface Props {
+  id: string;
+  level: MapLevel;
+  /** Keep the array the same until a marker changes. */
+  markers: readonly Marker[];
+  onPress?: (id: string) => void;
+}
+
+export function MapMarkers({ id, level, markers, onPress }: Props): ReactElement {
+  const { isDark, addMarkers, pressMarker } = useCanvas();
+  const data = useMemo(() => collection(markers.map(markerFeature)), [markers]);
+
+  useEffect(
+    () => onPress && addMarkers({ markers, open: onPress }),
+    [addMarkers, markers, onPress],
+  );
+
+  const pressNearest = useCallback(
+    (features: Feature[], place: LatLng) => {
+      const touchedIds = new Set(features.map(({ properties }) => properties?.id));
+      const [nearest] = markers
+        .filter((marker) => touchedIds.has(marker.id))
+        .sort((a, b) => metresBetween(place, a) - metresBetween(place, b));
+      if (nearest) pressMarker(nearest);
+    },
+    [markers, pressMarker],
+  );
+
+  return (
+    <MapSource
+      id={id}
+      level={level}
+      data={data}
+      layers={isDark ? markerLayers.onDark : markerLayers.onLight}
+      onPress={onPress && pressNearest}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { toLatLng, toPosition } from '@muster/domain/geometry/distance';
+import type { LatLng } from '@muster/domain/geometry/schema';
+import {
+  withCorner,
+  withCornerMoved,
+  withKind,
+  withoutCorner,
+  type Sketch,
+  type SketchKind,
+} from '@muster/domain/geometry/sketch';
+import { pointsBetween } from '@muster/domain/map/viewport';
+import { useState } from 'react';
+
+const CORNER_REACH_POINTS = 20;
+
+export interface Sketching {
+  sketch: Sketch;
+  /** The corner that was picked up, which the next tap puts down. */
+  heldIndex: number | null;
+  canUndo: boolean;
+  tap: (place: LatLng, zoom: number) => void;
+  /** Moves the held corner there, or else adds one. */
+  put: (place: LatLng) => void;
+  removeHeld: () => void;
+  setKind: (kind: SketchKind) => void;
+  clear: () => void;
+  undo: () => void;
+}
+
+/** Drawing by taps alone, which works with one gloved hand and never fights the map's panning. */
+export function useSketching(sketch: Sketch, onChange: (sketch: Sketch) => void): Sketching {
+  const [history, setHistory] = useState<Sketch[]>([]);
+  const [heldIndex, setHeldIndex] = useState<number | null>(null);
+
+  function change(changed: Sketch): void {
+    setHistory([...history, sketch]);
+    setHeldIndex(null);
+    onChange(changed);
+  }
+
+  function put(place: LatLng): void {
+    const corner = toPosition(place);
+    change(
+      heldIndex === null ? withCorner(sketch, corner) : withCornerMoved(sketch, heldIndex, corner),
+    );
+  }
+
+  function tap(place: LatLng, zoom: number): void {
+    const gaps = sketch.corners.map((corner) => pointsBetween(place, toLatLng(corner), zoom));
+    const smallestGap = Math.min(...gaps);
+    if (sketch.kind === 'point' || heldIndex !== null || smallestGap > CORNER_REACH_POINTS) put(place);
+    else setHeldIndex(gaps.indexOf(smallestGap));
+  }
+
+  // A restored draft has no history, so there undo takes back the last corner.
+  function undo(): void {
+    setHistory(history.slice(0, -1));
+    setHeldIndex(null);
+    onChange(history.at(-1) ?? withoutCorner(sketch, sketch.corners.length - 1));
+  }
+
+  return {
+    sketch,
+    heldIndex,
+    canUndo: history.length > 0 || (sketch.kind !== 'point' && sketch.corners.length > 0),
+    tap,
+    put,
+    undo,
+    removeHeld: () => heldIndex !== null && change(withoutCorner(sketch, heldIndex)),
+    setKind: (kind) => change(withKind(sketch, kind)),
+    clear: () => change({ ...sketch, corners: [] }),
+  };
+}
