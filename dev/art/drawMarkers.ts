@@ -23,7 +23,8 @@ const RANGE_POINTS = 8;
 const DEEPEST_CUT_POINTS = 1;
 
 const DISC = '<circle cx="22" cy="22" r="15"/>';
-const DIAMOND = '<rect x="7.5" y="7.5" width="29" height="29" rx="5" transform="rotate(45 22 22)"/>';
+const DIAMOND =
+  '<rect x="7.5" y="7.5" width="29" height="29" rx="5" transform="rotate(45 22 22)"/>';
 const SQUARE = '<rect x="5.5" y="5.5" width="33" height="33" rx="9"/>';
 const ARROW = '<path d="M22 17l7 9H15z"/>';
 
@@ -31,7 +32,10 @@ async function glyph(name: string, points: number = 18): Promise<string> {
   const asset = `@phosphor-icons/core/assets/fill/${name}-fill.svg`;
   const svg = await readFile(createRequire(import.meta.url).resolve(asset), 'utf8');
   const offset = (POINTS - points) / 2;
-  return svg.replace('<svg', `<svg x="${offset}" y="${offset}" width="${points}" height="${points}"`);
+  return svg.replace(
+    '<svg',
+    `<svg x="${offset}" y="${offset}" width="${points}" height="${points}"`,
+  );
 }
 
 async function maskOf(content: string): Promise<boolean[]> {

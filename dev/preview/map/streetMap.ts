@@ -58,11 +58,22 @@ const town = collection([
 /** The demo town's streets, in place of Mapbox's tiles. */
 export function streetMap(style: ProviderStyle): StyleSpecification {
   const color = (part: Part): string => COLORS[part][style];
-  const layer = (part: Part, rest: object): LayerSpecification =>
-    ({ id: `base-${part}`, source: 'base-town', filter: ['==', ['get', 'part'], part], ...rest }) as LayerSpecification;
+  const layer = (
+    part: Part,
+    rest: Record<string, unknown> & { type: string },
+  ): LayerSpecification =>
+    ({
+      id: `base-${part}`,
+      source: 'base-town',
+      filter: ['==', ['get', 'part'], part],
+      ...rest,
+    }) as LayerSpecification;
   const filled = (part: Part): LayerSpecification =>
     layer(part, { type: 'fill', paint: { 'fill-color': color(part) } });
-  const pixelsAt = (zoom: number): unknown[] => [zoom, ['*', ['get', 'widthM'], 2 ** (zoom - 15.85)]];
+  const pixelsAt = (zoom: number): unknown[] => [
+    zoom,
+    ['*', ['get', 'widthM'], 2 ** (zoom - 15.85)],
+  ];
   const width = ['interpolate', ['exponential', 2], ['zoom'], ...pixelsAt(8), ...pixelsAt(20)];
   const stroked = (part: Part): LayerSpecification =>
     layer(part, { type: 'line', paint: { 'line-color': color(part), 'line-width': width } });
@@ -87,7 +98,11 @@ export function streetMap(style: ProviderStyle): StyleSpecification {
           'text-font': [fonts.regular],
           'text-size': 11,
         },
-        paint: { 'text-color': color('label'), 'text-halo-color': color('road'), 'text-halo-width': 1 },
+        paint: {
+          'text-color': color('label'),
+          'text-halo-color': color('road'),
+          'text-halo-width': 1,
+        },
       }),
     ],
   };

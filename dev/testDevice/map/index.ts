@@ -77,9 +77,15 @@ export function createTestMap(): TestMap {
     Source,
     camera: () => top().camera,
     baseStyle: () => top().props.baseStyle,
-    features: (sourceId) => sources().filter(({ id }) => id === sourceId).flatMap(featuresOf),
+    features: (sourceId) =>
+      sources()
+        .filter(({ id }) => id === sourceId)
+        .flatMap(featuresOf),
     markers,
-    titles: () => markers().map(({ title }) => title).sort(),
+    titles: () =>
+      markers()
+        .map(({ title }) => title)
+        .sort(),
     clusters: () => drawnWith('count'),
     moveCamera: (change) => act(async () => top().moveTo({ ...top().camera, ...change })),
     tap: (place) => act(async () => top().props.onPress(place)),

@@ -47,7 +47,12 @@ export function DrawnObjects(props: Props): ReactElement {
   return (
     <>
       <MapSource id={`${id}-zones`} level="zones" data={zones} layers={zoneLayers} />
-      <ObjectShapes id={`${id}-shapes`} objects={objects} selectedId={selectedId} onPress={onPress} />
+      <ObjectShapes
+        id={`${id}-shapes`}
+        objects={objects}
+        selectedId={selectedId}
+        onPress={onPress}
+      />
       <MapMarkers id={id} level={level} markers={markers} onPress={onPress} />
     </>
   );

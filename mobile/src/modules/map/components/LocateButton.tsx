@@ -48,7 +48,12 @@ export function LocateButton({ label, onLocate }: Props): ReactElement {
 
   return (
     <>
-      <IconButton floating icon={isAllowed ? GpsFixIcon : GpsSlashIcon} label={label} onPress={press} />
+      <IconButton
+        floating
+        icon={isAllowed ? GpsFixIcon : GpsSlashIcon}
+        label={label}
+        onPress={press}
+      />
       {step === 'explaining' && (
         <LocationDrawer onAsked={() => setStep('waiting')} onClose={() => setStep('idle')} />
       )}

@@ -31,7 +31,11 @@ export function LocationDrawer({ onAsked, onClose }: Props): ReactElement {
       footer={
         <>
           <Button grow variant="outline" label={t('common.notNow')} onPress={onClose} />
-          <Button grow label={t(isDenied ? 'common.openSettings' : 'common.continue')} onPress={ask} />
+          <Button
+            grow
+            label={t(isDenied ? 'common.openSettings' : 'common.continue')}
+            onPress={ask}
+          />
         </>
       }
     >

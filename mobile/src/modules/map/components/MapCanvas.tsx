@@ -1,6 +1,14 @@
-import type { Geometry, LatLng } from '@muster/domain/geometry/schema';
-import { project, unproject, viewportOf } from '@muster/domain/map/viewport';
+import type { LatLng } from '@muster/domain/geometry/schema';
 import {
+  project,
+  unproject,
+  viewportOf,
+  type Camera,
+  type Viewport,
+} from '@muster/domain/map/viewport';
+import {
+  useEffect,
+  useEffectEvent,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -14,7 +22,7 @@ import { useServices } from '@/hooks/useServices';
 import { useSetStored } from '@/hooks/useStored';
 import { spacing, themed } from '@/styles/theme';
 import { useBaseStyle } from '../hooks/useBaseStyle';
-import { useCamera } from '../hooks/useCamera';
+import { useCamera, type FirstView } from '../hooks/useCamera';
 import { CanvasContext, ViewportContext, type MapHandle } from '../hooks/useCanvas';
 import { useMapImages } from '../hooks/useMapImages';
 import { useMarkerTaps } from '../hooks/useMarkerTaps';
@@ -24,10 +32,8 @@ import { SpotDrawer } from './SpotDrawer';
 
 export type { MapHandle };
 
-interface Props {
+interface Props extends FirstView {
   ref?: Ref<MapHandle>;
-  /** What it shows first. Without it, the map starts where the home map is. */
-  fit?: Geometry | null;
   /** False makes it a picture, which a page can scroll past. */
   interactive?: boolean;
   /** Sends taps on markers and shapes to `onPress` too, as a drawing tool needs. */
@@ -35,10 +41,13 @@ interface Props {
   creditsAt?: MapViewProps['creditsAt'];
   onPress?: (place: LatLng, zoom: number) => void;
   onLongPress?: (place: LatLng) => void;
+  /** Called for the first view too. */
+  onRest?: (camera: Camera, viewport: Viewport) => void;
   /** `MapSource`s and `MapMarkers`. */
   children?: ReactNode;
 }
 
+const REST_MS = 300;
 const CORNER = { left: spacing.sm, bottom: spacing.sm };
 
 /** A map that was panned around the world reports longitudes past 180. */
@@ -48,11 +57,11 @@ function wrapped(place: LatLng): LatLng {
 
 /** The base map, filling its parent. */
 export function MapCanvas({ ref, ...props }: Props): ReactElement {
-  const { fit, interactive = true, capturesTaps = false, creditsAt = CORNER } = props;
+  const { interactive = true, capturesTaps = false, creditsAt = CORNER } = props;
   const styles = useStyles();
   const { map } = useServices().device;
   const view = useRef<MapViewHandle>(null);
-  const { camera, size, handle, onMove, onResize } = useCamera(view, fit);
+  const { camera, size, handle, onMove, onResize } = useCamera(view, props);
   const { taps, spot, closeSpot } = useMarkerTaps(handle);
   const { style, isDark } = useBaseStyle();
   const images = useMapImages();
@@ -64,6 +73,12 @@ export function MapCanvas({ ref, ...props }: Props): ReactElement {
     () => ({ ...handle, ...taps, isDark, capturesTaps }),
     [handle, taps, isDark, capturesTaps],
   );
+
+  const reportRest = useEffectEvent(() => props.onRest?.(camera, viewport));
+  useEffect(() => {
+    const timer = setTimeout(() => reportRest(), REST_MS);
+    return () => clearTimeout(timer);
+  }, [viewport]);
 
   if (!map.isAvailable) return <NoMap />;
   return (
@@ -78,7 +93,7 @@ export function MapCanvas({ ref, ...props }: Props): ReactElement {
         images={images}
         interactive={interactive}
         creditsAt={creditsAt}
-        onMove={onMove}
+        onMove={(moved) => onMove({ ...wrapped(moved), zoom: moved.zoom })}
         onPress={(place) => props.onPress?.(wrapped(place), handle.camera().zoom)}
         onLongPress={(place) => props.onLongPress?.(wrapped(place))}
         onStyleFailed={() => setBaseMap({ hasFailed: true })}

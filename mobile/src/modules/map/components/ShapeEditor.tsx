@@ -48,7 +48,13 @@ const PIN = { icon: 'map-pin', color: palette.cluster };
 
 /** A map on which to place a point, or draw a line or an area. It fills its parent. */
 export function ShapeEditor(props: Props): ReactElement {
-  const { value, onChange, kinds = sketchKinds, marker: { icon, color } = PIN, zoneRadiusM } = props;
+  const {
+    value,
+    onChange,
+    kinds = sketchKinds,
+    marker: { icon, color } = PIN,
+    zoneRadiusM,
+  } = props;
   const styles = useStyles();
   const map = useRef<MapHandle>(null);
   const sketching = useSketching(value, onChange);
@@ -60,9 +66,14 @@ export function ShapeEditor(props: Props): ReactElement {
 
   const pins = useMemo(
     () =>
-      value.corners
-        .slice(0, 1)
-        .map((corner) => ({ ...toLatLng(corner), id: 'pin', title: '', icon, color, isSelected: true })),
+      value.corners.slice(0, 1).map((corner) => ({
+        ...toLatLng(corner),
+        id: 'pin',
+        title: '',
+        icon,
+        color,
+        isSelected: true,
+      })),
     [value, icon, color],
   );
   const corners = { type: 'MultiPoint' as const, coordinates: value.corners };
@@ -111,7 +122,12 @@ export function ShapeEditor(props: Props): ReactElement {
             />
           )}
           {sketching.canUndo && (
-            <IconButton floating icon={ArrowUUpLeftIcon} label={t('common.undo')} onPress={sketching.undo} />
+            <IconButton
+              floating
+              icon={ArrowUUpLeftIcon}
+              label={t('common.undo')}
+              onPress={sketching.undo}
+            />
           )}
           <LocateButton
             label={t('map.sketch.useMyPosition')}

@@ -127,7 +127,11 @@ const uploadedIcon: MapLayer = {
   type: 'symbol',
   filter: ['has', 'upload'],
   // Of icons that would overlap, only that of the marker on top is drawn.
-  layout: { 'icon-image': ['get', 'upload'], 'icon-size': size, 'symbol-sort-key': ['-', 0, ['get', 'order']] },
+  layout: {
+    'icon-image': ['get', 'upload'],
+    'icon-size': size,
+    'symbol-sort-key': ['-', 0, ['get', 'order']],
+  },
   paint: { 'icon-opacity': opacity },
 };
 

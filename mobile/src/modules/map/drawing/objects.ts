@@ -49,7 +49,11 @@ export function hazardMarker(hazard: Local<MapObject>, place: LatLng): Marker {
   return { ...marker, icon: 'hazard', color: palette.hazard, label: hazard.title };
 }
 
-export function shapeFeature(object: MapObject, type: ObjectType | undefined, isSelected: boolean): Feature {
+export function shapeFeature(
+  object: MapObject,
+  type: ObjectType | undefined,
+  isSelected: boolean,
+): Feature {
   const color = type?.color ?? palette.unknownType;
   return feature(object.geometry, { id: object.id, color, isSelected });
 }

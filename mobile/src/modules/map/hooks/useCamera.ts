@@ -16,6 +16,12 @@ const GLIDE_MS = 500;
 /** How often a moving map works out anew what it shows. */
 const FOLLOW_MS = 150;
 
+/** What a map shows first. With neither, it starts where the home map is. */
+export interface FirstView {
+  fit?: Geometry | null;
+  start?: Camera | null;
+}
+
 interface CameraControl {
   camera: Camera;
   size: Size;
@@ -28,15 +34,15 @@ function cameraFor(geometry: Geometry, size: Size, framing?: Framing): Camera {
   return cameraShowing(boundsOf(positionsOf(geometry)), size, framing);
 }
 
-/** Steers a map view and follows where it is. It starts on `fit`, or else where the home map is. */
+/** Steers a map view and follows where it is. */
 export function useCamera(
   view: RefObject<MapViewHandle | null>,
-  fit: Geometry | null | undefined,
+  { fit, start }: FirstView,
 ): CameraControl {
   const [size, setSize] = useState<Size>(() => Dimensions.get('window'));
   const firstCamera = useFirstCamera();
   const [camera, setCamera] = useState(() =>
-    fit ? cameraFor(fit, size) : (firstCamera ?? WHOLE_WORLD),
+    fit ? cameraFor(fit, size) : (start ?? firstCamera ?? WHOLE_WORLD),
   );
   const latest = useRef(camera);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);

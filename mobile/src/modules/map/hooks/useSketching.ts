@@ -48,7 +48,8 @@ export function useSketching(sketch: Sketch, onChange: (sketch: Sketch) => void)
   function tap(place: LatLng, zoom: number): void {
     const gaps = sketch.corners.map((corner) => pointsBetween(place, toLatLng(corner), zoom));
     const smallestGap = Math.min(...gaps);
-    if (sketch.kind === 'point' || heldIndex !== null || smallestGap > CORNER_REACH_POINTS) put(place);
+    if (sketch.kind === 'point' || heldIndex !== null || smallestGap > CORNER_REACH_POINTS)
+      put(place);
     else setHeldIndex(gaps.indexOf(smallestGap));
   }
 
