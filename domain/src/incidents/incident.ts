@@ -57,7 +57,7 @@ export const incidentSchema = outlineSchema.extend(insideSchema.partial().shape)
 export type Incident = z.infer<typeof incidentSchema>;
 export type WholeIncident = z.infer<typeof outlineSchema> & z.infer<typeof insideSchema>;
 
-const objectIdsSchema = z.array(idSchema).max(limits.sharedDepartments);
+const objectIdsSchema = z.array(idSchema).max(limits.incidentObjects);
 
 export const newIncidentSchema = basicsSchema.extend({
   id: idSchema.optional(),

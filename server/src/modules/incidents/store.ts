@@ -10,9 +10,20 @@ import { findSharing, insertIncident, updateIncident } from './queries';
 // The caller holds the incident's lock, and has checked that the write is allowed.
 
 /** `before` is null for a new incident. Both hold every link, so neither may go to a phone. */
-export const incidentChanged: Happening<{ before: WholeIncident | null; after: WholeIncident }> = {
-  name: 'incident changed',
-};
+export interface IncidentRevision {
+  before: WholeIncident | null;
+  after: WholeIncident;
+}
+
+export const incidentChanged: Happening<IncidentRevision> = { name: 'incident changed' };
+
+/** Whether the incident's tasks, timeline and roll call now belong on other phones. */
+export function changesReaders({ before, after }: IncidentRevision): boolean {
+  if (!before) return false;
+  return (
+    before.archived !== after.archived || before.departmentIds.join() !== after.departmentIds.join()
+  );
+}
 
 export async function publishIncident(tx: Transaction, incident: WholeIncident): Promise<void> {
   if (incident.archived) return unpublish(tx, incidentRecords, [incident.id]);
@@ -33,8 +44,10 @@ export async function reviseIncident(
   before: WholeIncident,
   change: Partial<Omit<WholeIncident, 'id' | 'participantIds'>>,
 ): Promise<WholeIncident> {
-  const { participants = before.participants } = change;
-  const after = { ...before, ...change, participantIds: participants.map(({ id }) => id) };
+  const changed = { ...before, ...change };
+  const participantIds = changed.participants.map(({ id }) => id);
+  const commanderId = participantIds.find((id) => id === changed.commanderId) ?? null;
+  const after = { ...changed, participantIds, commanderId };
   await updateIncident(tx, after);
   await publishIncident(tx, after);
   await tx.announce(incidentChanged, { before, after });

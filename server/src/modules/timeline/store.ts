@@ -2,14 +2,13 @@ import type { User } from '@muster/domain/accounts/user';
 import { isSeenBy } from '@muster/domain/incidents/access';
 import type { WholeIncident } from '@muster/domain/incidents/incident';
 import { timelineRecords, type TimelineKind } from '@muster/domain/incidents/timeline';
+import { limits } from '@muster/domain/limits';
 import { audience } from '@muster/domain/sync/audience';
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../database/transaction';
 import { publish, unpublish } from '../feed/publish';
 import { lockIncidents } from '../incidents/queries';
 import { findLatestEntries, insertEntry } from './queries';
-
-const ENTRIES_ON_PHONES = 100;
 
 export interface TimelineEvent {
   id?: string;
@@ -33,8 +32,8 @@ export function plausibleTime(tx: Transaction, earliest: string, claimed?: strin
 
 /** Runs after each new entry, so at most one has dropped out of the latest. */
 export async function publishTimeline(tx: Transaction, incident: WholeIncident): Promise<void> {
-  const latest = await findLatestEntries(tx, incident.id, ENTRIES_ON_PHONES + 1);
-  const keptCount = incident.archived ? 0 : ENTRIES_ON_PHONES;
+  const latest = await findLatestEntries(tx, incident.id, limits.timelineEntriesOnPhone + 1);
+  const keptCount = incident.archived ? 0 : limits.timelineEntriesOnPhone;
   const publications = latest.slice(0, keptCount).map(({ sharing, ...record }) => {
     const readerIds = incident.departmentIds.filter((id) => !sharing || isSeenBy(id, sharing));
     return { id: record.id, views: [{ audiences: readerIds.map(audience.department), record }] };

@@ -1,0 +1,55 @@
+import type { User } from '@muster/domain/accounts/user';
+import { takesPart } from '@muster/domain/incidents/access';
+import type { TimelineKind } from '@muster/domain/incidents/timeline';
+import { audience } from '@muster/domain/sync/audience';
+import type { Context } from '../../context';
+import type { Transaction } from '../../database/transaction';
+import { userChanged } from '../accounts/service';
+import { agreementEnded } from '../agreements/partners';
+import { restrictAlerts } from '../alerts/withdrawal';
+import { objectsChanged, type Revision } from '../objects/store';
+import { addTimelineEntry, publishTimeline } from '../timeline/store';
+import { withdrawFormerPartners } from './departments';
+import { followMember } from './participants';
+import { lockIncidentsNaming } from './queries';
+import { archiveIncident, archiveIncidentJob, closeIfStillResolved, closeIncidentJob } from './states';
+import { changesReaders, incidentChanged, publishIncident } from './store';
+
+function eventOf({ before, after }: Revision): { kind: TimelineKind; objectId: string } | null {
+  if (!before) return null;
+  if (!after) return { kind: 'object_deleted', objectId: before.id };
+  return before.isHazard && !after.isHazard ? { kind: 'hazard_cleared', objectId: before.id } : null;
+}
+
+async function followObjects(
+  tx: Transaction,
+  { actor, revisions }: { actor: User | null; revisions: Revision[] },
+): Promise<void> {
+  const ids = revisions.flatMap(({ before, after }) => (after ?? before)?.id ?? []);
+  const events = revisions.flatMap((revision) => eventOf(revision) ?? []);
+
+  for (const incident of await lockIncidentsNaming(tx, ids)) {
+    await publishIncident(tx, incident);
+    await publishTimeline(tx, incident);
+    if (incident.state === 'closed') continue;
+
+    // Who changed an object is its owner's business, unless the owner is on the incident.
+    const knownActor = actor && takesPart(actor, incident) ? actor : null;
+    for (const event of events.filter(({ objectId }) => incident.objectIds.includes(objectId))) {
+      await addTimelineEntry(tx, incident.id, { ...event, actor: knownActor });
+    }
+  }
+}
+
+export function keepIncidentsInStep({ db, jobs, reactions }: Context): void {
+  jobs.handle(closeIncidentJob, (due) => db.transaction((tx) => closeIfStillResolved(tx, due)));
+  jobs.handle(archiveIncidentJob, ({ id }) => db.transaction((tx) => archiveIncident(tx, id)));
+
+  reactions.on(objectsChanged, followObjects);
+  reactions.on(userChanged, (tx, { before, after }) => followMember(tx, before, after));
+  reactions.on(agreementEnded, (tx, { departmentId }) => withdrawFormerPartners(tx, departmentId));
+  reactions.on(incidentChanged, async (tx, revision) => {
+    const { id, departmentIds } = revision.after;
+    if (changesReaders(revision)) await restrictAlerts(tx, id, departmentIds.map(audience.department));
+  });
+}

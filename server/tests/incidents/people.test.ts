@@ -1,0 +1,99 @@
+import { rollCallRecords } from '@muster/domain/incidents/rollCall';
+import { expect, test } from 'vitest';
+import { activeIncident } from '../../../dev/testing/incidents';
+import { copyOf } from '../support/feed';
+import { setUpWorld } from '../support/world';
+
+const world = setUpWorld();
+
+const callRoll = ({ path }) => world.fireDispatch.post(`${path}/roll-calls`);
+const answer = (caller, { incidentId, id }, status) =>
+  caller.put(`/incidents/${incidentId}/roll-calls/${id}/answer`, { status });
+
+async function whoWasPushed(title) {
+  const { pushes } = await world.recordings();
+  return pushes.filter((push) => push.title === title).map(({ userId }) => userId);
+}
+
+test('a responder of a participating department joins by themselves', async () => {
+  const { path } = await activeIncident(world);
+
+  await world.patrol7.put(`${path}/participants/${world.patrol7.id}`);
+
+  expect((await world.patrol7.get(path)).participantIds).toContain(world.patrol7.id);
+});
+
+test('a responder of another department cannot join', async () => {
+  const { path } = await activeIncident(world);
+
+  await expect(world.gasCrew2.put(`${path}/participants/${world.gasCrew2.id}`)).rejects.toMatchObject({ status: 403 });
+});
+
+test('the commander must be a participant', async () => {
+  const { path } = await activeIncident(world);
+
+  await expect(world.fireDispatch.patch(path, { commanderId: world.ladder2.id })).rejects.toMatchObject({ fields: { commanderId: expect.any(String) } });
+});
+
+test('the commander cannot leave before handing over', async () => {
+  const { path } = await activeIncident(world);
+
+  await expect(world.fireDispatch.delete(`${path}/participants/${world.fireDispatch.id}`)).rejects.toMatchObject({ code: 'in_command' });
+});
+
+test('a deactivated commander leaves the incident without one', async () => {
+  const { path } = await activeIncident(world);
+
+  await world.fireAdmin.patch(`/members/${world.fireDispatch.id}`, { active: false });
+
+  expect(await world.fireAdmin.get(path)).toMatchObject({ commanderId: null, participantIds: [world.patrol12.id] });
+});
+
+test('a responder calls the roll only when in command', async () => {
+  const { path } = await activeIncident(world);
+  await expect(world.patrol12.post(`${path}/roll-calls`)).rejects.toMatchObject({ status: 403 });
+
+  await world.fireDispatch.patch(path, { commanderId: world.patrol12.id });
+
+  expect((await world.patrol12.post(`${path}/roll-calls`)).asked).toMatchObject([{ id: world.fireDispatch.id }]);
+});
+
+test('a roll call is pushed to the other participants', async () => {
+  await callRoll(await activeIncident(world));
+
+  expect(await whoWasPushed('Roll call: are you OK?')).toEqual([world.patrol12.id]);
+});
+
+test('answers given at once are all kept', async () => {
+  const incident = await activeIncident(world);
+  await world.engine4.put(`${incident.path}/participants/${world.engine4.id}`);
+  const rollCall = await callRoll(incident);
+
+  await Promise.all([answer(world.engine4, rollCall, 'ok'), answer(world.patrol12, rollCall, 'ok')]);
+
+  const [{ answers }] = await copyOf(world.fireDispatch, rollCallRecords);
+  expect(answers).toHaveLength(2);
+});
+
+test('a call for help reaches the commander and the dispatchers', async () => {
+  const rollCall = await callRoll(await activeIncident(world));
+
+  await answer(world.patrol12, rollCall, 'help');
+
+  expect(await whoWasPushed('Patrol 12 needs help')).toEqual(expect.arrayContaining([world.fireDispatch.id, world.policeDispatch.id]));
+});
+
+test('a late OK to an earlier roll call does not answer the new one', async () => {
+  const incident = await activeIncident(world);
+  const [earlier, latest] = [await callRoll(incident), await callRoll(incident)];
+
+  await answer(world.patrol12, earlier, 'ok');
+
+  expect(await copyOf(world.fireDispatch, rollCallRecords)).toMatchObject([{ id: latest.id, answers: [] }]);
+});
+
+test('someone who was not asked cannot answer', async () => {
+  const rollCall = await callRoll(await activeIncident(world));
+
+  await expect(answer(world.patrol7, rollCall, 'ok')).rejects.toMatchObject({ status: 403 });
+});
