@@ -6,7 +6,10 @@ import type { Caller } from './caller';
 import type { World } from './world';
 
 /** Led by Fire, with Fire dispatch in command. */
-export function openIncident(world: World, changes: Partial<NewIncident> = {}): Promise<WholeIncident> {
+export function openIncident(
+  world: World,
+  changes: Partial<NewIncident> = {},
+): Promise<WholeIncident> {
   const incident = { title: 'Gas main strike on Mill Street', severity: 1, ...metresAway(0) };
   return world.fireDispatch.post('/incidents', { ...incident, ...changes });
 }

@@ -40,22 +40,41 @@ function storiesOf(tx: Transaction, { landmarks }: Scene): IncidentStory[] {
   const { gasMainStrike, valve17, theatre, westRoadblock, underpass, wire, tree } = landmarks;
   return [
     {
-      by: 'worksDispatch', ageMinutes: 310, title: 'Tree limb down on Locust Street', severity: 4,
-      ...toLatLng(atBlock(3.2, -5)), objectIds: [tree.id], isResolved: true,
+      by: 'worksDispatch',
+      ageMinutes: 310,
+      title: 'Tree limb down on Locust Street',
+      severity: 4,
+      ...toLatLng(atBlock(3.2, -5)),
+      objectIds: [tree.id],
+      isResolved: true,
       tasks: [{ title: 'Clear the roadway', to: 'streetCrew1', moves: FINISHED }],
     },
     {
-      by: 'worksDispatch', ageMinutes: 140, title: 'Flooding at the Bridge Street underpass', severity: 3,
-      ...toLatLng(atBlock(-9.4, -3.6)), objectIds: [underpass.id],
+      by: 'worksDispatch',
+      ageMinutes: 140,
+      title: 'Flooding at the Bridge Street underpass',
+      severity: 3,
+      ...toLatLng(atBlock(-9.4, -3.6)),
+      objectIds: [underpass.id],
       tasks: [
-        { title: 'Pump out the underpass', to: 'streetCrew1', moves: STARTED, dueAt: dueIn(tx, -20 * MINUTE_MS) },
+        {
+          title: 'Pump out the underpass',
+          to: 'streetCrew1',
+          moves: STARTED,
+          dueAt: dueIn(tx, -20 * MINUTE_MS),
+        },
         { title: 'Sign the detour', to: 'patrol7', moves: FINISHED },
         { title: 'Inspect the storm drain' },
       ],
     },
     {
-      id: GAS_STRIKE_INCIDENT_ID, by: 'fireDispatch', ageMinutes: 34, title: 'Gas main strike on Mill Street', severity: 1,
-      ...toLatLng(atBlock(0.6, 0.9)), objectIds: [gasMainStrike.id, valve17.id, theatre.id],
+      id: GAS_STRIKE_INCIDENT_ID,
+      by: 'fireDispatch',
+      ageMinutes: 34,
+      title: 'Gas main strike on Mill Street',
+      severity: 1,
+      ...toLatLng(atBlock(0.6, 0.9)),
+      objectIds: [gasMainStrike.id, valve17.id, theatre.id],
       tasks: [
         { title: 'Clear the 400 block', to: 'engine4', moves: FINISHED },
         { title: 'Close Mill Street', to: 'patrol12', objectId: westRoadblock.id },
@@ -63,14 +82,22 @@ function storiesOf(tx: Transaction, { landmarks }: Scene): IncidentStory[] {
       ],
     },
     {
-      by: 'utilitiesDispatch', ageMinutes: 6, title: 'Wire down on Foundry Street', severity: 2,
-      ...toLatLng(atBlock(7, 11.3)), objectIds: [wire.id],
+      by: 'utilitiesDispatch',
+      ageMinutes: 6,
+      title: 'Wire down on Foundry Street',
+      severity: 2,
+      ...toLatLng(atBlock(7, 11.3)),
+      objectIds: [wire.id],
       tasks: [{ title: 'Cut power to the span' }],
     },
   ];
 }
 
-async function seedIncident(tx: Transaction, { people }: Scene, story: IncidentStory): Promise<void> {
+async function seedIncident(
+  tx: Transaction,
+  { people }: Scene,
+  story: IncidentStory,
+): Promise<void> {
   const { by, ageMinutes, tasks, isResolved, ...input } = story;
   const after = (minutes: number): Transaction => minutesAgo(tx, ageMinutes - minutes);
   const incident = await createIncident(after(0), people[by], input);
@@ -103,8 +130,17 @@ export async function seedIncidents(tx: Transaction, scene: Scene): Promise<void
   });
 
   const routine = [
-    { title: 'Check the key box', assigneeId: engine4.id, objectId: careHome.id, dueAt: dueIn(tx, -HOUR_MS) },
-    { title: 'Flow-test the hydrants on Cedar Street', assigneeId: engine4.id, dueAt: dueIn(tx, 20 * HOUR_MS) },
+    {
+      title: 'Check the key box',
+      assigneeId: engine4.id,
+      objectId: careHome.id,
+      dueAt: dueIn(tx, -HOUR_MS),
+    },
+    {
+      title: 'Flow-test the hydrants on Cedar Street',
+      assigneeId: engine4.id,
+      dueAt: dueIn(tx, 20 * HOUR_MS),
+    },
     { title: 'Walk through the school', assigneeId: ladder2.id, objectId: school.id },
     { title: 'Send the shift report', assigneeId: fireDispatch.id, dueAt: dueIn(tx, 3 * HOUR_MS) },
   ];

@@ -26,19 +26,25 @@ test('a responder of a participating department joins by themselves', async () =
 test('a responder of another department cannot join', async () => {
   const { path } = await activeIncident(world);
 
-  await expect(world.gasCrew2.put(`${path}/participants/${world.gasCrew2.id}`)).rejects.toMatchObject({ status: 403 });
+  await expect(
+    world.gasCrew2.put(`${path}/participants/${world.gasCrew2.id}`),
+  ).rejects.toMatchObject({ status: 403 });
 });
 
 test('the commander must be a participant', async () => {
   const { path } = await activeIncident(world);
 
-  await expect(world.fireDispatch.patch(path, { commanderId: world.ladder2.id })).rejects.toMatchObject({ fields: { commanderId: expect.any(String) } });
+  await expect(
+    world.fireDispatch.patch(path, { commanderId: world.ladder2.id }),
+  ).rejects.toMatchObject({ fields: { commanderId: expect.any(String) } });
 });
 
 test('the commander cannot leave before handing over', async () => {
   const { path } = await activeIncident(world);
 
-  await expect(world.fireDispatch.delete(`${path}/participants/${world.fireDispatch.id}`)).rejects.toMatchObject({ code: 'in_command' });
+  await expect(
+    world.fireDispatch.delete(`${path}/participants/${world.fireDispatch.id}`),
+  ).rejects.toMatchObject({ code: 'in_command' });
 });
 
 test('a deactivated commander leaves the incident without one', async () => {
@@ -46,7 +52,10 @@ test('a deactivated commander leaves the incident without one', async () => {
 
   await world.fireAdmin.patch(`/members/${world.fireDispatch.id}`, { active: false });
 
-  expect(await world.fireAdmin.get(path)).toMatchObject({ commanderId: null, participantIds: [world.patrol12.id] });
+  expect(await world.fireAdmin.get(path)).toMatchObject({
+    commanderId: null,
+    participantIds: [world.patrol12.id],
+  });
 });
 
 test('a responder calls the roll only when in command', async () => {
@@ -55,7 +64,9 @@ test('a responder calls the roll only when in command', async () => {
 
   await world.fireDispatch.patch(path, { commanderId: world.patrol12.id });
 
-  expect((await world.patrol12.post(`${path}/roll-calls`)).asked).toMatchObject([{ id: world.fireDispatch.id }]);
+  expect((await world.patrol12.post(`${path}/roll-calls`)).asked).toMatchObject([
+    { id: world.fireDispatch.id },
+  ]);
 });
 
 test('a roll call is pushed to the other participants', async () => {
@@ -69,7 +80,10 @@ test('answers given at once are all kept', async () => {
   await world.engine4.put(`${incident.path}/participants/${world.engine4.id}`);
   const rollCall = await callRoll(incident);
 
-  await Promise.all([answer(world.engine4, rollCall, 'ok'), answer(world.patrol12, rollCall, 'ok')]);
+  await Promise.all([
+    answer(world.engine4, rollCall, 'ok'),
+    answer(world.patrol12, rollCall, 'ok'),
+  ]);
 
   const [{ answers }] = await copyOf(world.fireDispatch, rollCallRecords);
   expect(answers).toHaveLength(2);
@@ -80,7 +94,9 @@ test('a call for help reaches the commander and the dispatchers', async () => {
 
   await answer(world.patrol12, rollCall, 'help');
 
-  expect(await whoWasPushed('Patrol 12 needs help')).toEqual(expect.arrayContaining([world.fireDispatch.id, world.policeDispatch.id]));
+  expect(await whoWasPushed('Patrol 12 needs help')).toEqual(
+    expect.arrayContaining([world.fireDispatch.id, world.policeDispatch.id]),
+  );
 });
 
 test('a late OK to an earlier roll call does not answer the new one', async () => {
@@ -89,7 +105,9 @@ test('a late OK to an earlier roll call does not answer the new one', async () =
 
   await answer(world.patrol12, earlier, 'ok');
 
-  expect(await copyOf(world.fireDispatch, rollCallRecords)).toMatchObject([{ id: latest.id, answers: [] }]);
+  expect(await copyOf(world.fireDispatch, rollCallRecords)).toMatchObject([
+    { id: latest.id, answers: [] },
+  ]);
 });
 
 test('someone who was not asked cannot answer', async () => {

@@ -6,7 +6,12 @@ import { taskRecords } from '@muster/domain/tasks/task';
 import { HOUR_MS } from '@muster/domain/time';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { activeIncident, assignTask, openIncident, timelineOf } from '../../../dev/testing/incidents';
+import {
+  activeIncident,
+  assignTask,
+  openIncident,
+  timelineOf,
+} from '../../../dev/testing/incidents';
 import { copyOf } from '../support/feed';
 import { setUpWorld } from '../support/world';
 
@@ -71,7 +76,10 @@ test.each([
 ])('going from %s to %s is refused with its reason', async (from, to, reason) => {
   const path = await pathOfIncidentThatIs(from);
 
-  await expect(move(path, to)).rejects.toMatchObject({ status: 409, message: expect.stringMatching(reason) });
+  await expect(move(path, to)).rejects.toMatchObject({
+    status: 409,
+    message: expect.stringMatching(reason),
+  });
   expect(await stateOf(path)).toBe(from);
 });
 
@@ -121,13 +129,18 @@ test('closing cancels the tasks that are still open', async () => {
 test('a closed incident takes no note', async () => {
   const path = await pathOfIncidentThatIs('closed');
 
-  await expect(world.engine4.post(`${path}/timeline`, { text: 'Late' })).rejects.toMatchObject({ code: 'incident_closed' });
+  await expect(world.engine4.post(`${path}/timeline`, { text: 'Late' })).rejects.toMatchObject({
+    code: 'incident_closed',
+  });
 });
 
 test('two dispatchers who resolve at once resolve it once', async () => {
   const { id, path } = await activeIncident(world);
 
-  await Promise.allSettled([move(path, 'resolved'), world.policeDispatch.patch(path, { state: 'resolved' })]);
+  await Promise.allSettled([
+    move(path, 'resolved'),
+    world.policeDispatch.patch(path, { state: 'resolved' }),
+  ]);
 
   const entries = await timelineOf(world.engine4, id);
   expect(entries.filter(({ kind }) => kind === 'resolved')).toHaveLength(1);
@@ -141,8 +154,14 @@ test('of a dismissal and an assignment at once, only one takes effect', async ()
     assignTask(world, { incidentId: id }),
   ]);
 
-  const outcome = [await stateOf(`/incidents/${id}`), (await world.engine4.get('/tasks')).items.length];
-  expect([['closed', 0], ['active', 1]]).toContainEqual(outcome);
+  const outcome = [
+    await stateOf(`/incidents/${id}`),
+    (await world.engine4.get('/tasks')).items.length,
+  ];
+  expect([
+    ['closed', 0],
+    ['active', 1],
+  ]).toContainEqual(outcome);
 });
 
 test('two dispatchers who assign at once both add their people', async () => {
@@ -150,7 +169,11 @@ test('two dispatchers who assign at once both add their people', async () => {
 
   await Promise.all([
     assignTask(world, { incidentId: id, assigneeId: world.gasCrew2.id }),
-    world.policeDispatch.post('/tasks', { title: 'Detour', incidentId: id, assigneeId: world.patrol7.id }),
+    world.policeDispatch.post('/tasks', {
+      title: 'Detour',
+      incidentId: id,
+      assigneeId: world.patrol7.id,
+    }),
   ]);
 
   expect((await world.fireDispatch.get(path)).participantIds).toHaveLength(4);
@@ -176,7 +199,11 @@ test('the list pages from the newest incident to the oldest', async () => {
   const page = await world.engine4.get('/incidents?limit=2');
   const next = await world.engine4.get(`/incidents?limit=2&cursor=${page.nextCursor}`);
 
-  expect([...page.items, ...next.items].map(({ title }) => title)).toEqual(['Third', 'Second', 'First']);
+  expect([...page.items, ...next.items].map(({ title }) => title)).toEqual([
+    'Third',
+    'Second',
+    'First',
+  ]);
 });
 
 test.each([
@@ -186,5 +213,8 @@ test.each([
   ['objectIds', { objectIds: [randomUUID()] }],
   ['departmentIds', { departmentIds: [randomUUID()] }],
 ])('a bad %s is refused by name', async (field, changes) => {
-  await expect(openIncident(world, changes)).rejects.toMatchObject({ status: 400, fields: { [field]: expect.any(String) } });
+  await expect(openIncident(world, changes)).rejects.toMatchObject({
+    status: 400,
+    fields: { [field]: expect.any(String) },
+  });
 });

@@ -18,7 +18,8 @@ async function pushesTo({ id }) {
 async function taskThatIs(state) {
   const task = await assignTask(world, state === 'new' ? { assigneeId: null } : {});
   if (state === 'cancelled') await change(world.fireDispatch, task, { state });
-  if (state === 'in_progress' || state === 'done') await change(world.engine4, task, { state: 'in_progress' });
+  if (state === 'in_progress' || state === 'done')
+    await change(world.engine4, task, { state: 'in_progress' });
   if (state === 'done') await change(world.engine4, task, { state });
   return task;
 }
@@ -53,29 +54,40 @@ test.each([
 ])('going from %s to %s is refused with its reason', async (from, state, reason) => {
   const task = await taskThatIs(from);
 
-  await expect(change(world.engine4, task, { state })).rejects.toMatchObject({ status: 409, message: expect.stringMatching(reason) });
+  await expect(change(world.engine4, task, { state })).rejects.toMatchObject({
+    status: 409,
+    message: expect.stringMatching(reason),
+  });
   expect((await reread(task)).state).toBe(from);
 });
 
-test.each(['new', 'assigned', 'in_progress'])('a dispatcher cancels a task that is %s', async (state) => {
-  const task = await taskThatIs(state);
+test.each(['new', 'assigned', 'in_progress'])(
+  'a dispatcher cancels a task that is %s',
+  async (state) => {
+    const task = await taskThatIs(state);
 
-  await change(world.fireDispatch, task, { state: 'cancelled' });
+    await change(world.fireDispatch, task, { state: 'cancelled' });
 
-  expect((await reread(task)).state).toBe('cancelled');
-});
+    expect((await reread(task)).state).toBe('cancelled');
+  },
+);
 
 test('only the assignee moves a task forward', async () => {
   const task = await assignTask(world);
 
-  await expect(change(world.ladder2, task, { state: 'in_progress' })).rejects.toMatchObject({ status: 403 });
+  await expect(change(world.ladder2, task, { state: 'in_progress' })).rejects.toMatchObject({
+    status: 403,
+  });
 });
 
-test.each([{ state: 'cancelled' }, { assigneeId: null }, { title: 'Something easier' }])('the assignee cannot send %o', async (body) => {
-  const task = await assignTask(world);
+test.each([{ state: 'cancelled' }, { assigneeId: null }, { title: 'Something easier' }])(
+  'the assignee cannot send %o',
+  async (body) => {
+    const task = await assignTask(world);
 
-  await expect(change(world.engine4, task, body)).rejects.toMatchObject({ status: 403 });
-});
+    await expect(change(world.engine4, task, body)).rejects.toMatchObject({ status: 403 });
+  },
+);
 
 test('a responder gives a task to themselves, and to nobody else', async () => {
   const giveTo = ({ id }) => world.engine4.post('/tasks', { title: 'Refuel', assigneeId: id });
@@ -97,18 +109,24 @@ test('someone whose task is given to another is told', async () => {
 
   await change(world.fireDispatch, task, { assigneeId: world.ladder2.id });
 
-  expect((await pushesTo(world.engine4)).map(({ title }) => title)).toContain('No longer your task');
+  expect((await pushesTo(world.engine4)).map(({ title }) => title)).toContain(
+    'No longer your task',
+  );
 });
 
 test('a task without an incident does not exist for another department', async () => {
   const task = await assignTask(world);
 
-  await expect(change(world.policeDispatch, task, { state: 'cancelled' })).rejects.toMatchObject({ status: 404 });
+  await expect(change(world.policeDispatch, task, { state: 'cancelled' })).rejects.toMatchObject({
+    status: 404,
+  });
   expect((await world.policeDispatch.get('/tasks')).items).toEqual([]);
 });
 
 test.each(['patrol12', 'resident'])('a task without an incident cannot go to %s', async (key) => {
-  await expect(assignTask(world, { assigneeId: world[key].id })).rejects.toMatchObject({ fields: { assigneeId: expect.any(String) } });
+  await expect(assignTask(world, { assigneeId: world[key].id })).rejects.toMatchObject({
+    fields: { assigneeId: expect.any(String) },
+  });
 });
 
 test.each([
@@ -134,7 +152,9 @@ test('dispatch is told when someone leaves an incident with a task open', async 
   await world.patrol12.delete(`${path}/participants/${world.patrol12.id}`);
 
   expect((await reread(task)).state).toBe('new');
-  expect((await pushesTo(world.policeDispatch)).map(({ title }) => title)).toContain('A task needs a new assignee');
+  expect((await pushesTo(world.policeDispatch)).map(({ title }) => title)).toContain(
+    'A task needs a new assignee',
+  );
 });
 
 test('a task finished three days ago leaves phones, while an open one stays', async () => {

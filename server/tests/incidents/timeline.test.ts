@@ -48,7 +48,10 @@ test('a move made offline keeps both when it was done and when it arrived', asyn
 });
 
 test('a time in the future counts as now', async () => {
-  const note = await addNote(await activeIncident(world), { text: 'Soon', doneAt: '2999-01-01T00:00:00Z' });
+  const note = await addNote(await activeIncident(world), {
+    text: 'Soon',
+    doneAt: '2999-01-01T00:00:00Z',
+  });
 
   expect(note.doneAt).toBe(note.arrivedAt);
 });
@@ -91,7 +94,10 @@ test('the export keeps a formula as text', async () => {
   const csv = await world.patrol12.get(`${incident.path}/timeline.csv`);
 
   expect(Papa.parse(csv, { header: true }).data.at(-1)).toMatchObject({
-    Who: 'Engine 4', Department: 'Fire', Event: 'Note', Subject: `'=SUM(1,2)\n"second" line`,
+    Who: 'Engine 4',
+    Department: 'Fire',
+    Event: 'Note',
+    Subject: `'=SUM(1,2)\n"second" line`,
   });
 });
 

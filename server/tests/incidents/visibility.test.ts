@@ -11,7 +11,16 @@ const world = setUpWorld();
 
 /** Everything that the server will tell someone, as one text. */
 async function allToldTo(caller, { path, task }) {
-  const paths = ['/changes', '/incidents', path, `${path}/timeline`, `${path}/timeline.csv`, '/tasks', `/tasks/${task.id}`, '/alerts'];
+  const paths = [
+    '/changes',
+    '/incidents',
+    path,
+    `${path}/timeline`,
+    `${path}/timeline.csv`,
+    '/tasks',
+    `/tasks/${task.id}`,
+    '/alerts',
+  ];
   const { pushes } = await world.recordings();
   const answers = await Promise.all(paths.map((each) => caller.get(each)));
   return JSON.stringify([answers, pushes.filter(({ userId }) => userId === caller.id)]);
@@ -22,14 +31,22 @@ async function incidentWithPreplan(sharing = {}) {
   const typeId = world.types.preplan.id;
   const preplan = await addHydrant(world, { typeId, title: 'Theatre preplan', ...sharing });
   const { id } = await openIncident(world, { objectIds: [preplan.id] });
-  const task = await assignTask(world, { incidentId: id, assigneeId: world.patrol12.id, objectId: preplan.id });
+  const task = await assignTask(world, {
+    incidentId: id,
+    assigneeId: world.patrol12.id,
+    objectId: preplan.id,
+  });
   return { path: `/incidents/${id}`, task, preplan, trace: new RegExp(`${preplan.id}|Theatre`) };
 }
 
 async function incidentWithDeputy() {
   const agreement = await agreeWithSheriff(world);
   const { id } = await openIncident(world, { departmentIds: [world.deputy3.departmentId] });
-  const task = await world.sheriffAdmin.post('/tasks', { title: 'Hold the bridge', incidentId: id, assigneeId: world.deputy3.id });
+  const task = await world.sheriffAdmin.post('/tasks', {
+    title: 'Hold the bridge',
+    incidentId: id,
+    assigneeId: world.deputy3.id,
+  });
   return { id, task, agreement };
 }
 
@@ -38,7 +55,9 @@ test('a department that takes no part sees only the outline', async () => {
 
   const fetched = await world.worksDispatch.get(path);
 
-  expect(Object.keys(fetched).sort().join(' ')).toBe('createdAt id lat lng number orgId severity state title');
+  expect(Object.keys(fetched).sort().join(' ')).toBe(
+    'createdAt id lat lng number orgId severity state title',
+  );
   expect(await copyOf(world.worksDispatch, incidentRecords)).toEqual([fetched]);
 });
 
@@ -62,7 +81,9 @@ test.each(['resident', 'sheriffAdmin'])('an incident does not exist for the %s',
 test.each(['patrol12', 'worksDispatch'])('%s cannot run the incident', async (key) => {
   const { path } = await activeIncident(world);
 
-  await expect(world[key].patch(path, { state: 'resolved' })).rejects.toMatchObject({ status: 403 });
+  await expect(world[key].patch(path, { state: 'resolved' })).rejects.toMatchObject({
+    status: 403,
+  });
 });
 
 test('a department that is brought in gets the tasks that already exist', async () => {
@@ -94,7 +115,9 @@ test('sharing with the incident shows the object and its links in one step', asy
 
   await world.fireDispatch.post(`${path}/objects/${preplan.id}/share`);
 
-  expect(await copyOf(world.patrol12, incidentRecords)).toMatchObject([{ objectIds: [preplan.id] }]);
+  expect(await copyOf(world.patrol12, incidentRecords)).toMatchObject([
+    { objectIds: [preplan.id] },
+  ]);
   expect(await copyOf(world.patrol12, taskRecords)).toMatchObject([{ objectId: preplan.id }]);
 });
 
@@ -118,7 +141,9 @@ test('a deleted object leaves its incident and its task without the link', async
 test('another jurisdiction cannot be brought in without an agreement', async () => {
   const { path } = await activeIncident(world);
 
-  await expect(world.fireDispatch.put(`${path}/departments/${world.deputy3.departmentId}`)).rejects.toMatchObject({ status: 400 });
+  await expect(
+    world.fireDispatch.put(`${path}/departments/${world.deputy3.departmentId}`),
+  ).rejects.toMatchObject({ status: 400 });
 });
 
 test('an ended agreement takes the incident from the other jurisdiction', async () => {
@@ -135,5 +160,9 @@ test('an ended agreement returns the other jurisdiction’s tasks to the lead de
 
   await world.sheriffAdmin.delete(`/agreements/${agreement.id}`);
 
-  expect(await world.fireDispatch.get(`/tasks/${task.id}`)).toMatchObject({ state: 'new', assigneeId: null, departmentId: world.fireDispatch.departmentId });
+  expect(await world.fireDispatch.get(`/tasks/${task.id}`)).toMatchObject({
+    state: 'new',
+    assigneeId: null,
+    departmentId: world.fireDispatch.departmentId,
+  });
 });

@@ -20,10 +20,15 @@ export async function lockLinkable(
 ): Promise<void> {
   if (objectIds.length === 0) return;
   const seen = (await lockObjects(tx, objectIds)).filter((object) => objectAsSeenBy(user, object));
-  if (seen.length < new Set(objectIds).size) throw invalid({ [field]: 'That object was not found.' });
+  if (seen.length < new Set(objectIds).size)
+    throw invalid({ [field]: 'That object was not found.' });
 }
 
-async function linksSeenBy(tx: Transaction, user: User, incident: WholeIncident): Promise<string[]> {
+async function linksSeenBy(
+  tx: Transaction,
+  user: User,
+  incident: WholeIncident,
+): Promise<string[]> {
   return (await showIncident(tx, user, incident)).objectIds ?? [];
 }
 

@@ -13,7 +13,11 @@ export function alertAbout(
   return raiseAlert(tx, { kind: 'incident', refId: id, link, place: { lat, lng }, ...alert });
 }
 
-export function tellBroughtIn(tx: Transaction, incident: Incident, departmentId: string): Promise<void> {
+export function tellBroughtIn(
+  tx: Transaction,
+  incident: Incident,
+  departmentId: string,
+): Promise<void> {
   const to = [audience.dispatchers(departmentId)];
   return alertAbout(tx, incident, { to, text: broughtInText(incident) });
 }

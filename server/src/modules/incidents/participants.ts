@@ -47,7 +47,12 @@ async function release(
 }
 
 /** Staff join and leave by themselves. Only a dispatcher does it for others. */
-function lockRoster(tx: Transaction, user: User, id: string, userId: string): Promise<WholeIncident> {
+function lockRoster(
+  tx: Transaction,
+  user: User,
+  id: string,
+  userId: string,
+): Promise<WholeIncident> {
   return userId === user.id ? lockForWork(tx, user, id) : lockToRun(tx, user, id);
 }
 

@@ -12,13 +12,20 @@ import { addTimelineEntry, publishTimeline } from '../timeline/store';
 import { withdrawFormerPartners } from './departments';
 import { followMember } from './participants';
 import { lockIncidentsNaming } from './queries';
-import { archiveIncident, archiveIncidentJob, closeIfStillResolved, closeIncidentJob } from './states';
+import {
+  archiveIncident,
+  archiveIncidentJob,
+  closeIfStillResolved,
+  closeIncidentJob,
+} from './states';
 import { changesReaders, incidentChanged, publishIncident } from './store';
 
 function eventOf({ before, after }: Revision): { kind: TimelineKind; objectId: string } | null {
   if (!before) return null;
   if (!after) return { kind: 'object_deleted', objectId: before.id };
-  return before.isHazard && !after.isHazard ? { kind: 'hazard_cleared', objectId: before.id } : null;
+  return before.isHazard && !after.isHazard
+    ? { kind: 'hazard_cleared', objectId: before.id }
+    : null;
 }
 
 async function followObjects(
@@ -50,6 +57,7 @@ export function keepIncidentsInStep({ db, jobs, reactions }: Context): void {
   reactions.on(agreementEnded, (tx, { departmentId }) => withdrawFormerPartners(tx, departmentId));
   reactions.on(incidentChanged, async (tx, revision) => {
     const { id, departmentIds } = revision.after;
-    if (changesReaders(revision)) await restrictAlerts(tx, id, departmentIds.map(audience.department));
+    if (changesReaders(revision))
+      await restrictAlerts(tx, id, departmentIds.map(audience.department));
   });
 }

@@ -26,13 +26,48 @@ interface ItemRoute {
 }
 
 const itemRoutes: ItemRoute[] = [
-  { method: 'PUT', url: '/incidents/:id/departments/:itemId', summary: 'Bring a department into an incident', write: addDepartment },
-  { method: 'DELETE', url: '/incidents/:id/departments/:itemId', summary: 'Take a department and its people off an incident', write: removeDepartment },
-  { method: 'PUT', url: '/incidents/:id/participants/:itemId', summary: 'Join an incident, or add someone to it', write: addParticipant },
-  { method: 'DELETE', url: '/incidents/:id/participants/:itemId', summary: 'Leave an incident, or take someone off it', write: removeParticipant },
-  { method: 'PUT', url: '/incidents/:id/objects/:itemId', summary: 'Link an object to an incident', write: linkObject },
-  { method: 'DELETE', url: '/incidents/:id/objects/:itemId', summary: 'Unlink an object from an incident', write: unlinkObject },
-  { method: 'POST', url: '/incidents/:id/objects/:itemId/share', summary: 'Share a linked object with the incident’s departments', write: shareWithIncident },
+  {
+    method: 'PUT',
+    url: '/incidents/:id/departments/:itemId',
+    summary: 'Bring a department into an incident',
+    write: addDepartment,
+  },
+  {
+    method: 'DELETE',
+    url: '/incidents/:id/departments/:itemId',
+    summary: 'Take a department and its people off an incident',
+    write: removeDepartment,
+  },
+  {
+    method: 'PUT',
+    url: '/incidents/:id/participants/:itemId',
+    summary: 'Join an incident, or add someone to it',
+    write: addParticipant,
+  },
+  {
+    method: 'DELETE',
+    url: '/incidents/:id/participants/:itemId',
+    summary: 'Leave an incident, or take someone off it',
+    write: removeParticipant,
+  },
+  {
+    method: 'PUT',
+    url: '/incidents/:id/objects/:itemId',
+    summary: 'Link an object to an incident',
+    write: linkObject,
+  },
+  {
+    method: 'DELETE',
+    url: '/incidents/:id/objects/:itemId',
+    summary: 'Unlink an object from an incident',
+    write: unlinkObject,
+  },
+  {
+    method: 'POST',
+    url: '/incidents/:id/objects/:itemId/share',
+    summary: 'Share a linked object with the incident’s departments',
+    write: shareWithIncident,
+  },
 ];
 
 export function registerIncidents(app: App, context: Context): void {
@@ -54,13 +89,25 @@ export function registerIncidents(app: App, context: Context): void {
 
   app.get(
     '/incidents/:id',
-    { schema: { summary: 'Read an incident', params: idParamsSchema, response: { 200: incidentSchema } } },
+    {
+      schema: {
+        summary: 'Read an incident',
+        params: idParamsSchema,
+        response: { 200: incidentSchema },
+      },
+    },
     ({ user, params }) => getIncident(db, user, params.id),
   );
 
   app.post(
     '/incidents',
-    { schema: { summary: 'Open an incident', body: newIncidentSchema, response: { 201: incidentSchema } } },
+    {
+      schema: {
+        summary: 'Open an incident',
+        body: newIncidentSchema,
+        response: { 201: incidentSchema },
+      },
+    },
     (request, reply) => {
       reply.code(201);
       return writeOnce(db, request, (tx) => createIncident(tx, request.user, request.body));
@@ -78,7 +125,9 @@ export function registerIncidents(app: App, context: Context): void {
       },
     },
     (request) =>
-      writeOnce(db, request, (tx) => changeIncident(tx, request.user, request.params.id, request.body)),
+      writeOnce(db, request, (tx) =>
+        changeIncident(tx, request.user, request.params.id, request.body),
+      ),
   );
 
   for (const { method, url, summary, write } of itemRoutes) {

@@ -27,7 +27,11 @@ export async function activate(tx: Transaction, incident: WholeIncident): Promis
   await reviseIncident(tx, incident, { state: 'active' });
 }
 
-async function resolve(tx: Transaction, actor: User, incident: WholeIncident): Promise<WholeIncident> {
+async function resolve(
+  tx: Transaction,
+  actor: User,
+  incident: WholeIncident,
+): Promise<WholeIncident> {
   const resolvedAt = tx.now.toISOString();
   const timer = { key: closeKeyOf(incident), runAt: new Date(tx.now.getTime() + CLOSE_AFTER_MS) };
   await enqueue(tx, closeIncidentJob, { id: incident.id, resolvedAt }, timer);
@@ -35,7 +39,11 @@ async function resolve(tx: Transaction, actor: User, incident: WholeIncident): P
   return reviseIncident(tx, incident, { state: 'resolved', resolvedAt });
 }
 
-async function reopen(tx: Transaction, actor: User, incident: WholeIncident): Promise<WholeIncident> {
+async function reopen(
+  tx: Transaction,
+  actor: User,
+  incident: WholeIncident,
+): Promise<WholeIncident> {
   await cancelJob(tx, closeKeyOf(incident));
   await addTimelineEntry(tx, incident.id, { kind: 'reopened', actor });
   return reviseIncident(tx, incident, { state: 'active', resolvedAt: null });

@@ -6,12 +6,20 @@ import type { Transaction } from '../../database/transaction';
 import { alertAbout } from '../incidents/notices';
 import { helpNeededText, rollCalledText } from './wording';
 
-export function tellRollCalled(tx: Transaction, incident: WholeIncident, { asked }: RollCall): Promise<void> {
+export function tellRollCalled(
+  tx: Transaction,
+  incident: WholeIncident,
+  { asked }: RollCall,
+): Promise<void> {
   const to = asked.map(({ id }) => audience.user(id));
   return alertAbout(tx, incident, { to, text: rollCalledText(incident), urgent: true });
 }
 
-export function tellHelpNeeded(tx: Transaction, incident: WholeIncident, caller: User): Promise<void> {
+export function tellHelpNeeded(
+  tx: Transaction,
+  incident: WholeIncident,
+  caller: User,
+): Promise<void> {
   const { id, commanderId, departmentIds } = incident;
   const commander = commanderId ? [audience.user(commanderId)] : [];
   return alertAbout(tx, incident, {

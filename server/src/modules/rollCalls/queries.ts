@@ -9,7 +9,10 @@ export function findRollCall(db: Queryable, id: string): Promise<RollCall | unde
   return db.first(sql`select ${columns} from roll_calls where id = ${id}`);
 }
 
-export function findLatestRollCall(db: Queryable, incidentId: string): Promise<RollCall | undefined> {
+export function findLatestRollCall(
+  db: Queryable,
+  incidentId: string,
+): Promise<RollCall | undefined> {
   return db.first(sql`
     select ${columns} from roll_calls where incident_id = ${incidentId} order by seq desc limit 1`);
 }

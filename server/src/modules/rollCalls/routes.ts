@@ -37,7 +37,9 @@ export function registerRollCalls(app: App, { db, reactions }: Context): void {
     },
     (request) => {
       const rollCall = { id: request.params.rollCallId, incidentId: request.params.id };
-      return writeOnce(db, request, (tx) => answerRollCall(tx, request.user, rollCall, request.body));
+      return writeOnce(db, request, (tx) =>
+        answerRollCall(tx, request.user, rollCall, request.body),
+      );
     },
   );
 }

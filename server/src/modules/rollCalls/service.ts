@@ -17,14 +17,21 @@ import { addTimelineEntry, plausibleTime } from '../timeline/store';
 import { tellHelpNeeded, tellRollCalled } from './notices';
 import { findLatestRollCall, findRollCall, saveRollCall } from './queries';
 
-export async function publishLatestRollCall(tx: Transaction, incident: WholeIncident): Promise<void> {
+export async function publishLatestRollCall(
+  tx: Transaction,
+  incident: WholeIncident,
+): Promise<void> {
   const latest = await findLatestRollCall(tx, incident.id);
   if (!latest) return;
   if (incident.archived) return unpublish(tx, rollCallRecords, [latest.id]);
   await publishTo(tx, rollCallRecords, latest, incident.departmentIds.map(audience.department));
 }
 
-export async function startRollCall(tx: Transaction, actor: User, incidentId: string): Promise<RollCall> {
+export async function startRollCall(
+  tx: Transaction,
+  actor: User,
+  incidentId: string,
+): Promise<RollCall> {
   const incident = await lockForWork(tx, actor, incidentId);
   if (!mayCallRoll(actor, incident)) {
     throw forbidden('Only the commander or a dispatcher can call the roll.');

@@ -42,7 +42,12 @@ export async function assignTask(
 
   const joined = incident && (await admit(tx, actor, incident, assignee));
   const task = await reviseTask(tx, before, assignmentTo(assignee));
-  await recordOnTimeline(tx, task, { kind: 'task_assigned', actor, value: task.assigneeName, doneAt });
+  await recordOnTimeline(tx, task, {
+    kind: 'task_assigned',
+    actor,
+    value: task.assigneeName,
+    doneAt,
+  });
   if (joined?.state === 'open') await activate(tx, joined);
 
   await tellAssignee(tx, actor, task, 'assigned');
@@ -50,7 +55,11 @@ export async function assignTask(
 }
 
 /** Without an actor it follows from someone's leaving, so no dispatcher knows of it yet. */
-export async function returnToDispatch(tx: Transaction, actor: User | null, task: Task): Promise<Task> {
+export async function returnToDispatch(
+  tx: Transaction,
+  actor: User | null,
+  task: Task,
+): Promise<Task> {
   await recordOnTimeline(tx, task, { kind: 'task_unassigned', actor, value: task.assigneeName });
   if (!actor) await tellDispatch(tx, task);
   return reviseTask(tx, task, assignmentTo(null));

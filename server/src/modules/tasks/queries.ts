@@ -44,7 +44,9 @@ export async function findReaderIds(db: Queryable, id: string): Promise<string[]
 }
 
 function lockWhere(tx: Transaction, condition: Sql): Promise<Task[]> {
-  return tx.all(sql`select ${columns} from tasks where ${condition} order by seq for no key update`);
+  return tx.all(
+    sql`select ${columns} from tasks where ${condition} order by seq for no key update`,
+  );
 }
 
 export function lockTask(tx: Transaction, id: string): Promise<Task> {

@@ -1,6 +1,11 @@
 import { idParamsSchema } from '@muster/domain/input/fields';
 import { listSchemaOf } from '@muster/domain/input/list';
-import { newTaskSchema, taskChangeSchema, taskQuerySchema, taskSchema } from '@muster/domain/tasks/task';
+import {
+  newTaskSchema,
+  taskChangeSchema,
+  taskQuerySchema,
+  taskSchema,
+} from '@muster/domain/tasks/task';
 import type { App, Context } from '../../context';
 import { writeOnce } from '../../http/writeOnce';
 import { keepTasksInStep } from './reactions';

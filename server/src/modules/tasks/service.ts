@@ -41,7 +41,11 @@ export async function getTask(db: Queryable, user: User, id: string): Promise<Ta
 }
 
 /** Locks the assignee and the object that a write names, and returns the assignee. */
-async function lockNamed(tx: Transaction, user: User, input: TaskChange): Promise<StaffUser | null> {
+async function lockNamed(
+  tx: Transaction,
+  user: User,
+  input: TaskChange,
+): Promise<StaffUser | null> {
   const assignee = await lockAssignee(tx, input.assigneeId);
   await lockLinkable(tx, user, input.objectId ? [input.objectId] : [], 'objectId');
   return assignee;
@@ -70,7 +74,12 @@ export async function createTask(tx: Transaction, user: User, input: NewTask): P
   return getTask(tx, actor, id);
 }
 
-async function editTask(tx: Transaction, actor: User, before: Task, change: TaskChange): Promise<Task> {
+async function editTask(
+  tx: Transaction,
+  actor: User,
+  before: Task,
+  change: TaskChange,
+): Promise<Task> {
   const { title, dueAt, objectId, doneAt } = { ...before, ...change };
   const isReworded = title !== before.title || dueAt !== before.dueAt;
   if (!isReworded && objectId === before.objectId) return before;

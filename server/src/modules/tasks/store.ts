@@ -17,7 +17,11 @@ export async function publishTask(tx: Transaction, task: Task): Promise<void> {
   await publish(tx, taskRecords, [{ id: task.id, views }]);
 }
 
-export async function reviseTask(tx: Transaction, before: Task, change: Partial<Task>): Promise<Task> {
+export async function reviseTask(
+  tx: Transaction,
+  before: Task,
+  change: Partial<Task>,
+): Promise<Task> {
   const after = { ...before, ...change, updatedAt: tx.now.toISOString() };
   await updateTask(tx, after);
   await publishTask(tx, after);

@@ -16,7 +16,11 @@ const BYTE_ORDER_MARK = '\uFEFF';
 // Papa Parse's own pattern misses a formula that runs over several lines.
 const FORMULA_START = /^[=+\-@\t\r]/;
 
-async function readWhole(tx: Transaction, user: User, incidentId: string): Promise<TimelineEntry[]> {
+async function readWhole(
+  tx: Transaction,
+  user: User,
+  incidentId: string,
+): Promise<TimelineEntry[]> {
   const entries: TimelineEntry[] = [];
   let cursor: string | undefined;
   do {
@@ -52,6 +56,8 @@ export async function exportTimeline(
   });
 
   const rows = entries.map((entry) => toCells(entry, departments, user.language));
-  const csv = Papa.unparse([columnNames[user.language], ...rows], { escapeFormulae: FORMULA_START });
+  const csv = Papa.unparse([columnNames[user.language], ...rows], {
+    escapeFormulae: FORMULA_START,
+  });
   return { name: `incident-${number}.csv`, csv: BYTE_ORDER_MARK + csv };
 }

@@ -1,4 +1,8 @@
-import { newNoteSchema, timelineEntrySchema, timelineQuerySchema } from '@muster/domain/incidents/timeline';
+import {
+  newNoteSchema,
+  timelineEntrySchema,
+  timelineQuerySchema,
+} from '@muster/domain/incidents/timeline';
 import { idParamsSchema } from '@muster/domain/input/fields';
 import { listSchemaOf } from '@muster/domain/input/list';
 import type { App, Context } from '../../context';
@@ -38,7 +42,9 @@ export function registerTimeline(app: App, { db, reactions }: Context): void {
     },
     (request, reply) => {
       reply.code(201);
-      return writeOnce(db, request, (tx) => addNote(tx, request.user, request.params.id, request.body));
+      return writeOnce(db, request, (tx) =>
+        addNote(tx, request.user, request.params.id, request.body),
+      );
     },
   );
 
