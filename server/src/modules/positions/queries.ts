@@ -13,10 +13,15 @@ export const positionColumns = sql`
   subject_id as id, subject_id, subject_kind, label, department_id, connector_id, lat, lng,
   accuracy_m, heading, recorded_at`;
 
-/** Who sees a row of `positions`. */
+export const rostersUnderWay = sql`
+  select id, participant_ids from incidents where state in ('open', 'active')`;
+
+/** Who sees a row of `positions`: its audiences, and a person's fellow participants. */
 export function positionVisibleTo(viewer: Viewer): Sql {
   if (!isStaff(viewer)) return sql`false`;
-  return sql`(positions.audiences && ${audiencesOf(viewer)})`;
+  return sql`(positions.audiences && ${audiencesOf(viewer)} or positions.subject_id in (
+    select unnest(participant_ids) from (${rostersUnderWay}) as rosters
+    where ${viewer.id} = any(participant_ids)))`;
 }
 
 export function listVisiblePositions(

@@ -1,17 +1,20 @@
 import { fixSchema } from '@muster/domain/geometry/fix';
 import { listQuerySchema, listSchemaOf, toList } from '@muster/domain/input/list';
+import { watchPositionsEvent } from '@muster/domain/positions/frame';
 import { livePositionSchema } from '@muster/domain/positions/position';
 import type { App, Context } from '../../context';
+import { whileRunning } from '../../lifecycle';
 import { forbidden } from '../../refusals';
 import { userChanged } from '../accounts/service';
 import { requireStaff } from '../auth/permissions';
 import { inBatches } from './inBatches';
+import { Frames } from './live/frames';
 import { listVisiblePositions } from './queries';
 import { followUserChange, reportPositions, type SentFix } from './service';
 import { prunePositions } from './store';
 
 export function registerPositions(app: App, context: Context): void {
-  const { db, clock, jobs, reactions } = context;
+  const { db, clock, jobs, reactions, realtime } = context;
   // A replayed fix changes nothing, so reports need no `writeOnce` and can share a transaction.
   const report = inBatches((sent: SentFix[]) => db.transaction((tx) => reportPositions(tx, sent)));
 
@@ -45,6 +48,15 @@ export function registerPositions(app: App, context: Context): void {
     },
     async ({ user, query }) => toList(await listVisiblePositions(db, user, query), query.limit),
   );
+
+  const frames = new Frames(context);
+  whileRunning(app, () => frames.start());
+  realtime.io.on('connection', (socket) => socket.on('disconnect', () => frames.drop(socket)));
+  realtime.on(watchPositionsEvent, ({ bbox }, socket) => {
+    requireStaff(socket.data.user);
+    if (bbox) frames.watch(socket, bbox);
+    else frames.drop(socket);
+  });
 
   reactions.on(userChanged, followUserChange);
   jobs.hourly('prune_positions', () => prunePositions(db, clock.now()));

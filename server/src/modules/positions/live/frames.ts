@@ -1,0 +1,58 @@
+import type { Bounds } from '@muster/domain/geometry/bounds';
+import { tilesIn } from '@muster/domain/positions/tiles';
+import { SECOND_MS } from '@muster/domain/time';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import type { Context } from '../../../context';
+import type { PhoneSocket } from '../../../realtime/realtime';
+import { Mirror } from './mirror';
+import { Watcher } from './watcher';
+
+const FRAME_MS = SECOND_MS;
+// Thousands of frames in one go would hold up every message and warning.
+const FRAMES_PER_TURN = 200;
+
+/** Sends each watching phone one merged frame a second. */
+export class Frames {
+  private readonly watchers = new Map<PhoneSocket, Watcher>();
+  private readonly mirror: Mirror;
+  private round: Promise<void> | undefined;
+
+  constructor(private readonly context: Context) {
+    this.mirror = new Mirror(context.db);
+  }
+
+  watch(socket: PhoneSocket, bbox: Bounds): void {
+    const watcher = this.watchers.get(socket);
+    if (watcher) watcher.moveTo(tilesIn(bbox));
+    else this.watchers.set(socket, new Watcher(socket, this.mirror, tilesIn(bbox)));
+  }
+
+  drop(socket: PhoneSocket): void {
+    this.watchers.delete(socket);
+  }
+
+  /** Sends until the returned function is called. */
+  start(): () => Promise<void> {
+    const timer = setInterval(() => {
+      this.round ??= this.sendRound()
+        .catch((error: unknown) => this.context.log.warn(error, 'Could not read the positions'))
+        .finally(() => (this.round = undefined));
+    }, FRAME_MS);
+    return async () => {
+      clearInterval(timer);
+      await this.round;
+    };
+  }
+
+  private async sendRound(): Promise<void> {
+    if (this.watchers.size === 0) return;
+    await this.mirror.refresh();
+    const now = this.context.clock.now().getTime();
+    let sent = 0;
+    for (const watcher of this.watchers.values()) {
+      watcher.sendFrame(now);
+      sent += 1;
+      if (sent % FRAMES_PER_TURN === 0) await letOthersRun();
+    }
+  }
+}

@@ -1,0 +1,112 @@
+import type { Fix } from '@muster/domain/geometry/fix';
+import type { LatLng } from '@muster/domain/geometry/schema';
+import type { Subject } from '@muster/domain/positions/frame';
+import { tileCentreOf } from '@muster/domain/positions/tiles';
+import type { Audience } from '@muster/domain/sync/audience';
+import { isDeepStrictEqual } from 'node:util';
+import type { Database } from '../../../database/transaction';
+import { readNews, type StoredPosition } from './queries';
+
+/** One version of a subject's position. A change makes a new object. */
+export interface Tracked {
+  /** The same object for as long as only the position changes. */
+  subject: Subject;
+  audiences: Audience[];
+  fix: Fix;
+  recordedAtMs: number;
+  tileCentre: LatLng;
+}
+
+/** Subjects' ids, by tile. */
+export type Tiles = { centre: LatLng; ids: string[] }[];
+
+function byTile(positions: Iterable<Tracked>): Tiles {
+  const tiles = new Map<string, { centre: LatLng; ids: Set<string> }>();
+  for (const { tileCentre: centre, subject } of positions) {
+    const name = `${centre.lat},${centre.lng}`;
+    const tile = tiles.get(name) ?? { centre, ids: new Set() };
+    tile.ids.add(subject.subjectId);
+    tiles.set(name, tile);
+  }
+  return [...tiles.values()].map(({ centre, ids }) => ({ centre, ids: [...ids] }));
+}
+
+/**
+ * This process's copy of the positions table, and of who is at which incident. It asks the database
+ * what changed, so it hears of every process's writes and misses none over an outage.
+ */
+export class Mirror {
+  private readonly tracked = new Map<string, Tracked>();
+  private incidentsByUser = new Map<string, string[]>();
+  private rosters = new Map<string, string[]>();
+  private allTiles: Tiles | undefined;
+  private snapshot: string | undefined;
+  private lastKey = 0;
+
+  /** The tiles that each subject left or entered at the last refresh. */
+  changedTiles: Tiles = [];
+  /** Those whose fellow participants changed at the last refresh. */
+  regroupedUserIds = new Set<string>();
+
+  constructor(private readonly db: Database) {}
+
+  get(subjectId: string): Tracked | undefined {
+    return this.tracked.get(subjectId);
+  }
+
+  get tiles(): Tiles {
+    return (this.allTiles ??= byTile(this.tracked.values()));
+  }
+
+  areFellows(userId: string, otherId: string): boolean {
+    const mine = this.incidentsByUser.get(userId);
+    return !!mine?.some((id) => this.incidentsByUser.get(otherId)?.includes(id));
+  }
+
+  async refresh(): Promise<void> {
+    const news = await readNews(this.db, this.snapshot, this.tracked);
+    const changed: Tracked[] = [];
+    for (const position of news.written) {
+      const before = this.tracked.get(position.id);
+      const after = this.track(position, before);
+      this.tracked.set(position.id, after);
+      changed.push(after, before ?? after);
+    }
+    for (const id of news.removedIds) {
+      const before = this.tracked.get(id);
+      if (before) changed.push(before);
+      this.tracked.delete(id);
+    }
+    this.snapshot = news.snapshot;
+    this.changedTiles = byTile(changed);
+    this.allTiles = undefined;
+    this.regroup(new Map(news.rosters.map(({ id, participantIds }) => [id, participantIds])));
+  }
+
+  private track(position: StoredPosition, before: Tracked | undefined): Tracked {
+    const { subjectId, subjectKind, label, departmentId, connectorId, audiences } = position;
+    const key = before?.subject.key ?? (this.lastKey += 1);
+    const subject = { key, subjectId, subjectKind, label, departmentId, connectorId };
+    return {
+      subject: before && isDeepStrictEqual(before.subject, subject) ? before.subject : subject,
+      audiences,
+      fix: position,
+      recordedAtMs: Date.parse(position.recordedAt),
+      tileCentre: tileCentreOf(position),
+    };
+  }
+
+  private regroup(rosters: Map<string, string[]>): void {
+    const regrouped = [...this.rosters, ...rosters].flatMap(([id, userIds]) =>
+      isDeepStrictEqual(this.rosters.get(id), rosters.get(id)) ? [] : userIds,
+    );
+    this.regroupedUserIds = new Set(regrouped);
+    this.rosters = rosters;
+    this.incidentsByUser = new Map();
+    for (const [incidentId, userIds] of rosters) {
+      for (const id of userIds) {
+        this.incidentsByUser.set(id, [...(this.incidentsByUser.get(id) ?? []), incidentId]);
+      }
+    }
+  }
+}

@@ -1,0 +1,79 @@
+import type { Bounds } from '@muster/domain/geometry/bounds';
+import { positionUpdateEvent, toMove, type PositionFrame } from '@muster/domain/positions/frame';
+import { hasTile } from '@muster/domain/positions/tiles';
+import { audiencesOf, type Audience } from '@muster/domain/sync/audience';
+import type { PhoneSocket } from '../../../realtime/realtime';
+import type { Mirror, Tracked } from './mirror';
+
+/** One phone that watches some tiles, and what it has been shown. */
+export class Watcher {
+  private readonly shown = new Map<string, Tracked>();
+  private readonly audiences: Set<Audience>;
+  private readonly userId: string;
+  private isFresh = true;
+  /** The latest changes are not enough to bring the phone up to date. */
+  private isBehind = true;
+
+  constructor(
+    private readonly socket: PhoneSocket,
+    private readonly mirror: Mirror,
+    private area: Bounds,
+  ) {
+    this.audiences = new Set(audiencesOf(socket.data.user));
+    this.userId = socket.data.user.id;
+  }
+
+  moveTo(area: Bounds): void {
+    this.area = area;
+    this.isBehind = true;
+  }
+
+  /** Runs once after each refresh of the mirror. */
+  sendFrame(now: number): void {
+    // Frames never pile up behind a slow link: it gets only the newest positions once it clears.
+    if (!this.socket.conn.transport.writable) {
+      this.isBehind = true;
+      return;
+    }
+    if (this.mirror.regroupedUserIds.has(this.userId)) this.isBehind = true;
+
+    const frame = this.nextFrame(now);
+    this.isBehind = false;
+    this.isFresh = false;
+    if (frame.fresh || frame.moves.length > 0 || frame.gone.length > 0) {
+      this.socket.emit(positionUpdateEvent.name, frame);
+    }
+  }
+
+  private nextFrame(now: number): PositionFrame {
+    const frame: PositionFrame = { fresh: this.isFresh, subjects: [], moves: [], gone: [] };
+    if (this.isBehind) for (const id of this.shown.keys()) this.addNews(frame, id, now);
+    for (const { centre, ids } of this.isBehind ? this.mirror.tiles : this.mirror.changedTiles) {
+      if (hasTile(this.area, centre)) for (const id of ids) this.addNews(frame, id, now);
+    }
+    return frame;
+  }
+
+  private addNews(frame: PositionFrame, id: string, now: number): void {
+    const before = this.shown.get(id);
+    const after = this.inSight(id);
+    if (before === after) return;
+
+    if (before && before.subject.key !== after?.subject.key) {
+      frame.gone.push(before.subject.key);
+      this.shown.delete(id);
+    }
+    if (!after) return;
+    if (before?.subject !== after.subject) frame.subjects.push(after.subject);
+    frame.moves.push(toMove(after.subject.key, after.fix, now - after.recordedAtMs));
+    this.shown.set(id, after);
+  }
+
+  /** The rule of `positionVisibleTo`, within the watched tiles. */
+  private inSight(id: string): Tracked | undefined {
+    const tracked = this.mirror.get(id);
+    if (!tracked || !hasTile(this.area, tracked.tileCentre)) return undefined;
+    const isInAudience = tracked.audiences.some((name) => this.audiences.has(name));
+    return isInAudience || this.mirror.areFellows(this.userId, id) ? tracked : undefined;
+  }
+}
