@@ -11,7 +11,7 @@ export const joinCodeTextSchema = z
 
 export const joinSchema = z.object({ joinCode: joinCodeTextSchema });
 
-const grantedRoleSchema = z.enum(['responder', 'dispatcher']);
+export const grantedRoleSchema = z.enum(['responder', 'dispatcher']);
 
 export const newJoinCodeSchema = z.object({
   id: idSchema.optional(),

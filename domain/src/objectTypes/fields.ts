@@ -21,6 +21,8 @@ export const typeFieldsSchema = z
     type: z.literal('object').default('object'),
     properties: z.record(propKeySchema, fieldSchema).default({}),
     required: z.array(propKeySchema).default([]),
+    /** Fields that were removed. They still name the values that older objects hold. */
+    retired: z.record(propKeySchema, fieldSchema).optional(),
   })
   .refine(
     ({ properties }) => Object.keys(properties).length <= limits.typeFieldCount,

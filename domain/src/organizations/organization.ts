@@ -31,4 +31,31 @@ export const organizationSchema = z.object({
 });
 export type Organization = z.infer<typeof organizationSchema>;
 
+export const newBaseMapSchema = baseMapSchema
+  .refine(
+    ({ kind, url }) => kind !== 'xyz' || ['{z}', '{x}', '{y}'].every((part) => url.includes(part)),
+    {
+      path: ['url'],
+      error: 'The address must hold {z}, {x} and {y}.',
+    },
+  )
+  .refine(({ kind, url }) => kind !== 'arcgis' || /\/(Map|Image)Server\/?(\?|$)/i.test(url), {
+    path: ['url'],
+    error: 'The address must end in /MapServer or /ImageServer.',
+  });
+
+export const emergencyNumberSchema = textUpTo(24).regex(
+  /^\+?[\d(][\d ().-]*\d$/,
+  'Enter a phone number, like 911.',
+);
+
+export const organizationChangeSchema = z
+  .object({
+    emergencyNumber: emergencyNumberSchema,
+    homeView: homeViewSchema.nullable(),
+    baseMap: newBaseMapSchema.nullable(),
+  })
+  .partial();
+export type OrganizationChange = z.infer<typeof organizationChangeSchema>;
+
 export const organizationRecords: RecordKind<Organization> = { name: 'organization' };

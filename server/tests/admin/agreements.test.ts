@@ -123,3 +123,25 @@ test('shares last until the agreement expires', async () => {
   await world.passTime(2 * DAY_MS);
   expect(await copyOf(world.deputy3, objectRecords)).toEqual([]);
 });
+
+test('a deleted object that is restored after the end is no longer shared', async () => {
+  const agreement = await agreeWithSheriff(world);
+  const { id } = await shareWithSheriff();
+  await world.fireDispatch.delete(`/objects/${id}`);
+  await end(agreement);
+
+  await world.fireDispatch.post(`/objects/${id}/restore`);
+
+  expect(await world.engine4.get(`/objects/${id}`)).toMatchObject({
+    visibility: 'department',
+    sharedWith: [],
+  });
+});
+
+test('the other side’s admin is notified of a proposal', async () => {
+  await proposeToSheriff(world);
+
+  expect((await world.recordings()).pushes).toMatchObject([
+    { userId: world.sheriffAdmin.id, body: 'With Fire (Cedar Bend).' },
+  ]);
+});

@@ -43,3 +43,12 @@ export function activateAgreement(tx: Transaction, id: string): Promise<Agreemen
 export function deleteAgreement(tx: Transaction, id: string): Promise<Agreement | undefined> {
   return tx.first(sql`delete from agreements where id = ${id} returning ${columns}`);
 }
+
+/** "Sheriff (Prairie County)" */
+export async function findPartyName(db: Queryable, departmentId: string): Promise<string> {
+  const { name, orgName } = await db.one<{ name: string; orgName: string }>(sql`
+    select departments.name, organizations.name as org_name
+    from departments join organizations on organizations.id = org_id
+    where departments.id = ${departmentId}`);
+  return `${name} (${orgName})`;
+}

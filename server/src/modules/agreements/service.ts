@@ -6,17 +6,16 @@ import {
   type Agreement,
   type NewAgreement,
 } from '@muster/domain/organizations/agreement';
-import type { AuditAction } from '@muster/domain/organizations/audit';
 import { audience } from '@muster/domain/sync/audience';
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../database/transaction';
 import { cancelJob, enqueue, type Job } from '../../jobs';
 import { conflict, forbidden, idTaken, invalid, notFound } from '../../refusals';
-import { recordAudit } from '../audit/record';
 import { requireAdmin } from '../auth/permissions';
 import { publishTo, unpublish } from '../feed/publish';
 import { concealTypes } from '../objectTypes/service';
 import { findDepartments } from '../organizations/queries';
+import { tellBothSides } from './news';
 import { agreementEnded } from './partners';
 import { activateAgreement, deleteAgreement, findAgreement, insertAgreement } from './queries';
 import { withdrawObjects } from './withdrawal';
@@ -30,20 +29,6 @@ function expiryKeyOf(id: string): string {
 function publishAgreement(tx: Transaction, agreement: Agreement): Promise<void> {
   const readersOf = agreement.state === 'active' ? audience.department : audience.admins;
   return publishTo(tx, agreementRecords, agreement, partiesOf(agreement).map(readersOf));
-}
-
-/** Each side's log names only its own people. */
-async function auditBothSides(
-  tx: Transaction,
-  agreement: Agreement,
-  action: AuditAction,
-  actor?: User,
-): Promise<void> {
-  for (const departmentId of partiesOf(agreement)) {
-    const actorId = actor?.departmentId === departmentId ? actor.id : undefined;
-    const departmentIds = [otherPartyOf(agreement, departmentId)];
-    await recordAudit(tx, { departmentId, action, actorId, departmentIds });
-  }
 }
 
 async function requireAgreement(tx: Transaction, admin: StaffUser, id: string): Promise<Agreement> {
@@ -84,7 +69,7 @@ export async function proposeAgreement(
     await enqueue(tx, expireAgreementJob, { id }, options);
   }
   await publishAgreement(tx, agreement);
-  await auditBothSides(tx, agreement, 'agreement_proposed', user);
+  await tellBothSides(tx, agreement, 'agreement_proposed', user);
   return agreement;
 }
 
@@ -98,7 +83,7 @@ export async function acceptAgreement(tx: Transaction, user: User, id: string): 
   const accepted = await activateAgreement(tx, id);
   if (!accepted) return requireAgreement(tx, admin, id);
   await publishAgreement(tx, accepted);
-  await auditBothSides(tx, accepted, 'agreement_accepted', admin);
+  await tellBothSides(tx, accepted, 'agreement_accepted', admin);
   return accepted;
 }
 
@@ -125,10 +110,10 @@ export async function endAgreement(tx: Transaction, user: User, id: string): Pro
   if (!ended) return;
   await cancelJob(tx, expiryKeyOf(id));
   const action = ended.state === 'active' ? 'agreement_ended' : 'proposal_dropped';
-  await auditBothSides(tx, ended, action, user);
+  await tellBothSides(tx, ended, action, user);
 }
 
 export async function expireAgreement(tx: Transaction, id: string): Promise<void> {
   const expired = await dissolve(tx, id);
-  if (expired) await auditBothSides(tx, expired, 'agreement_expired');
+  if (expired) await tellBothSides(tx, expired, 'agreement_expired');
 }

@@ -1,11 +1,31 @@
 import { joinCodeSchema, joinSchema, newJoinCodeSchema } from '@muster/domain/accounts/joinCode';
 import { userSchema } from '@muster/domain/accounts/user';
+import { idParamsSchema } from '@muster/domain/input/fields';
+import { listQuerySchema, listSchemaOf } from '@muster/domain/input/list';
 import { limits } from '@muster/domain/limits';
 import type { App, Context } from '../../context';
 import { writeOnce } from '../../http/writeOnce';
-import { createJoinCode, redeemJoinCode } from './service';
+import {
+  createJoinCode,
+  listJoinCodes,
+  pruneJoinCodes,
+  redeemJoinCode,
+  revokeJoinCode,
+} from './service';
 
-export function registerJoinCodes(app: App, { db }: Context): void {
+export function registerJoinCodes(app: App, { db, clock, jobs }: Context): void {
+  app.get(
+    '/join-codes',
+    {
+      schema: {
+        summary: 'List my department’s working join codes',
+        querystring: listQuerySchema,
+        response: { 200: listSchemaOf(joinCodeSchema) },
+      },
+    },
+    ({ user, query }) => listJoinCodes(db, user, query, clock.now()),
+  );
+
   app.post(
     '/join-codes',
     {
@@ -21,6 +41,15 @@ export function registerJoinCodes(app: App, { db }: Context): void {
     },
   );
 
+  app.delete(
+    '/join-codes/:id',
+    { schema: { summary: 'Revoke a join code', params: idParamsSchema } },
+    async (request, reply) => {
+      await writeOnce(db, request, (tx) => revokeJoinCode(tx, request.user, request.params.id));
+      return reply.code(204).send();
+    },
+  );
+
   app.post(
     '/me/join',
     {
@@ -30,4 +59,6 @@ export function registerJoinCodes(app: App, { db }: Context): void {
     (request) =>
       writeOnce(db, request, (tx) => redeemJoinCode(tx, request.user, request.body.joinCode)),
   );
+
+  jobs.hourly('prune_join_codes', () => pruneJoinCodes(db, clock.now()));
 }

@@ -1,11 +1,13 @@
 import type { User } from '@muster/domain/accounts/user';
 import { idSchema } from '@muster/domain/input/fields';
+import { retireDropped } from '@muster/domain/objectTypes/fieldEditing';
 import {
   objectTypeRecords,
   type NewObjectType,
   type ObjectType,
   type ObjectTypeChange,
 } from '@muster/domain/objectTypes/objectType';
+import { missingStarterTypes } from '@muster/domain/objectTypes/starterTypes';
 import { audience, type Audience } from '@muster/domain/sync/audience';
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../database/transaction';
@@ -14,12 +16,13 @@ import { recordAudit } from '../audit/record';
 import { requireAdmin } from '../auth/permissions';
 import { publish, unpublish } from '../feed/publish';
 import { findIcon } from '../icons/queries';
-import { findDepartments } from '../organizations/queries';
+import { findDepartments, lockDepartment } from '../organizations/queries';
 import {
   addShownTo,
   deleteUnusedType,
   findObjectType,
   insertObjectType,
+  listTypeNames,
   lockObjectType,
   removeShownTo,
   updateObjectType,
@@ -73,7 +76,8 @@ export async function createObjectType(
   { id = randomUUID(), ...input }: NewObjectType,
 ): Promise<ObjectType> {
   const { departmentId } = requireAdmin(user);
-  const wanted = { ...input, id, departmentId, archived: false };
+  const fields = { ...input.fields, retired: undefined };
+  const wanted = { ...input, fields, id, departmentId, archived: false };
   await checkIcon(tx, wanted);
   const inserted = await insertObjectType(tx, wanted);
   if (inserted) await publishType(tx, inserted);
@@ -81,6 +85,15 @@ export async function createObjectType(
   const type = await findObjectType(tx, id);
   if (type?.departmentId !== departmentId) throw idTaken();
   return type;
+}
+
+export async function addStarterTypes(tx: Transaction, user: User): Promise<ObjectType[]> {
+  const { id, discipline } = await lockDepartment(tx, requireAdmin(user).departmentId);
+  const added = [];
+  for (const type of missingStarterTypes(discipline, await listTypeNames(tx, id))) {
+    added.push(await createObjectType(tx, user, type));
+  }
+  return added;
 }
 
 /** Objects are left as they are: they keep the values of fields that change or go. */
@@ -91,7 +104,8 @@ export async function changeObjectType(
   change: ObjectTypeChange,
 ): Promise<ObjectType> {
   const before = await lockOwnType(tx, user, id);
-  const after = { ...before, ...change };
+  const fields = retireDropped(before.fields, change.fields ?? before.fields);
+  const after = { ...before, ...change, fields };
   await checkIcon(tx, after);
   await publishType(tx, await updateObjectType(tx, after));
   if (after.archived && !before.archived) {

@@ -43,3 +43,29 @@ export function findDepartments(db: Queryable, ids: string[]): Promise<Departmen
 export function listDepartments(db: Queryable, query: ListQuery): Promise<Department[]> {
   return db.all(sql`select ${departmentColumns} from departments where ${pageById(query)}`);
 }
+
+export function lockDepartment(tx: Transaction, id: string): Promise<Department> {
+  return tx.one(
+    sql`select ${departmentColumns} from departments where id = ${id} for no key update`,
+  );
+}
+
+export function findDepartmentsOf(db: Queryable, orgId: string): Promise<Department[]> {
+  return db.all(sql`select ${departmentColumns} from departments where org_id = ${orgId}`);
+}
+
+export function lockOrganization(tx: Transaction, id: string): Promise<Organization> {
+  return tx.one(
+    sql`select ${organizationColumns} from organizations where id = ${id} for no key update`,
+  );
+}
+
+export async function updateOrganization(
+  tx: Transaction,
+  { id, emergencyNumber, homeView, baseMap }: Organization,
+): Promise<void> {
+  await tx.run(sql`
+    update organizations
+    set emergency_number = ${emergencyNumber}, home_view = ${homeView}, base_map = ${baseMap}
+    where id = ${id}`);
+}

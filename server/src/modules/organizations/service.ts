@@ -4,13 +4,25 @@ import {
   type Department,
   type Discipline,
 } from '@muster/domain/organizations/department';
-import { organizationRecords, type Organization } from '@muster/domain/organizations/organization';
+import {
+  organizationRecords,
+  type Organization,
+  type OrganizationChange,
+} from '@muster/domain/organizations/organization';
 import { audience } from '@muster/domain/sync/audience';
 import type { Transaction } from '../../database/transaction';
 import { conflict } from '../../refusals';
 import { changeUser, findOrCreateUser } from '../accounts/service';
+import { recordAudit } from '../audit/record';
+import { requireAdmin } from '../auth/permissions';
 import { publish } from '../feed/publish';
-import { findOrInsertOrganization, insertDepartment } from './queries';
+import {
+  findDepartmentsOf,
+  findOrInsertOrganization,
+  insertDepartment,
+  lockOrganization,
+  updateOrganization,
+} from './queries';
 
 export interface NewDepartment {
   organization: string;
@@ -55,4 +67,22 @@ export async function addDepartment(
     active: true,
   });
   return { department, admin };
+}
+
+/** Any of its admins may, so every department's log tells who did. */
+export async function changeOrganization(
+  tx: Transaction,
+  user: User,
+  change: OrganizationChange,
+): Promise<Organization> {
+  const { orgId } = requireAdmin(user);
+  const organization = { ...(await lockOrganization(tx, orgId)), ...change };
+  await updateOrganization(tx, organization);
+  await publishOrganization(tx, organization);
+
+  const deed = { actorId: user.id, subject: organization.name };
+  for (const { id } of await findDepartmentsOf(tx, orgId)) {
+    await recordAudit(tx, { ...deed, action: 'organization_changed', departmentId: id });
+  }
+  return organization;
 }
