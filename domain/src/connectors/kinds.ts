@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import type { FieldRole } from '../sources/fieldMap';
+
+export const connectorKindSchema = z.enum([
+  'cad_rms',
+  'gis',
+  'iot',
+  'vehicle',
+  'drone',
+  'camera',
+  'gunshot',
+  'social',
+  'other',
+]);
+export type ConnectorKind = z.infer<typeof connectorKindSchema>;
+
+export const feedFormatSchema = z.enum([
+  'json',
+  'geojson',
+  'csv',
+  'arcgis',
+  'socrata',
+  'georss',
+  'cap',
+  'sensorthings',
+  'mastodon',
+]);
+export type FeedFormat = z.infer<typeof feedFormatSchema>;
+
+/** Its records are live positions rather than objects. */
+export function isMovingKind(kind: ConnectorKind): kind is 'vehicle' | 'drone' {
+  return kind === 'vehicle' || kind === 'drone';
+}
+
+/** Its records stay for a set time, whether or not the feed still lists them. */
+export function isEventKind(kind: ConnectorKind): boolean {
+  return kind === 'gunshot' || kind === 'social';
+}
+
+export type SourceKind = ConnectorKind | 'file';
+
+/** The roles that each kind of source has fields for, besides its location. */
+export const rolesByKind: Record<SourceKind, FieldRole[]> = {
+  file: ['title', 'notes', 'id'],
+  cad_rms: ['title', 'notes', 'id', 'expires'],
+  gis: ['title', 'notes', 'id', 'expires'],
+  other: ['title', 'notes', 'id', 'expires'],
+  gunshot: ['title', 'notes', 'id', 'time'],
+  social: ['title', 'notes', 'id', 'time'],
+  iot: ['title', 'id', 'value', 'metric', 'unit', 'time'],
+  vehicle: ['title', 'id', 'heading', 'time'],
+  drone: ['title', 'id', 'heading', 'time', 'streamUrl', 'live'],
+  camera: ['title', 'id', 'streamUrl', 'imageUrl', 'live'],
+};
