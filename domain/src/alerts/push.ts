@@ -18,6 +18,7 @@ export const pushDataSchema = z.object({
   tag: z.string(),
   urgent: z.boolean(),
   alertId: z.string().optional(),
+  alertKind: z.string().optional(),
 });
 export type PushData = z.infer<typeof pushDataSchema>;
 
@@ -29,6 +30,6 @@ export function channelOf({ urgent }: PushData): string {
 }
 
 /** Tagged by its subject, so that the newest word on it stands alone. */
-export function pushDataOf({ id, refId, link, urgent }: SharedAlert): PushData {
-  return { link: link ?? '/alerts', tag: refId ?? id, urgent, alertId: id };
+export function pushDataOf({ id, kind, refId, link, urgent }: SharedAlert): PushData {
+  return { link: link ?? '/alerts', tag: refId ?? id, urgent, alertId: id, alertKind: kind };
 }

@@ -46,8 +46,8 @@ export function listAlertsOf(
       id in (select unnest(alert_ids) from alert_readings where user_id = ${viewer.id}) as is_read
     from alerts
     where audiences && ${audiencesOf(viewer)}
-      ${cursor ? sql`and seq < (select seq from alerts where id = ${cursor})` : empty}
-    order by seq desc limit ${limit + 1}`);
+      ${cursor ? sql`and (created_at, seq) < (select created_at, seq from alerts where id = ${cursor})` : empty}
+    order by created_at desc, seq desc limit ${limit + 1}`);
 }
 
 export async function deleteAlerts(tx: Transaction, ids: string[]): Promise<void> {

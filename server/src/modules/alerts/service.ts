@@ -42,6 +42,8 @@ export interface NewAlert {
   link?: string;
   place?: LatLng | null;
   urgent?: boolean;
+  /** For what happened before the server heard of it. */
+  createdAt?: string;
 }
 
 interface Announcement {
@@ -62,7 +64,7 @@ function toRow(alert: NewAlert, now: Date): AlertRow {
     link: alert.link ?? null,
     urgent: alert.urgent ?? false,
     audiences: [...new Set(alert.to)],
-    createdAt: now.toISOString(),
+    createdAt: alert.createdAt ?? now.toISOString(),
   };
 }
 

@@ -46,12 +46,15 @@ function viewersOf(object: WholeObject | null): Audience[] {
   return object ? viewsOf(object).flatMap(({ audiences }) => audiences) : [];
 }
 
+export function narrowsAccess({ before, after }: Revision): boolean {
+  const viewers = viewersOf(after);
+  return viewersOf(before).some((name) => !viewers.includes(name));
+}
+
 export async function followObjectAccess(tx: Transaction, revisions: Revision[]): Promise<void> {
   const narrowed = new Map<string, Audience[]>();
-  for (const { before, after } of revisions) {
-    if (!before) continue;
-    const viewers = viewersOf(after);
-    if (viewersOf(before).some((name) => !viewers.includes(name))) narrowed.set(before.id, viewers);
+  for (const { before, after } of revisions.filter(narrowsAccess)) {
+    if (before) narrowed.set(before.id, viewersOf(after));
   }
   if (narrowed.size === 0) return;
 

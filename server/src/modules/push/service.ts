@@ -46,7 +46,7 @@ export async function sendPush(tx: Transaction, push: Push): Promise<void> {
 }
 
 export async function addressPush(tx: Transaction, push: Push): Promise<void> {
-  const { to, exceptUserId, text, link, tag = randomUUID(), urgent = false, alertId } = push;
+  const { to, exceptUserId, text, tag = randomUUID(), urgent = false, ...subject } = push;
   const recipients = (await findRecipients(tx, to)).filter(({ id }) => id !== exceptUserId);
 
   function batchesIn(language: Language): Batch[] {
@@ -56,7 +56,7 @@ export async function addressPush(tx: Transaction, push: Push): Promise<void> {
       userIds,
       title: shorten(text[language].title),
       body: shorten(text[language].body),
-      data: { link, tag, urgent, alertId },
+      data: { ...subject, tag, urgent },
     }));
   }
 

@@ -1,0 +1,92 @@
+import type { User } from '@muster/domain/accounts/user';
+import type { WholeObject } from '@muster/domain/objects/mapObject';
+import { objectAsSeenBy } from '@muster/domain/objects/visibility';
+import { boxesAround, HazardIndex } from '@muster/domain/warnings/hazardIndex';
+import { moveTo, type Move } from '@muster/domain/warnings/move';
+import { applyRule, lookoutRadius } from '@muster/domain/warnings/rule';
+import { QUIET_MS } from '@muster/domain/warnings/warning';
+import { randomUUID } from 'node:crypto';
+import type { Transaction } from '../../database/transaction';
+import { raiseAlerts } from '../alerts/service';
+import type { PositionReport } from '../positions/service';
+import { findHazardsIn, holdSettledHazards } from './hazardQueries';
+import {
+  findOpenWarnings,
+  findWarningsAbout,
+  lockPeopleNear,
+  updateWhereabouts,
+  type UsersWarning,
+  type WarningRow,
+} from './queries';
+import { alertsFor, storeWarnings, type Sounding } from './store';
+
+interface Mover {
+  user: User;
+  move: Move;
+}
+
+function byUser(warnings: WarningRow[]): Map<string, WarningRow[]> {
+  const groups = new Map<string, WarningRow[]>(warnings.map(({ userId }) => [userId, []]));
+  for (const warning of warnings) groups.get(warning.userId)?.push(warning);
+  return groups;
+}
+
+/** A hazard may have been cleared or unshared since it was read, so it is checked again under a lock. */
+async function sound(tx: Transaction, due: (Sounding & { user: User })[]): Promise<void> {
+  const ids = [...new Set(due.map(({ hazard }) => hazard.id))];
+  const held = new Map((await holdSettledHazards(tx, ids)).map((hazard) => [hazard.id, hazard]));
+  const soundings = due.flatMap(({ user, warning }) => {
+    const hazard = held.get(warning.hazardId);
+    return hazard && objectAsSeenBy(user, hazard) ? { hazard, warning } : [];
+  });
+  const warnings = soundings.map(({ warning }) => warning);
+  await storeWarnings(tx, warnings);
+  await raiseAlerts(tx, await alertsFor(tx, soundings));
+}
+
+async function warn(
+  tx: Transaction,
+  movers: Mover[],
+  hazards: WholeObject[],
+  warnings: WarningRow[],
+): Promise<void> {
+  const index = new HazardIndex(hazards);
+  const warningsOf = byUser(warnings);
+  const due: (Sounding & { user: User })[] = [];
+  const moved: UsersWarning[] = [];
+
+  for (const { user, move } of movers) {
+    const { id: userId, alertRadiusM } = user;
+    const nearby = index.near(move, lookoutRadius(alertRadiusM));
+    const outcome = applyRule(
+      nearby.filter((hazard) => objectAsSeenBy(user, hazard)),
+      warningsOf.get(userId) ?? [],
+      { move, alertRadiusM, now: tx.now.getTime(), newId: randomUUID },
+    );
+    for (const warning of outcome.moved) moved.push({ ...warning, userId });
+    for (const { hazard, warning } of outcome.sounded) {
+      due.push({ user, hazard, warning: { ...warning, userId, isDelivered: false } });
+    }
+  }
+  if (moved.length > 0) await updateWhereabouts(tx, moved);
+  if (due.length > 0) await sound(tx, due);
+}
+
+export async function warnMovers(tx: Transaction, reports: PositionReport[]): Promise<void> {
+  const movers = reports.map(({ user, fix, previous }) => ({ user, move: moveTo(fix, previous) }));
+  const boxes = movers.flatMap(({ user, move }) =>
+    boxesAround(move, lookoutRadius(user.alertRadiusM)),
+  );
+  const userIds = movers.map(({ user }) => user.id);
+  const warnings = await findOpenWarnings(tx, userIds, new Date(tx.now.getTime() - QUIET_MS));
+  await warn(tx, movers, await findHazardsIn(tx, boxes), warnings);
+}
+
+/** Warns those who are already in range of hazards that appeared, grew or were shared. */
+export async function warnBystanders(tx: Transaction, hazards: WholeObject[]): Promise<void> {
+  const ids = hazards.map(({ id }) => id);
+  const people = await lockPeopleNear(tx, ids);
+  if (people.length === 0) return;
+  const movers = people.map((person) => ({ user: person, move: moveTo(person) }));
+  await warn(tx, movers, hazards, await findWarningsAbout(tx, ids));
+}
