@@ -12,8 +12,8 @@ import type { PushSender } from './sender';
 
 export interface Push extends Partial<PushData> {
   to: Audience[];
-  /** Usually the one who caused it. */
-  exceptUserId?: string;
+  /** Such as the one who caused it, or those who muted it. */
+  exceptUserIds?: string[];
   text: Translated<AlertText>;
   link: string;
 }
@@ -46,8 +46,9 @@ export async function sendPush(tx: Transaction, push: Push): Promise<void> {
 }
 
 export async function addressPush(tx: Transaction, push: Push): Promise<void> {
-  const { to, exceptUserId, text, tag = randomUUID(), urgent = false, ...subject } = push;
-  const recipients = (await findRecipients(tx, to)).filter(({ id }) => id !== exceptUserId);
+  const { to, exceptUserIds, text, tag = randomUUID(), urgent = false, ...subject } = push;
+  const excepted = new Set(exceptUserIds);
+  const recipients = (await findRecipients(tx, to)).filter(({ id }) => !excepted.has(id));
 
   function batchesIn(language: Language): Batch[] {
     const readerIds = recipients.filter((user) => user.language === language).map(({ id }) => id);

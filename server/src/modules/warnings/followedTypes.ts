@@ -28,7 +28,10 @@ async function leaveToPhones(tx: Transaction, arrivals: Publication<Arrival>[]):
 
 function followersOf(object: WholeObject, users: User[]): Audience[] {
   return users
-    .filter(({ id, followedTypeIds }) => id !== object.createdBy && followedTypeIds.includes(object.typeId))
+    .filter(
+      ({ id, followedTypeIds }) =>
+        id !== object.createdBy && followedTypeIds.includes(object.typeId),
+    )
     .filter((user) => objectAsSeenBy(user, object))
     .map(({ id }) => audience.user(id));
 }

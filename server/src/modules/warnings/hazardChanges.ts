@@ -40,7 +40,9 @@ function allClear(object: WholeObject, userId: string): NewAlert {
 
 /** Ends the warnings of hazards that are over, with an all-clear, or out of sight, without one. */
 async function endWarnings(tx: Transaction, revisions: Revision[]): Promise<void> {
-  const objects = new Map(revisions.flatMap(({ before, after }) => (before ? [[before.id, after]] : [])));
+  const objects = new Map(
+    revisions.flatMap(({ before, after }) => (before ? [[before.id, after]] : [])),
+  );
   const warnings = await findWarningsAbout(tx, [...objects.keys()]);
   if (warnings.length === 0) return;
   const warned = warnings.map(({ userId }) => audience.user(userId));
