@@ -16,7 +16,9 @@ const gatewayServer = Fastify().post('/api/push', async ({ body }, reply) => {
   );
   return { success: 'ok', counts: body.notifications.length, logs };
 });
-const world = setUpWorld({ PUSH_GATEWAY_URL: await gatewayServer.listen({ host: '127.0.0.1', port: 0 }) });
+const world = setUpWorld({
+  PUSH_GATEWAY_URL: await gatewayServer.listen({ host: '127.0.0.1', port: 0 }),
+});
 
 beforeEach(() => void Object.assign(gateway, { isDown: false, errors: {}, received: [] }));
 afterAll(() => gatewayServer.close());
