@@ -6,6 +6,8 @@ import { listQuerySchema } from '../input/list';
 import { limits } from '../limits';
 import { propsSchema } from '../objectTypes/fields';
 import type { RecordKind } from '../sync/feed';
+import { documentSchema, photoSchema } from './attachment';
+import { fieldNoteSchema } from './fieldNote';
 
 export const visibilitySchema = z.enum(['department', 'shared', 'public']);
 export type Visibility = z.infer<typeof visibilitySchema>;
@@ -17,7 +19,7 @@ export const hazardRadiusSchema = z
   .min(0)
   .max(limits.hazardRadiusM);
 
-const editableSchema = z.object({
+export const editableSchema = z.object({
   typeId: idSchema,
   title: titleSchema,
   notes: notesSchema,
@@ -29,6 +31,7 @@ const editableSchema = z.object({
   hazardRadiusM: hazardRadiusSchema,
   hazardExpiresAt: instantSchema.nullable(),
 });
+export type Editable = z.infer<typeof editableSchema>;
 
 /** An object as its owner, and the departments it is shared with, see it. */
 const wholeObjectSchema = editableSchema.extend({
@@ -44,6 +47,11 @@ const wholeObjectSchema = editableSchema.extend({
   createdByName: z.string().nullable(),
   createdAt: instantSchema,
   updatedAt: instantSchema,
+  // Each of these lists is oldest first, and absent when empty.
+  photos: z.array(photoSchema).optional(),
+  documents: z.array(documentSchema).optional(),
+  /** The latest few. */
+  fieldNotes: z.array(fieldNoteSchema).optional(),
 });
 export type WholeObject = z.infer<typeof wholeObjectSchema>;
 
@@ -65,6 +73,12 @@ export type NewObject = z.infer<typeof newObjectSchema>;
 /** `props` merges key by key, and a null value removes its key. */
 export const objectChangeSchema = editableSchema.partial();
 export type ObjectChange = z.infer<typeof objectChangeSchema>;
+
+export const objectEditSchema = objectChangeSchema.extend({
+  /** The `updatedAt` that the editor saw. Whoever has changed the same field since gets a notice. */
+  basedOn: instantSchema.optional(),
+});
+export type ObjectEdit = z.infer<typeof objectEditSchema>;
 
 export const objectQuerySchema = listQuerySchema.extend({ bbox: boundsTextSchema.optional() });
 export type ObjectQuery = z.infer<typeof objectQuerySchema>;

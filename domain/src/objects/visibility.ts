@@ -31,6 +31,7 @@ export function publicViewOf(object: WholeObject): MapObject {
     unverified: object.unverified,
     createdAt: object.createdAt,
     updatedAt: object.updatedAt,
+    photos: object.photos,
   };
 }
 

@@ -49,6 +49,16 @@ export function lockObjects(tx: Transaction, ids: string[]): Promise<WholeObject
     order by id for no key update`);
 }
 
+export function lockDeletedObject(
+  tx: Transaction,
+  id: string,
+  deletedSince: Date,
+): Promise<WholeObject | undefined> {
+  return tx.first(sql`
+    select ${objectColumns} from objects where id = ${id} and deleted_at >= ${deletedSince}
+    for no key update`);
+}
+
 /** Returns the ids that were new. */
 export async function insertObjects(tx: Transaction, objects: WholeObject[]): Promise<Set<string>> {
   const inserted = await tx.all<{ id: string }>(sql`

@@ -3,11 +3,12 @@ import { listSchemaOf } from '@muster/domain/input/list';
 import {
   mapObjectSchema,
   newObjectSchema,
-  objectChangeSchema,
+  objectEditSchema,
   objectQuerySchema,
 } from '@muster/domain/objects/mapObject';
 import type { App, Context } from '../../context';
 import { writeOnce } from '../../http/writeOnce';
+import { restoreObject } from './restoring';
 import { changeObject, createObject, deleteObject, getObject, listObjects } from './service';
 
 export function registerObjects(app: App, { db }: Context): void {
@@ -56,7 +57,7 @@ export function registerObjects(app: App, { db }: Context): void {
       schema: {
         summary: 'Edit or share an object',
         params: idParamsSchema,
-        body: objectChangeSchema,
+        body: objectEditSchema,
         response: { 200: mapObjectSchema },
       },
     },
@@ -73,5 +74,17 @@ export function registerObjects(app: App, { db }: Context): void {
       await writeOnce(db, request, (tx) => deleteObject(tx, request.user, request.params.id));
       return reply.code(204).send();
     },
+  );
+
+  app.post(
+    '/objects/:id/restore',
+    {
+      schema: {
+        summary: 'Undo the deletion of an object',
+        params: idParamsSchema,
+        response: { 200: mapObjectSchema },
+      },
+    },
+    (request) => writeOnce(db, request, (tx) => restoreObject(tx, request.user, request.params.id)),
   );
 }

@@ -4,7 +4,7 @@ import { applyChange, buildObject } from '@muster/domain/objects/editing';
 import type {
   MapObject,
   NewObject,
-  ObjectChange,
+  ObjectEdit,
   ObjectQuery,
   WholeObject,
 } from '@muster/domain/objects/mapObject';
@@ -14,30 +14,32 @@ import type { Queryable } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
 import { forbidden, idTaken, notFound } from '../../refusals';
 import { requireStaff } from '../auth/permissions';
-import { findObjects, listVisibleObjects, lockObjects } from './queries';
+import { noticeLostEdits } from '../objectHistory/notices';
+import { lockVisible } from './access';
+import { withAdditions } from './additions';
+import { findObjects, listVisibleObjects } from './queries';
 import { addObjects, removeObjects, reviseObjects } from './store';
-import { checkProps, checkShape, checkSharing, requireOwnType } from './validation';
+import { checkProps, checkShape, checkSharing, refuseArchived, requireOwnType } from './validation';
 
 export async function listObjects(
   db: Queryable,
   user: User,
   query: ObjectQuery,
 ): Promise<List<MapObject>> {
-  const objects = await listVisibleObjects(db, user, query);
+  const objects = await withAdditions(db, await listVisibleObjects(db, user, query));
   const seen = objects.flatMap((object) => objectAsSeenBy(user, object) ?? []);
   return toList(seen, query.limit);
 }
 
 export async function getObject(db: Queryable, user: User, id: string): Promise<MapObject> {
-  const [object] = await findObjects(db, [id]);
+  const [object] = await withAdditions(db, await findObjects(db, [id]));
   const seen = object && objectAsSeenBy(user, object);
   if (!seen) throw notFound('object');
   return seen;
 }
 
 export async function lockForChange(tx: Transaction, user: User, id: string): Promise<WholeObject> {
-  const [object] = await lockObjects(tx, [id]);
-  if (!object || !objectAsSeenBy(user, object)) throw notFound('object');
+  const object = await lockVisible(tx, user, id);
   if (mayChangeObject(user, object)) return object;
   throw forbidden(
     object.source === 'connector'
@@ -53,6 +55,8 @@ export async function createObject(
 ): Promise<MapObject> {
   const author = requireStaff(user);
   const type = await requireOwnType(tx, author.departmentId, input.typeId);
+  // One that brings its own id may have waited on a phone since before its type was archived.
+  if (!input.id) refuseArchived(type);
   const object = buildObject(input, { id: input.id ?? randomUUID(), type, author, now: tx.now });
   checkProps(type, object);
   await checkShape(tx, input);
@@ -70,17 +74,21 @@ export async function changeObject(
   tx: Transaction,
   user: User,
   id: string,
-  change: ObjectChange,
+  { basedOn, ...change }: ObjectEdit,
 ): Promise<MapObject> {
   const before = await lockForChange(tx, user, id);
-  const after = applyChange(before, change, tx.now);
+  // `updatedAt` tells versions apart, so it must grow even when this edit waited for another's lock.
+  const editedAt = new Date(Math.max(tx.now.getTime(), Date.parse(before.updatedAt) + 1));
+  const after = applyChange(before, change, editedAt);
   const type = await requireOwnType(tx, after.ownerDeptId, after.typeId);
+  if (after.typeId !== before.typeId) refuseArchived(type);
   checkProps(type, after, Object.keys(change.props ?? {}));
   await checkShape(tx, change);
   if (change.visibility || change.sharedWith) await checkSharing(tx, after);
 
+  if (basedOn) await noticeLostEdits(tx, user, { before, after, basedOn });
   await reviseObjects(tx, user, [{ before, after }]);
-  return after;
+  return getObject(tx, user, id);
 }
 
 export async function deleteObject(tx: Transaction, user: User, id: string): Promise<void> {

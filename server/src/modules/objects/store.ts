@@ -5,6 +5,7 @@ import type { Transaction } from '../../database/transaction';
 import type { Happening } from '../../reactions';
 import { publish, unpublish } from '../feed/publish';
 import { revealType } from '../objectTypes/service';
+import { withAdditions } from './additions';
 import { insertObjects, markDeleted, unmarkDeleted, updateObjects } from './queries';
 
 // Every write to objects comes through this file, which saves, publishes and announces it.
@@ -42,6 +43,11 @@ async function publishObjects(tx: Transaction, objects: WholeObject[]): Promise<
   await publish(tx, objectRecords, publications);
 }
 
+/** Also for when only a field note or an attachment has changed. Hold the objects' locks. */
+export async function republishObjects(tx: Transaction, objects: WholeObject[]): Promise<void> {
+  await publishObjects(tx, await withAdditions(tx, objects));
+}
+
 /** Skips objects whose id exists, and returns those that it added. */
 export async function addObjects(
   tx: Transaction,
@@ -64,7 +70,7 @@ export async function reviseObjects(
 ): Promise<void> {
   const objects = revisions.map(({ after }) => after);
   await updateObjects(tx, objects);
-  await publishObjects(tx, objects);
+  await republishObjects(tx, objects);
   await tx.announce(objectsChanged, { actor, revisions });
 }
 
@@ -89,7 +95,7 @@ export async function restoreObjects(
   const ids = objects.map(({ id }) => id);
   await unmarkDeleted(tx, ids);
   await updateObjects(tx, objects);
-  await publishObjects(tx, objects);
+  await republishObjects(tx, objects);
   const revisions = objects.map((after) => ({ before: null, after }));
   await tx.announce(objectsChanged, { actor, revisions });
 }

@@ -23,6 +23,10 @@ export async function requireOwnType(
   return type;
 }
 
+export function refuseArchived({ archived }: ObjectType): void {
+  if (archived) throw invalid({ typeId: 'This type is archived. Choose another.' });
+}
+
 export function checkProps(type: ObjectType, { props }: WholeObject, keys?: string[]): void {
   parseInput(mergedPropsSchema, { props });
   const problems = Object.entries(propProblems(type.fields, props, keys));
