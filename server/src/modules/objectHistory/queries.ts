@@ -1,6 +1,6 @@
 import type { User } from '@muster/domain/accounts/user';
 import type { ListQuery } from '@muster/domain/input/list';
-import type { FieldChange, HistoryEntry } from '@muster/domain/objects/history';
+import type { HistoryEntry } from '@muster/domain/objects/history';
 import sql, { type Sql } from 'sql-template-tag';
 import { toJsonRows, type Queryable } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
