@@ -71,13 +71,17 @@ test.each([
 });
 
 test('a file that is only named like a PDF is refused', async () => {
-  await expect(attachDocument(await addHydrant(world), 'text')).rejects.toHaveProperty('fields.file');
+  await expect(attachDocument(await addHydrant(world), 'text')).rejects.toHaveProperty(
+    'fields.file',
+  );
 });
 
 test('a file over the size limit is refused', async () => {
   const large = PDF.padEnd(limits.attachmentBytes + 1);
 
-  await expect(attachDocument(await addHydrant(world), large)).rejects.toMatchObject({ status: 413 });
+  await expect(attachDocument(await addHydrant(world), large)).rejects.toMatchObject({
+    status: 413,
+  });
 });
 
 test('an upload that is not a form is refused', async () => {

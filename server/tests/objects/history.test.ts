@@ -38,7 +38,9 @@ describe('history', () => {
   test('does not exist for the public', async () => {
     const { id } = await addHydrant(world, { visibility: 'public' });
 
-    await expect(world.patrol12.get(`/objects/${id}/history`)).rejects.toMatchObject({ status: 404 });
+    await expect(world.patrol12.get(`/objects/${id}/history`)).rejects.toMatchObject({
+      status: 404,
+    });
   });
 });
 

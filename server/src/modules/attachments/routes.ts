@@ -6,7 +6,13 @@ import type { App, Context } from '../../context';
 import type { Database } from '../../database/transaction';
 import { writeOnce } from '../../http/writeOnce';
 import { purgeAttachments, type AttachmentAddress } from './queries';
-import { addAttachment, checkRightToAttach, prepareUpload, readAttachment, removeAttachment } from './service';
+import {
+  addAttachment,
+  checkRightToAttach,
+  prepareUpload,
+  readAttachment,
+  removeAttachment,
+} from './service';
 import { readUpload, sendFile } from './transfer';
 
 const params = idParamsSchema.extend({ fileId: idSchema });

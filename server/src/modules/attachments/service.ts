@@ -29,7 +29,10 @@ const HISTORY_ACTIONS = {
 const PDF_HEADER_BYTES = 1024;
 
 /** The upload as it will be stored. Its content decides what it is, not its name or declared type. */
-export async function prepareUpload(kind: AttachmentKind, { name, content }: Upload): Promise<Upload> {
+export async function prepareUpload(
+  kind: AttachmentKind,
+  { name, content }: Upload,
+): Promise<Upload> {
   if (kind === 'photos') return { name: '', content: await cleanPhoto(content) };
   if (!content.subarray(0, PDF_HEADER_BYTES).includes('%PDF-')) {
     throw invalid({ file: 'Use a PDF document.' });

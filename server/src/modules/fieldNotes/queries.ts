@@ -25,12 +25,20 @@ export function listNotes(db: Queryable, objectId: string, query: ListQuery): Pr
   return db.all(sql`select ${noteColumns} ${newestFirst(sql`field_notes`, objectId, query)}`);
 }
 
-export function findNote(db: Queryable, objectId: string, id: string): Promise<FieldNote | undefined> {
+export function findNote(
+  db: Queryable,
+  objectId: string,
+  id: string,
+): Promise<FieldNote | undefined> {
   return db.first(sql`
     select ${noteColumns} from field_notes where id = ${id} and object_id = ${objectId}`);
 }
 
-export async function insertNote(tx: Transaction, objectId: string, note: FieldNote): Promise<void> {
+export async function insertNote(
+  tx: Transaction,
+  objectId: string,
+  note: FieldNote,
+): Promise<void> {
   await tx.run(sql`
     insert into field_notes (object_id, ${noteColumns})
     values (

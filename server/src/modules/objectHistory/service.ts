@@ -19,7 +19,10 @@ function entriesFor({ before, after }: Revision): NewEntry[] {
   return [{ objectId: before.id, action: 'edited', changes, madeAt: after.updatedAt }];
 }
 
-export function recordHistory(tx: Transaction, { actor, revisions }: ObjectsChanged): Promise<void> {
+export function recordHistory(
+  tx: Transaction,
+  { actor, revisions }: ObjectsChanged,
+): Promise<void> {
   return insertHistory(tx, actor, revisions.flatMap(entriesFor));
 }
 
