@@ -1,0 +1,100 @@
+import type { Viewer } from '@muster/domain/accounts/roles';
+import type { Post, PostQuery, Reply } from '@muster/domain/boards/post';
+import { readersOf } from '@muster/domain/conversations/readership';
+import type { ListQuery } from '@muster/domain/input/list';
+import { audiencesOf } from '@muster/domain/sync/audience';
+import sql, { empty, type Sql } from 'sql-template-tag';
+import { toJsonRows, type Queryable } from '../../database/database';
+import type { Transaction } from '../../database/transaction';
+
+const postColumns = sql`
+  id, scope, org_id, owner_dept_id, department_ids, author_id, author_name, author_dept_id, title,
+  body, pinned, reply_count, last_seq, created_at, active_at, archived`;
+const replyColumns = sql`id, parent_id, author_id, author_name, author_dept_id, body, created_at`;
+
+function rowOf(post: Post): Sql {
+  const json = toJsonRows([{ ...post, readers: readersOf(post) }]);
+  return sql`select ${postColumns}, readers from json_populate_recordset(null::posts, ${json})`;
+}
+
+export function findPost(db: Queryable, id: string): Promise<Post | undefined> {
+  return db.first(sql`select ${postColumns} from posts where id = ${id}`);
+}
+
+export function lockPost(tx: Transaction, id: string): Promise<Post | undefined> {
+  return tx.first(sql`select ${postColumns} from posts where id = ${id} for update`);
+}
+
+export function lockSharedPostsOf(tx: Transaction, departmentId: string): Promise<Post[]> {
+  return tx.all(sql`
+    select ${postColumns} from posts where scope = 'cross_agency' and owner_dept_id = ${departmentId}
+    order by id for update`);
+}
+
+export function lockPostsQuietSince(tx: Transaction, since: Date): Promise<Post[]> {
+  return tx.all(sql`
+    select ${postColumns} from posts where not archived and not pinned and active_at < ${since}
+    order by id for update`);
+}
+
+export function findPostsOf(
+  db: Queryable,
+  viewer: Viewer,
+  { scope, archived, cursor, limit }: PostQuery,
+): Promise<Post[]> {
+  const older = sql`and (active_at, id) < (select active_at, id from posts where id = ${cursor})`;
+  return db.all(sql`
+    select ${postColumns} from posts
+    where readers && ${audiencesOf(viewer)}
+      ${scope ? sql`and scope = ${scope}` : empty}
+      ${archived === undefined ? empty : sql`and archived = ${archived}`}
+      ${cursor ? older : empty}
+    order by active_at desc, id desc limit ${limit + 1}`);
+}
+
+/** False when the id is taken. */
+export async function insertPost(tx: Transaction, post: Post): Promise<boolean> {
+  const inserted = await tx.first(sql`
+    insert into posts (${postColumns}, readers) ${rowOf(post)} on conflict do nothing returning id`);
+  return inserted !== undefined;
+}
+
+export function updatePost(tx: Transaction, post: Post): Promise<void> {
+  return tx.run(sql`
+    update posts set (${postColumns}, readers) = (${rowOf(post)}) where id = ${post.id}`);
+}
+
+export function deletePost(tx: Transaction, id: string): Promise<void> {
+  return tx.run(sql`delete from posts where id = ${id}`);
+}
+
+export function findReply(db: Queryable, id: string): Promise<Reply | undefined> {
+  return db.first(sql`select ${replyColumns} from replies where id = ${id}`);
+}
+
+export function findAllReplies(db: Queryable, postId: string): Promise<Reply[]> {
+  return db.all(sql`select ${replyColumns} from replies where parent_id = ${postId}`);
+}
+
+export function findReplies(
+  db: Queryable,
+  postId: string,
+  { cursor, limit }: ListQuery,
+): Promise<Reply[]> {
+  const newer = sql`and (created_at, id) > (select created_at, id from replies where id = ${cursor})`;
+  return db.all(sql`
+    select ${replyColumns} from replies where parent_id = ${postId} ${cursor ? newer : empty}
+    order by created_at, id limit ${limit + 1}`);
+}
+
+/** Undefined when the id is taken. */
+export function insertReply(tx: Transaction, reply: Reply): Promise<Reply | undefined> {
+  return tx.first(sql`
+    insert into replies (${replyColumns})
+    select ${replyColumns} from json_populate_recordset(null::replies, ${toJsonRows([reply])})
+    on conflict do nothing returning ${replyColumns}`);
+}
+
+export function deleteReply(tx: Transaction, id: string): Promise<Reply | undefined> {
+  return tx.first(sql`delete from replies where id = ${id} returning ${replyColumns}`);
+}

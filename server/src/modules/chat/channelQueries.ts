@@ -1,0 +1,61 @@
+import type { Viewer } from '@muster/domain/accounts/roles';
+import type { Channel, ChannelQuery } from '@muster/domain/chat/channel';
+import { readersOf } from '@muster/domain/conversations/readership';
+import { audiencesOf } from '@muster/domain/sync/audience';
+import sql, { empty, type Sql } from 'sql-template-tag';
+import { toJsonRows, type Queryable } from '../../database/database';
+import type { Transaction } from '../../database/transaction';
+
+const columns = sql`
+  id, name, scope, org_id, owner_dept_id, department_ids, member_ids, created_by, created_at, closed`;
+
+function rowOf(channel: Channel): Sql {
+  const json = toJsonRows([{ ...channel, readers: readersOf(channel) }]);
+  return sql`select ${columns}, readers from json_populate_recordset(null::channels, ${json})`;
+}
+
+export function findChannel(db: Queryable, id: string): Promise<Channel | undefined> {
+  return db.first(sql`select ${columns} from channels where id = ${id}`);
+}
+
+export function lockChannel(tx: Transaction, id: string): Promise<Channel | undefined> {
+  return tx.first(sql`select ${columns} from channels where id = ${id} for no key update`);
+}
+
+export function lockGroupsOf(tx: Transaction, departmentId: string): Promise<Channel[]> {
+  return tx.all(sql`
+    select ${columns} from channels where scope = 'cross_agency' and owner_dept_id = ${departmentId}
+    order by id for no key update`);
+}
+
+export function lockChannelsWithCards(tx: Transaction, objectIds: string[]): Promise<Channel[]> {
+  return tx.all(sql`
+    select ${columns} from channels
+    where not closed and id in (select channel_id from messages where object_id = any(${objectIds}))
+    order by id for no key update`);
+}
+
+export function findChannelsOf(
+  db: Queryable,
+  viewer: Viewer,
+  { closed, cursor, limit }: ChannelQuery,
+): Promise<Channel[]> {
+  const older = sql`and (created_at, id) < (select created_at, id from channels where id = ${cursor})`;
+  return db.all(sql`
+    select ${columns} from channels
+    where closed = ${closed} and readers && ${audiencesOf(viewer)} ${cursor ? older : empty}
+    order by created_at desc, id desc limit ${limit + 1}`);
+}
+
+/** False when the id is taken. */
+export async function insertChannel(tx: Transaction, channel: Channel): Promise<boolean> {
+  const inserted = await tx.first(sql`
+    insert into channels (${columns}, readers) ${rowOf(channel)}
+    on conflict do nothing returning id`);
+  return inserted !== undefined;
+}
+
+export function updateChannel(tx: Transaction, channel: Channel): Promise<void> {
+  return tx.run(sql`
+    update channels set (${columns}, readers) = (${rowOf(channel)}) where id = ${channel.id}`);
+}

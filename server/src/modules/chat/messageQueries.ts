@@ -1,0 +1,82 @@
+import type { Channel } from '@muster/domain/chat/channel';
+import type { Message, MessageQuery } from '@muster/domain/chat/message';
+import sql, { empty, type Sql } from 'sql-template-tag';
+import { toJsonRows, type Queryable } from '../../database/database';
+import type { Transaction } from '../../database/transaction';
+
+const columns = sql`
+  id, channel_id, seq, author_id, author_name, author_dept_id, text, attachment_url, object_id,
+  sent_at`;
+
+export function findMessage(db: Queryable, id: string): Promise<Message | undefined> {
+  return db.first(sql`select ${columns} from messages where id = ${id}`);
+}
+
+export function findMessageAt(
+  db: Queryable,
+  channelId: string,
+  seq: number,
+): Promise<Message | undefined> {
+  return db.first(
+    sql`select ${columns} from messages where channel_id = ${channelId} and seq = ${seq}`,
+  );
+}
+
+/** Newest first. */
+export function findMessages(
+  db: Queryable,
+  channelId: string,
+  { cursor, limit }: MessageQuery,
+): Promise<Message[]> {
+  return db.all(sql`
+    select ${columns} from messages
+    where channel_id = ${channelId} ${cursor === undefined ? empty : sql`and seq < ${cursor}`}
+    order by seq desc limit ${limit}`);
+}
+
+export async function findLastSeq(db: Queryable, channelId: string): Promise<number> {
+  const { seq } = await db.one<{ seq: number | null }>(
+    sql`select max(seq) as seq from messages where channel_id = ${channelId}`,
+  );
+  return seq ?? 0;
+}
+
+/** Undefined when the id is taken. */
+export function insertMessage(tx: Transaction, message: Message): Promise<Message | undefined> {
+  return tx.first(sql`
+    insert into messages (${columns})
+    select ${columns} from json_populate_recordset(null::messages, ${toJsonRows([message])})
+    on conflict (id) do nothing returning ${columns}`);
+}
+
+export async function findMembersIn(
+  db: Queryable,
+  { memberIds }: Channel,
+  departmentIds: string[],
+): Promise<string[]> {
+  const members = await db.all<{ id: string }>(sql`
+    select id from users where id = any(${memberIds}) and department_id = any(${departmentIds})
+    order by id`);
+  return members.map(({ id }) => id);
+}
+
+function belongsTo({ scope, orgId, departmentIds, memberIds }: Channel): Sql {
+  if (scope === 'public') return sql`org_id = ${orgId}`;
+  const isInDepartment = sql`department_id = any(${departmentIds})`;
+  if (scope !== 'incident') return isInDepartment;
+  return sql`${isInDepartment} and (role in ('dispatcher', 'admin') or id = any(${memberIds}))`;
+}
+
+/** The members who have neither read the message nor muted its channel. */
+export async function findAbsentees(
+  db: Queryable,
+  channel: Channel,
+  { authorId, seq }: Message,
+): Promise<string[]> {
+  const members = await db.all<{ id: string }>(sql`
+    select id from users
+    where active and ${belongsTo(channel)} and id <> ${authorId} and not exists (
+      select from read_marks
+      where subject_id = ${channel.id} and user_id = users.id and (muted or read_seq >= ${seq}))`);
+  return members.map(({ id }) => id);
+}
