@@ -38,6 +38,11 @@ export const messageQuerySchema = listQuerySchema.extend({
 });
 export type MessageQuery = z.infer<typeof messageQuerySchema>;
 
+/** Where a photo is posted, and then fetched. */
+export function photoPathOf({ id, channelId }: Pick<Message, 'id' | 'channelId'>): string {
+  return `/channels/${channelId}/photos/${id}`;
+}
+
 export const sendMessageEvent: ClientEvent<typeof newMessageSchema, Message> = {
   name: 'message:send',
   schema: newMessageSchema,

@@ -1,0 +1,1 @@
+export { PublicBoardScreen as default } from '@/modules/boards/screens/PublicBoardScreen';

@@ -1,0 +1,1 @@
+export { ChatListScreen as default } from '@/modules/chat/screens/ChatListScreen';

@@ -1,0 +1,1 @@
+export { StartChatScreen as default } from '@/modules/chat/screens/StartChatScreen';

@@ -1,0 +1,35 @@
+import type { Post } from '@muster/domain/boards/post';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { useByline } from '@/modules/conversations/hooks/useWording';
+import { spacing, themed } from '@/styles/theme';
+import { formatMoment } from '@/utils/formatTime';
+import { joinParts } from '@/utils/joinParts';
+import { PostPills } from './PostPills';
+
+export function PostBody({ post }: { post: Post }): ReactElement {
+  return (
+    <View style={useStyles().post}>
+      <View>
+        <Text variant="heading" role="heading">
+          {post.title}
+        </Text>
+        <Text variant="detail" color="muted">
+          {joinParts(useByline(post), formatMoment(post.createdAt))}
+        </Text>
+      </View>
+      <Text selectable>{post.body}</Text>
+      <PostPills post={post} />
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  post: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+}));

@@ -1,0 +1,57 @@
+import { mayPin, mayRemove, type Post } from '@muster/domain/boards/post';
+import { useState, type ReactElement } from 'react';
+import { useConfirm } from '@/components/layouts/Confirmation';
+import { MenuDrawer } from '@/components/layouts/MenuDrawer';
+import { goBack } from '@/components/layouts/TopBar';
+import { IconButton } from '@/components/ui/IconButton';
+import { DotsThreeIcon, PushPinIcon, TrashIcon } from '@/components/ui/icons';
+import { t } from '@/configs/translations';
+import { useMe } from '@/hooks/useMe';
+import { useOnlineAction } from '@/hooks/useOnlineAction';
+import { useServices } from '@/hooks/useServices';
+import { archivePath } from '../hooks/useBoard';
+
+export function PostMenu({ post }: { post: Post }): ReactElement | null {
+  const { id, title, scope, pinned } = post;
+  const { queries } = useServices();
+  const me = useMe();
+  const confirm = useConfirm();
+  const [isOpen, setOpen] = useState(false);
+  const pinning = useOnlineAction((api) => api.patch(`/posts/${id}`, { pinned: !pinned }));
+  const removal = useOnlineAction(async (api) => {
+    await api.delete(`/posts/${id}`);
+    goBack();
+    await queries.invalidateQueries({ queryKey: [archivePath(scope)] });
+  });
+
+  async function remove(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('boards.removePostTitle', { title }),
+      message: t('boards.removePostMessage'),
+      action: t('common.remove'),
+    });
+    if (isConfirmed) removal.mutate();
+  }
+
+  const items = [
+    mayPin(me, post) && {
+      icon: PushPinIcon,
+      label: t(pinned ? 'boards.unpin' : 'boards.pin'),
+      onPress: () => pinning.mutate(),
+    },
+    mayRemove(me, post, post) && {
+      icon: TrashIcon,
+      label: t('boards.removePost'),
+      destructive: true,
+      onPress: remove,
+    },
+  ];
+  if (!items.some(Boolean)) return null;
+
+  return (
+    <>
+      <IconButton icon={DotsThreeIcon} label={t('common.moreActions')} onPress={() => setOpen(true)} />
+      {isOpen && <MenuDrawer title={title} items={items} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
