@@ -20,7 +20,9 @@ export const messageSchema = bylineSchema.extend({
 });
 export type Message = z.infer<typeof messageSchema>;
 
-export const messageTextSchema = textUpTo(limits.messageLength).min(1, 'Write a message.');
+/** The words beside a photo, which may be none. */
+export const captionSchema = textUpTo(limits.messageLength);
+export const messageTextSchema = captionSchema.min(1, 'Write a message.');
 
 export const newMessageSchema = z.object({
   /** Made by the client, so that a message sent twice is stored once. */

@@ -15,6 +15,7 @@ import { randomUUID } from 'node:crypto';
 import type { Queryable } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
 import { forbidden, idTaken, notFound } from '../../refusals';
+import { recordAudit } from '../audit/record';
 import { requireStaff } from '../auth/permissions';
 import { checkPartners } from '../conversations/partners';
 import { saveReadMark } from '../conversations/readMarks';
@@ -95,4 +96,10 @@ export async function removePost(tx: Transaction, user: User, id: string): Promi
   requireRemover(user, post, post);
   await takeOffPhones(tx, id);
   await deletePost(tx, id);
+  await recordAudit(tx, {
+    departmentId: post.ownerDeptId,
+    action: 'deleted',
+    actorId: user.id,
+    subject: post.title,
+  });
 }

@@ -6,6 +6,8 @@ import { audiencesOf } from '@muster/domain/sync/audience';
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { toJsonRows, type Queryable } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
+import type { Parting } from '../agreements/partners';
+import { sharedUnder } from '../conversations/partners';
 
 const postColumns = sql`
   id, scope, org_id, owner_dept_id, department_ids, author_id, author_name, author_dept_id, title,
@@ -25,10 +27,9 @@ export function lockPost(tx: Transaction, id: string): Promise<Post | undefined>
   return tx.first(sql`select ${postColumns} from posts where id = ${id} for update`);
 }
 
-export function lockSharedPostsOf(tx: Transaction, departmentId: string): Promise<Post[]> {
+export function lockPostsSharedUnder(tx: Transaction, parting: Parting): Promise<Post[]> {
   return tx.all(sql`
-    select ${postColumns} from posts where scope = 'cross_agency' and owner_dept_id = ${departmentId}
-    order by id for update`);
+    select ${postColumns} from posts where ${sharedUnder(parting)} order by id for update`);
 }
 
 export function lockPostsQuietSince(tx: Transaction, since: Date): Promise<Post[]> {

@@ -2,10 +2,11 @@ import { postRecords, replyRecords, type Post, type Reply } from '@muster/domain
 import { viewsWithin } from '@muster/domain/conversations/readership';
 import { DAY_MS } from '@muster/domain/time';
 import type { Transaction } from '../../database/transaction';
-import { withoutFormerPartners } from '../conversations/partners';
+import type { Parting } from '../agreements/partners';
+import { withdrawn } from '../conversations/partners';
 import { dropReadMarks } from '../conversations/readMarks';
 import { publish, unpublish } from '../feed/publish';
-import { findAllReplies, lockPostsQuietSince, lockSharedPostsOf, updatePost } from './queries';
+import { findAllReplies, lockPostsQuietSince, lockPostsSharedUnder, updatePost } from './queries';
 
 const KEPT_ON_PHONES_MS = 30 * DAY_MS;
 
@@ -34,8 +35,8 @@ export async function archiveQuietPosts(tx: Transaction): Promise<void> {
   for (const post of posts) await revisePost(tx, { ...post, archived: true });
 }
 
-export async function withdrawPosts(tx: Transaction, departmentId: string): Promise<void> {
-  const shared = await lockSharedPostsOf(tx, departmentId);
-  const narrowed = await withoutFormerPartners(tx, departmentId, shared);
-  for (const post of narrowed) await revisePost(tx, post);
+export async function withdrawPosts(tx: Transaction, parting: Parting): Promise<void> {
+  for (const post of await lockPostsSharedUnder(tx, parting)) {
+    await revisePost(tx, withdrawn(post, parting));
+  }
 }

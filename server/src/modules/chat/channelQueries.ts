@@ -1,10 +1,12 @@
 import type { Viewer } from '@muster/domain/accounts/roles';
 import type { Channel, ChannelQuery } from '@muster/domain/chat/channel';
 import { readersOf } from '@muster/domain/conversations/readership';
-import { audiencesOf } from '@muster/domain/sync/audience';
+import { audience, audiencesOf } from '@muster/domain/sync/audience';
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { toJsonRows, type Queryable } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
+import type { Parting } from '../agreements/partners';
+import { sharedUnder } from '../conversations/partners';
 
 const columns = sql`
   id, name, scope, org_id, owner_dept_id, department_ids, member_ids, created_by, created_at, closed`;
@@ -22,9 +24,14 @@ export function lockChannel(tx: Transaction, id: string): Promise<Channel | unde
   return tx.first(sql`select ${columns} from channels where id = ${id} for no key update`);
 }
 
-export function lockGroupsOf(tx: Transaction, departmentId: string): Promise<Channel[]> {
+export function lockGroupsSharedUnder(tx: Transaction, parting: Parting): Promise<Channel[]> {
   return tx.all(sql`
-    select ${columns} from channels where scope = 'cross_agency' and owner_dept_id = ${departmentId}
+    select ${columns} from channels where ${sharedUnder(parting)} order by id for no key update`);
+}
+
+export function lockClosedChannelsOf(tx: Transaction, memberId: string): Promise<Channel[]> {
+  return tx.all(sql`
+    select ${columns} from channels where closed and readers && ${[audience.user(memberId)]}
     order by id for no key update`);
 }
 

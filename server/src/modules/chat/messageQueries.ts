@@ -1,6 +1,6 @@
 import type { Channel } from '@muster/domain/chat/channel';
 import type { Message, MessageQuery } from '@muster/domain/chat/message';
-import sql, { empty, type Sql } from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 import { toJsonRows, type Queryable } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
 
@@ -60,23 +60,3 @@ export async function findMembersIn(
   return members.map(({ id }) => id);
 }
 
-function belongsTo({ scope, orgId, departmentIds, memberIds }: Channel): Sql {
-  if (scope === 'public') return sql`org_id = ${orgId}`;
-  const isInDepartment = sql`department_id = any(${departmentIds})`;
-  if (scope !== 'incident') return isInDepartment;
-  return sql`${isInDepartment} and (role in ('dispatcher', 'admin') or id = any(${memberIds}))`;
-}
-
-/** The members who have neither read the message nor muted its channel. */
-export async function findAbsentees(
-  db: Queryable,
-  channel: Channel,
-  { authorId, seq }: Message,
-): Promise<string[]> {
-  const members = await db.all<{ id: string }>(sql`
-    select id from users
-    where active and ${belongsTo(channel)} and id <> ${authorId} and not exists (
-      select from read_marks
-      where subject_id = ${channel.id} and user_id = users.id and (muted or read_seq >= ${seq}))`);
-  return members.map(({ id }) => id);
-}

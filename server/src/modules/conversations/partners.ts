@@ -1,7 +1,8 @@
 import type { Readership } from '@muster/domain/conversations/readership';
+import sql, { type Sql } from 'sql-template-tag';
 import type { Transaction } from '../../database/transaction';
 import { invalid } from '../../refusals';
-import { partnerIdsOf } from '../agreements/partners';
+import { partnerIdsOf, type Parting } from '../agreements/partners';
 
 export async function checkPartners(tx: Transaction, readership: Readership): Promise<void> {
   const partnerIds = await partnerIdsOf(tx, readership.ownerDeptId);
@@ -11,15 +12,12 @@ export async function checkPartners(tx: Transaction, readership: Readership): Pr
   });
 }
 
-/** Those of a department's channels or posts that list a former partner, each without it. */
-export async function withoutFormerPartners<Item extends Readership>(
-  tx: Transaction,
-  ownerDeptId: string,
-  items: Item[],
-): Promise<Item[]> {
-  const partnerIds = await partnerIdsOf(tx, ownerDeptId);
-  const isPartner = (id: string): boolean => partnerIds.includes(id);
-  return items
-    .filter((item) => !item.departmentIds.every(isPartner))
-    .map((item) => ({ ...item, departmentIds: item.departmentIds.filter(isPartner) }));
+/** Picks the channels or posts that an ended agreement withdraws. */
+export function sharedUnder({ departmentId, formerPartnerId }: Parting): Sql {
+  return sql`scope = 'cross_agency' and owner_dept_id = ${departmentId}
+    and ${formerPartnerId} = any(department_ids)`;
+}
+
+export function withdrawn<Item extends Readership>(item: Item, { formerPartnerId }: Parting): Item {
+  return { ...item, departmentIds: item.departmentIds.filter((id) => id !== formerPartnerId) };
 }

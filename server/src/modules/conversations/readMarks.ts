@@ -5,6 +5,7 @@ import {
 } from '@muster/domain/conversations/readMark';
 import { audience } from '@muster/domain/sync/audience';
 import sql from 'sql-template-tag';
+import type { Queryable } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
 import { publishTo, unpublish } from '../feed/publish';
 
@@ -30,6 +31,16 @@ export async function saveReadMark(
     returning id, subject_id, read_seq, muted`);
   if (subject.isOnPhones) await publishTo(tx, readMarkRecords, mark, [audience.user(userId)]);
   return mark;
+}
+
+export async function findWhoReadOrMuted(
+  db: Queryable,
+  subjectId: string,
+  seq: number,
+): Promise<string[]> {
+  const marks = await db.all<{ userId: string }>(sql`
+    select user_id from read_marks where subject_id = ${subjectId} and (muted or read_seq >= ${seq})`);
+  return marks.map(({ userId }) => userId);
 }
 
 export async function dropReadMarks(tx: Transaction, subjectId: string): Promise<void> {

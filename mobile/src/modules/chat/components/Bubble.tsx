@@ -13,7 +13,7 @@ import { ObjectCard } from './ObjectCard';
 
 export const Bubble = memo(function Bubble(line: Line): ReactElement {
   const { message, entry, startsDay, startsTurn } = line;
-  const { id, text, attachmentUrl, objectId, sentAt } = message;
+  const { text, attachmentUrl, objectId, sentAt } = message;
   const styles = useStyles();
   const byline = useByline(message);
   const isMine = message.authorId === useMe().id;
@@ -32,7 +32,7 @@ export const Bubble = memo(function Bubble(line: Line): ReactElement {
         </Text>
       )}
       {attachmentUrl ? (
-        <MessagePhoto messageId={id} path={attachmentUrl} byline={byline} />
+        <MessagePhoto message={message} />
       ) : (
         <View style={[styles.bubble, isMine ? styles.mine : styles.theirs, isUnsent && styles.unsent]}>
           <Text selectable color={isMine ? 'onAccent' : 'text'}>

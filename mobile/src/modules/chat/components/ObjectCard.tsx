@@ -1,5 +1,4 @@
 import { objectRecords } from '@muster/domain/objects/mapObject';
-import { objectTypeRecords } from '@muster/domain/objectTypes/objectType';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Tappable } from '@/components/ui/Tappable';
@@ -9,8 +8,8 @@ import { useDepartmentName } from '@/hooks/useDepartments';
 import { useWayTo } from '@/hooks/useMyFix';
 import { useRecord } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
-import { TypeTile } from '@/modules/map/components/TypeIcon';
 import { showOnMap } from '@/modules/map/showOnMap';
+import { ObjectTile } from '@/modules/objects/components/ObjectTile';
 import { radius, spacing, themed } from '@/styles/theme';
 import { joinParts } from '@/utils/joinParts';
 
@@ -20,7 +19,6 @@ export function ObjectCard({ id }: { id: string }): ReactElement | null {
   const services = useServices();
   const nameOf = useDepartmentName();
   const object = useRecord(objectRecords, id);
-  const type = useRecord(objectTypeRecords, object?.typeId);
   const way = useWayTo(object?.geometry);
   if (!object) return null;
 
@@ -30,7 +28,7 @@ export function ObjectCard({ id }: { id: string }): ReactElement | null {
       onPress={() => showOnMap(services, { selection: { kind: 'object', id } })}
       style={styles.card}
     >
-      <TypeTile type={type} isHazard={object.isHazard} />
+      <ObjectTile object={object} />
       <View style={styles.words}>
         <Text variant="rowTitle" numberOfLines={2}>
           {object.title}
