@@ -15,8 +15,13 @@ export function say(
 }
 
 /** Says "Update 1", "Update 2" and so on. */
-export async function sayMany(author: Caller, channelId: string | null, count: number): Promise<void> {
-  for (let number = 1; number <= count; number += 1) await say(author, channelId, `Update ${number}`);
+export async function sayMany(
+  author: Caller,
+  channelId: string | null,
+  count: number,
+): Promise<void> {
+  for (let number = 1; number <= count; number += 1)
+    await say(author, channelId, `Update ${number}`);
 }
 
 /** Fire's group with Police, unless told otherwise. */

@@ -1,5 +1,10 @@
 import type { StaffUser } from '@muster/domain/accounts/user';
-import { buildChannel, channelRecords, type Channel, type NewChannel } from '@muster/domain/chat/channel';
+import {
+  buildChannel,
+  channelRecords,
+  type Channel,
+  type NewChannel,
+} from '@muster/domain/chat/channel';
 import {
   messageRecords,
   photoPathOf,

@@ -59,4 +59,3 @@ export async function findMembersIn(
     order by id`);
   return members.map(({ id }) => id);
 }
-

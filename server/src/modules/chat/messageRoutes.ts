@@ -81,6 +81,7 @@ export function registerMessageRoutes(app: App, { db, realtime }: Context): void
   app.get(
     '/channels/:channelId/photos/:id',
     { schema: { summary: 'Download a message’s photo', params: photoParamsSchema } },
-    async ({ user, params }, reply) => sendFile(reply, PHOTO_TYPE, await getPhoto(db, user, params)),
+    async ({ user, params }, reply) =>
+      sendFile(reply, PHOTO_TYPE, await getPhoto(db, user, params)),
   );
 }

@@ -7,7 +7,11 @@ import { idTaken } from '../../refusals';
 import type { Parting } from '../agreements/partners';
 import { withdrawn } from '../conversations/partners';
 import type { Revision } from '../objects/store';
-import { lockChannelsWithCards, lockClosedChannelsOf, lockGroupsSharedUnder } from './channelQueries';
+import {
+  lockChannelsWithCards,
+  lockClosedChannelsOf,
+  lockGroupsSharedUnder,
+} from './channelQueries';
 import { addChannel, publishChannel, reviseChannel } from './channelStore';
 
 function channelOf(incident: WholeIncident): Channel {

@@ -13,7 +13,9 @@ export function registerChat(app: App, context: Context): void {
   registerChannelRoutes(app, context);
   registerMessageRoutes(app, context);
 
-  jobs.handle(pushMessageJob, ({ messageId }) => db.transaction((tx) => pushMessage(tx, messageId)));
+  jobs.handle(pushMessageJob, ({ messageId }) =>
+    db.transaction((tx) => pushMessage(tx, messageId)),
+  );
   reactions.on(incidentChanged, followIncident);
   reactions.on(userChanged, dropLeaver);
   reactions.on(objectsChanged, (tx, { revisions }) => followCards(tx, revisions));

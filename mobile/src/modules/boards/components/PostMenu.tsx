@@ -50,7 +50,11 @@ export function PostMenu({ post }: { post: Post }): ReactElement | null {
 
   return (
     <>
-      <IconButton icon={DotsThreeIcon} label={t('common.moreActions')} onPress={() => setOpen(true)} />
+      <IconButton
+        icon={DotsThreeIcon}
+        label={t('common.moreActions')}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && <MenuDrawer title={title} items={items} onClose={() => setOpen(false)} />}
     </>
   );

@@ -13,11 +13,17 @@ export function PostPills({ post }: { post: Local<Post> }): ReactElement | null 
   return (
     <PillRow>
       {unread && (
-        <Pill tone="action" icon={SparkleIcon} label={t(unread === 'post' ? 'boards.unread' : 'boards.newReplies')} />
+        <Pill
+          tone="action"
+          icon={SparkleIcon}
+          label={t(unread === 'post' ? 'boards.unread' : 'boards.newReplies')}
+        />
       )}
       {pendingLocal && <Pill tone="pending" icon={ClockIcon} label={t('common.pending')} />}
       {pinned && <Pill tone="info" icon={PushPinIcon} label={t('boards.pinned')} />}
-      {count > 0 && <Pill tone="muted" icon={ChatCircleIcon} label={t('boards.replies', { count })} />}
+      {count > 0 && (
+        <Pill tone="muted" icon={ChatCircleIcon} label={t('boards.replies', { count })} />
+      )}
     </PillRow>
   );
 }

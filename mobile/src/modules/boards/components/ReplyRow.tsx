@@ -26,7 +26,9 @@ export function ReplyRow({ post, reply, onRemoved }: Props): ReactElement {
   const styles = useStyles();
   const byline = useByline(reply);
   const confirm = useConfirm();
-  const removal = useOnlineAction((api, id: string) => api.delete(`/replies/${id}`).then(onRemoved));
+  const removal = useOnlineAction((api, id: string) =>
+    api.delete(`/replies/${id}`).then(onRemoved),
+  );
   const isRemovable = mayRemove(useMe(), post, reply) && !reply.pendingLocal;
 
   async function remove(): Promise<void> {
@@ -45,7 +47,12 @@ export function ReplyRow({ post, reply, onRemoved }: Props): ReactElement {
         <TitleAndDetail title={byline} detail={formatMoment(reply.createdAt)} />
         {reply.pendingLocal && <Pill tone="pending" icon={ClockIcon} label={t('common.pending')} />}
         {isRemovable && (
-          <IconButton icon={TrashIcon} color="muted" label={t('boards.removeReply', { byline })} onPress={remove} />
+          <IconButton
+            icon={TrashIcon}
+            color="muted"
+            label={t('boards.removeReply', { byline })}
+            onPress={remove}
+          />
         )}
       </View>
       <Text selectable>{reply.body}</Text>

@@ -41,7 +41,9 @@ function NewPostForm({ author, board }: { author: StaffUser; board: BoardScope }
     <Screen
       kind="form"
       title={t('boards.new')}
-      footer={<Button grow label={t('boards.submit')} busy={formState.isSubmitting} onPress={submit} />}
+      footer={
+        <Button grow label={t('boards.submit')} busy={formState.isSubmitting} onPress={submit} />
+      }
     >
       <ReadershipPicker
         author={author}

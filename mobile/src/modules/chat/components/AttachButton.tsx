@@ -16,15 +16,28 @@ export function AttachButton({ onPhoto, onObject }: Props): ReactElement {
   const close = (): void => setDrawer(null);
   return (
     <>
-      <IconButton icon={PaperclipIcon} color="muted" label={t('chat.attach')} onPress={() => setDrawer('menu')} />
+      <IconButton
+        icon={PaperclipIcon}
+        color="muted"
+        label={t('chat.attach')}
+        onPress={() => setDrawer('menu')}
+      />
       {drawer === 'menu' && (
         <MenuDrawer
           title={t('chat.attach')}
           onClose={close}
           items={[
             { icon: CameraIcon, label: t('attachments.camera'), onPress: () => onPhoto('camera') },
-            { icon: ImagesIcon, label: t('attachments.library'), onPress: () => onPhoto('library') },
-            { icon: MapPinIcon, label: t('chat.attachObject'), onPress: () => setDrawer('objects') },
+            {
+              icon: ImagesIcon,
+              label: t('attachments.library'),
+              onPress: () => onPhoto('library'),
+            },
+            {
+              icon: MapPinIcon,
+              label: t('chat.attachObject'),
+              onPress: () => setDrawer('objects'),
+            },
           ]}
         />
       )}

@@ -27,13 +27,20 @@ function Attached({ picture, title, detail, onRemove }: Props): ReactElement {
     <View style={styles.row}>
       {picture}
       <TitleAndDetail title={title} detail={detail} />
-      <IconButton icon={XIcon} color="muted" label={t('chat.detach', { title })} onPress={onRemove} />
+      <IconButton
+        icon={XIcon}
+        color="muted"
+        label={t('chat.detach', { title })}
+        onPress={onRemove}
+      />
     </View>
   );
 }
 
 export function AttachedPhoto({ photo, onRemove }: Removable & { photo: LocalFile }): ReactElement {
-  const picture = <Image source={{ uri: photo.uri }} cachePolicy="memory" style={styles.thumbnail} />;
+  const picture = (
+    <Image source={{ uri: photo.uri }} cachePolicy="memory" style={styles.thumbnail} />
+  );
   return <Attached picture={picture} title={t('chat.photo')} onRemove={onRemove} />;
 }
 
@@ -54,7 +61,12 @@ export function AttachedCard({ object, channel, onRemove }: CardProps): ReactEle
   }
 
   return (
-    <Attached picture={<ObjectTile object={object} />} title={object.title} detail={reach()} onRemove={onRemove} />
+    <Attached
+      picture={<ObjectTile object={object} />}
+      title={object.title}
+      detail={reach()}
+      onRemove={onRemove}
+    />
   );
 }
 

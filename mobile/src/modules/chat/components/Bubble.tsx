@@ -34,7 +34,9 @@ export const Bubble = memo(function Bubble(line: Line): ReactElement {
       {attachmentUrl ? (
         <MessagePhoto message={message} />
       ) : (
-        <View style={[styles.bubble, isMine ? styles.mine : styles.theirs, isUnsent && styles.unsent]}>
+        <View
+          style={[styles.bubble, isMine ? styles.mine : styles.theirs, isUnsent && styles.unsent]}
+        >
           <Text selectable color={isMine ? 'onAccent' : 'text'}>
             {text}
           </Text>

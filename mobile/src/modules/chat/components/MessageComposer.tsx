@@ -47,7 +47,9 @@ export function MessageComposer({ channel, author, firstObjectId, onSent }: Prop
 
   // The words go on their own, so that a slow upload never delays them.
   async function send(text: string): Promise<boolean> {
-    const words = text ? [sendText({ id: randomId(), channel, author }, text, object?.id ?? null)] : [];
+    const words = text
+      ? [sendText({ id: randomId(), channel, author }, text, object?.id ?? null)]
+      : [];
     const photos = photo ? [sendPhoto({ id: randomId(), channel, author }, photo)] : [];
     setPhoto(null);
     if (!(await save(...words, ...photos))) {
@@ -70,7 +72,9 @@ export function MessageComposer({ channel, author, firstObjectId, onSent }: Prop
         leading={<AttachButton onPhoto={attachPhoto} onObject={setObjectId} />}
       >
         {photo && <AttachedPhoto photo={photo} onRemove={() => replacePhoto(null)} />}
-        {object && <AttachedCard object={object} channel={channel} onRemove={() => setObjectId(undefined)} />}
+        {object && (
+          <AttachedCard object={object} channel={channel} onRemove={() => setObjectId(undefined)} />
+        )}
       </Composer>
     </>
   );

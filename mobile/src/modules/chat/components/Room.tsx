@@ -43,7 +43,11 @@ export function Room({ channel, objectId }: Props): ReactElement {
       body="fixed"
       banner={<ConnectionBanner offlineMessage={offlineMessage} />}
       actions={
-        <IconButton icon={DotsThreeIcon} label={t('common.moreActions')} onPress={() => setMenuOpen(true)} />
+        <IconButton
+          icon={DotsThreeIcon}
+          label={t('common.moreActions')}
+          onPress={() => setMenuOpen(true)}
+        />
       }
     >
       <AboveKeyboard>
@@ -56,7 +60,12 @@ export function Room({ channel, objectId }: Props): ReactElement {
             onSent={() => list.current?.scrollToOffset({ offset: 0 })}
           />
         ) : (
-          <Banner shape="strip" tone="muted" icon={LockIcon} message={t(closed ? 'chat.isClosed' : 'chat.readOnly')} />
+          <Banner
+            shape="strip"
+            tone="muted"
+            icon={LockIcon}
+            message={t(closed ? 'chat.isClosed' : 'chat.readOnly')}
+          />
         )}
       </AboveKeyboard>
       {isMenuOpen && <RoomMenu channel={channel} onClose={() => setMenuOpen(false)} />}

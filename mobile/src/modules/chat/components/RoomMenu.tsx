@@ -58,7 +58,12 @@ export function RoomMenu({ channel, onClose }: Props): ReactElement {
       <WhoReads readership={channel} />
       {!closed && <MuteSwitch channel={channel} />}
       {scope === 'incident' && (
-        <Button variant="outline" icon={SirenIcon} label={t('chat.openIncident')} onPress={openIncident} />
+        <Button
+          variant="outline"
+          icon={SirenIcon}
+          label={t('chat.openIncident')}
+          onPress={openIncident}
+        />
       )}
       {!closed && mayCloseChannel(me, channel) && (
         <Button variant="outline" icon={LockIcon} label={t('chat.close')} onPress={closeChat} />

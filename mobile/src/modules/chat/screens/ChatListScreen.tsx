@@ -19,7 +19,11 @@ export function ChatListScreen(): ReactElement {
       body="fixed"
       add={isTab ? add : undefined}
       actions={
-        <IconButton icon={ArchiveIcon} label={t('chat.closedChats')} onPress={() => router.push('/chat/closed')} />
+        <IconButton
+          icon={ArchiveIcon}
+          label={t('chat.closedChats')}
+          onPress={() => router.push('/chat/closed')}
+        />
       }
     >
       <ChatList onOpen={(id) => router.push(`/chat/${id}`)} />

@@ -17,7 +17,11 @@ export function ClosedChatsScreen(): ReactElement {
     <Screen title={t('chat.closedChats')} body="fixed">
       <List
         {...channels}
-        empty={{ icon: ArchiveIcon, title: t('chat.noneClosed'), message: t('chat.noneClosedMessage') }}
+        empty={{
+          icon: ArchiveIcon,
+          title: t('chat.noneClosed'),
+          message: t('chat.noneClosedMessage'),
+        }}
         renderItem={(channel) => (
           <Row
             leading={<ChannelTile channel={channel} />}

@@ -34,7 +34,9 @@ function scopesFor({ author, object }: Props): NewChannel['scope'][] {
 function NewChatForm({ author, object }: Props): ReactElement {
   const { device } = useServices();
   const save = useSave();
-  const partners = usePartnerDepartments().filter(({ id }) => !object || departmentSees(id, object));
+  const partners = usePartnerDepartments().filter(
+    ({ id }) => !object || departmentSees(id, object),
+  );
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(newChannelSchema),
     defaultValues: {
@@ -58,7 +60,9 @@ function NewChatForm({ author, object }: Props): ReactElement {
     <Screen
       kind="form"
       title={t('chat.new')}
-      footer={<Button grow label={t('chat.start')} busy={formState.isSubmitting} onPress={submit} />}
+      footer={
+        <Button grow label={t('chat.start')} busy={formState.isSubmitting} onPress={submit} />
+      }
     >
       <BoundTextField
         control={control}
