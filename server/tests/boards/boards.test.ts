@@ -57,7 +57,9 @@ describe('reading', () => {
 
 describe('writing', () => {
   test('a resident cannot post', async () => {
-    await expect(addPost(world.resident, { scope: 'public' })).rejects.toMatchObject({ status: 403 });
+    await expect(addPost(world.resident, { scope: 'public' })).rejects.toMatchObject({
+      status: 403,
+    });
   });
 
   test('a resident cannot reply', async () => {
@@ -83,7 +85,9 @@ describe('writing', () => {
   test.each(['engine4', 'policeDispatch'])('%s cannot pin Fire’s post', async (key) => {
     const { id } = await postTo(world.patrol12);
 
-    await expect(world[key].patch(`/posts/${id}`, { pinned: true })).rejects.toMatchObject({ status: 403 });
+    await expect(world[key].patch(`/posts/${id}`, { pinned: true })).rejects.toMatchObject({
+      status: 403,
+    });
   });
 });
 

@@ -75,5 +75,7 @@ test('a public channel shows no card of an internal object', async () => {
 test('a chat about an object cannot include a department that does not see it', async () => {
   const { id, title } = await addHydrant(world);
 
-  await expect(openGroup(world, { name: title, objectId: id })).rejects.toHaveProperty('fields.objectId');
+  await expect(openGroup(world, { name: title, objectId: id })).rejects.toHaveProperty(
+    'fields.objectId',
+  );
 });

@@ -27,7 +27,12 @@ describe('a department’s channel', () => {
   });
 
   test('is not taken over by an incident with its id', async () => {
-    const incident = { id: world.engine4.departmentId, title: 'Crash', severity: 2, ...metresAway(0) };
+    const incident = {
+      id: world.engine4.departmentId,
+      title: 'Crash',
+      severity: 2,
+      ...metresAway(0),
+    };
 
     await expect(world.policeDispatch.post('/incidents', incident)).rejects.toMatchObject({
       code: 'id_taken',
@@ -85,7 +90,9 @@ describe('an incident’s channel', () => {
 
     await dismiss(id);
 
-    await expect(say(world.patrol12, id, 'Hello')).rejects.toMatchObject({ code: 'channel_closed' });
+    await expect(say(world.patrol12, id, 'Hello')).rejects.toMatchObject({
+      code: 'channel_closed',
+    });
     expect(await historyOf(world.patrol12, id)).toMatchObject([{ text: 'Nothing here' }]);
   });
 
@@ -127,7 +134,9 @@ describe('a group', () => {
   test('cannot be closed by a department that was invited', async () => {
     const { id } = await openGroup(world);
 
-    await expect(world.policeAdmin.post(`/channels/${id}/close`)).rejects.toMatchObject({ status: 403 });
+    await expect(world.policeAdmin.post(`/channels/${id}/close`)).rejects.toMatchObject({
+      status: 403,
+    });
   });
 });
 
@@ -147,7 +156,9 @@ describe('a public channel', () => {
     await say(world.fireDispatch, id, 'Avoid Mill Street');
 
     const authorDeptId = world.fireDispatch.departmentId;
-    await expect.poll(() => heard).toMatchObject([{ authorId: null, authorName: null, authorDeptId }]);
+    await expect
+      .poll(() => heard)
+      .toMatchObject([{ authorId: null, authorName: null, authorDeptId }]);
     expect(await historyOf(world.resident, id)).toEqual(heard);
   });
 
