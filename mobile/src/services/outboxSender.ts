@@ -27,7 +27,9 @@ function transmit(core: Core, { id, request }: OutboxEntry): Promise<unknown> {
         headers,
       });
     case 'socket':
-      return core.socket.ask({ name: request.event }, request.payload);
+      return request.fallbackPath && !core.socket.isConnected()
+        ? core.api.post(request.fallbackPath, request.payload)
+        : core.socket.ask({ name: request.event }, request.payload);
     case 'upload':
       return upload(core, { path: request.path, file: request.file, headers });
   }

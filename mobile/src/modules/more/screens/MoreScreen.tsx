@@ -1,14 +1,37 @@
+import { isStaff } from '@muster/domain/accounts/roles';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/layouts/Screen';
 import { t } from '@/configs/translations';
+import { useMe } from '@/hooks/useMe';
+import { BoardsTile } from '@/modules/boards/components/BoardsTile';
+import { PublicChatRow } from '@/modules/chat/components/PublicChatRow';
 import { SyncRow } from '@/modules/sync/components/SyncRow';
+import { spacing } from '@/styles/theme';
 import { WhoAmI } from '../components/WhoAmI';
 
 export function MoreScreen(): ReactElement {
+  const me = useMe();
   return (
     <Screen title={t('shell.tabs.more')} kind="tab" body="rows">
       <WhoAmI />
+      {isStaff(me) && (
+        <View style={styles.tiles}>
+          <BoardsTile />
+        </View>
+      )}
+      <PublicChatRow />
       <SyncRow />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+});
