@@ -6,6 +6,7 @@ import { networkInterfaces } from 'node:os';
 import { EXPO_CLI, folderOf } from './expoCli';
 import { buildDevApp } from './server/devApp';
 import { createDatabaseIfMissing, databaseUrl } from './server/postgres';
+import { straightLineRouter } from './server/straightLineRouter';
 import { demoAccounts } from './town/accounts';
 import { seedDemoTown } from './town/seed';
 
@@ -50,6 +51,7 @@ await runProgram(async () => {
         send: async ({ to, text }) => console.log(`Mail to ${to}: ${text.split('\n')[0]}`),
       },
       createPushSender: createGorushSender,
+      router: straightLineRouter,
       logLevel: 'warn',
     },
   );

@@ -24,6 +24,7 @@ export async function startTestServer(settings: NodeJS.Dict<string> = {}): Promi
       createPushSender: (db, given) =>
         createGorushSender(db, given) ??
         createRecordingPushSender((push) => recordings.pushes.push(push)),
+      router: straightLineRouter,
       logLevel: 'error',
     },
   );

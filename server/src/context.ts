@@ -5,6 +5,7 @@ import type { Clock, Database } from './database/transaction';
 import type { JobRunner } from './jobs';
 import type { Mailer } from './mail';
 import type { PushSender } from './modules/push/sender';
+import type { Router } from './modules/routing/router';
 import type { Reactions } from './reactions';
 import type { Realtime } from './realtime/realtime';
 import type { Settings } from './settings';
@@ -24,6 +25,7 @@ export interface Dependencies {
   mailer: Mailer;
   /** Gives null when there is nowhere to push to. */
   createPushSender: (db: Database, settings: Settings) => PushSender | null;
+  router: Router;
   logLevel: 'info' | 'warn' | 'error';
 }
 

@@ -2,6 +2,7 @@ import { buildApp } from './app';
 import { migrate } from './database/migrate';
 import { createSmtpMailer } from './mail';
 import { createGorushSender } from './modules/push/gorush';
+import { roadRouter } from './modules/routing/roads/roadRouter';
 import { runProgram } from './runProgram';
 import { readSettings } from './settings';
 
@@ -14,6 +15,7 @@ await runProgram(async () => {
     clock: { now: () => new Date() },
     mailer: createSmtpMailer(settings),
     createPushSender: createGorushSender,
+    router: roadRouter,
     logLevel: 'info',
   });
   await app.listen({ host: settings.HOST, port: settings.PORT });
