@@ -22,3 +22,8 @@ export const STALE_AFTER_MS = 5 * MINUTE_MS;
 export function isStale(recordedAt: string, now: number): boolean {
   return now - Date.parse(recordedAt) > STALE_AFTER_MS;
 }
+
+/** A time in the future counts as now. The result is in UTC, so such times compare as text. */
+export function noLaterThan(now: Date, instant: string): string {
+  return new Date(Math.max(0, Math.min(Date.parse(instant), now.getTime()))).toISOString();
+}

@@ -1,8 +1,6 @@
-import type { Fix } from '@muster/domain/geometry/fix';
-import type { LivePosition } from '@muster/domain/positions/position';
+import { noLaterThan, type LivePosition } from '@muster/domain/positions/position';
 import type { Audience } from '@muster/domain/sync/audience';
 import { DAY_MS } from '@muster/domain/time';
-import { clamp } from 'date-fns/clamp';
 import sql from 'sql-template-tag';
 import { toJsonRows, type Queryable } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
@@ -18,11 +16,6 @@ const savedColumns = sql`
   subject_id, subject_kind, label, department_id, connector_id, audiences, lat, lng, accuracy_m,
   heading, recorded_at`;
 
-/** A fix dated in the future counts as now. */
-export function datedNoLaterThan<Dated extends Fix>(now: Date, fix: Dated): Dated {
-  return { ...fix, recordedAt: clamp(fix.recordedAt, { start: 0, end: now }).toISOString() };
-}
-
 function newestOfEach(positions: PositionToSave[]): PositionToSave[] {
   const newest = new Map<string, PositionToSave>();
   for (const position of positions) {
@@ -37,7 +30,7 @@ export async function savePositions(
   tx: Transaction,
   positions: PositionToSave[],
 ): Promise<PositionToSave[]> {
-  const newest = newestOfEach(positions.map((position) => datedNoLaterThan(tx.now, position)));
+  const newest = newestOfEach(positions.map((each) => ({ ...each, recordedAt: noLaterThan(tx.now, each.recordedAt) })));
   const rows = await tx.all<{ subjectId: string }>(sql`
     insert into positions (${savedColumns})
     select ${savedColumns} from json_populate_recordset(null::positions, ${toJsonRows(newest)})
