@@ -1,0 +1,1 @@
+export { EmergencyScreen as default } from '@/modules/emergency/screens/EmergencyScreen';

@@ -1,0 +1,59 @@
+import { hasAcknowledged } from '@muster/domain/emergencies/emergency';
+import { router } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '@/configs/translations';
+import { useMe } from '@/hooks/useMe';
+import { useServices } from '@/hooks/useServices';
+import { spacing } from '@/styles/theme';
+import { emergencyCaller } from '../caller';
+import { useMyEmergency, useOthersEmergencies } from '../hooks/useEmergencies';
+import { AlarmPill } from './AlarmPill';
+import { IncomingEmergencyCard } from './IncomingEmergencyCard';
+import { MyEmergencyCard } from './MyEmergencyCard';
+
+function OthersEmergencies(): ReactElement | null {
+  const me = useMe();
+  const emergencies = useOthersEmergencies();
+  const unseen = emergencies.find((emergency) => !hasAcknowledged(me, emergency));
+  if (unseen) return <IncomingEmergencyCard key={unseen.id} emergency={unseen} />;
+
+  const [newest] = emergencies;
+  if (!newest) return null;
+  return (
+    <AlarmPill
+      label={t('emergency.live', { name: newest.displayName, count: emergencies.length })}
+      onPress={() => router.navigate(`/emergencies/${newest.id}`)}
+    />
+  );
+}
+
+/** Keeps my emergency going, and shows every live one above all screens. */
+export function Emergencies(): ReactElement {
+  const services = useServices();
+  const { top } = useSafeAreaInsets();
+  const mine = useMyEmergency();
+  useEffect(() => emergencyCaller(services).start(), [services]);
+
+  return (
+    <View style={[styles.overlay, { top }]}>
+      {mine && <MyEmergencyCard key={mine.id} emergency={mine} />}
+      <OthersEmergencies />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The foot of the screen is left to hazard warnings and confirmations.
+  overlay: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.sm,
+    maxHeight: '55%',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react';
+import { useConfirm } from '@/components/layouts/Confirmation';
+import { Button } from '@/components/ui/Button';
+import { CloudSlashIcon, GpsFixIcon, SirenIcon } from '@/components/ui/icons';
+import { Text } from '@/components/ui/Text';
+import { t } from '@/configs/translations';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useMe } from '@/hooks/useMe';
+import { useMyFix } from '@/hooks/useMyFix';
+import { useServices } from '@/hooks/useServices';
+import { formatClock } from '@/utils/formatTime';
+import { emergencyCaller } from '../caller';
+import type { MyEmergency } from '../hooks/useEmergencies';
+import { whoHasSeen } from '../wording';
+import { AlarmCard } from './AlarmCard';
+import { AlarmPill } from './AlarmPill';
+
+function PositionNote({ fix }: Pick<MyEmergency, 'fix'>): ReactElement {
+  const caller = emergencyCaller(useServices());
+  const { shareLocation } = useMe();
+  const isOffline = useIsOffline();
+  const here = useMyFix();
+
+  function note(): string {
+    if (!fix) return t('emergency.mine.noPosition');
+    if (isOffline) return t('emergency.mine.positionStuck');
+    if (shareLocation) return t('emergency.mine.positionFollows');
+    return t('emergency.mine.positionAt', { time: formatClock(fix.recordedAt) });
+  }
+
+  return (
+    <>
+      <Text variant="detail" color="muted">
+        {note()}
+      </Text>
+      {here && !shareLocation && !isOffline && (
+        <Button
+          variant="plain"
+          icon={GpsFixIcon}
+          label={t('emergency.mine.sendPosition')}
+          onPress={() => caller.sendPosition(here)}
+        />
+      )}
+    </>
+  );
+}
+
+export function MyEmergencyCard({ emergency }: { emergency: MyEmergency }): ReactElement {
+  const { delivery, isCancelled, fix } = emergency;
+  const caller = emergencyCaller(useServices());
+  const confirm = useConfirm();
+  const [hiddenAs, setHiddenAs] = useState<string>();
+  const state = isCancelled ? (delivery === 'failed' ? 'cancelFailed' : 'cancelling') : delivery;
+  const title = t(`emergency.mine.${state}`);
+
+  async function cancel(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('emergency.mine.cancelTitle'),
+      message: t('emergency.mine.cancelMessage'),
+      action: t('emergency.mine.cancelAction'),
+      cancel: t('emergency.keep'),
+      harmless: true,
+    });
+    if (isConfirmed) caller.cancel(emergency);
+  }
+
+  // The card comes back by itself when its news changes.
+  if (hiddenAs === state) return <AlarmPill label={title} onPress={() => setHiddenAs(undefined)} />;
+  return (
+    <AlarmCard
+      title={title}
+      icon={delivery === 'failed' ? CloudSlashIcon : SirenIcon}
+      buttons={
+        <>
+          <Button
+            grow
+            variant="outline"
+            label={t('emergency.mine.hide')}
+            onPress={() => setHiddenAs(state)}
+          />
+          {!isCancelled && <Button grow label={t('emergency.mine.cancel')} onPress={cancel} />}
+        </>
+      }
+    >
+      <Text aria-live="polite">
+        {state === 'sent' ? whoHasSeen(emergency) : t(`emergency.mine.${state}Detail`)}
+      </Text>
+      {state === 'sent' && <PositionNote fix={fix} />}
+    </AlarmCard>
+  );
+}
