@@ -1,0 +1,1 @@
+export { FollowedTypesScreen as default } from '@/modules/settings/screens/FollowedTypesScreen';
