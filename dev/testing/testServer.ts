@@ -1,6 +1,7 @@
 import type { App, Context } from '@muster/server/context';
 import { createGorushSender } from '@muster/server/modules/push/gorush';
 import { buildDevApp } from '../server/devApp';
+import { straightLineRouter } from '../server/straightLineRouter';
 import { createRecordingPushSender } from '../server/recordingPushSender';
 import { noRecordings, registerControls } from './controls';
 import { createTestDatabase } from './testDatabase';

@@ -30,7 +30,9 @@ export async function savePositions(
   tx: Transaction,
   positions: PositionToSave[],
 ): Promise<PositionToSave[]> {
-  const newest = newestOfEach(positions.map((each) => ({ ...each, recordedAt: noLaterThan(tx.now, each.recordedAt) })));
+  const newest = newestOfEach(
+    positions.map((each) => ({ ...each, recordedAt: noLaterThan(tx.now, each.recordedAt) })),
+  );
   const rows = await tx.all<{ subjectId: string }>(sql`
     insert into positions (${savedColumns})
     select ${savedColumns} from json_populate_recordset(null::positions, ${toJsonRows(newest)})

@@ -17,6 +17,7 @@ import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
+import { useMe } from '@/hooks/useMe';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { useRecord } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
@@ -57,7 +58,13 @@ function EndButton({ emergency: { id, displayName } }: { emergency: Emergency })
   }
 
   return (
-    <Button grow variant="outline" label={t('emergency.end')} busy={ending.isPending} onPress={end} />
+    <Button
+      grow
+      variant="outline"
+      label={t('emergency.end')}
+      busy={ending.isPending}
+      onPress={end}
+    />
   );
 }
 

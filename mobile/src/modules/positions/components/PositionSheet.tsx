@@ -62,7 +62,11 @@ export function PositionSheet({ id }: { id: string }): ReactElement {
   );
   return (
     <Group inset gap="md">
-      {position ? <Details position={position} /> : <Text color="muted">{t('positions.gone')}</Text>}
+      {position ? (
+        <Details position={position} />
+      ) : (
+        <Text color="muted">{t('positions.gone')}</Text>
+      )}
     </Group>
   );
 }

@@ -5,5 +5,7 @@ import { PathIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
 
 export function RouteButton(): ReactElement {
-  return <IconButton icon={PathIcon} label={t('route.title')} onPress={() => router.push('/route')} />;
+  return (
+    <IconButton icon={PathIcon} label={t('route.title')} onPress={() => router.push('/route')} />
+  );
 }

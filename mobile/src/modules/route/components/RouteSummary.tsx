@@ -32,7 +32,11 @@ export function RouteSummary({ route }: { route: Route }): ReactElement {
         <Banner tone="danger" icon={WarningIcon} message={t('route.crosses', titlesOf(crossed))} />
       )}
       {avoided.length > 0 && (
-        <Banner tone="action" icon={ShieldCheckIcon} message={t('route.avoids', titlesOf(avoided))} />
+        <Banner
+          tone="action"
+          icon={ShieldCheckIcon}
+          message={t('route.avoids', titlesOf(avoided))}
+        />
       )}
       <View>
         {streets.map((street, index) => (

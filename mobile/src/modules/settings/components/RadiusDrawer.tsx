@@ -39,7 +39,10 @@ export function RadiusDrawer({ onClose }: { onClose: () => void }): ReactElement
       <Group gap="lg">
         <Text color="muted">{t('settings.alertRadiusHelp')}</Text>
         <Chips
-          options={PRESETS_M[units].map((value) => ({ value, label: formatDistance(value, units) }))}
+          options={PRESETS_M[units].map((value) => ({
+            value,
+            label: formatDistance(value, units),
+          }))}
           chosen={[metres]}
           onPress={setMetres}
         />

@@ -52,7 +52,9 @@ export function SettingsScreen(): ReactElement {
   const units = useUnits();
   const [open, setOpen] = useState<'name' | 'radius'>();
   const close = (): void => setOpen(undefined);
-  const followed = useRecords(objectTypeRecords).filter(({ id }) => me.followedTypeIds.includes(id));
+  const followed = useRecords(objectTypeRecords).filter(({ id }) =>
+    me.followedTypeIds.includes(id),
+  );
 
   return (
     <Screen title={t('settings.title')} body="rows">
