@@ -31,6 +31,8 @@ function withEffect(record: Shown, change: Effect, pendingLocal: boolean): Shown
 export class Records {
   /** By kind and id: each record that the outbox touches. */
   private overlay = new Map<string, Map<string, Shown>>();
+  /** By kind and id: records that were fetched because the copy may lack them. */
+  private readonly borrowed = new Map<string, Map<string, SyncedRecord>>();
   private readonly lists = new Map<string, SyncedRecord[]>();
   private readonly listeners = new Map<string, Set<Listener>>();
 
@@ -38,7 +40,11 @@ export class Records {
     private readonly copy: Copy,
     private readonly outbox: Outbox,
   ) {
-    copy.subscribe((kind, ids) => this.refresh(kind, ids));
+    copy.subscribe((kind, ids) => {
+      const borrowed = this.borrowed.get(kind);
+      if (borrowed?.size) ids.forEach((id) => borrowed.delete(id));
+      this.refresh(kind, ids);
+    });
     outbox.store.subscribe((now, before) => {
       const effects = [...now.entries, ...before.entries].flatMap((entry) => entry.effects);
       for (const kind of new Set(effects.map((change) => change.kind))) this.refresh(kind, []);
@@ -50,7 +56,7 @@ export class Records {
     id: string,
   ): Local<Shape> | undefined {
     const touched = this.overlay.get(name);
-    const record = touched?.has(id) ? touched.get(id) : this.copy.get(name, id);
+    const record = touched?.has(id) ? touched.get(id) : this.confirmed(name, id);
     return record as Local<Shape> | undefined;
   }
 
@@ -60,7 +66,8 @@ export class Records {
     if (cached) return cached as Local<Shape>[];
 
     const touchedIds = [...(this.overlay.get(kind.name)?.keys() ?? [])];
-    const newIds = touchedIds.filter((id) => !this.copy.get(kind.name, id));
+    const borrowedIds = [...(this.borrowed.get(kind.name)?.keys() ?? [])];
+    const newIds = [...new Set([...touchedIds, ...borrowedIds])].filter((id) => !this.copy.get(kind.name, id));
     const list = this.copy
       .ids(kind.name)
       .concat(newIds)
@@ -74,6 +81,18 @@ export class Records {
     const listeners = this.listeners.get(name) ?? new Set();
     this.listeners.set(name, listeners.add(listener));
     return () => listeners.delete(listener);
+  }
+
+  /** Shows records beside the copy's, unsaved, until the next call or until the feed mentions them. */
+  borrow<Shape extends SyncedRecord>({ name }: RecordKind<Shape>, records: Shape[]): void {
+    const returnedIds = this.borrowed.get(name)?.keys() ?? [];
+    const borrowed = new Map(records.map((record) => [record.id, record]));
+    this.borrowed.set(name, borrowed);
+    this.refresh(name, [...returnedIds, ...borrowed.keys()]);
+  }
+
+  private confirmed(kind: string, id: string): SyncedRecord | undefined {
+    return this.copy.get(kind, id) ?? this.borrowed.get(kind)?.get(id);
   }
 
   private refresh(kind: string, confirmedIds: string[]): void {
@@ -93,7 +112,7 @@ export class Records {
       for (const change of effects.filter((each) => each.kind === kind)) {
         const record = touched.has(change.id)
           ? touched.get(change.id)
-          : this.copy.get(kind, change.id);
+          : this.confirmed(kind, change.id);
         touched.set(change.id, withEffect(record, change, state !== 'sent'));
       }
     }

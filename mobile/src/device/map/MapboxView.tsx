@@ -58,7 +58,10 @@ export function MapboxView({ ref, ...props }: MapViewProps): ReactElement | null
   useImperativeHandle(ref, () => ({
     moveTo(target, animationDuration) {
       // The camera mounts only after the token is set and the view is laid out.
-      if (!camera.current) return setStart(target);
+      if (!camera.current) {
+ setStart(target);
+ return props.onMove(target);
+}
       camera.current.setCamera({
         centerCoordinate: toPosition(target),
         zoomLevel: target.zoom,

@@ -41,6 +41,7 @@ interface Props extends FirstView {
   creditsAt?: MapViewProps['creditsAt'];
   onPress?: (place: LatLng, zoom: number) => void;
   onLongPress?: (place: LatLng) => void;
+  onMarkerOpened?: (place: LatLng) => void;
   /** Called for the first view too. */
   onRest?: (camera: Camera, viewport: Viewport) => void;
   /** `MapSource`s and `MapMarkers`. */
@@ -62,7 +63,7 @@ export function MapCanvas({ ref, ...props }: Props): ReactElement {
   const { map } = useServices().device;
   const view = useRef<MapViewHandle>(null);
   const { camera, size, handle, onMove, onResize } = useCamera(view, props);
-  const { taps, spot, closeSpot } = useMarkerTaps(handle);
+  const { taps, spot, closeSpot } = useMarkerTaps(handle, props.onMarkerOpened);
   const { style, isDark } = useBaseStyle();
   const images = useMapImages();
   const setBaseMap = useSetStored(baseMapStore);

@@ -6,11 +6,11 @@ import {
   type Framing,
   type Size,
 } from '@muster/domain/map/viewport';
-import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import { Dimensions } from 'react-native';
 import type { MapViewHandle } from '@/device/map/types';
 import type { MapHandle } from './useCanvas';
-import { useFirstCamera, WHOLE_WORLD } from './useFirstCamera';
+import { isFarOut, useFirstCamera, WHOLE_WORLD } from './useFirstCamera';
 
 const GLIDE_MS = 500;
 /** How often a moving map works out anew what it shows. */
@@ -47,23 +47,36 @@ export function useCamera(
   const latest = useRef(camera);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const isMeasured = useRef(false);
+  const isPlaced = useRef(camera !== WHOLE_WORLD);
+
+  const moveTo = useCallback(
+    (target: Camera, durationMs: number = GLIDE_MS) => {
+      isPlaced.current = true;
+      view.current?.moveTo(target, durationMs);
+    },
+    [view],
+  );
 
   // On a first sign-in, the place to start arrives with the first sync.
   useEffect(() => {
-    const isStillFarOut = latest.current.zoom < WHOLE_WORLD.zoom + 1;
-    if (firstCamera && isStillFarOut) view.current?.moveTo(firstCamera, 0);
-  }, [firstCamera, view]);
+    if (firstCamera && !isPlaced.current && isFarOut(latest.current)) moveTo(firstCamera, 0);
+  }, [firstCamera, moveTo]);
 
-  useEffect(() => () => clearTimeout(timer.current), []);
+  useEffect(
+    () => () => {
+      clearTimeout(timer.current);
+      timer.current = undefined;
+    },
+    [],
+  );
 
   const handle = useMemo<MapHandle>(
     () => ({
       camera: () => latest.current,
-      moveTo: (target) => view.current?.moveTo(target, GLIDE_MS),
-      show: (geometry, framing) =>
-        view.current?.moveTo(cameraFor(geometry, size, framing), GLIDE_MS),
+      moveTo,
+      show: (geometry, framing) => moveTo(cameraFor(geometry, size, framing)),
     }),
-    [size, view],
+    [size, moveTo],
   );
 
   function onMove(moved: Camera): void {
@@ -78,7 +91,7 @@ export function useCamera(
     const isHidden = width === 0 || height === 0;
     if (isHidden) return;
     setSize({ width, height });
-    if (fit && !isMeasured.current) view.current?.moveTo(cameraFor(fit, { width, height }), 0);
+    if (fit && !isMeasured.current) moveTo(cameraFor(fit, { width, height }), 0);
     isMeasured.current = true;
   }
 

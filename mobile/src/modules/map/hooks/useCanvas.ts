@@ -23,6 +23,7 @@ export interface Canvas extends MapHandle {
   addMarkers: (group: MarkerGroup) => () => void;
   /** Opens a marker, or a list of all the known markers on its spot. */
   pressMarker: (marker: Marker) => void;
+  listMarkers: (group: MarkerGroup) => void;
 }
 
 export const CanvasContext = createContext<Canvas | null>(null);

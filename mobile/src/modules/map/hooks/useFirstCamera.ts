@@ -13,6 +13,11 @@ import { cameraStore } from '../stores';
 
 export const WHOLE_WORLD: Camera = { lat: 30, lng: -40, zoom: 1 };
 
+/** Nobody works from so far out, so such a view is never worth keeping. */
+export function isFarOut({ zoom }: Camera): boolean {
+  return zoom < WHOLE_WORLD.zoom + 1;
+}
+
 // Another city's public objects would pull the view away from one's own.
 function cameraOnOwnObjects({ records, account }: Services): Camera | null {
   const positions = records

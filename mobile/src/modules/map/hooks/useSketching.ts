@@ -25,6 +25,8 @@ export interface Sketching {
   setKind: (kind: SketchKind) => void;
   clear: () => void;
   undo: () => void;
+  /** Unlike `clear`, this cannot be undone. */
+  startOver: (sketch: Sketch) => void;
 }
 
 /** Drawing by taps alone, which works with one gloved hand and never fights the map's panning. */
@@ -32,8 +34,8 @@ export function useSketching(sketch: Sketch, onChange: (sketch: Sketch) => void)
   const [history, setHistory] = useState<Sketch[]>([]);
   const [heldIndex, setHeldIndex] = useState<number | null>(null);
 
-  function change(changed: Sketch): void {
-    setHistory([...history, sketch]);
+  function change(changed: Sketch, past: Sketch[] = [...history, sketch]): void {
+    setHistory(past);
     setHeldIndex(null);
     onChange(changed);
   }
@@ -55,9 +57,8 @@ export function useSketching(sketch: Sketch, onChange: (sketch: Sketch) => void)
 
   // A restored draft has no history, so there undo takes back the last corner.
   function undo(): void {
-    setHistory(history.slice(0, -1));
-    setHeldIndex(null);
-    onChange(history.at(-1) ?? withoutCorner(sketch, sketch.corners.length - 1));
+    const earlier = history.at(-1) ?? withoutCorner(sketch, sketch.corners.length - 1);
+    change(earlier, history.slice(0, -1));
   }
 
   return {
@@ -67,6 +68,7 @@ export function useSketching(sketch: Sketch, onChange: (sketch: Sketch) => void)
     tap,
     put,
     undo,
+    startOver: (fresh) => change(fresh, []),
     removeHeld: () => heldIndex !== null && change(withoutCorner(sketch, heldIndex)),
     setKind: (kind) => change(withKind(sketch, kind)),
     clear: () => change({ ...sketch, corners: [] }),

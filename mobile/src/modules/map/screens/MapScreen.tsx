@@ -1,21 +1,101 @@
-import { objectRecords } from '@muster/domain/objects/mapObject';
-import type { ReactElement } from 'react';
-import { List } from '@/components/layouts/List';
-import { Screen } from '@/components/layouts/Screen';
-import { MapTrifoldIcon } from '@/components/ui/icons';
-import { Row } from '@/components/ui/Row';
-import { t } from '@/configs/translations';
-import { useRecords } from '@/hooks/useRecords';
+import type { LatLng } from '@muster/domain/geometry/schema';
+import type { Camera, Viewport } from '@muster/domain/map/viewport';
+import { selectionAsync } from 'expo-haptics';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ADD_BUTTON_SIZE } from '@/components/ui/AddButton';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useServices } from '@/hooks/useServices';
+import { spacing } from '@/styles/theme';
+import { HomeLayers } from '../components/HomeLayers';
+import { MapCanvas, type MapHandle } from '../components/MapCanvas';
+import { MapControls } from '../components/MapControls';
+import { MapOverlay } from '../components/MapOverlay';
+import { MapSheet } from '../components/MapSheet';
+import { MeasureCard } from '../components/MeasureCard';
+import { SelectionDetail } from '../components/SelectionDetail';
+import { SidePanel } from '../components/SidePanel';
+import { SketchSource } from '../components/SketchSource';
+import { pointAt } from '../drawing/geoJson';
+import { useDestination } from '../hooks/useDestination';
+import { isFarOut } from '../hooks/useFirstCamera';
+import { useHomeLayout } from '../hooks/useHomeLayout';
+import { useMeasuring } from '../hooks/useMeasuring';
+import { useOpenSelection } from '../hooks/useOpenSelection';
+import { useSelect } from '../hooks/useSelection';
+import { cameraStore, viewportStore } from '../stores';
+import { keepViewFilled } from '../viewFiller';
+
+const ABOVE_BUTTONS = ADD_BUTTON_SIZE + spacing.lg;
+const ABOVE_MEASURE_CARD = 240;
 
 export function MapScreen(): ReactElement {
-  const objects = useRecords(objectRecords);
+  const services = useServices();
+  const map = useRef<MapHandle>(null);
+  const { isWide, covered } = useHomeLayout();
+  const selection = useOpenSelection();
+  const select = useSelect();
+  const measuring = useMeasuring();
+  // An alert can open a sheet in the middle of a measurement, which then waits behind it.
+  const isMeasuring = measuring.isOn && !selection;
+  const isFocused = useIsFocused();
+
+  useDestination(map);
+  useEffect(() => keepViewFilled(services), [services]);
+  useBackButton(measuring.stop, isFocused && isMeasuring);
+  useBackButton(() => select(null), isFocused && !!selection);
+
+  function remember(camera: Camera, viewport: Viewport): void {
+    services.stores.get(viewportStore).setState({ viewport });
+    if (!isFarOut(camera)) services.stores.get(cameraStore).setState({ camera });
+  }
+
+  function dropPin(place: LatLng): void {
+    void selectionAsync();
+    select({ kind: 'place', place });
+    keepInSight(place);
+  }
+
+  function keepInSight(place: LatLng): void {
+    map.current?.show(pointAt(place), { covered, maxZoom: map.current.camera().zoom });
+  }
+
+  const hiddenBySheet = selection ? covered : {};
+  const creditsAt = {
+    left: hiddenBySheet.left ?? spacing.lg,
+    bottom: hiddenBySheet.bottom ?? (isMeasuring ? ABOVE_MEASURE_CARD : ABOVE_BUTTONS),
+  };
+  const Host = isWide ? SidePanel : MapSheet;
+
   return (
-    <Screen title={t('common.map')} kind="tab" body="fixed">
-      <List
-        items={objects}
-        empty={{ icon: MapTrifoldIcon, title: t('map.empty') }}
-        renderItem={({ title }) => <Row title={title} />}
-      />
-    </Screen>
+    <View style={styles.screen}>
+      <MapCanvas
+        ref={map}
+        capturesTaps={isMeasuring}
+        creditsAt={creditsAt}
+        onPress={isMeasuring ? measuring.sketching.tap : () => select(null)}
+        onLongPress={isMeasuring ? undefined : dropPin}
+        onMarkerOpened={keepInSight}
+        onRest={remember}
+      >
+        <HomeLayers />
+        {measuring.isOn && <SketchSource sketching={measuring.sketching} />}
+      </MapCanvas>
+      <MapOverlay left={hiddenBySheet.left}>
+        {isMeasuring ? (
+          <MeasureCard sketching={measuring.sketching} onClose={measuring.stop} />
+        ) : (
+          (isWide || !selection) && <MapControls map={map} onMeasure={measuring.start} />
+        )}
+      </MapOverlay>
+      {selection && (
+        <Host>
+          <SelectionDetail selection={selection} />
+        </Host>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1, overflow: 'hidden' } });

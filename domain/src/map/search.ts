@@ -1,0 +1,87 @@
+import { positionsOf, type LatLng } from '../geometry/schema';
+import type { MapObject } from '../objects/mapObject';
+import type { ObjectType } from '../objectTypes/objectType';
+
+export const MOST_RESULTS = 100;
+
+/** Without case, accents or hyphens, so that "h12" finds "H-12". */
+function folded(text: string): string {
+  const hasAccents = /[^ -~\s]/.test(text);
+  return (hasAccents ? text.normalize('NFD') : text).toLowerCase().replace(/[\u0300-\u036f-]/g, '');
+}
+
+interface Searchable {
+  title: string;
+  everything: string;
+}
+
+// A record is replaced whenever it changes, so its text is folded only once.
+const searchables = new WeakMap<MapObject, Searchable>();
+
+function searchableOf(object: MapObject): Searchable {
+  const known = searchables.get(object);
+  if (known) return known;
+  const values = Object.values(object.props).filter((value) => typeof value !== 'boolean');
+  const searchable = {
+    title: folded(object.title),
+    everything: folded(`${object.title} ${object.notes} ${values.join(' ')}`),
+  };
+  searchables.set(object, searchable);
+  return searchable;
+}
+
+interface Match<Found> {
+  object: Found;
+  /** 0 for the very title, 1 for words of the title, 2 for words elsewhere. */
+  rank: number;
+  /** Only for ordering. */
+  remoteness: number;
+}
+
+function byMerit(a: Match<unknown>, b: Match<unknown>): number {
+  return a.rank - b.rank || a.remoteness - b.remoteness;
+}
+
+function matchOf<Found extends MapObject>(object: Found, words: string[], from: LatLng): Match<Found> {
+  const { title } = searchableOf(object);
+  const [lng = 0, lat = 0] = positionsOf(object.geometry)[0] ?? [];
+  const east = (lng - from.lng) * Math.cos((from.lat * Math.PI) / 180);
+  const rankByWords = words.every((word) => title.includes(word)) ? 1 : 2;
+  const rank = title === words.join(' ') ? 0 : rankByWords;
+  return { object, rank, remoteness: east ** 2 + (lat - from.lat) ** 2 };
+}
+
+export interface Search {
+  text: string;
+  types: readonly Pick<ObjectType, 'id' | 'name'>[];
+  from: LatLng;
+}
+
+/** Objects with every word in their title, type, notes or fields: titles first, then the nearest. */
+export function searchObjects<Found extends MapObject>(
+  objects: readonly Found[],
+  { text, types, from }: Search,
+): Found[] {
+  const words = folded(text).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return [];
+  const wordsBeyondType = new Map(
+    types.map(({ id, name }) => [id, words.filter((word) => !folded(name).includes(word))]),
+  );
+
+  // One letter can match every object, and sorting them all would stall the keyboard.
+  let best: Match<Found>[] = [];
+  let worstKept: Match<Found> | undefined;
+  for (const object of objects) {
+    const { everything } = searchableOf(object);
+    const wanted = wordsBeyondType.get(object.typeId) ?? words;
+    if (!wanted.every((word) => everything.includes(word))) continue;
+
+    const match = matchOf(object, words, from);
+    if (!worstKept || byMerit(match, worstKept) < 0) best.push(match);
+    if (best.length === 2 * MOST_RESULTS) {
+      best = best.sort(byMerit).slice(0, MOST_RESULTS);
+      worstKept = best.at(-1);
+    }
+  }
+  return best.sort(byMerit).slice(0, MOST_RESULTS).map(({ object }) => object);
+}

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ConnectionBanner } from '@/components/layouts/ConnectionBanner';
+import { MagnifyingGlassIcon } from '@/components/ui/icons';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { t } from '@/configs/translations';
+import { spacing, themed, useColors } from '@/styles/theme';
+import { useFloatingStyles } from './floatingStyles';
+
+interface Props {
+  /** Where the room begins that a side panel leaves. */
+  left?: number;
+  children: ReactNode;
+}
+
+/** Lies over the home map, inside the safe area, and starts with the search bar. */
+export function MapOverlay({ left, children }: Props): ReactElement {
+  const styles = useStyles();
+  const floating = useFloatingStyles();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const edges = {
+    top: insets.top + spacing.sm,
+    left: left ?? insets.left + spacing.lg,
+    right: insets.right + spacing.lg,
+  };
+
+  return (
+    <View style={[styles.overlay, edges]}>
+      <View style={floating.spread}>
+        <Tappable onPress={() => router.push('/search')} style={[floating.capsule, floating.column, styles.search]}>
+          <MagnifyingGlassIcon size={22} color={colors.muted} />
+          <Text color="muted" numberOfLines={1} style={styles.search}>
+            {t('map.search.label')}
+          </Text>
+        </Tappable>
+      </View>
+      <View style={floating.column}>
+        <ConnectionBanner shape="floating" />
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themed(() => ({
+  overlay: { position: 'absolute', bottom: spacing.lg, gap: 6, pointerEvents: 'box-none' },
+  search: { flex: 1 },
+}));
