@@ -34,7 +34,8 @@ function clusterOf(cell: Cell, zoom: number): Cluster {
 export function cull(grid: MarkerGrid, { bounds, zoom }: Viewport): Culled {
   const around = widened(bounds, OVERDRAW);
   const inView = grid.pinsIn(bounds, MOST_MARKERS_IN_VIEW);
-  if (inView) return { pins: grid.pinsIn(around, MOST_MARKERS_WITH_OVERDRAW) ?? inView, clusters: [] };
+  if (inView)
+    return { pins: grid.pinsIn(around, MOST_MARKERS_WITH_OVERDRAW) ?? inView, clusters: [] };
 
   const cells = grid.cellsIn(around, LARGEST_CELL_POINTS / worldPointsAt(zoom));
   return {

@@ -33,7 +33,11 @@ export function findNearby<Found extends MapObject>(
 
   return objects
     .filter((object) => !isPlainlyFar(object, reachOf(object)))
-    .map((object) => ({ id: object.id, object, distanceM: nearestTo(from, object.geometry).distanceM }))
+    .map((object) => ({
+      id: object.id,
+      object,
+      distanceM: nearestTo(from, object.geometry).distanceM,
+    }))
     .filter(({ object, distanceM }) => distanceM <= reachOf(object))
     .sort((a, b) => a.distanceM - b.distanceM);
 }

@@ -42,7 +42,11 @@ function byMerit(a: Match<unknown>, b: Match<unknown>): number {
   return a.rank - b.rank || a.remoteness - b.remoteness;
 }
 
-function matchOf<Found extends MapObject>(object: Found, words: string[], from: LatLng): Match<Found> {
+function matchOf<Found extends MapObject>(
+  object: Found,
+  words: string[],
+  from: LatLng,
+): Match<Found> {
   const { title } = searchableOf(object);
   const [lng = 0, lat = 0] = positionsOf(object.geometry)[0] ?? [];
   const east = (lng - from.lng) * Math.cos((from.lat * Math.PI) / 180);
@@ -83,5 +87,8 @@ export function searchObjects<Found extends MapObject>(
       worstKept = best.at(-1);
     }
   }
-  return best.sort(byMerit).slice(0, MOST_RESULTS).map(({ object }) => object);
+  return best
+    .sort(byMerit)
+    .slice(0, MOST_RESULTS)
+    .map(({ object }) => object);
 }

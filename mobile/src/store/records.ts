@@ -67,7 +67,9 @@ export class Records {
 
     const touchedIds = [...(this.overlay.get(kind.name)?.keys() ?? [])];
     const borrowedIds = [...(this.borrowed.get(kind.name)?.keys() ?? [])];
-    const newIds = [...new Set([...touchedIds, ...borrowedIds])].filter((id) => !this.copy.get(kind.name, id));
+    const newIds = [...new Set([...touchedIds, ...borrowedIds])].filter(
+      (id) => !this.copy.get(kind.name, id),
+    );
     const list = this.copy
       .ids(kind.name)
       .concat(newIds)

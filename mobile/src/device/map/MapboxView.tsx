@@ -59,9 +59,9 @@ export function MapboxView({ ref, ...props }: MapViewProps): ReactElement | null
     moveTo(target, animationDuration) {
       // The camera mounts only after the token is set and the view is laid out.
       if (!camera.current) {
- setStart(target);
- return props.onMove(target);
-}
+        setStart(target);
+        return props.onMove(target);
+      }
       camera.current.setCamera({
         centerCoordinate: toPosition(target),
         zoomLevel: target.zoom,

@@ -36,5 +36,7 @@ export function Clusters({ clusters, onList }: Props): ReactElement {
     );
   }
 
-  return <MapSource id="clusters" level="objects" data={data} layers={clusterLayers} onPress={open} />;
+  return (
+    <MapSource id="clusters" level="objects" data={data} layers={clusterLayers} onPress={open} />
+  );
 }

@@ -36,7 +36,13 @@ function LayerSwitch({ layer, ...row }: SwitchProps): ReactElement {
   return <SwitchRow flat {...row} value={isShown} onChange={toggle} />;
 }
 
-function LayerList({ title, layers }: { title: string; layers: ListedLayer[] }): ReactElement | null {
+function LayerList({
+  title,
+  layers,
+}: {
+  title: string;
+  layers: ListedLayer[];
+}): ReactElement | null {
   const nameOf = useDepartmentName();
   if (layers.length === 0) return null;
   return (
@@ -47,7 +53,10 @@ function LayerList({ title, layers }: { title: string; layers: ListedLayer[] }):
           key={id}
           layer={id}
           title={name}
-          detail={joinParts(nameOf(type?.departmentId), t('map.objects', { count, total: formatNumber(count) }))}
+          detail={joinParts(
+            nameOf(type?.departmentId),
+            count > 0 && t('map.objects', { count, total: formatNumber(count) }),
+          )}
           leading={type && <TypeIcon type={type} />}
         />
       ))}
@@ -84,6 +93,7 @@ export function LayersDrawer({ onClose }: { onClose: () => void }): ReactElement
         </View>
         <LayerList title={t('map.layers.departments')} layers={lists.departments} />
         <LayerList title={t('map.layers.types')} layers={lists.types} />
+        <LayerList title={t('map.layers.feeds')} layers={lists.feeds} />
       </Group>
     </Drawer>
   );

@@ -39,7 +39,8 @@ function BaseMapNotice(): ReactElement | null {
   useEffect(
     () =>
       stores.get(connectionStore).subscribe((now, before) => {
-        if (now.status === 'online' && before.status === 'offline') setBaseMap({ hasFailed: false });
+        if (now.status === 'online' && before.status === 'offline')
+          setBaseMap({ hasFailed: false });
       }),
     [stores, setBaseMap],
   );

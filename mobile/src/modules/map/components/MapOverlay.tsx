@@ -31,7 +31,10 @@ export function MapOverlay({ left, children }: Props): ReactElement {
   return (
     <View style={[styles.overlay, edges]}>
       <View style={floating.spread}>
-        <Tappable onPress={() => router.push('/search')} style={[floating.capsule, floating.column, styles.search]}>
+        <Tappable
+          onPress={() => router.push('/search')}
+          style={[floating.capsule, floating.column, styles.search]}
+        >
           <MagnifyingGlassIcon size={22} color={colors.muted} />
           <Text color="muted" numberOfLines={1} style={styles.search}>
             {t('map.search.label')}

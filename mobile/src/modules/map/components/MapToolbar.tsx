@@ -31,7 +31,11 @@ export function MapToolbar({ onMeasure }: { onMeasure: () => void }): ReactEleme
 }
 
 const useStyles = themed((colors) => ({
-  toolbar: { borderRadius: radius.round, backgroundColor: colors.raised, boxShadow: FLOATING_SHADOW },
+  toolbar: {
+    borderRadius: radius.round,
+    backgroundColor: colors.raised,
+    boxShadow: FLOATING_SHADOW,
+  },
   lying: { flexDirection: 'row' },
   dot: {
     position: 'absolute',

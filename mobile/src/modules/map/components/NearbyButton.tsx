@@ -23,7 +23,8 @@ function useHazardsInRange(): number {
   return useMemo(() => {
     if (!position) return 0;
     const active = hazards.filter((hazard) => isActiveHazard(hazard, now));
-    return findNearby(active, position, (each) => Math.max(alertRadiusM, each.hazardRadiusM)).length;
+    return findNearby(active, position, (each) => Math.max(alertRadiusM, each.hazardRadiusM))
+      .length;
   }, [hazards, position, alertRadiusM, now]);
 }
 
@@ -35,7 +36,9 @@ export function NearbyButton(): ReactElement {
     <Tappable onPress={() => router.push('/nearby')} style={[floating.capsule, styles.button]}>
       <ListBulletsIcon size={22} color={colors.text} />
       <Text variant="label">{t('map.nearby.title')}</Text>
-      {count > 0 && <Pill tone="danger" icon={WarningIcon} label={t('map.nearby.hazards', { count })} />}
+      {count > 0 && (
+        <Pill tone="danger" icon={WarningIcon} label={t('map.nearby.hazards', { count })} />
+      )}
     </Tappable>
   );
 }

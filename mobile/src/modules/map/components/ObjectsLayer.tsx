@@ -28,7 +28,13 @@ export function ObjectsLayer(): ReactElement {
     <>
       <CrowdLayer onPress={open} />
       <DrawnObjects id="hazards" objects={shownHazards} onPress={open} />
-      <DrawnObjects id="selected" level="selection" objects={selection} selectedId={selectedId} onPress={open} />
+      <DrawnObjects
+        id="selected"
+        level="selection"
+        objects={selection}
+        selectedId={selectedId}
+        onPress={open}
+      />
     </>
   );
 }

@@ -17,9 +17,17 @@ export function SidePanel({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={[styles.panel, { width: left + PANEL_WIDTH, paddingTop: top, paddingLeft: left }]}>
       <View style={styles.close}>
-        <IconButton icon={XIcon} color="muted" label={t('common.close')} onPress={() => select(null)} />
+        <IconButton
+          icon={XIcon}
+          color="muted"
+          label={t('common.close')}
+          onPress={() => select(null)}
+        />
       </View>
-      <KeyboardAwareScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <KeyboardAwareScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         {children}
       </KeyboardAwareScrollView>
     </View>

@@ -18,7 +18,11 @@ export function UnsentChip(): ReactElement | null {
   const Glyph = stuck > 0 ? CloudWarningIcon : CloudArrowUpIcon;
   const tone = stuck > 0 ? 'danger' : 'pending';
   return (
-    <Tappable hitSlop={spacing.sm} onPress={() => router.push('/sync')} style={[floating.capsule, styles.chip]}>
+    <Tappable
+      hitSlop={spacing.sm}
+      onPress={() => router.push('/sync')}
+      style={[floating.capsule, styles.chip]}
+    >
       <Glyph size={18} weight="fill" color={colors[tone]} />
       <Text variant="label" color={tone}>
         {stuck > 0 ? t('map.stuck', { count: stuck }) : t('map.unsent', { count: waiting })}
@@ -27,4 +31,6 @@ export function UnsentChip(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ chip: { minHeight: 32, gap: 6, paddingHorizontal: spacing.md } });
+const styles = StyleSheet.create({
+  chip: { minHeight: 32, gap: 6, paddingHorizontal: spacing.md },
+});

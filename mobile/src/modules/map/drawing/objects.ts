@@ -3,8 +3,10 @@ import type { Geometry, LatLng } from '@muster/domain/geometry/schema';
 import { zoneAround } from '@muster/domain/map/zone';
 import type { MapObject } from '@muster/domain/objects/mapObject';
 import type { ObjectType } from '@muster/domain/objectTypes/objectType';
+import { isPastThreshold, sensorOf } from '@muster/domain/sensors/sensor';
 import type { Feature } from 'geojson';
 import type { MapLayer } from '@/device/map/types';
+import { readingLabel } from '@/modules/sensors/readingLabel';
 import type { Local } from '@/store/records';
 import { feature } from './geoJson';
 import type { Marker } from './marker';
@@ -33,13 +35,16 @@ export function objectMarker(
   { lat, lng }: LatLng,
   type: ObjectType | undefined,
 ): Marker {
+  const sensor = sensorOf(object);
+  const isAlarming = sensor && isPastThreshold(sensor);
   return {
     id: object.id,
     lat,
     lng,
     title: object.title,
     icon: type?.iconKey ?? 'map-pin',
-    color: type?.color ?? palette.unknownType,
+    color: isAlarming ? palette.hazard : (type?.color ?? palette.unknownType),
+    label: sensor ? readingLabel(sensor) : undefined,
     isUnsent: object.pendingLocal,
   };
 }

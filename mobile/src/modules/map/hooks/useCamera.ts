@@ -36,7 +36,7 @@ function cameraFor(geometry: Geometry, size: Size, framing?: Framing): Camera {
 
 /** Steers a map view and follows where it is. */
 export function useCamera(
-  view: RefObject<MapViewHandle | null>,
+  viewRef: RefObject<MapViewHandle | null>,
   { fit, start }: FirstView,
 ): CameraControl {
   const [size, setSize] = useState<Size>(() => Dimensions.get('window'));
@@ -52,9 +52,9 @@ export function useCamera(
   const moveTo = useCallback(
     (target: Camera, durationMs: number = GLIDE_MS) => {
       isPlaced.current = true;
-      view.current?.moveTo(target, durationMs);
+      viewRef.current?.moveTo(target, durationMs);
     },
-    [view],
+    [viewRef],
   );
 
   // On a first sign-in, the place to start arrives with the first sync.

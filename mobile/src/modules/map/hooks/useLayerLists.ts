@@ -1,3 +1,4 @@
+import { connectorRecords } from '@muster/domain/connectors/connector';
 import { objectRecords } from '@muster/domain/objects/mapObject';
 import { objectTypeRecords, type ObjectType } from '@muster/domain/objectTypes/objectType';
 import { departmentRecords } from '@muster/domain/organizations/department';
@@ -19,17 +20,19 @@ function useObjectCounts(): Map<string | null, number> {
   return useMemo(() => {
     const counts = new Map<string | null, number>();
     for (const { typeId, ownerDeptId, connectorId } of objects) {
-      for (const id of [typeId, ownerDeptId, connectorId]) counts.set(id, (counts.get(id) ?? 0) + 1);
+      for (const id of [typeId, ownerDeptId, connectorId])
+        counts.set(id, (counts.get(id) ?? 0) + 1);
     }
     return counts;
   }, [objects]);
 }
 
 /** The layers worth a switch: those that hold something, and those of the user's own department. */
-export function useLayerLists(): Record<'departments' | 'types', ListedLayer[]> {
+export function useLayerLists(): Record<'departments' | 'types' | 'feeds', ListedLayer[]> {
   const { departmentId } = useMe();
   const departments = useRecords(departmentRecords);
   const types = useRecords(objectTypeRecords);
+  const connectors = useRecords(connectorRecords);
   const nameOf = useDepartmentName();
   const counts = useObjectCounts();
 
@@ -45,9 +48,12 @@ export function useLayerLists(): Record<'departments' | 'types', ListedLayer[]> 
         .filter(({ id }) => counts.has(id) || id === departmentId)
         .map(({ id }) => ({ id, name: nameOf(id) })),
     ),
+    feeds: listed(connectors.map(({ id, name }) => ({ id, name }))),
     types: listed(
       types
-        .filter((type) => counts.has(type.id) || (type.departmentId === departmentId && !type.archived))
+        .filter(
+          (type) => counts.has(type.id) || (type.departmentId === departmentId && !type.archived),
+        )
         .map((type) => ({ id: type.id, name: type.name, type })),
     ),
   };

@@ -53,7 +53,9 @@ export function useMarkerTaps(map: MapHandle, onOpened?: (marker: Marker) => voi
       pressMarker(pressed) {
         const isOnSpot = (marker: Marker): boolean =>
           pointsBetween(pressed, marker, map.camera().zoom) <= SAME_SPOT_POINTS;
-        listMarkers(...[...groups].map(({ markers, open }) => ({ markers: markers.filter(isOnSpot), open })));
+        listMarkers(
+          ...[...groups].map(({ markers, open }) => ({ markers: markers.filter(isOnSpot), open })),
+        );
       },
     };
   }, [groups, map]);

@@ -34,7 +34,9 @@ export function useNearby(origin: LatLng, reachM: number): NearbyItem[] {
 
   return useMemo(() => {
     function reachOf(object: MapObject): number {
-      return isActiveHazard(object, now) ? Math.max(reachM, alertRadiusM, object.hazardRadiusM) : reachM;
+      return isActiveHazard(object, now)
+        ? Math.max(reachM, alertRadiusM, object.hazardRadiusM)
+        : reachM;
     }
     function categoryOf(object: MapObject): Category {
       if (isActiveHazard(object, now)) return 'hazard';
@@ -42,6 +44,9 @@ export function useNearby(origin: LatLng, reachM: number): NearbyItem[] {
       const wasCleared = category === 'hazard';
       return wasCleared ? 'event' : category;
     }
-    return findNearby(objects, origin, reachOf).map((near) => ({ ...near, category: categoryOf(near.object) }));
+    return findNearby(objects, origin, reachOf).map((near) => ({
+      ...near,
+      category: categoryOf(near.object),
+    }));
   }, [objects, types, origin, reachM, alertRadiusM, now]);
 }

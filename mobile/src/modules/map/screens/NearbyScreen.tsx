@@ -30,7 +30,10 @@ import { showOnMap } from '../showOnMap';
 type FilterKey = 'category' | 'department' | 'type';
 
 const REACHES = [1, 5, 25];
-const LARGE_UNITS = { metric: { name: 'km', metres: 1000 }, imperial: { name: 'mi', metres: 1609.344 } };
+const LARGE_UNITS = {
+  metric: { name: 'km', metres: 1000 },
+  imperial: { name: 'mi', metres: 1609.344 },
+};
 const SORTS = Object.keys(nearbySorts) as NearbySort[];
 
 function useFilterGroups(nearby: NearbyItem[]): FilterGroup<FilterKey>[] {
@@ -91,7 +94,14 @@ export function NearbyScreen(): ReactElement {
 
   return (
     <Screen title={t('map.nearby.title')} body="fixed">
-      {!isMe && <Banner shape="strip" tone="info" icon={GpsSlashIcon} message={t('map.nearby.fromCentre')} />}
+      {!isMe && (
+        <Banner
+          shape="strip"
+          tone="info"
+          icon={GpsSlashIcon}
+          message={t('map.nearby.fromCentre')}
+        />
+      )}
       <UnderlinedTabs
         options={REACHES.map((value) => ({ value, label: `${value} ${unit.name}` }))}
         value={reach}
