@@ -27,6 +27,7 @@ import { registerOrganizations } from './modules/organizations/routes';
 import { registerPositions } from './modules/positions/routes';
 import { registerPush } from './modules/push/routes';
 import { registerRollCalls } from './modules/rollCalls/routes';
+import { registerRouting } from './modules/routing/routes';
 import { registerSensors } from './modules/sensors/routes';
 import { registerTasks } from './modules/tasks/routes';
 import { registerWarnings } from './modules/warnings/routes';
@@ -66,6 +67,7 @@ export async function buildApp(
   registerImports(app, context);
   registerConnectors(app, context);
   registerSensors(app, context);
+  registerRouting(app, context);
 
   return { app, context };
 }

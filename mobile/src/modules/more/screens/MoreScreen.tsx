@@ -6,6 +6,7 @@ import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
 import { BoardsTile } from '@/modules/boards/components/BoardsTile';
 import { PublicChatRow } from '@/modules/chat/components/PublicChatRow';
+import { SettingsRow } from '@/modules/settings/components/SettingsRow';
 import { SyncRow } from '@/modules/sync/components/SyncRow';
 import { spacing } from '@/styles/theme';
 import { WhoAmI } from '../components/WhoAmI';
@@ -22,6 +23,7 @@ export function MoreScreen(): ReactElement {
       )}
       <PublicChatRow />
       <SyncRow />
+      <SettingsRow />
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { useServices } from '@/hooks/useServices';
 import { useStored } from '@/hooks/useStored';
+import { Emergencies } from '@/modules/emergency/components/Emergencies';
+import { useShareMyPosition } from '@/modules/positions/hooks/useShareMyPosition';
 import { useRefusalToasts } from '@/modules/sync/hooks/useRefusalToasts';
 import { followMyLocation } from '@/services/myLocation';
 import { sessionStore } from '@/store/session';
@@ -9,7 +11,12 @@ function SessionWork(): ReactElement {
   const services = useServices();
   useEffect(() => followMyLocation(services), [services]);
   useRefusalToasts();
-  return <></>;
+  useShareMyPosition();
+  return (
+    <>
+      <Emergencies />
+    </>
+  );
 }
 
 /** What runs, and what is drawn above every screen and drawer, for as long as a user is signed in. */
