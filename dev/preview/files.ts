@@ -48,6 +48,8 @@ export const previewFiles: FilesAdapter = {
     await delMany(inside, disk);
   },
 
+  view: async ({ uri }) => void window.open(uri),
+
   async share({ uri, name }) {
     Object.assign(document.createElement('a'), { href: uri, download: name }).click();
   },

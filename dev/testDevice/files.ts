@@ -15,6 +15,8 @@ export interface TestFiles extends FilesAdapter {
   contents: Map<string, Bytes>;
   /** What the share sheet was given. */
   shared: (LocalFile & { text: string })[];
+  /** The text of each document that the viewer was given. */
+  viewed: string[];
   /** Puts a file where a picker would leave it. */
   put: (file: TestFile) => PickedFile;
   /** What the user will choose in the document picker. Without it, they cancel. */
@@ -26,6 +28,7 @@ const uriOf = (place: string): string => `file:///kept/${place}`;
 export function createTestFiles(): TestFiles {
   const contents: TestFiles['contents'] = new Map();
   const shared: TestFiles['shared'] = [];
+  const viewed: string[] = [];
   const choices: PickedFile[] = [];
 
   function put({ name, type, content }: TestFile): PickedFile {
@@ -44,6 +47,7 @@ export function createTestFiles(): TestFiles {
   return {
     contents,
     shared,
+    viewed,
     put,
     willPick: (file) => void choices.push(put(file)),
     pick: async () => choices.shift() ?? null,
@@ -68,6 +72,7 @@ export function createTestFiles(): TestFiles {
         if (uri.startsWith(uriOf(`${folder}/`))) contents.delete(uri);
       }
     },
+    view: async ({ uri }) => void viewed.push(Buffer.from(read(uri)).toString()),
     async share(file) {
       shared.push({ ...file, text: Buffer.from(read(file.uri)).toString() });
     },

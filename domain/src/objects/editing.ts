@@ -1,12 +1,12 @@
 import type { StaffUser } from '../accounts/user';
 import type { Props } from '../objectTypes/fields';
 import type { ObjectType } from '../objectTypes/objectType';
-import type { NewObject, ObjectChange, WholeObject } from './mapObject';
-import type { Sharing } from './visibility';
+import type { Editable, NewObject, ObjectChange, WholeObject } from './mapObject';
+import type { Sharing, SharingChoice } from './visibility';
 
 // The phone shows an unsent write with these same functions, so it looks as it will once saved.
 
-function sharingAfter(before: Sharing, change: ObjectChange): Omit<Sharing, 'ownerDeptId'> {
+function sharingAfter(before: Sharing, change: ObjectChange): SharingChoice {
   if (change.visibility === 'department') return { visibility: 'department', sharedWith: [] };
 
   const named = new Set(change.sharedWith ?? before.sharedWith);
@@ -29,6 +29,22 @@ export function applyChange(object: WholeObject, change: ObjectChange, now: Date
     ...sharingAfter(object, change),
     props: propsAfter(object.props, change.props),
     updatedAt: now.toISOString(),
+  };
+}
+
+/** Just the fields that a user sets. */
+export function editableOf(object: Editable): Editable {
+  return {
+    typeId: object.typeId,
+    title: object.title,
+    notes: object.notes,
+    geometry: object.geometry,
+    props: object.props,
+    visibility: object.visibility,
+    sharedWith: object.sharedWith,
+    isHazard: object.isHazard,
+    hazardRadiusM: object.hazardRadiusM,
+    hazardExpiresAt: object.hazardExpiresAt,
   };
 }
 

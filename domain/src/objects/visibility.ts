@@ -5,6 +5,11 @@ import type { MapObject, WholeObject } from './mapObject';
 export type Sharing = Pick<WholeObject, 'ownerDeptId' | 'visibility' | 'sharedWith'>;
 export type SharingChoice = Omit<Sharing, 'ownerDeptId'>;
 
+export function sharingProblem({ visibility, sharedWith }: SharingChoice): string | undefined {
+  const namesNobody = visibility === 'shared' && sharedWith.length === 0;
+  return namesNobody ? 'Choose at least one other department.' : undefined;
+}
+
 /** The owner and the departments it shares with: those who see the whole object. */
 export function insidersOf({ ownerDeptId, sharedWith }: Sharing): Audience[] {
   return [ownerDeptId, ...sharedWith].map(audience.department);

@@ -46,7 +46,7 @@ class KeptFiles {
 
   constructor(private readonly services: Services) {
     const { account, outbox, stores } = services;
-    account.beforeWipe(() => this.wipe());
+    account.beforeWipe(({ keepsOutbox }) => this.wipe(keepsOutbox));
     outbox.store.subscribe((now, before) => this.discardFinished(now.entries, before.entries));
     // A record that is missing from an incomplete copy may only be on its way.
     stores.get(freshnessStore).subscribe(({ isCaughtUp }) => isCaughtUp && this.removeOrphans());
@@ -123,10 +123,10 @@ class KeptFiles {
     if (orphans.length > 0) store.setState({ ownerByPath: owned });
   }
 
-  private async wipe(): Promise<void> {
+  private async wipe(keepsOutbox: boolean): Promise<void> {
     const { files } = this.services.device;
     await files.removeFolder(DOWNLOADS);
-    await files.removeFolder(this.unsentFolder);
+    if (!keepsOutbox) await files.removeFolder(this.unsentFolder);
   }
 
   private remove(folder: string): void {

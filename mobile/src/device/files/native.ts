@@ -1,3 +1,4 @@
+import { viewDocument } from '@react-native-documents/viewer';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -54,6 +55,10 @@ export const nativeFiles: FilesAdapter = {
   async removeFolder(folder) {
     const directory = new Directory(Paths.document, ROOT, folder);
     if (directory.exists) directory.delete();
+  },
+
+  async view({ uri, name, type }) {
+    await viewDocument({ uri, mimeType: type, headerTitle: name });
   },
 
   share: ({ uri, name, type }) => shareAsync(uri, { mimeType: type, dialogTitle: name }),

@@ -26,6 +26,8 @@ export interface FilesAdapter {
   find: (place: string) => Promise<string | null>;
   /** Deletes a folder of places, with all that it holds. */
   removeFolder: (folder: string) => Promise<void>;
+  /** Shows a document in the system's viewer. Rejects when the phone has none. */
+  view: (file: LocalFile) => Promise<void>;
   /** Opens the system's share sheet. */
   share: (file: LocalFile) => Promise<void>;
 }

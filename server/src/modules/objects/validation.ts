@@ -1,4 +1,5 @@
 import type { ObjectChange, WholeObject } from '@muster/domain/objects/mapObject';
+import { sharingProblem } from '@muster/domain/objects/visibility';
 import { propProblems, propsSchema } from '@muster/domain/objectTypes/fields';
 import type { ObjectType } from '@muster/domain/objectTypes/objectType';
 import { z } from 'zod';
@@ -41,10 +42,10 @@ export async function checkShape(tx: Transaction, { geometry }: ObjectChange): P
 }
 
 export async function checkSharing(tx: Transaction, object: WholeObject): Promise<void> {
-  if (object.sharedWith.length === 0) {
-    if (object.visibility !== 'shared') return;
-    throw invalid({ sharedWith: 'Choose at least one other department.' });
-  }
+  const problem = sharingProblem(object);
+  if (problem) throw invalid({ sharedWith: problem });
+  if (object.sharedWith.length === 0) return;
+
   const partnerIds = await partnerIdsOf(tx, object.ownerDeptId);
   if (object.sharedWith.every((id) => partnerIds.includes(id))) return;
   throw invalid({

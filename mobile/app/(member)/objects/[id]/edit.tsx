@@ -1,0 +1,1 @@
+export { EditObjectScreen as default } from '@/modules/objectForm/screens/EditObjectScreen';

@@ -1,0 +1,1 @@
+export { NewObjectScreen as default } from '@/modules/objectForm/screens/NewObjectScreen';

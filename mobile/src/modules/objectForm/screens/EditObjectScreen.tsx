@@ -1,0 +1,27 @@
+import { isWhole } from '@muster/domain/objects/visibility';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { NotFoundScreen } from '@/components/layouts/NotFoundScreen';
+import { Screen } from '@/components/layouts/Screen';
+import { t } from '@/configs/translations';
+import { MissingObject } from '@/modules/objects/components/MissingObject';
+import { useMayEdit } from '@/modules/objects/hooks/useMayEdit';
+import { useObject } from '@/modules/objects/hooks/useObject';
+import { ObjectForm } from '../components/ObjectForm';
+import { draftOf, type Draft } from '../draft';
+
+export function EditObjectScreen(): ReactElement {
+  const { object, isLoading } = useObject(useLocalSearchParams<{ id: string }>().id);
+  const mayEdit = useMayEdit(object);
+  // Once open, the form stays, whatever others do to the object meanwhile.
+  const [fresh, setFresh] = useState<Draft | null>(null);
+  if (!fresh && object && isWhole(object) && mayEdit) setFresh(draftOf(object));
+
+  if (fresh) return <ObjectForm fresh={fresh} />;
+  if (object) return <NotFoundScreen />;
+  return (
+    <Screen kind="form" title={t('common.edit')}>
+      <MissingObject isLoading={isLoading} />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import type { MapObject } from '@muster/domain/objects/mapObject';
+import { isWhole } from '@muster/domain/objects/visibility';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Group } from '@/components/layouts/Group';
+import { FactRow } from '@/components/ui/FactRow';
+import { Text } from '@/components/ui/Text';
+import { t } from '@/configs/translations';
+import { ObjectDocuments } from '@/modules/attachments/components/ObjectDocuments';
+import { ObjectPhotos } from '@/modules/attachments/components/ObjectPhotos';
+import type { Local } from '@/store/records';
+import { formatMoment } from '@/utils/formatTime';
+import { EditNotices } from './EditNotices';
+import { FieldFacts } from './FieldFacts';
+import { FieldNotes } from './FieldNotes';
+import { ObjectActions } from './ObjectActions';
+import { ObjectHeading } from './ObjectHeading';
+import { ObjectPills } from './ObjectPills';
+
+interface Props {
+  object: Local<MapObject>;
+  menu?: ReactNode;
+  moreFacts?: ReactNode;
+}
+
+/** What the sheet on the map and the detail screen have in common. */
+export function ObjectBody({ object, menu, moreFacts }: Props): ReactElement {
+  return (
+    <Group gap="md">
+      <ObjectHeading object={object}>{menu}</ObjectHeading>
+      <ObjectPills object={object} />
+      <EditNotices object={object} />
+      <ObjectActions object={object} />
+      {object.notes !== '' && <Text selectable>{object.notes}</Text>}
+      <ObjectPhotos object={object} />
+      <ObjectDocuments object={object} />
+      <View>
+        <FieldFacts object={object} />
+        {moreFacts}
+        <FactRow label={t('objects.fact.updated')} value={formatMoment(object.updatedAt)} />
+      </View>
+      {isWhole(object) && <FieldNotes object={object} />}
+    </Group>
+  );
+}

@@ -1,0 +1,64 @@
+import type { MapObject } from '@muster/domain/objects/mapObject';
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Screen } from '@/components/layouts/Screen';
+import { goBack } from '@/components/layouts/TopBar';
+import { IconButton } from '@/components/ui/IconButton';
+import { ArrowsOutIcon, MapTrifoldIcon } from '@/components/ui/icons';
+import { t } from '@/configs/translations';
+import { useNow } from '@/hooks/useNow';
+import { useServices } from '@/hooks/useServices';
+import { DrawnObjects } from '@/modules/map/components/DrawnObjects';
+import { MapCanvas } from '@/modules/map/components/MapCanvas';
+import { extentOf } from '@/modules/map/drawing/objects';
+import { showOnMap } from '@/modules/map/showOnMap';
+import { radius, spacing } from '@/styles/theme';
+import { MissingObject } from '../components/MissingObject';
+import { ObjectBody } from '../components/ObjectBody';
+import { ObjectMenu } from '../components/ObjectMenu';
+import { OriginFacts } from '../components/OriginFacts';
+import { useObject } from '../hooks/useObject';
+
+function ObjectDetail({ object }: { object: MapObject }): ReactElement {
+  const services = useServices();
+  const now = useNow();
+  const drawn = useMemo(() => [object], [object]);
+  const { id, geometry } = object;
+  const toMap = {
+    label: t('objects.showOnMap'),
+    onPress: () => showOnMap(services, { geometry, selection: { kind: 'object', id } }),
+  };
+
+  return (
+    <Screen
+      title={t('objects.details')}
+      actions={<ObjectMenu object={object} firstItem={{ ...toMap, icon: MapTrifoldIcon }} onDeleted={goBack} />}
+    >
+      <View style={styles.map}>
+        <MapCanvas key={object.updatedAt} fit={extentOf(object, now)} interactive={false}>
+          <DrawnObjects id="detail" objects={drawn} />
+        </MapCanvas>
+        <View style={styles.mapButton}>
+          <IconButton floating icon={ArrowsOutIcon} {...toMap} />
+        </View>
+      </View>
+      <ObjectBody object={object} moreFacts={<OriginFacts object={object} />} />
+    </Screen>
+  );
+}
+
+export function ObjectScreen(): ReactElement {
+  const { object, isLoading } = useObject(useLocalSearchParams<{ id: string }>().id);
+  if (object) return <ObjectDetail object={object} />;
+  return (
+    <Screen title={t('objects.details')}>
+      <MissingObject isLoading={isLoading} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 180, overflow: 'hidden', borderRadius: radius.sheet },
+  mapButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+});
