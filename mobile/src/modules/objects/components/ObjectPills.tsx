@@ -1,19 +1,18 @@
 import type { MapObject } from '@muster/domain/objects/mapObject';
-import { objectTypeRecords } from '@muster/domain/objectTypes/objectType';
 import type { ReactElement } from 'react';
 import { CheckCircleIcon, ClockIcon, SealQuestionIcon, WarningIcon } from '@/components/ui/icons';
 import { Pill, PillRow } from '@/components/ui/Pill';
 import { t } from '@/configs/translations';
-import { useRecord } from '@/hooks/useRecords';
 import { useUnits } from '@/hooks/useUnits';
 import { SharingPill } from '@/modules/sharing/components/SharingPill';
 import type { Local } from '@/store/records';
 import { formatHazard } from '../formatHazard';
+import { useFields } from '../hooks/useFields';
 
 /** The object's standing at a glance, with each of its yes/no fields that is yes. */
 export function ObjectPills({ object }: { object: Local<MapObject> }): ReactElement {
   const { pendingLocal, isHazard, unverified, props } = object;
-  const fields = useRecord(objectTypeRecords, object.typeId)?.fields.properties ?? {};
+  const fields = useFields(object);
   const units = useUnits();
   return (
     <PillRow>

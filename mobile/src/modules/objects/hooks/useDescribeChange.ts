@@ -8,6 +8,7 @@ import { useUnits } from '@/hooks/useUnits';
 import { formatDistance } from '@/utils/formatDistance';
 import { formatMoment } from '@/utils/formatTime';
 import { formatProp } from '../formatProp';
+import { useFields } from './useFields';
 
 type ChangeInWords = Record<'label' | 'from' | 'to', string>;
 
@@ -15,7 +16,7 @@ export function useDescribeChange(object: MapObject): (change: FieldChange) => C
   const types = useRecords(objectTypeRecords);
   const nameOf = useDepartmentName();
   const units = useUnits();
-  const fields = types.find(({ id }) => id === object.typeId)?.fields.properties ?? {};
+  const fields = useFields(object);
 
   function inWords({ field, key = '' }: FieldChange, value: FieldValue): string {
     if (value === null) return '';

@@ -1,0 +1,239 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { fillIn, tap } from '../support/gestures';
+import { openApp } from '../support/phone';
+import { metresAway, pointAt, setUpWorld } from '../support/world';
+import { chooseFromMenu, expectText, MY_PLACE, objectsOnServer, openMap, startAdding } from './support';
+
+const world = setUpWorld();
+
+async function sentBy(phone) {
+  await phone.goOnline();
+  await phone.synced();
+  return objectsOnServer(world);
+}
+
+async function addHydrantOffline() {
+  const phone = await openMap(world, world.engine4);
+  await phone.goOffline();
+  await startAdding('Hydrant');
+  await tap('Add photo');
+  await tap('Take a photo');
+  await tap('Save');
+  return phone;
+}
+
+/** My position is its first corner. */
+async function drawArea(phone, ...corners) {
+  await tap('Add object');
+  await tap('Building preplan');
+  await tap('Area');
+  for (const corner of corners) await phone.device.map.tap(corner);
+}
+
+async function restart(phone) {
+  await phone.kill();
+  await phone.launch();
+}
+
+const archiveHydrants = () =>
+  world.fireAdmin.patch(`/object-types/${world.types.hydrant.id}`, { archived: true });
+
+test('four taps put a hazard at my position, for all of the city’s departments', async () => {
+  const phone = await openMap(world, world.engine4);
+
+  for (const control of ['Add object', 'Gas leak', 'Next', 'Save']) await tap(control);
+
+  const [hazard] = await sentBy(phone);
+  const others = [world.patrol12, world.streetCrew1, world.gasCrew2];
+  expect(hazard).toMatchObject({ title: 'Gas leak', isHazard: true, hazardRadiusM: 300, geometry: pointAt(MY_PLACE) });
+  expect(new Set(hazard.sharedWith)).toEqual(new Set(others.map((user) => user.departmentId)));
+});
+
+test('the author can narrow a hazard to their own department', async () => {
+  const phone = await openMap(world, world.engine4);
+  await startAdding('Gas leak');
+
+  await tap('My department');
+  await tap('Save');
+
+  expect(await sentBy(phone)).toMatchObject([{ visibility: 'department', sharedWith: [] }]);
+});
+
+test('the author can change a hazard’s zone', async () => {
+  const phone = await openMap(world, world.engine4);
+  await startAdding('Gas leak');
+
+  await tap('Change zone or expiry');
+  await fillIn('Danger zone (metres)', '450');
+  await tap('Save');
+
+  expect(await sentBy(phone)).toMatchObject([{ hazardRadiusM: 450 }]);
+});
+
+test('a long press starts the object where it was pressed', async () => {
+  const phone = await openMap(world, world.engine4);
+
+  await phone.device.map.longPress(metresAway(200));
+  for (const control of ['Hydrant', 'Next', 'Save']) await tap(control);
+
+  expect(await sentBy(phone)).toMatchObject([{ geometry: pointAt(metresAway(200)) }]);
+});
+
+test('without a position, the form asks for a place', async () => {
+  await openApp(world, world.engine4);
+
+  await startAdding('Hydrant');
+
+  await expectText('Tap the map to choose the place.');
+});
+
+test('an outline that crosses itself is caught on the phone', async () => {
+  const phone = await openMap(world, world.engine4);
+  await drawArea(phone, metresAway(400, 400), metresAway(400, 30), metresAway(40, 400));
+
+  await tap('Next');
+
+  await expectText('The outline crosses itself. Move a corner, or undo.');
+});
+
+test('the type’s own fields are saved as their kinds', async () => {
+  const phone = await openMap(world, world.engine4);
+  await startAdding('Building preplan');
+
+  await tap('Occupancy');
+  await tap('School');
+  await fillIn('Floors', '2');
+  await tap('No');
+  await fillIn('Key box', 'Main doors');
+  await tap('Save');
+
+  const [{ props }] = await sentBy(phone);
+  expect(props).toEqual({ occupancy: 'School', floors: 2, sprinklers: false, keyBox: 'Main doors' });
+});
+
+test('a value that the server would refuse is marked beside its field', async () => {
+  await openMap(world, world.engine4);
+  await startAdding('Hydrant');
+
+  await fillIn('Flow (gpm)', '-5');
+  await tap('Save');
+
+  await expectText('Enter 0 or more.');
+});
+
+test('a new public object is saved only after its preview', async () => {
+  const phone = await openMap(world, world.engine4);
+  await startAdding('Hydrant');
+  await tap('Public');
+
+  await tap('Save');
+  expect(phone.services.outbox.entries).toEqual([]);
+  await tap('Make public');
+
+  expect(await sentBy(phone)).toMatchObject([{ visibility: 'public' }]);
+});
+
+test('an archived type is not offered', async () => {
+  await archiveHydrants();
+
+  await openApp(world, world.engine4, '/objects/new');
+
+  await expectText('Gas leak');
+  expect(screen.queryByText('Hydrant')).toBeNull();
+});
+
+test('an object made offline is saved although its type was archived meanwhile', async () => {
+  const phone = await addHydrantOffline();
+
+  await archiveHydrants();
+
+  expect(await sentBy(phone)).toHaveLength(1);
+});
+
+test('an app started offline sends its work, photo included, once and unprompted', async () => {
+  const phone = await addHydrantOffline();
+  await restart(phone);
+
+  const objects = await sentBy(phone);
+
+  expect(objects).toMatchObject([{ title: 'Hydrant', photos: [expect.anything()] }]);
+  expect(phone.link.requests.filter((line) => line.startsWith('POST /objects'))).toHaveLength(2);
+});
+
+test('a half-drawn polygon and its notes come back after the system kills the app at the camera', async () => {
+  const phone = await openMap(world, world.engine4);
+  await drawArea(phone, metresAway(400, 30), metresAway(400, 400));
+  await tap('Next');
+  await fillIn('Notes', 'Oxygen in room 114');
+  await tap('Add photo');
+  phone.device.photos.outliveTheApp();
+  await tap('Take a photo');
+
+  await restart(phone);
+
+  await screen.findByLabelText('New photo 1');
+  await tap(/Place$/);
+  await phone.device.map.tap(metresAway(40, 400));
+  await tap('Next');
+  await tap('Save');
+  const [{ notes, geometry, photos }] = await sentBy(phone);
+  expect(notes).toBe('Oxygen in room 114');
+  expect(geometry.coordinates[0]).toHaveLength(5);
+  expect(photos).toHaveLength(1);
+});
+
+test('an area with only two corners is offered again after a restart', async () => {
+  const phone = await openMap(world, world.engine4);
+  await drawArea(phone, metresAway(400, 30));
+  await restart(phone);
+
+  await tap('Continue');
+  await phone.device.map.tap(metresAway(400, 400));
+  await tap('Next');
+  await tap('Save');
+
+  expect(await sentBy(phone)).toMatchObject([{ geometry: { type: 'Polygon' } }]);
+});
+
+test('a refused camera leads to Settings', async () => {
+  const phone = await openMap(world, world.engine4);
+  phone.device.photos.cameraPermission = 'denied';
+  await startAdding('Hydrant');
+
+  await tap('Add photo');
+  await tap('Take a photo');
+
+  await expectText(/may not use the camera/);
+});
+
+test('a responder can change their own object while it is unsent', async () => {
+  const phone = await addHydrantOffline();
+
+  await chooseFromMenu('Edit');
+  await fillIn('Title', 'Hydrant H-9');
+  await tap('Save');
+
+  expect(await sentBy(phone)).toMatchObject([{ title: 'Hydrant H-9' }]);
+});
+
+test('a responder can discard their unsent object, and its photo goes with it', async () => {
+  const phone = await addHydrantOffline();
+
+  await chooseFromMenu('Discard');
+  await tap('Discard');
+
+  expect(await sentBy(phone)).toEqual([]);
+  expect(phone.device.files.contents.size).toBe(0);
+});
+
+test('a responder cannot edit an object that may have arrived', async () => {
+  const phone = await addHydrantOffline();
+  phone.link.failRequests('POST /objects');
+  await phone.goOnline();
+  await waitFor(() => expect(phone.link.requests).toContain('POST /objects'));
+
+  await tap('More actions');
+
+  await expectText('All details');
+  expect(screen.queryByText('Edit')).toBeNull();
+});
