@@ -8,7 +8,9 @@ const MOST_CORNERS = 500;
 export function crossesItself(corners: Position[]): boolean {
   if (corners.length > MOST_CORNERS) return false;
   // A corner that was tapped twice is no crossing.
-  const distinct = corners.filter((corner, index) => String(corner) !== String(corners.at(index - 1)));
+  const distinct = corners.filter(
+    (corner, index) => String(corner) !== String(corners.at(index - 1)),
+  );
   if (distinct.length < 3) return true;
   const ring = [...distinct, ...distinct.slice(0, 1)];
   return kinks({ type: 'Polygon', coordinates: [ring] }).features.length > 0;

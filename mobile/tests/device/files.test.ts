@@ -33,11 +33,17 @@ test('a kept file can be sent after an update has moved the app', async () => {
 
   await nativeFiles.attach(form, { ...kept, uri: 'file:///former-container/plan.pdf' });
 
-  expect(form.append).toHaveBeenCalledWith('file', { uri: kept.uri, name: kept.name, type: kept.type });
+  expect(form.append).toHaveBeenCalledWith('file', {
+    uri: kept.uri,
+    name: kept.name,
+    type: kept.type,
+  });
 });
 
 test('a whole download is found at its place', async () => {
-  jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, file) => file.write('%PDF-'));
+  jest
+    .spyOn(File, 'downloadFileAsync')
+    .mockImplementation(async (_url, file) => file.write('%PDF-'));
 
   const uri = await nativeFiles.download('https://muster.test/plan', {}, PLACE);
 

@@ -22,7 +22,11 @@ beforeEach(() => {
   resize = jest.fn();
   deleted = [];
   const image = { saveAsync: async () => ({ uri: JPEG.uri }), release() {} };
-  ImageManipulator.manipulate.mockReturnValue({ resize, renderAsync: async () => image, release() {} });
+  ImageManipulator.manipulate.mockReturnValue({
+    resize,
+    renderAsync: async () => image,
+    release() {},
+  });
   File.mockImplementation((uri) => ({ delete: () => deleted.push(uri) }));
 });
 

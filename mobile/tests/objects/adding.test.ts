@@ -2,7 +2,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { fillIn, tap } from '../support/gestures';
 import { openApp } from '../support/phone';
 import { metresAway, pointAt, setUpWorld } from '../support/world';
-import { chooseFromMenu, expectText, MY_PLACE, objectsOnServer, openMap, startAdding } from './support';
+import {
+  chooseFromMenu,
+  expectText,
+  MY_PLACE,
+  objectsOnServer,
+  openMap,
+  startAdding,
+} from './support';
 
 const world = setUpWorld();
 
@@ -45,7 +52,12 @@ test('four taps put a hazard at my position, for all of the city’s departments
 
   const [hazard] = await sentBy(phone);
   const others = [world.patrol12, world.streetCrew1, world.gasCrew2];
-  expect(hazard).toMatchObject({ title: 'Gas leak', isHazard: true, hazardRadiusM: 300, geometry: pointAt(MY_PLACE) });
+  expect(hazard).toMatchObject({
+    title: 'Gas leak',
+    isHazard: true,
+    hazardRadiusM: 300,
+    geometry: pointAt(MY_PLACE),
+  });
   expect(new Set(hazard.sharedWith)).toEqual(new Set(others.map((user) => user.departmentId)));
 });
 
@@ -108,7 +120,12 @@ test('the type’s own fields are saved as their kinds', async () => {
   await tap('Save');
 
   const [{ props }] = await sentBy(phone);
-  expect(props).toEqual({ occupancy: 'School', floors: 2, sprinklers: false, keyBox: 'Main doors' });
+  expect(props).toEqual({
+    occupancy: 'School',
+    floors: 2,
+    sprinklers: false,
+    keyBox: 'Main doors',
+  });
 });
 
 test('a value that the server would refuse is marked beside its field', async () => {

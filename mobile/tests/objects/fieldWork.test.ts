@@ -37,7 +37,9 @@ test('a field note written offline reaches the owner', async () => {
   await phone.goOnline();
 
   await phone.synced();
-  expect((await objectsOnServer(world))[0].fieldNotes).toMatchObject([{ text: 'Behind the hedge' }]);
+  expect((await objectsOnServer(world))[0].fieldNotes).toMatchObject([
+    { text: 'Behind the hedge' },
+  ]);
 });
 
 test('a half-written note is still there after its drawer was closed', async () => {

@@ -76,7 +76,12 @@ export function draftOf(original: WholeObject): Draft {
 export function withHazard(draft: Draft, isHazard: boolean, colleagueIds: string[]): Draft {
   if (draft.isSharingChosen) return { ...draft, isHazard };
   const sharedWith = isHazard ? colleagueIds : [];
-  return { ...draft, isHazard, sharedWith, visibility: sharedWith.length > 0 ? 'shared' : 'department' };
+  return {
+    ...draft,
+    isHazard,
+    sharedWith,
+    visibility: sharedWith.length > 0 ? 'shared' : 'department',
+  };
 }
 
 /** A new object takes its title, zone and sharing from its type. What the author typed stays. */

@@ -8,9 +8,14 @@ import { joinParts } from '@/utils/joinParts';
 export type HazardSettings = Pick<MapObject, 'isHazard' | 'hazardRadiusM' | 'hazardExpiresAt'>;
 
 /** "Danger zone 300 m · until cleared" */
-export function formatHazard({ hazardRadiusM, hazardExpiresAt }: HazardSettings, units: Units): string {
+export function formatHazard(
+  { hazardRadiusM, hazardExpiresAt }: HazardSettings,
+  units: Units,
+): string {
   return joinParts(
-    hazardRadiusM > 0 ? t('objects.dangerZone', { radius: formatDistance(hazardRadiusM, units) }) : t('objects.hazard'),
+    hazardRadiusM > 0
+      ? t('objects.dangerZone', { radius: formatDistance(hazardRadiusM, units) })
+      : t('objects.hazard'),
     hazardExpiresAt
       ? t('objects.until', { moment: formatMoment(hazardExpiresAt) })
       : t('objects.untilCleared'),

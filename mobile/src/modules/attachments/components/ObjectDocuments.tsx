@@ -1,4 +1,8 @@
-import { attachmentPath, DOCUMENT_TYPE, type ObjectDocument } from '@muster/domain/objects/attachment';
+import {
+  attachmentPath,
+  DOCUMENT_TYPE,
+  type ObjectDocument,
+} from '@muster/domain/objects/attachment';
 import { objectRecords, type MapObject } from '@muster/domain/objects/mapObject';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -44,11 +48,20 @@ function DocumentCard({ object, document }: Props): ReactElement {
 
   return (
     <View style={styles.card}>
-      <Tappable aria-label={name} disabled={opening.isPending} onPress={() => opening.mutate()} style={styles.open}>
+      <Tappable
+        aria-label={name}
+        disabled={opening.isPending}
+        onPress={() => opening.mutate()}
+        style={styles.open}
+      >
         <IconTile icon={FilePdfIcon} color="action" />
         <TitleAndDetail
           title={name}
-          detail={joinParts(t('attachments.pdf'), formatSize(bytes), pendingLocal && t('common.pending'))}
+          detail={joinParts(
+            t('attachments.pdf'),
+            formatSize(bytes),
+            pendingLocal && t('common.pending'),
+          )}
         />
         {opening.isPending && <ActivityIndicator color={colors.action} />}
       </Tappable>
@@ -57,7 +70,9 @@ function DocumentCard({ object, document }: Props): ReactElement {
           icon={TrashIcon}
           color="muted"
           label={t('attachments.removeNamed', { name })}
-          onPress={() => remove(t('attachments.removeDocumentTitle', { name, title: object.title }))}
+          onPress={() =>
+            remove(t('attachments.removeDocumentTitle', { name, title: object.title }))
+          }
         />
       )}
     </View>
@@ -78,5 +93,11 @@ const useStyles = themed((colors) => ({
     borderColor: colors.divider,
     borderRadius: radius.card,
   },
-  open: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.sm },
+  open: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.sm,
+  },
 }));

@@ -39,7 +39,11 @@ function Thumbnail({ object, photo, number }: ThumbnailProps): ReactElement {
         <ServerPhoto {...shown} style={styles.thumbnail} />
       </Tappable>
       {isOpen && (
-        <PhotoViewer {...shown} onClose={() => setOpen(false)} onRemove={remove && closeAndRemove} />
+        <PhotoViewer
+          {...shown}
+          onClose={() => setOpen(false)}
+          onRemove={remove && closeAndRemove}
+        />
       )}
     </>
   );
@@ -52,7 +56,9 @@ export function ObjectPhotos({ object }: { object: MapObject }): ReactElement | 
     <FlatList
       horizontal
       data={object.photos}
-      renderItem={({ item, index }) => <Thumbnail object={object} photo={item} number={index + 1} />}
+      renderItem={({ item, index }) => (
+        <Thumbnail object={object} photo={item} number={index + 1} />
+      )}
       initialNumToRender={4}
       windowSize={3}
       showsHorizontalScrollIndicator={false}

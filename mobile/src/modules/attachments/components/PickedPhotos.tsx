@@ -29,7 +29,12 @@ export function PickedPhotos({ photos, onRemove }: Props): ReactElement | null {
           />
           {onRemove && (
             <View style={styles.remove}>
-              <IconButton floating icon={XIcon} label={t('attachments.removePhoto')} onPress={() => onRemove(photo)} />
+              <IconButton
+                floating
+                icon={XIcon}
+                label={t('attachments.removePhoto')}
+                onPress={() => onRemove(photo)}
+              />
             </View>
           )}
         </View>

@@ -29,7 +29,9 @@ export function useAttach(object: MapObject): Attach {
       return;
     }
     const file = await keptFiles(services).keep(picked);
-    await save(addAttachment(object, { id: randomId(), kind: 'documents', file, bytes: picked.size }));
+    await save(
+      addAttachment(object, { id: randomId(), kind: 'documents', file, bytes: picked.size }),
+    );
   }
 
   return {

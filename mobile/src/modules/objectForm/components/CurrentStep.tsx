@@ -47,7 +47,9 @@ export function CurrentStep({ drafting, type, problems }: Props): ReactElement {
   if (draft.step === 'type' || !type) {
     const message = t(me.role === 'admin' ? 'objects.form.addTypes' : 'objects.form.askForTypes');
     const empty = { icon: ShapesIcon, title: t('objects.form.noTypes'), message };
-    return <TypeStep types={ownTypes} chosenId={draft.typeId} onChoose={chooseType} empty={empty} />;
+    return (
+      <TypeStep types={ownTypes} chosenId={draft.typeId} onChoose={chooseType} empty={empty} />
+    );
   }
 
   switch (draft.step) {
@@ -85,7 +87,9 @@ export function CurrentStep({ drafting, type, problems }: Props): ReactElement {
           photos={draft.newPhotos}
           isResumed={isResumed}
           onAdd={(photo) => update(({ newPhotos }) => ({ newPhotos: [...newPhotos, photo] }))}
-          onRemove={(photo) => update({ newPhotos: draft.newPhotos.filter((each) => each !== photo) })}
+          onRemove={(photo) =>
+            update({ newPhotos: draft.newPhotos.filter((each) => each !== photo) })
+          }
         />
       );
   }

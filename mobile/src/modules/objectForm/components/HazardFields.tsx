@@ -51,7 +51,9 @@ function ZoneAndExpiry({ value, onChange, problems }: Props): ReactElement {
   );
 }
 
-export function HazardFields(props: Props & { onToggle: (isHazard: boolean) => void }): ReactElement {
+export function HazardFields(
+  props: Props & { onToggle: (isHazard: boolean) => void },
+): ReactElement {
   const { value, onToggle, problems } = props;
   const units = useUnits();
   const [isUnfolded, setUnfolded] = useState(false);

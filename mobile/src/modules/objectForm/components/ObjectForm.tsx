@@ -54,15 +54,29 @@ export function ObjectForm({ fresh }: { fresh: Draft }): ReactElement {
   const next = (): void => ifStepIsSound(() => goTo(current + 1));
   useBackButton(back, current > STEPS.indexOf(fresh.step));
 
-  const backButton = <Button key="back" grow variant="outline" label={t('common.back')} onPress={back} />;
+  const backButton = (
+    <Button key="back" grow variant="outline" label={t('common.back')} onPress={back} />
+  );
   const saveButton = (
-    <Button key="save" grow label={t('common.save')} busy={isSaving} onPress={() => ifStepIsSound(submit)} />
+    <Button
+      key="save"
+      grow
+      label={t('common.save')}
+      busy={isSaving}
+      onPress={() => ifStepIsSound(submit)}
+    />
   );
   const footers = {
     type: null,
     place: [backButton, <Button key="next" grow label={t('common.next')} onPress={next} />],
     details: [
-      <Button key="photo" grow variant="outline" label={t('attachments.addPhoto')} onPress={next} />,
+      <Button
+        key="photo"
+        grow
+        variant="outline"
+        label={t('attachments.addPhoto')}
+        onPress={next}
+      />,
       saveButton,
     ],
     photo: [backButton, saveButton],
@@ -85,11 +99,19 @@ export function ObjectForm({ fresh }: { fresh: Draft }): ReactElement {
               action={{ label: t('objects.form.startOver'), onPress: startOver }}
             />
           )}
-          <Steps labels={STEPS.map((step) => t(`objects.form.step.${step}`))} current={current} onReturn={goTo} />
+          <Steps
+            labels={STEPS.map((step) => t(`objects.form.step.${step}`))}
+            current={current}
+            onReturn={goTo}
+          />
         </>
       }
     >
-      <CurrentStep drafting={drafting} type={type} problems={showsProblems ? problemsOfStep(draft, type) : {}} />
+      <CurrentStep
+        drafting={drafting}
+        type={type}
+        problems={showsProblems ? problemsOfStep(draft, type) : {}}
+      />
       {preview && <PublicPreview {...preview} newPhotos={draft.newPhotos} />}
     </Screen>
   );

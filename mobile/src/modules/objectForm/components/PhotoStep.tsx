@@ -47,13 +47,26 @@ export function PhotoStep({ photos, onAdd, onRemove, isResumed }: Props): ReactE
   return (
     <>
       <ActionTiles>
-        <ActionTile primary icon={CameraIcon} label={t('attachments.camera')} onPress={() => pick('camera')} />
-        <ActionTile icon={ImagesIcon} label={t('attachments.library')} onPress={() => pick('library')} />
+        <ActionTile
+          primary
+          icon={CameraIcon}
+          label={t('attachments.camera')}
+          onPress={() => pick('camera')}
+        />
+        <ActionTile
+          icon={ImagesIcon}
+          label={t('attachments.library')}
+          onPress={() => pick('library')}
+        />
       </ActionTiles>
       <PickedPhotos photos={photos} onRemove={remove} />
       {isPicking && <Loading />}
       {!isPicking && photos.length === 0 && (
-        <Empty icon={CameraIcon} title={t('objects.form.photoTitle')} message={t('objects.form.photoMessage')} />
+        <Empty
+          icon={CameraIcon}
+          title={t('objects.form.photoTitle')}
+          message={t('objects.form.photoMessage')}
+        />
       )}
     </>
   );

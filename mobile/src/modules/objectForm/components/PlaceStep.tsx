@@ -19,7 +19,13 @@ interface Props extends Omit<ComponentProps<typeof ShapeEditor>, 'value'> {
 }
 
 /** The editor would lose a shape's holes and parts, so such a shape is only replaced, on purpose. */
-function ComplexShape({ object, onRedraw }: { object: MapObject; onRedraw: () => void }): ReactElement {
+function ComplexShape({
+  object,
+  onRedraw,
+}: {
+  object: MapObject;
+  onRedraw: () => void;
+}): ReactElement {
   const confirm = useConfirm();
   const drawn = useMemo(() => [object], [object]);
 
@@ -49,7 +55,10 @@ function ComplexShape({ object, onRedraw }: { object: MapObject; onRedraw: () =>
 }
 
 export function PlaceStep({ value, original, error, ...editor }: Props): ReactElement {
-  const sketch = useMemo(() => value ?? (original && sketchOf(original.geometry)), [value, original]);
+  const sketch = useMemo(
+    () => value ?? (original && sketchOf(original.geometry)),
+    [value, original],
+  );
   if (original && !sketch) {
     return <ComplexShape object={original} onRedraw={() => editor.onChange(NO_POINT)} />;
   }

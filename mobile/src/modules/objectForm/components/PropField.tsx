@@ -38,17 +38,36 @@ export function PropField({ field, value, onChange, ...frame }: Props): ReactEle
   if (field.type !== 'string') {
     const hasOnlyDigits = field.type === 'integer' && (field.minimum ?? -1) >= 0;
     return (
-      <NumberField {...frame} whole={hasOnlyDigits} value={typeof value === 'number' ? value : null} onChange={onChange} />
+      <NumberField
+        {...frame}
+        whole={hasOnlyDigits}
+        value={typeof value === 'number' ? value : null}
+        onChange={onChange}
+      />
     );
   }
   if (field.enum) {
     const options = field.enum.map((choice) => ({ value: choice, label: choice }));
-    return <SelectField {...frame} options={options} value={value} onChange={onChange} onClear={clear} />;
+    return (
+      <SelectField {...frame} options={options} value={value} onChange={onChange} onClear={clear} />
+    );
   }
   if (field.format === 'date') {
     return (
-      <DateField {...frame} mode="date" value={toDay(value)} onChange={(day) => onChange(fromDay(day))} onClear={clear} />
+      <DateField
+        {...frame}
+        mode="date"
+        value={toDay(value)}
+        onChange={(day) => onChange(fromDay(day))}
+        onClear={clear}
+      />
     );
   }
-  return <TextField {...frame} value={String(value ?? '')} onChangeText={(text) => onChange(text || null)} />;
+  return (
+    <TextField
+      {...frame}
+      value={String(value ?? '')}
+      onChangeText={(text) => onChange(text || null)}
+    />
+  );
 }

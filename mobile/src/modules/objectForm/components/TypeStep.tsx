@@ -30,7 +30,10 @@ export function TypeStep({ types, chosenId, onChoose, empty }: Props): ReactElem
     .filter(({ name }) => name.toLowerCase().includes(search.trim().toLowerCase()))
     .sort((a, b) => a.name.localeCompare(b.name));
   const groups = categorySchema.options
-    .map((category) => ({ category, members: matches.filter((type) => type.category === category) }))
+    .map((category) => ({
+      category,
+      members: matches.filter((type) => type.category === category),
+    }))
     .filter(({ members }) => members.length > 0);
 
   function zoneOf({ category, hazardRadiusM }: ObjectType): string | undefined {
@@ -58,7 +61,9 @@ export function TypeStep({ types, chosenId, onChoose, empty }: Props): ReactElem
           ))}
         </Group>
       ))}
-      {groups.length === 0 && <Empty icon={MagnifyingGlassIcon} title={t('objects.form.noMatch')} />}
+      {groups.length === 0 && (
+        <Empty icon={MagnifyingGlassIcon} title={t('objects.form.noMatch')} />
+      )}
     </>
   );
 }

@@ -19,7 +19,10 @@ function NoticeCard({ object, notice }: { object: MapObject; notice: EditNotice 
     <View style={styles.card}>
       <SectionTitle
         title={t('objects.notice.replaced', { name: notice.editorName })}
-        action={{ label: t('objects.notice.dismiss'), onPress: () => save(dismissNotice(notice.id)) }}
+        action={{
+          label: t('objects.notice.dismiss'),
+          onPress: () => save(dismissNotice(notice.id)),
+        }}
       />
       {notice.changes.map((change) => (
         <Text key={change.field + change.key} variant="label" selectable>

@@ -48,7 +48,9 @@ export function FieldNoteDrawer({ object, onClose }: Props): ReactElement {
     <Drawer
       title={t('objects.notes.addTitle')}
       onClose={() => closeKeeping(getValues('text'))}
-      footer={<Button grow label={t('common.save')} busy={formState.isSubmitting} onPress={submit} />}
+      footer={
+        <Button grow label={t('common.save')} busy={formState.isSubmitting} onPress={submit} />
+      }
     >
       <BoundTextField
         control={control}

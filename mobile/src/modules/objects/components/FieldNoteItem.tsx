@@ -46,7 +46,12 @@ export function FieldNoteItem({ object, note }: Props): ReactElement {
         </Text>
       </View>
       {mayRemoveNote(me, object, note) && (
-        <IconButton icon={TrashIcon} color="muted" label={t('objects.notes.remove')} onPress={remove} />
+        <IconButton
+          icon={TrashIcon}
+          color="muted"
+          label={t('objects.notes.remove')}
+          onPress={remove}
+        />
       )}
     </View>
   );

@@ -24,9 +24,15 @@ export function ObjectActions({ object }: { object: MapObject }): ReactElement {
         />
       )}
       {mayEdit && (
-        <ActionTile icon={ShareNetworkIcon} label={t('sharing.share')} onPress={() => setSharing(true)} />
+        <ActionTile
+          icon={ShareNetworkIcon}
+          label={t('sharing.share')}
+          onPress={() => setSharing(true)}
+        />
       )}
-      {isSharing && isWhole(object) && <ShareDrawer object={object} onClose={() => setSharing(false)} />}
+      {isSharing && isWhole(object) && (
+        <ShareDrawer object={object} onClose={() => setSharing(false)} />
+      )}
     </ActionTiles>
   );
 }

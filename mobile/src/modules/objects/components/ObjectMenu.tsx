@@ -60,7 +60,10 @@ export function ObjectMenu({ object, firstItem, onDeleted }: Props): ReactElemen
       icon: SirenIcon,
       label: t('objects.newIncident'),
       onPress: () =>
-        router.push({ pathname: '/incidents/new', params: { objectId: id, ...anchorsOf(geometry)[0] } }),
+        router.push({
+          pathname: '/incidents/new',
+          params: { objectId: id, ...anchorsOf(geometry)[0] },
+        }),
     },
     isWhole(object) && {
       icon: ClockCounterClockwiseIcon,
@@ -77,7 +80,11 @@ export function ObjectMenu({ object, firstItem, onDeleted }: Props): ReactElemen
 
   return (
     <>
-      <IconButton icon={DotsThreeIcon} label={t('common.moreActions')} onPress={() => setOpen('menu')} />
+      <IconButton
+        icon={DotsThreeIcon}
+        label={t('common.moreActions')}
+        onPress={() => setOpen('menu')}
+      />
       {open === 'menu' && <MenuDrawer title={title} items={items} onClose={close} />}
       {open === 'photo' && <PhotoSourceMenu onPick={attach.photo} onClose={close} />}
     </>

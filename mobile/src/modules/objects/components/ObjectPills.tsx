@@ -18,7 +18,9 @@ export function ObjectPills({ object }: { object: Local<MapObject> }): ReactElem
     <PillRow>
       {pendingLocal && <Pill tone="pending" icon={ClockIcon} label={t('common.pending')} />}
       {isHazard && <Pill tone="danger" icon={WarningIcon} label={formatHazard(object, units)} />}
-      {unverified && <Pill tone="pending" icon={SealQuestionIcon} label={t('objects.unverified')} />}
+      {unverified && (
+        <Pill tone="pending" icon={SealQuestionIcon} label={t('objects.unverified')} />
+      )}
       <SharingPill object={object} />
       {Object.entries(fields)
         .filter(([key]) => props[key] === true)

@@ -20,7 +20,12 @@ function ShapeFact({ geometry }: { geometry: Geometry }): ReactElement | null {
     }
     case 'LineString':
     case 'MultiLineString':
-      return <FactRow label={t('objects.fact.length')} value={formatDistance(lengthM(geometry), units)} />;
+      return (
+        <FactRow
+          label={t('objects.fact.length')}
+          value={formatDistance(lengthM(geometry), units)}
+        />
+      );
     case 'Polygon':
     case 'MultiPolygon':
       return <FactRow label={t('objects.fact.area')} value={formatArea(areaM2(geometry), units)} />;
@@ -37,9 +42,15 @@ export function OriginFacts({ object }: { object: MapObject }): ReactElement {
       <ShapeFact geometry={geometry} />
       <FactRow label={t('objects.fact.owner')} value={nameOf(ownerDeptId)} />
       {sharedWith.length > 0 && (
-        <FactRow label={t('objects.field.sharedWith')} value={sharedWith.map(nameOf).sort().join(', ')} />
+        <FactRow
+          label={t('objects.field.sharedWith')}
+          value={sharedWith.map(nameOf).sort().join(', ')}
+        />
       )}
-      <FactRow label={t('objects.fact.added')} value={joinParts(createdByName, formatMoment(createdAt))} />
+      <FactRow
+        label={t('objects.fact.added')}
+        value={joinParts(createdByName, formatMoment(createdAt))}
+      />
     </>
   );
 }

@@ -45,7 +45,9 @@ export function useDeleteObject(object: MapObject): Deletion {
       return false;
     }
     if (!(await save(deleteObject(object)))) return false;
-    showToast(t('objects.deleted', { title }), { action: { label: t('common.undo'), onPress: undo } });
+    showToast(t('objects.deleted', { title }), {
+      action: { label: t('common.undo'), onPress: undo },
+    });
     return true;
   }
 

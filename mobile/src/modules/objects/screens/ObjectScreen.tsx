@@ -33,7 +33,13 @@ function ObjectDetail({ object }: { object: MapObject }): ReactElement {
   return (
     <Screen
       title={t('objects.details')}
-      actions={<ObjectMenu object={object} firstItem={{ ...toMap, icon: MapTrifoldIcon }} onDeleted={goBack} />}
+      actions={
+        <ObjectMenu
+          object={object}
+          firstItem={{ ...toMap, icon: MapTrifoldIcon }}
+          onDeleted={goBack}
+        />
+      }
     >
       <View style={styles.map}>
         <MapCanvas key={object.updatedAt} fit={extentOf(object, now)} interactive={false}>

@@ -42,13 +42,19 @@ export function ShareDrawer({ object, onClose }: Props): ReactElement {
       <Drawer
         title={t('sharing.shareTitle', { title: object.title })}
         onClose={onClose}
-        footer={<Button grow label={t(goesPublic ? 'sharing.preview' : 'common.save')} onPress={submit} />}
+        footer={
+          <Button grow label={t(goesPublic ? 'sharing.preview' : 'common.save')} onPress={submit} />
+        }
       >
         <VisibilityPicker unfolded value={choice} onChange={setChoice} error={problem && error} />
         {!problem && <SharingOutcome before={object} after={choice} />}
       </Drawer>
       {isPreviewing && (
-        <PublicPreview object={{ ...object, ...sharing }} onConfirm={save} onClose={() => setPreviewing(false)} />
+        <PublicPreview
+          object={{ ...object, ...sharing }}
+          onConfirm={save}
+          onClose={() => setPreviewing(false)}
+        />
       )}
     </>
   );

@@ -20,13 +20,19 @@ export function SharingOutcome({ before, after }: Props): ReactElement {
     if (after.visibility === 'public') return null;
     if (before.visibility === 'public') return t('sharing.losingPublic');
     const losers = before.sharedWith.filter((id) => !after.sharedWith.includes(id)).map(nameOf);
-    return losers.length > 0 ? t('sharing.losing', { departments: losers.sort().join(', ') }) : null;
+    return losers.length > 0
+      ? t('sharing.losing', { departments: losers.sort().join(', ') })
+      : null;
   }
 
   const loss = describeLoss();
   return (
     <>
-      <Banner tone="info" icon={EyeIcon} message={t(`sharing.outcome.${after.visibility}`, { owner, departments })} />
+      <Banner
+        tone="info"
+        icon={EyeIcon}
+        message={t(`sharing.outcome.${after.visibility}`, { owner, departments })}
+      />
       {loss !== null && <Banner tone="pending" icon={EyeSlashIcon} message={loss} />}
     </>
   );

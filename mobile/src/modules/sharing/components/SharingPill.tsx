@@ -14,7 +14,8 @@ export function SharingPill({ object }: { object: MapObject }): ReactElement {
   function label(): string {
     if (visibility === 'public') return t('sharing.public');
     if (visibility === 'department') return t('sharing.only', { department: nameOf(ownerDeptId) });
-    if (sharedWith.length > MOST_NAMES) return t('sharing.sharedWithMany', { count: sharedWith.length });
+    if (sharedWith.length > MOST_NAMES)
+      return t('sharing.sharedWithMany', { count: sharedWith.length });
     return t('sharing.sharedWith', { departments: sharedWith.map(nameOf).sort().join(', ') });
   }
 
