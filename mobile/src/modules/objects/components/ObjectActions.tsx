@@ -7,6 +7,8 @@ import { ActionTile, ActionTiles } from '@/components/ui/ActionTiles';
 import { CheckSquareIcon, ShareNetworkIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
+import { ChatTile } from '@/modules/chat/components/ChatTile';
+import { RouteTile } from '@/modules/route/components/RouteTile';
 import { ShareDrawer } from '@/modules/sharing/components/ShareDrawer';
 import { useMayEdit } from '../hooks/useMayEdit';
 
@@ -16,6 +18,8 @@ export function ObjectActions({ object }: { object: MapObject }): ReactElement {
   const [isSharing, setSharing] = useState(false);
   return (
     <ActionTiles>
+      <RouteTile object={object} />
+      <ChatTile object={object} />
       {isStaff(me) && (
         <ActionTile
           icon={CheckSquareIcon}
