@@ -42,6 +42,12 @@ export const auditActionsByTopic = {
 export const auditActionSchema = z.enum(Object.values(auditActionsByTopic).flat());
 export type AuditAction = z.infer<typeof auditActionSchema>;
 
+export function topicOf(action: AuditAction): AuditTopic {
+  const covers = (topic: AuditTopic): boolean =>
+    auditActionsByTopic[topic].some((each) => each === action);
+  return auditTopicSchema.options.find(covers) ?? 'settings';
+}
+
 export const auditEntrySchema = z.object({
   id: idSchema,
   action: auditActionSchema,

@@ -20,7 +20,7 @@ export async function tellBothSides(
     await recordAudit(tx, { departmentId, action, actorId, departmentIds: [otherId] });
     await sendPush(tx, {
       to: [audience.admins(departmentId)],
-      exceptUserId: actorId,
+      exceptUserIds: actor && [actor.id],
       text: agreementPush(action, await findPartyName(tx, otherId)),
       link: '/admin/agreements',
     });

@@ -15,6 +15,7 @@ import { conflict } from '../../refusals';
 import { changeUser, findOrCreateUser } from '../accounts/service';
 import { recordAudit } from '../audit/record';
 import { requireAdmin } from '../auth/permissions';
+import { addDepartmentChannel } from '../chat/channelStore';
 import { publish } from '../feed/publish';
 import {
   findDepartmentsOf,
@@ -55,6 +56,7 @@ export async function addDepartment(
   if (!department) throw conflict('name_taken', `${organization.name} already has ${name}.`);
   const views = [{ audiences: [audience.everyone], record: department }];
   await publish(tx, departmentRecords, [{ id: department.id, views, urgent: true }]);
+  await addDepartmentChannel(tx, department);
 
   const user = await findOrCreateUser(tx, input.admin);
   if (user.role === 'admin') {

@@ -1,0 +1,1 @@
+export { NewAgreementScreen as default } from '@/modules/agreements/screens/NewAgreementScreen';

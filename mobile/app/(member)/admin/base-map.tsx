@@ -1,0 +1,1 @@
+export { BaseMapScreen as default } from '@/modules/admin/screens/BaseMapScreen';

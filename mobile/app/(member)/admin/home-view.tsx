@@ -1,0 +1,1 @@
+export { HomeViewScreen as default } from '@/modules/admin/screens/HomeViewScreen';

@@ -1,0 +1,1 @@
+export { JoinCodesScreen as default } from '@/modules/admin/screens/JoinCodesScreen';

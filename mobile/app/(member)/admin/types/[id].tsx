@@ -1,0 +1,1 @@
+export { EditTypeScreen as default } from '@/modules/objectTypes/screens/EditTypeScreen';

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { t } from '@/configs/translations';
+import { AwaitedRecord } from '../components/AwaitedRecord';
+import { BaseMapForm } from '../components/BaseMapForm';
+import { useOrganization } from '../hooks/useOrganization';
+
+export function BaseMapScreen(): ReactElement {
+  const organization = useOrganization();
+  if (!organization) return <AwaitedRecord title={t('admin.baseMap.title')} />;
+  return <BaseMapForm organization={organization} />;
+}

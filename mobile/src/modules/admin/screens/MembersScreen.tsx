@@ -1,0 +1,50 @@
+import type { Member } from '@muster/domain/accounts/user';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Group } from '@/components/layouts/Group';
+import { List } from '@/components/layouts/List';
+import { UsersIcon } from '@/components/ui/icons';
+import { SearchField } from '@/components/ui/SearchField';
+import { t } from '@/configs/translations';
+import { joinParts } from '@/utils/joinParts';
+import { AdminPage } from '../components/AdminPage';
+import { MemberRow } from '../components/MemberRow';
+import { useIsCopying } from '../hooks/useIsCopying';
+import { useOwnMembers } from '../hooks/useOwnMembers';
+
+function matches({ displayName, email, role }: Member, search: string): boolean {
+  const text = joinParts(displayName, email, t(`roles.${role}`));
+  return text.toLowerCase().includes(search.trim().toLowerCase());
+}
+
+export function MembersScreen(): ReactElement {
+  const [search, setSearch] = useState('');
+  const members = useOwnMembers().filter((member) => matches(member, search));
+  const isCopying = useIsCopying();
+
+  return (
+    <AdminPage
+      title={t('admin.members.title')}
+      body="fixed"
+      add={{ label: t('admin.members.invite'), onPress: () => router.push('/admin/join-codes') }}
+      top={
+        <Group inset>
+          <SearchField label={t('admin.members.search')} value={search} onChange={setSearch} />
+        </Group>
+      }
+    >
+      <List
+        items={members}
+        isLoading={isCopying}
+        empty={{
+          icon: UsersIcon,
+          title: t('admin.members.noMatch'),
+          message: t('admin.members.noMatchMessage'),
+        }}
+        renderItem={(member) => (
+          <MemberRow member={member} onPress={() => router.push(`/admin/members/${member.id}`)} />
+        )}
+      />
+    </AdminPage>
+  );
+}
