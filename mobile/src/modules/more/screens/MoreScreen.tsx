@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/layouts/Screen';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
+import { AdminRow } from '@/modules/admin/components/AdminRow';
 import { BoardsTile } from '@/modules/boards/components/BoardsTile';
 import { PublicChatRow } from '@/modules/chat/components/PublicChatRow';
 import { SettingsRow } from '@/modules/settings/components/SettingsRow';
@@ -22,6 +23,7 @@ export function MoreScreen(): ReactElement {
         </View>
       )}
       <PublicChatRow />
+      <AdminRow />
       <SyncRow />
       <SettingsRow />
     </Screen>

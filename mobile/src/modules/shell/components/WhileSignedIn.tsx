@@ -2,6 +2,8 @@ import { useEffect, type ReactElement } from 'react';
 import { useServices } from '@/hooks/useServices';
 import { useStored } from '@/hooks/useStored';
 import { Emergencies } from '@/modules/emergency/components/Emergencies';
+import { useDraftRecovery } from '@/modules/objectForm/hooks/useDraftRecovery';
+import { useEditNoticeToasts } from '@/modules/objects/hooks/useEditNoticeToasts';
 import { useShareMyPosition } from '@/modules/positions/hooks/useShareMyPosition';
 import { useRefusalToasts } from '@/modules/sync/hooks/useRefusalToasts';
 import { followMyLocation } from '@/services/myLocation';
@@ -11,6 +13,8 @@ function SessionWork(): ReactElement {
   const services = useServices();
   useEffect(() => followMyLocation(services), [services]);
   useRefusalToasts();
+  useEditNoticeToasts();
+  useDraftRecovery();
   useShareMyPosition();
   return (
     <>

@@ -4,6 +4,7 @@ import { Screen } from '@/components/layouts/Screen';
 import { CloudCheckIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
 import { useOutboxEntries } from '@/hooks/useOutbox';
+import { EditNoticeRows } from '@/modules/objects/components/EditNoticeRows';
 import { heldEntries } from '@/store/outbox/entry';
 import { CopyStatus } from '../components/CopyStatus';
 import { EntryMenu } from '../components/EntryMenu';
@@ -19,7 +20,12 @@ export function SyncScreen(): ReactElement {
     <Screen title={t('sync.title')} body="fixed">
       <List
         items={entries}
-        header={<CopyStatus />}
+        header={
+          <>
+            <CopyStatus />
+            <EditNoticeRows />
+          </>
+        }
         empty={{
           icon: CloudCheckIcon,
           title: t('sync.allSent'),
