@@ -1,3 +1,6 @@
 import type { KeepAwakeAdapter } from '@/device/keepAwake/types';
 
-export const previewKeepAwake: KeepAwakeAdapter = {};
+export const previewKeepAwake: KeepAwakeAdapter = {
+  hold: async () => {},
+  release: async () => {},
+};

@@ -1,7 +1,14 @@
 import type { KeepAwakeAdapter } from '@/device/keepAwake/types';
 
-export type TestKeepAwake = KeepAwakeAdapter;
+export interface TestKeepAwake extends KeepAwakeAdapter {
+  isAwake: () => boolean;
+}
 
 export function createTestKeepAwake(): TestKeepAwake {
-  return {};
+  const tags = new Set<string>();
+  return {
+    hold: async (tag) => void tags.add(tag),
+    release: async (tag) => void tags.delete(tag),
+    isAwake: () => tags.size > 0,
+  };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../input/fields';
 import type { RecordKind } from '../sync/feed';
-import { participantSchema } from './incident';
+import { participantSchema, type Participant } from './incident';
 import { queuedSchema } from './timeline';
 
 const statusSchema = z.enum(['ok', 'help']);
@@ -21,7 +21,7 @@ export const rollCallSchema = z.object({
   startedBy: idSchema,
   startedByName: z.string(),
   startedAt: instantSchema,
-  /** The participants when it started, apart from the one who called it. */
+  /** The participants when it started, less the one who called it and any who have left since. */
   asked: z.array(participantSchema),
   answers: z.array(answerSchema),
 });
@@ -33,9 +33,16 @@ export const newAnswerSchema = queuedSchema.extend({
 });
 export type NewAnswer = z.infer<typeof newAnswerSchema>;
 
-/** A person may answer again, and their last answer counts. */
-export function answerOf({ answers }: RollCall, userId: string): RollCallAnswer | undefined {
-  return answers.filter((answer) => answer.userId === userId).at(-1);
+export type Standing = RollCallStatus | 'waiting';
+
+/** Null for someone who was not asked. A person may answer again, and their last answer counts. */
+export function standingOf({ asked, answers }: RollCall, userId: string): Standing | null {
+  if (!asked.some(({ id }) => id === userId)) return null;
+  return answers.filter((answer) => answer.userId === userId).at(-1)?.status ?? 'waiting';
+}
+
+export function peopleWhoAre(standing: Standing, rollCall: RollCall): Participant[] {
+  return rollCall.asked.filter(({ id }) => standingOf(rollCall, id) === standing);
 }
 
 /** Phones keep each incident's latest roll call. */

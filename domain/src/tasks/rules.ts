@@ -41,6 +41,15 @@ export function mayMoveTask(viewer: Viewer, task: Task, to: TaskState): boolean 
   return to === 'cancelled' ? canDispatch(viewer) : task.assigneeId === viewer.id;
 }
 
+export type ForwardMove = 'in_progress' | 'done';
+
+/** The one move that a task's assignee can make now. */
+export function nextMoveOf(viewer: Viewer, { assigneeId, state }: Task): ForwardMove | null {
+  if (assigneeId !== viewer.id) return null;
+  if (state === 'assigned') return 'in_progress';
+  return state === 'in_progress' ? 'done' : null;
+}
+
 export function mayEditTask(viewer: Viewer, task: Task): boolean {
   return canDispatch(viewer) || task.createdBy === viewer.id;
 }

@@ -9,9 +9,10 @@ import { agreementEnded } from '../agreements/partners';
 import { restrictAlerts } from '../alerts/withdrawal';
 import { objectsChanged, type Revision } from '../objects/store';
 import { addTimelineEntry, publishTimeline } from '../timeline/store';
+import { warningAcknowledged } from '../warnings/service';
 import { withdrawFormerPartners } from './departments';
 import { followMember } from './participants';
-import { lockIncidentsNaming } from './queries';
+import { findIncidentsUnderWay, lockIncidentsNaming } from './queries';
 import {
   archiveIncident,
   archiveIncidentJob,
@@ -48,11 +49,23 @@ async function followObjects(
   }
 }
 
+/** Only a participant's is recorded: anyone else's would tell the incident where they had been. */
+async function recordAcknowledgement(
+  tx: Transaction,
+  { user: actor, objectId, doneAt }: { user: User; objectId: string; doneAt: string },
+): Promise<void> {
+  for (const { id, objectIds } of await findIncidentsUnderWay(tx, actor.id)) {
+    if (!objectIds.includes(objectId)) continue;
+    await addTimelineEntry(tx, id, { kind: 'hazard_acknowledged', actor, objectId, doneAt });
+  }
+}
+
 export function keepIncidentsInStep({ db, jobs, reactions }: Context): void {
   jobs.handle(closeIncidentJob, (due) => db.transaction((tx) => closeIfStillResolved(tx, due)));
   jobs.handle(archiveIncidentJob, ({ id }) => db.transaction((tx) => archiveIncident(tx, id)));
 
   reactions.on(objectsChanged, followObjects);
+  reactions.on(warningAcknowledged, recordAcknowledgement);
   reactions.on(userChanged, (tx, { before, after }) => followMember(tx, before, after));
   reactions.on(agreementEnded, (tx, { departmentId }) => withdrawFormerPartners(tx, departmentId));
   reactions.on(incidentChanged, async (tx, revision) => {

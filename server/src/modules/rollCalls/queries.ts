@@ -22,5 +22,5 @@ export async function saveRollCall(tx: Transaction, rollCall: RollCall): Promise
   await tx.run(sql`
     insert into roll_calls (${columns})
     select ${columns} from json_populate_recordset(null::roll_calls, ${toJsonRows([rollCall])})
-    on conflict (id) do update set answers = excluded.answers`);
+    on conflict (id) do update set asked = excluded.asked, answers = excluded.answers`);
 }

@@ -2,13 +2,11 @@ import { newAnswerSchema, rollCallSchema } from '@muster/domain/incidents/rollCa
 import { idParamsSchema, idSchema } from '@muster/domain/input/fields';
 import type { App, Context } from '../../context';
 import { writeOnce } from '../../http/writeOnce';
-import { changesReaders, incidentChanged } from '../incidents/store';
-import { answerRollCall, publishLatestRollCall, startRollCall } from './service';
+import { incidentChanged } from '../incidents/store';
+import { answerRollCall, followIncident, startRollCall } from './service';
 
 export function registerRollCalls(app: App, { db, reactions }: Context): void {
-  reactions.on(incidentChanged, async (tx, revision) => {
-    if (changesReaders(revision)) await publishLatestRollCall(tx, revision.after);
-  });
+  reactions.on(incidentChanged, (tx, { after }) => followIncident(tx, after));
 
   app.post(
     '/incidents/:id/roll-calls',

@@ -2,8 +2,8 @@ import type { User } from '@muster/domain/accounts/user';
 import { mayCallRoll } from '@muster/domain/incidents/access';
 import type { WholeIncident } from '@muster/domain/incidents/incident';
 import {
-  answerOf,
   rollCallRecords,
+  standingOf,
   type NewAnswer,
   type RollCall,
 } from '@muster/domain/incidents/rollCall';
@@ -17,14 +17,20 @@ import { addTimelineEntry, plausibleTime } from '../timeline/store';
 import { tellHelpNeeded, tellRollCalled } from './notices';
 import { findLatestRollCall, findRollCall, saveRollCall } from './queries';
 
-export async function publishLatestRollCall(
-  tx: Transaction,
-  incident: WholeIncident,
-): Promise<void> {
+async function publishLatestRollCall(tx: Transaction, incident: WholeIncident): Promise<void> {
   const latest = await findLatestRollCall(tx, incident.id);
   if (!latest) return;
   if (incident.archived) return unpublish(tx, rollCallRecords, [latest.id]);
   await publishTo(tx, rollCallRecords, latest, incident.departmentIds.map(audience.department));
+}
+
+/** Someone who has left the incident is no longer waited for. */
+export async function followIncident(tx: Transaction, incident: WholeIncident): Promise<void> {
+  const latest = await findLatestRollCall(tx, incident.id);
+  if (!latest) return;
+  const asked = incident.participants.filter(({ id }) => standingOf(latest, id));
+  await saveRollCall(tx, { ...latest, asked });
+  await publishLatestRollCall(tx, incident);
 }
 
 export async function startRollCall(
@@ -67,11 +73,10 @@ export async function answerRollCall(
   const incident = await lockForWork(tx, actor, incidentId);
   const before = await findRollCall(tx, id);
   if (before?.incidentId !== incidentId) throw notFound('roll call');
-  if (!before.asked.some((person) => person.id === actor.id)) {
-    throw forbidden('This roll call did not ask you.');
-  }
   const { status } = input;
-  if (answerOf(before, actor.id)?.status === status) return before;
+  const standing = standingOf(before, actor.id);
+  if (!standing) throw forbidden('This roll call did not ask you.');
+  if (standing === status) return before;
 
   const doneAt = plausibleTime(tx, before.startedAt, input.doneAt);
   const answer = { id: input.id ?? randomUUID(), userId: actor.id, status, doneAt };

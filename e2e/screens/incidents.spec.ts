@@ -1,0 +1,78 @@
+import { GAS_STRIKE_INCIDENT_ID } from '../../dev/town/incidents';
+import { capture } from '../support/capture';
+import { expect, test } from '../support/test';
+
+test.use({ demo: true });
+
+const GAS_STRIKE = `/incidents/${GAS_STRIKE_INCIDENT_ID}`;
+
+const press = (page, name, role = 'button') =>
+  page.getByRole(role, { name, exact: true }).last().click();
+
+test('the incident list', async ({ world, openPhone }) => {
+  const page = await openPhone(world.worksDispatch, { route: '/incidents', position: null });
+  await expect(page.getByText('4 incidents')).toBeVisible();
+  await capture(page, 'incidents');
+
+  await press(page, 'Filter');
+  await capture(page, 'incidents-filter');
+  await press(page, 'Done');
+
+  await page.getByRole('tab', { name: 'Map' }).first().click();
+  await capture(page, 'incidents-map');
+
+  await press(page, 'New incident');
+  await capture(page, 'incident-new-place');
+  await page.mouse.click(200, 400);
+  await press(page, 'Next');
+  await capture(page, 'incident-new-details');
+});
+
+test('an incident', async ({ world, openPhone }) => {
+  const page = await openPhone(world.fireDispatch, { route: GAS_STRIKE, position: null });
+  await expect(page.getByText('Close valve V-17')).toBeVisible();
+  await capture(page, 'incident');
+
+  await page.getByText('Close valve V-17').hover();
+  await page.mouse.wheel(0, 900);
+  await capture(page, 'incident-objects');
+  await press(page, 'Resolve');
+  await capture(page, 'incident-resolve');
+  await press(page, 'Close');
+
+  await press(page, 'Timeline', 'tab');
+  await capture(page, 'incident-timeline');
+  await press(page, 'Add note');
+  await capture(page, 'incident-note');
+});
+
+test('a roll call', async ({ world, openPhone }) => {
+  const { id } = await world.fireDispatch.post(`${GAS_STRIKE}/roll-calls`);
+  await world.gasCrew2.put(`${GAS_STRIKE}/roll-calls/${id}/answer`, { status: 'help' });
+  await world.patrol12.put(`${GAS_STRIKE}/roll-calls/${id}/answer`, { status: 'ok' });
+
+  const commander = await openPhone(world.fireDispatch, {
+    route: `${GAS_STRIKE}?tab=people`,
+    position: null,
+  });
+  await expect(commander.getByText(/^Roll call at/)).toBeVisible();
+  await capture(commander, 'incident-people');
+
+  const crew = await openPhone(world.engine4, { route: '/tasks', position: null });
+  await expect(crew.getByRole('alertdialog')).toBeVisible();
+  await capture(crew, 'roll-call');
+  await press(crew, 'I’m OK');
+  await capture(crew, 'tasks');
+});
+
+test('a task', async ({ world, openPhone }) => {
+  const page = await openPhone(world.fireDispatch, { route: GAS_STRIKE, position: null });
+  await page.getByText('Close valve V-17').click();
+  await capture(page, 'task');
+  await press(page, 'Reassign');
+  await capture(page, 'task-assignee');
+
+  await page.goto(`/tasks/new?incidentId=${GAS_STRIKE_INCIDENT_ID}`);
+  await page.getByLabel('Title', { exact: true }).fill('Check the basements for gas');
+  await capture(page, 'task-new');
+});

@@ -1,0 +1,1 @@
+export { EditIncidentScreen as default } from '@/modules/incidents/screens/EditIncidentScreen';

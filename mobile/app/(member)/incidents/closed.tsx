@@ -1,0 +1,1 @@
+export { ClosedIncidentsScreen as default } from '@/modules/incidents/screens/ClosedIncidentsScreen';

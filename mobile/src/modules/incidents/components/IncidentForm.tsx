@@ -1,0 +1,109 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { toLatLng, toPosition } from '@muster/domain/geometry/distance';
+import type { LatLng } from '@muster/domain/geometry/schema';
+import type { Sketch } from '@muster/domain/geometry/sketch';
+import { newIncidentSchema, type NewIncident } from '@muster/domain/incidents/incident';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { ConnectionBanner } from '@/components/layouts/ConnectionBanner';
+import { Screen } from '@/components/layouts/Screen';
+import { Steps } from '@/components/layouts/Steps';
+import { Button } from '@/components/ui/Button';
+import { Chips } from '@/components/ui/Chips';
+import { Field } from '@/components/ui/Field';
+import { BoundTextField } from '@/components/ui/TextField';
+import { showToast } from '@/components/ui/Toasts';
+import { t } from '@/configs/translations';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useOnlineAction } from '@/hooks/useOnlineAction';
+import { ShapeEditor } from '@/modules/map/components/ShapeEditor';
+import { palette } from '@/modules/map/drawing/palette';
+import type { Api } from '@/services/api';
+import { severityOptions } from '../labels';
+
+const detailsSchema = newIncidentSchema.pick({ title: true, severity: true });
+type Details = Pick<NewIncident, 'title' | 'severity'>;
+
+const MARKER = { icon: 'incident', color: palette.ink };
+
+interface Props {
+  title: string;
+  saveLabel: string;
+  details: Details;
+  /** Without one, the form starts by asking for it. */
+  place: LatLng | undefined;
+  save: (api: Api, values: Details & LatLng) => Promise<unknown>;
+  onSaved: () => void;
+  /** Further fields. */
+  children?: ReactNode;
+}
+
+export function IncidentForm({ title, saveLabel, details, place, ...props }: Props): ReactElement {
+  const [firstSketch] = useState<Sketch>({
+    kind: 'point',
+    corners: place ? [toPosition(place)] : [],
+  });
+  const [sketch, setSketch] = useState(firstSketch);
+  const [isPlacing, setPlacing] = useState(!place);
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(detailsSchema),
+    defaultValues: details,
+  });
+  const severity = useController({ control, name: 'severity' }).field;
+  const markSaved = useLeaveGuard(formState.isDirty || sketch !== firstSketch);
+  const saving = useOnlineAction(props.save);
+  const [corner] = sketch.corners;
+
+  function finishPlacing(): void {
+    if (corner) setPlacing(false);
+    else showToast(t('incidents.form.placeMissing'), { tone: 'info' });
+  }
+
+  function onSuccess(): void {
+    markSaved();
+    props.onSaved();
+  }
+
+  const submit = handleSubmit((values) => {
+    if (corner) saving.mutate({ ...values, ...toLatLng(corner) }, { onSuccess });
+  });
+
+  const steps = [t('incidents.form.place'), t('incidents.form.details')];
+  return (
+    <Screen
+      kind="form"
+      title={title}
+      body={isPlacing ? 'fixed' : 'padded'}
+      banner={<ConnectionBanner offlineMessage={t('incidents.form.offline')} />}
+      top={<Steps labels={steps} current={isPlacing ? 0 : 1} onReturn={() => setPlacing(true)} />}
+      footer={
+        isPlacing ? (
+          <Button grow label={t('common.next')} onPress={finishPlacing} />
+        ) : (
+          <Button grow label={saveLabel} busy={saving.isPending} onPress={submit} />
+        )
+      }
+    >
+      {isPlacing ? (
+        <ShapeEditor kinds={['point']} marker={MARKER} value={sketch} onChange={setSketch} />
+      ) : (
+        <>
+          <BoundTextField
+            control={control}
+            name="title"
+            label={t('incidents.form.title')}
+            hint={t('incidents.form.titleHint')}
+          />
+          <Field label={t('incidents.form.severity')}>
+            <Chips
+              options={severityOptions()}
+              chosen={[severity.value]}
+              onPress={severity.onChange}
+            />
+          </Field>
+          {props.children}
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import type { WholeIncident } from '@muster/domain/incidents/incident';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useConfirm } from '@/components/layouts/Confirmation';
+import { MenuDrawer } from '@/components/layouts/MenuDrawer';
+import { IconButton } from '@/components/ui/IconButton';
+import {
+  DotsThreeIcon,
+  PencilSimpleIcon,
+  SignInIcon,
+  SignOutIcon,
+  StarIcon,
+} from '@/components/ui/icons';
+import { t } from '@/configs/translations';
+import { useMe } from '@/hooks/useMe';
+import { useIncidentActions } from '../hooks/useIncidentActions';
+import { useMayRun } from '../hooks/useIncidentParts';
+import { PersonPicker } from './PersonPicker';
+
+export function IncidentMenu({ incident }: { incident: WholeIncident }): ReactElement {
+  const me = useMe();
+  const confirm = useConfirm();
+  const mayRun = useMayRun(incident);
+  const actions = useIncidentActions(incident.id);
+  const [open, setOpen] = useState<'menu' | 'commander' | null>(null);
+  const close = (): void => setOpen(null);
+
+  async function leave(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('incidents.leaveTitle', { title: incident.title }),
+      message: t('incidents.leaveMessage'),
+      action: t('incidents.leave'),
+    });
+    if (isConfirmed) await actions.remove('participants', me.id);
+  }
+
+  const items = [
+    mayRun && {
+      icon: PencilSimpleIcon,
+      label: t('incidents.edit'),
+      onPress: () => router.push(`/incidents/${incident.id}/edit`),
+    },
+    mayRun && {
+      icon: StarIcon,
+      label: t('incidents.people.changeCommander'),
+      onPress: () => setOpen('commander'),
+    },
+    incident.participantIds.includes(me.id)
+      ? { icon: SignOutIcon, label: t('incidents.leave'), destructive: true, onPress: leave }
+      : {
+          icon: SignInIcon,
+          label: t('incidents.join'),
+          onPress: () => actions.add('participants', me.id),
+        },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon={DotsThreeIcon}
+        label={t('common.moreActions')}
+        onPress={() => setOpen('menu')}
+      />
+      {open === 'menu' && <MenuDrawer title={incident.title} items={items} onClose={close} />}
+      {open === 'commander' && (
+        <PersonPicker
+          title={t('incidents.people.changeCommander')}
+          people={incident.participants}
+          chosenId={incident.commanderId}
+          near={incident}
+          onPick={({ id }) => actions.change({ commanderId: id })}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

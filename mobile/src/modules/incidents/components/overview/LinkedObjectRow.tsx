@@ -1,0 +1,95 @@
+import { isSeenBy } from '@muster/domain/incidents/access';
+import type { WholeIncident } from '@muster/domain/incidents/incident';
+import type { MapObject } from '@muster/domain/objects/mapObject';
+import { mayChangeObject } from '@muster/domain/objects/visibility';
+import { useState, type ReactElement } from 'react';
+import { useConfirm } from '@/components/layouts/Confirmation';
+import { MenuDrawer } from '@/components/layouts/MenuDrawer';
+import { Banner } from '@/components/ui/Banner';
+import { IconButton } from '@/components/ui/IconButton';
+import {
+  DotsThreeIcon,
+  EyeSlashIcon,
+  LinkBreakIcon,
+  ShareNetworkIcon,
+} from '@/components/ui/icons';
+import { t } from '@/configs/translations';
+import { useDepartmentName } from '@/hooks/useDepartments';
+import { useMe } from '@/hooks/useMe';
+import { ObjectRow } from '@/modules/objects/components/ObjectRow';
+import { useIncidentActions } from '../../hooks/useIncidentActions';
+import { useMayRun } from '../../hooks/useIncidentParts';
+import { RowWithControl } from '../RowWithControl';
+
+interface Props {
+  incident: WholeIncident;
+  object: MapObject;
+}
+
+export function LinkedObjectRow({ incident, object }: Props): ReactElement {
+  const { id, title } = object;
+  const me = useMe();
+  const nameOf = useDepartmentName();
+  const confirm = useConfirm();
+  const mayRun = useMayRun(incident);
+  const actions = useIncidentActions(incident.id);
+  const [isMenuOpen, setMenuOpen] = useState(false);
+  const departments = incident.departmentIds
+    .filter((each) => !isSeenBy(each, object))
+    .map(nameOf)
+    .join(', ');
+  const mayShare = departments !== '' && mayRun && mayChangeObject(me, object);
+
+  async function share(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('incidents.links.shareTitle', { title }),
+      message: t('incidents.links.shareMessage', { departments }),
+      action: t('incidents.links.shareShort'),
+      harmless: true,
+    });
+    if (isConfirmed) await actions.share(id);
+  }
+
+  const menuButton = (
+    <IconButton
+      icon={DotsThreeIcon}
+      label={t('incidents.links.actions', { title })}
+      onPress={() => setMenuOpen(true)}
+    />
+  );
+  return (
+    <>
+      <RowWithControl control={mayRun && menuButton}>
+        <ObjectRow object={object} trailing={mayRun && <></>} />
+      </RowWithControl>
+      {departments !== '' && (
+        <Banner
+          shape="strip"
+          tone="muted"
+          icon={EyeSlashIcon}
+          message={t('incidents.links.hiddenFrom', { departments })}
+          action={mayShare ? { label: t('incidents.links.shareShort'), onPress: share } : undefined}
+        />
+      )}
+      {isMenuOpen && (
+        <MenuDrawer
+          title={title}
+          onClose={() => setMenuOpen(false)}
+          items={[
+            mayShare && {
+              icon: ShareNetworkIcon,
+              label: t('incidents.links.share'),
+              detail: departments,
+              onPress: () => actions.share(id),
+            },
+            {
+              icon: LinkBreakIcon,
+              label: t('incidents.links.unlink'),
+              onPress: () => actions.remove('objects', id),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}

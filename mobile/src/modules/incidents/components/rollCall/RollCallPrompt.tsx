@@ -1,0 +1,119 @@
+import { incidentRecords, type Incident } from '@muster/domain/incidents/incident';
+import { rollCallRecords, standingOf, type RollCall } from '@muster/domain/incidents/rollCall';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { CheckIcon, CloudSlashIcon, HandWavingIcon, LifebuoyIcon } from '@/components/ui/icons';
+import { IconTile } from '@/components/ui/IconTile';
+import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
+import { t } from '@/configs/translations';
+import { useMe } from '@/hooks/useMe';
+import { useRecords } from '@/hooks/useRecords';
+import { FLOATING_SHADOW, radius, spacing, themed, TOUCH_SIZE } from '@/styles/theme';
+import { joinParts } from '@/utils/joinParts';
+import { useAnswerRollCall } from '../../hooks/useAnswerRollCall';
+
+function Question({
+  rollCall,
+  incident,
+}: {
+  rollCall: RollCall;
+  incident: Incident;
+}): ReactElement {
+  const styles = useStyles();
+  const answer = useAnswerRollCall(rollCall);
+  useEffect(() => {
+    void notificationAsync(NotificationFeedbackType.Warning);
+    AccessibilityInfo.announceForAccessibility(t('incidents.rollCall.question'));
+  }, []);
+
+  return (
+    <View role="alertdialog" style={styles.card}>
+      <View style={styles.row}>
+        <IconTile icon={HandWavingIcon} color="action" />
+        <TitleAndDetail
+          title={t('incidents.rollCall.question')}
+          detail={joinParts(rollCall.startedByName, incident.title)}
+          detailLines={2}
+        />
+      </View>
+      <View style={styles.row}>
+        <Button
+          grow
+          variant="danger"
+          icon={LifebuoyIcon}
+          label={t('incidents.rollCall.help')}
+          onPress={() => answer('help')}
+        />
+        <Button
+          grow
+          icon={CheckIcon}
+          label={t('incidents.rollCall.imOk')}
+          onPress={() => answer('ok')}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** Lies over every screen until it is answered. It takes the top, as a hazard warning has the bottom. */
+export function RollCallPrompt(): ReactElement | null {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const me = useMe();
+  const incidents = useRecords(incidentRecords);
+  const rollCalls = useRecords(rollCallRecords);
+
+  const [unanswered] = rollCalls
+    .filter((rollCall) => standingOf(rollCall, me.id) === 'waiting')
+    .flatMap((rollCall) => {
+      const incident = incidents.find(({ id }) => id === rollCall.incidentId);
+      return incident && incident.state !== 'closed' ? { rollCall, incident } : [];
+    });
+  if (unanswered) {
+    return (
+      <View style={[styles.overlay, { top }]}>
+        <Question key={unanswered.rollCall.id} {...unanswered} />
+      </View>
+    );
+  }
+
+  const isHelpUnsent = rollCalls.some(
+    (each) => each.pendingLocal && standingOf(each, me.id) === 'help',
+  );
+  if (!isHelpUnsent) return null;
+  return (
+    <View style={[styles.overlay, styles.untouchable, { top: top + TOUCH_SIZE }]}>
+      <Banner
+        shape="floating"
+        tone="danger"
+        icon={CloudSlashIcon}
+        message={t('incidents.rollCall.notSent')}
+      />
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  overlay: {
+    position: 'absolute',
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    padding: spacing.sm,
+  },
+  untouchable: { pointerEvents: 'none' },
+  card: {
+    gap: spacing.md,
+    padding: spacing.md,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.raised,
+    boxShadow: FLOATING_SHADOW,
+  },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+}));

@@ -1,0 +1,74 @@
+import { canDispatch } from '@muster/domain/accounts/roles';
+import { latLngSchema, type LatLng } from '@muster/domain/geometry/schema';
+import { isSeenBy } from '@muster/domain/incidents/access';
+import { anchorsOf } from '@muster/domain/map/anchors';
+import { objectRecords, type MapObject } from '@muster/domain/objects/mapObject';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { NotFoundScreen } from '@/components/layouts/NotFoundScreen';
+import { Banner } from '@/components/ui/Banner';
+import { Chips } from '@/components/ui/Chips';
+import { Field } from '@/components/ui/Field';
+import { LinkIcon } from '@/components/ui/icons';
+import { t } from '@/configs/translations';
+import { usePartnerDepartments } from '@/hooks/useDepartments';
+import { useMe } from '@/hooks/useMe';
+import { useRecord } from '@/hooks/useRecords';
+import { useServices } from '@/hooks/useServices';
+import { toggled } from '@/utils/toggled';
+import { IncidentForm } from '../components/IncidentForm';
+
+type Params = { lat?: string; lng?: string; objectId?: string };
+
+function placeFrom({ lat = '', lng = '' }: Params, object?: MapObject): LatLng | undefined {
+  const given = latLngSchema.safeParse({ lat: parseFloat(lat), lng: parseFloat(lng) }).data;
+  return given ?? (object && anchorsOf(object.geometry)[0]);
+}
+
+export function NewIncidentScreen(): ReactElement {
+  const me = useMe();
+  const { device } = useServices();
+  const params = useLocalSearchParams<Params>();
+  const object = useRecord(objectRecords, params.objectId);
+  const neighbours = usePartnerDepartments().filter(({ orgId }) => orgId === me.orgId);
+  // The same id on every try, so that a lost answer cannot open a second incident.
+  const [id] = useState(() => device.randomId());
+  const [departmentIds, setDepartmentIds] = useState<string[]>([]);
+  if (!canDispatch(me)) return <NotFoundScreen />;
+
+  // The whole organization reads an incident's title.
+  const lendsTitle = object && neighbours.every((department) => isSeenBy(department.id, object));
+  const objectIds = object ? [object.id] : [];
+
+  return (
+    <IncidentForm
+      title={t('incidents.new')}
+      saveLabel={t('incidents.form.create')}
+      details={{ title: lendsTitle ? object.title : '', severity: object?.isHazard ? 2 : 3 }}
+      place={placeFrom(params, object)}
+      save={(api, values) => api.post('/incidents', { ...values, id, objectIds, departmentIds })}
+      onSaved={() => router.replace(`/incidents/${id}`)}
+    >
+      {neighbours.length > 0 && (
+        <Field label={t('incidents.form.departments')} hint={t('incidents.form.departmentsHint')}>
+          <Chips
+            role="checkbox"
+            options={neighbours.map((department) => ({
+              value: department.id,
+              label: department.name,
+            }))}
+            chosen={departmentIds}
+            onPress={(departmentId) => setDepartmentIds(toggled(departmentIds, departmentId))}
+          />
+        </Field>
+      )}
+      {object && (
+        <Banner
+          tone="info"
+          icon={LinkIcon}
+          message={t('incidents.form.linked', { title: object.title })}
+        />
+      )}
+    </IncidentForm>
+  );
+}

@@ -1,0 +1,59 @@
+import { canDispatch } from '@muster/domain/accounts/roles';
+import type { Task } from '@muster/domain/tasks/task';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useConfirm } from '@/components/layouts/Confirmation';
+import { MenuDrawer } from '@/components/layouts/MenuDrawer';
+import { IconButton } from '@/components/ui/IconButton';
+import { DotsThreeIcon, PencilSimpleIcon, UserMinusIcon, XCircleIcon } from '@/components/ui/icons';
+import { t } from '@/configs/translations';
+import { useMe } from '@/hooks/useMe';
+import { useSave } from '@/hooks/useOutbox';
+import { moveTask, reassignTask } from '../writes';
+
+export function TaskMenu({ task }: { task: Task }): ReactElement {
+  const isDispatcher = canDispatch(useMe());
+  const save = useSave();
+  const confirm = useConfirm();
+  const [isOpen, setOpen] = useState(false);
+
+  async function cancel(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('tasks.cancelTitle', { title: task.title }),
+      message: t('tasks.cancelMessage'),
+      action: t('tasks.cancel'),
+      cancel: t('tasks.keep'),
+    });
+    if (isConfirmed) await save(moveTask(task, 'cancelled'));
+  }
+
+  const mayUnassign = isDispatcher && task.assigneeId !== null;
+  const items = [
+    {
+      icon: PencilSimpleIcon,
+      label: t('tasks.edit'),
+      onPress: () => router.push(`/tasks/${task.id}/edit`),
+    },
+    mayUnassign && {
+      icon: UserMinusIcon,
+      label: t('tasks.unassign'),
+      onPress: () => save(reassignTask(task, null)),
+    },
+    isDispatcher && {
+      icon: XCircleIcon,
+      label: t('tasks.cancel'),
+      destructive: true,
+      onPress: cancel,
+    },
+  ];
+  return (
+    <>
+      <IconButton
+        icon={DotsThreeIcon}
+        label={t('common.moreActions')}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <MenuDrawer title={task.title} items={items} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
