@@ -2,6 +2,8 @@ import { useEffect, type ReactElement } from 'react';
 import { useServices } from '@/hooks/useServices';
 import { useStored } from '@/hooks/useStored';
 import { Emergencies } from '@/modules/emergency/components/Emergencies';
+import { RollCallPrompt } from '@/modules/incidents/components/rollCall/RollCallPrompt';
+import { useAwakeDuringIncidents } from '@/modules/incidents/hooks/useAwakeDuringIncidents';
 import { useDraftRecovery } from '@/modules/objectForm/hooks/useDraftRecovery';
 import { useEditNoticeToasts } from '@/modules/objects/hooks/useEditNoticeToasts';
 import { useShareMyPosition } from '@/modules/positions/hooks/useShareMyPosition';
@@ -16,8 +18,10 @@ function SessionWork(): ReactElement {
   useEditNoticeToasts();
   useDraftRecovery();
   useShareMyPosition();
+  useAwakeDuringIncidents();
   return (
     <>
+      <RollCallPrompt />
       <Emergencies />
     </>
   );

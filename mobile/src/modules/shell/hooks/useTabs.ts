@@ -1,8 +1,10 @@
 import { isStaff } from '@muster/domain/accounts/roles';
 import {
   ChatsCircleIcon,
+  CheckSquareIcon,
   MapTrifoldIcon,
   NewspaperIcon,
+  SirenIcon,
   SquaresFourIcon,
   type Icon,
 } from '@/components/ui/icons';
@@ -10,7 +12,9 @@ import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
 import { useUnreadPosts } from '@/modules/boards/hooks/useUnreadPosts';
 import { useUnreadMessageCount } from '@/modules/chat/hooks/useChats';
+import { useWaitingIncidentCount } from '@/modules/incidents/hooks/useWaitingIncidentCount';
 import { useSyncCounts } from '@/modules/sync/hooks/useSyncCounts';
+import { useNewTaskCount } from '@/modules/tasks/hooks/useNewTaskCount';
 
 export interface Tab {
   route: string;
@@ -27,8 +31,10 @@ function tab(name: TabName, route: string, icon: Icon, count: number = 0): Tab {
 
 export function useTabs(): Tab[] {
   const map = tab('map', 'index', MapTrifoldIcon);
+  const incidents = tab('incidents', 'incidents', SirenIcon, useWaitingIncidentCount());
   const chat = tab('chat', 'chat', ChatsCircleIcon, useUnreadMessageCount());
+  const tasks = tab('tasks', 'tasks', CheckSquareIcon, useNewTaskCount());
   const boards = tab('boards', 'public-boards', NewspaperIcon, useUnreadPosts().length);
   const more = tab('more', 'more', SquaresFourIcon, useSyncCounts().stuck);
-  return isStaff(useMe()) ? [map, chat, more] : [map, boards, more];
+  return isStaff(useMe()) ? [map, incidents, chat, tasks, more] : [map, boards, more];
 }
