@@ -21,7 +21,10 @@ async function openNearby(page) {
   await page.getByRole('button', { name: /^Nearby/ }).click();
 }
 
-test('Police see a Fire object only once a Fire dispatcher shares it', async ({ world, openPhone }) => {
+test('Police see a Fire object only once a Fire dispatcher shares it', async ({
+  world,
+  openPhone,
+}) => {
   await addHydrant(await openPhone(world.engine4));
   const dispatcher = await openPhone(world.fireDispatch);
   const police = await openPhone(world.patrol12);

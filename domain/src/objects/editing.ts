@@ -6,7 +6,7 @@ import type { Sharing, SharingChoice } from './visibility';
 
 // The phone shows an unsent write with these same functions, so it looks as it will once saved.
 
-function sharingAfter(before: Sharing, change: ObjectChange): SharingChoice {
+export function sharingAfter(before: Sharing, change: ObjectChange): SharingChoice {
   if (change.visibility === 'department') return { visibility: 'department', sharedWith: [] };
 
   const named = new Set(change.sharedWith ?? before.sharedWith);

@@ -9,7 +9,7 @@ export interface Upload {
 }
 
 // React Native percent-encodes a file's name.
-function readableName(filename: string = ''): string {
+export function readableName(filename: string = ''): string {
   const printable = unescape(filename).replace(/\p{C}/gu, '').trim();
   return printable.slice(-limits.titleLength).toWellFormed();
 }

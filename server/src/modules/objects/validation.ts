@@ -1,5 +1,5 @@
 import type { ObjectChange, WholeObject } from '@muster/domain/objects/mapObject';
-import { sharingProblem } from '@muster/domain/objects/visibility';
+import { sharingProblem, type Sharing } from '@muster/domain/objects/visibility';
 import { propProblems, propsSchema } from '@muster/domain/objectTypes/fields';
 import type { ObjectType } from '@muster/domain/objectTypes/objectType';
 import { z } from 'zod';
@@ -41,7 +41,7 @@ export async function checkShape(tx: Transaction, { geometry }: ObjectChange): P
   if (fault) throw invalid({ geometry: `The shape is not valid: ${fault.toLowerCase()}.` });
 }
 
-export async function checkSharing(tx: Transaction, object: WholeObject): Promise<void> {
+export async function checkSharing(tx: Transaction, object: Sharing): Promise<void> {
   const problem = sharingProblem(object);
   if (problem) throw invalid({ sharedWith: problem });
   if (object.sharedWith.length === 0) return;
