@@ -1,3 +1,12 @@
 import type { NotificationsAdapter } from '@/device/notifications/types';
 
-export const previewNotifications: NotificationsAdapter = {};
+export const previewNotifications: NotificationsAdapter = {
+  async createChannels() {},
+  checkPermission: async () => 'granted',
+  requestPermission: async () => 'granted',
+  getPushDevice: async () => null,
+  show: async ({ title, body }) => console.info(`Notification: ${title}. ${body}`),
+  async dismiss() {},
+  async dismissAll() {},
+  onTap: () => () => {},
+};

@@ -1,3 +1,5 @@
 import type { SpeechAdapter } from '@/device/speech/types';
 
-export const previewSpeech: SpeechAdapter = {};
+export const previewSpeech: SpeechAdapter = {
+  say: async (text) => console.info(`Spoken: ${text}`),
+};

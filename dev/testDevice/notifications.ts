@@ -1,7 +1,46 @@
-import type { NotificationsAdapter } from '@/device/notifications/types';
+import type { PushData } from '@muster/domain/alerts/push';
+import { randomUUID } from 'node:crypto';
+import type { LocalNotification, NotificationsAdapter } from '@/device/notifications/types';
+import type { Permission } from '@/device/permission';
 
-export type TestNotifications = NotificationsAdapter;
+export interface TestNotifications extends NotificationsAdapter {
+  permission: Permission;
+  /** Every notification that has sounded, in order. */
+  shown: LocalNotification[];
+  /** Those that are still in the system's tray, by tag. */
+  tray: Map<string, LocalNotification>;
+  /** Taps a notification. If the app is not running, it learns of the tap as it starts. */
+  tap: (data: PushData) => void;
+}
 
 export function createTestNotifications(): TestNotifications {
-  return {};
+  const token = randomUUID();
+  let listener: ((data: PushData) => void) | undefined;
+  let unheardTap: PushData | undefined;
+
+  const notifications: TestNotifications = {
+    permission: 'granted',
+    shown: [],
+    tray: new Map(),
+    async createChannels() {},
+    checkPermission: async () => notifications.permission,
+    requestPermission: async () => (notifications.permission = 'granted'),
+    getPushDevice: async () => ({ token, platform: 'ios' }),
+    async show(notification) {
+      notifications.shown.push(notification);
+      notifications.tray.set(notification.data.tag, notification);
+    },
+    dismiss: async (tag) => void notifications.tray.delete(tag),
+    dismissAll: async () => notifications.tray.clear(),
+    onTap(given) {
+      listener = given;
+      if (unheardTap) notifications.tap(unheardTap);
+      return () => (listener = undefined);
+    },
+    tap(data) {
+      unheardTap = listener ? undefined : data;
+      listener?.(data);
+    },
+  };
+  return notifications;
 }

@@ -1,7 +1,10 @@
 import type { SpeechAdapter } from '@/device/speech/types';
 
-export type TestSpeech = SpeechAdapter;
+export interface TestSpeech extends SpeechAdapter {
+  said: string[];
+}
 
 export function createTestSpeech(): TestSpeech {
-  return {};
+  const said: string[] = [];
+  return { said, say: async (text) => void said.push(text) };
 }

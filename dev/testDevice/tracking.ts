@@ -1,7 +1,34 @@
+import type { Fix } from '@muster/domain/geometry/fix';
+import type { LatLng } from '@muster/domain/geometry/schema';
+import type { Permission } from '@/device/permission';
 import type { TrackingAdapter } from '@/device/tracking/types';
+import type { TestLocation } from './location';
 
-export type TestTracking = TrackingAdapter;
+export interface TestTracking extends TrackingAdapter {
+  isRunning: boolean;
+  permission: Permission;
+  /** Runs the background task with one fix, as the system would, and waits for it to end. */
+  deliver: (place: LatLng & Partial<Fix>) => Promise<void>;
+}
 
-export function createTestTracking(_location: object): TestTracking {
-  return {};
+export function createTestTracking(location: TestLocation): TestTracking {
+  let task: ((fixes: Fix[]) => Promise<void>) | undefined;
+
+  const tracking: TestTracking = {
+    isRunning: false,
+    permission: 'granted',
+    defineTask: (defined) => void (task = defined),
+    async start() {
+      if (location.access.permission !== 'granted') throw new Error('Location is not allowed.');
+      tracking.isRunning = true;
+    },
+    stop: async () => void (tracking.isRunning = false),
+    checkPermission: async () => tracking.permission,
+    requestPermission: async () => (tracking.permission = 'granted'),
+    async deliver(place) {
+      if (!task) throw new Error('The background task is not defined.');
+      await task([{ accuracyM: 5, heading: null, recordedAt: new Date().toISOString(), ...place }]);
+    },
+  };
+  return tracking;
 }

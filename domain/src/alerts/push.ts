@@ -30,6 +30,12 @@ export function channelOf({ urgent }: PushData): string {
 }
 
 /** Tagged by its subject, so that the newest word on it stands alone. */
-export function pushDataOf({ id, kind, refId, link, urgent }: SharedAlert): PushData {
+export function pushDataOf({
+  id,
+  kind,
+  refId,
+  link,
+  urgent,
+}: Omit<SharedAlert, 'text' | 'lat' | 'lng'>): PushData {
   return { link: link ?? '/alerts', tag: refId ?? id, urgent, alertId: id, alertKind: kind };
 }

@@ -1,14 +1,14 @@
-import { pointOnFeature } from '@turf/point-on-feature';
-import { toLatLng } from '../geometry/distance';
-import type { LatLng, Position } from '../geometry/schema';
+import type { LatLng } from '../geometry/schema';
+import { anchorsOf } from '../map/anchors';
 import type { MapObject } from '../objects/mapObject';
 
-/** The part of an alert that points at an object. It says nothing of where the reader is. */
-export function aboutObject({ id, geometry }: Pick<MapObject, 'id' | 'geometry'>): {
+interface Subject {
   refId: string;
   link: string;
-  place: LatLng;
-} {
-  const place = toLatLng(pointOnFeature(geometry).geometry.coordinates as Position);
-  return { refId: id, link: `/objects/${id}`, place };
+  place: LatLng | null;
+}
+
+/** The part of an alert that points at an object. It says nothing of where the reader is. */
+export function aboutObject({ id, geometry }: Pick<MapObject, 'id' | 'geometry'>): Subject {
+  return { refId: id, link: `/objects/${id}`, place: anchorsOf(geometry)[0] ?? null };
 }

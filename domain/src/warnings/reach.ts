@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { latLngSchema } from '../geometry/schema';
 import { idSchema, instantSchema } from '../input/fields';
 
 export const reachStatusSchema = z.enum(['acknowledged', 'delivered', 'not_reached']);
 export type ReachStatus = z.infer<typeof reachStatusSchema>;
 
-export const personInRangeSchema = z.object({
+export const personInRangeSchema = latLngSchema.extend({
   id: idSchema,
   displayName: z.string(),
   departmentId: idSchema,

@@ -1,1 +1,22 @@
-export type NotificationsAdapter = object;
+import type { AlertText } from '@muster/domain/alerts/alert';
+import type { PushData, PushDevice } from '@muster/domain/alerts/push';
+import type { Permission } from '../permission';
+
+export interface LocalNotification extends AlertText {
+  data: PushData;
+}
+
+export interface NotificationsAdapter {
+  /** Names Android's channels. They must exist before permission or a token is asked for. */
+  createChannels: (names: { urgent: string; ordinary: string }) => Promise<void>;
+  /** `denied` also when the user has blocked or silenced only the urgent channel. */
+  checkPermission: () => Promise<Permission>;
+  requestPermission: () => Promise<Permission>;
+  /** Null on a phone, or in a build, that cannot receive pushes. */
+  getPushDevice: () => Promise<PushDevice | null>;
+  show: (notification: LocalNotification) => Promise<void>;
+  dismiss: (tag: string) => Promise<void>;
+  dismissAll: () => Promise<void>;
+  /** Also reports the tap that started the app. */
+  onTap: (listener: (data: PushData) => void) => () => void;
+}

@@ -1,1 +1,4 @@
-export type SpeechAdapter = object;
+export interface SpeechAdapter {
+  /** Cuts short whatever is being said. */
+  say: (text: string, language: string) => Promise<void>;
+}

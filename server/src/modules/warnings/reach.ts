@@ -28,12 +28,12 @@ export async function listReach(
   const warnings = await findWarningsAbout(db, [hazardId]);
   const warningOf = new Map(warnings.map((warning) => [warning.userId, warning]));
   const people = (await findSeenPeopleNear(db, user, hazardId)).flatMap((person) => {
-    const { id, displayName, departmentId, recordedAt } = person;
+    const { id, displayName, departmentId, lat, lng, recordedAt } = person;
     const { distanceM } = nearestTo(person, hazard.geometry);
     if (id <= cursor || distanceM > rangeOf(hazard, person.alertRadiusM)) return [];
     const status = statusOf(warningOf.get(id));
     const isInZone = distanceM <= hazard.hazardRadiusM;
-    return { id, displayName, departmentId, recordedAt, distanceM, isInZone, status };
+    return { id, displayName, departmentId, lat, lng, recordedAt, distanceM, isInZone, status };
   });
   return toList(people, limit);
 }

@@ -1,0 +1,67 @@
+import { alertRecords } from '@muster/domain/alerts/alert';
+import { DAY_MS } from '@muster/domain/time';
+import { oncePerApp, type Services } from '@/services/services';
+import { freshnessStore } from '@/store/connection';
+import type { StoreDefinition } from '@/store/stores';
+import { coalesce } from '@/utils/coalesce';
+import { newestFirst, serverAlerts, sourcesOf } from './feed';
+import { notify } from './localAlerts';
+import { pushStore } from './push';
+
+interface Seen {
+  id: string;
+  /** A reworded alert is announced again. */
+  wording: string;
+  createdAt: string;
+}
+
+const seenStore: StoreDefinition<{ seen: Seen[] }> = {
+  name: 'seenAlerts',
+  keep: 'user',
+  initial: { seen: [] },
+};
+
+// After an outage, the rest wait in the feed.
+const MOST_AT_ONCE = 5;
+
+function isOfLastDay({ createdAt }: { createdAt: string }): boolean {
+  return Date.now() - Date.parse(createdAt) < DAY_MS;
+}
+
+/** The ids of the alerts that have come or changed since the last call. */
+function takeUnseenIds({ stores, records }: Services): Set<string> {
+  const store = stores.get(seenStore);
+  const seen = new Map(store.getState().seen.map((entry) => [entry.id, entry]));
+  const unseenIds = new Set<string>();
+  for (const { id, text, createdAt } of records.all(alertRecords).filter(isOfLastDay)) {
+    if (seen.get(id)?.wording !== text.en.title) unseenIds.add(id);
+    seen.set(id, { id, wording: text.en.title, createdAt });
+  }
+  if (unseenIds.size > 0) store.setState({ seen: [...seen.values()].filter(isOfLastDay) });
+  return unseenIds;
+}
+
+/** While push is off, shows each alert from the server as a local notification. */
+export const announceAlerts = oncePerApp((services) => {
+  const { stores, records, account, device } = services;
+  const waitingIds = new Set<string>();
+
+  // It runs once the whole page of the feed is in, when an alert's reading or twin is known.
+  const announceWaiting = coalesce(async () => {
+    const news = serverAlerts(sourcesOf(services)).filter(
+      ({ id, kind, isRead }) => waitingIds.has(id) && !isRead && kind !== 'proximity',
+    );
+    waitingIds.clear();
+    const chosen = newestFirst(news).filter(({ urgent }, place) => urgent || place < MOST_AT_ONCE);
+    for (const alert of chosen.reverse()) await notify(services, alert);
+  });
+
+  records.subscribe(alertRecords, () => {
+    const unseenIds = takeUnseenIds(services);
+    const isFirstSync = stores.get(freshnessStore).getState().syncedAt === null;
+    if (isFirstSync || stores.get(pushStore).getState().push === 'on') return;
+    for (const id of unseenIds) waitingIds.add(id);
+    void announceWaiting();
+  });
+  account.beforeWipe(() => device.notifications.dismissAll());
+});

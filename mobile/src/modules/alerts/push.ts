@@ -1,0 +1,47 @@
+import type { PushStatus } from '@muster/domain/alerts/push';
+import { t } from '@/configs/translations';
+import type { Core } from '@/services/core';
+import { onForeground } from '@/services/foreground';
+import { connectionStore } from '@/store/connection';
+import type { StoreDefinition } from '@/store/stores';
+
+export type PushState = 'unknown' | 'on' | 'noGateway' | 'unavailable';
+
+export const pushStore: StoreDefinition<{ push: PushState }> = {
+  name: 'push',
+  keep: 'user',
+  initial: { push: 'unknown' },
+};
+
+async function register({ device, api }: Core): Promise<PushState> {
+  const pushDevice = await device.notifications.getPushDevice();
+  if (!pushDevice) return 'unavailable';
+  const { data } = await api.post<PushStatus>('/devices', pushDevice);
+  return data.hasGateway ? 'on' : 'noGateway';
+}
+
+/** Registers on each connection and each return to the front, as sessions and tokens both change. */
+export function keepRegisteredForPush(core: Core): () => void {
+  const { device, stores } = core;
+  const connection = stores.get(connectionStore);
+  const channels = device.notifications
+    .createChannels({
+      urgent: t('alerts.channels.urgent'),
+      ordinary: t('alerts.channels.ordinary'),
+    })
+    .catch(device.reportError);
+
+  async function registerIfOnline(): Promise<void> {
+    await channels;
+    if (connection.getState().status !== 'online') return;
+    const push = await register(core).catch((): PushState => 'unknown');
+    stores.get(pushStore).setState({ push });
+  }
+
+  void registerIfOnline();
+  const subscriptions = [
+    onForeground(registerIfOnline),
+    connection.subscribe((now, before) => now.status !== before.status && registerIfOnline()),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}

@@ -1,0 +1,95 @@
+import type { Warning } from '@muster/domain/warnings/warning';
+import { useEffect, type ReactElement } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/ui/Button';
+import { CheckIcon, WarningIcon } from '@/components/ui/icons';
+import { Text } from '@/components/ui/Text';
+import { t } from '@/configs/translations';
+import { useMyFix } from '@/hooks/useMyFix';
+import { useServices } from '@/hooks/useServices';
+import { FLOATING_SHADOW, radius, spacing, themed, useColors } from '@/styles/theme';
+import { useWithHazards } from '../hooks/useOpenWarnings';
+import { mostPressingFirst } from '../myWarnings';
+import { acknowledgeWarnings } from '../serverWarnings';
+import { WarningItem } from './WarningItem';
+
+function headlineOf({ whereabouts, level }: Warning, count: number): string {
+  if (whereabouts === 'zone') return t('warnings.inZone');
+  if (count > 1) return t('warnings.nearby', { count });
+  if (level === 'zone') return t('warnings.wasInZone');
+  return whereabouts === 'away' ? t('warnings.passed') : t('warnings.nearby', { count });
+}
+
+/** It leaves the rest of the screen usable, and only Acknowledge closes it. */
+export function WarningSheet({ warnings }: { warnings: Warning[] }): ReactElement | null {
+  const styles = useStyles();
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  const services = useServices();
+  const fix = useMyFix();
+  const items = mostPressingFirst(useWithHazards(warnings), fix);
+
+  // The keyboard would cover it.
+  const soundings = warnings.map(({ soundedAt }) => soundedAt).join();
+  useEffect(() => Keyboard.dismiss(), [soundings]);
+
+  const [first] = items;
+  if (!first) return null;
+  return (
+    <View role="alert" style={[styles.sheet, { paddingBottom: bottom }]}>
+      <View style={styles.band}>
+        <WarningIcon size={32} weight="fill" color={colors.onColor} />
+        <Text variant="header" color="onColor" role="heading" style={styles.headline}>
+          {headlineOf(first.warning, items.length)}
+        </Text>
+      </View>
+      <ScrollView alwaysBounceVertical={false} persistentScrollbar>
+        {items.map((item) => (
+          <View key={item.hazard.id} style={item !== first && styles.divided}>
+            <WarningItem {...item} fix={fix} />
+          </View>
+        ))}
+      </ScrollView>
+      <View style={styles.actions}>
+        <Button
+          icon={CheckIcon}
+          label={t('warnings.acknowledge', { count: items.length })}
+          onPress={() => acknowledgeWarnings(services, items)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  sheet: {
+    position: 'absolute',
+    bottom: 0,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 560,
+    maxHeight: '75%',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.raised,
+    boxShadow: FLOATING_SHADOW,
+  },
+  band: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.alarm,
+  },
+  headline: { flex: 1 },
+  divided: { borderTopWidth: 1, borderTopColor: colors.divider },
+  actions: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+}));

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useNotifications } from '@/modules/alerts/hooks/useNotifications';
+import { useLookout } from '../hooks/useLookout';
+import { useOpenWarnings } from '../hooks/useOpenWarnings';
+import { WarningSheet } from './WarningSheet';
+
+/** The open warnings, if any. A native modal covers the root, so it mounts its own. */
+export function OpenWarnings(): ReactElement | null {
+  const warnings = useOpenWarnings();
+  return warnings.length > 0 ? <WarningSheet warnings={warnings} /> : null;
+}
+
+/** Mounted once, above every screen, for as long as a user is signed in. */
+export function Warnings(): ReactElement {
+  useNotifications();
+  useLookout();
+  return <OpenWarnings />;
+}

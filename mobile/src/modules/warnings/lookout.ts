@@ -1,0 +1,92 @@
+import type { Fix } from '@muster/domain/geometry/fix';
+import { objectRecords } from '@muster/domain/objects/mapObject';
+import { MINUTE_MS } from '@muster/domain/time';
+import { arrivalRecords } from '@muster/domain/warnings/arrival';
+import { moveTo, PRESENCE_MS, type Move } from '@muster/domain/warnings/move';
+import { applyRule, lookoutRadius } from '@muster/domain/warnings/rule';
+import { warningRecords, type Warning } from '@muster/domain/warnings/warning';
+import { dropLocalAlertsAbout } from '@/modules/alerts/localAlerts';
+import { currentUser } from '@/services/profile';
+import { oncePerApp, type Services } from '@/services/services';
+import { KnownHazards } from './knownHazards';
+import { dropWarnings, myWarnings, saveWarnings } from './myWarnings';
+import { giveAllClears, tellOfArrivals } from './news';
+import { warningReporter } from './reporter';
+import { compareWithServer } from './serverWarnings';
+import { soundWarnings } from './sounding';
+import { msBetween, trail } from './trail';
+
+/** Applies the warning rule to every fix and every change of a hazard. It needs no screen. */
+class Lookout {
+  private readonly hazards: KnownHazards;
+
+  constructor(private readonly services: Services) {
+    const { records } = services;
+    this.hazards = new KnownHazards(records);
+    records.subscribe(objectRecords, (ids) => this.followObjects(ids));
+    records.subscribe(warningRecords, () => this.review());
+    records.subscribe(arrivalRecords, () => this.review());
+  }
+
+  /** Resolves once any warning has been handed to the system. It waits for no network. */
+  async see(fix: Fix): Promise<void> {
+    const { services } = this;
+    if (!services.account.user) return;
+    const previous = trail(services).latest;
+    const sinceMs = previous ? msBetween(previous, fix) : 0;
+    // In front, fixes come from both the screen's watch and the task, and one may lag.
+    if (sinceMs < 0 && sinceMs > -MINUTE_MS) return;
+    if (sinceMs >= PRESENCE_MS) this.assumeLeft();
+
+    trail(services).add(fix);
+    giveAllClears(services);
+    await this.check(moveTo(fix, previous));
+    void warningReporter(services).send();
+  }
+
+  /** Looks around again from the latest fix, as something other than the position has changed. */
+  review(): void {
+    const fix = trail(this.services).latestWithin(PRESENCE_MS);
+    giveAllClears(this.services);
+    if (fix) void this.check(moveTo(fix));
+    compareWithServer(this.services);
+  }
+
+  private async check(move: Move): Promise<void> {
+    const { services } = this;
+    const user = currentUser(services);
+    if (!user) return;
+    const { alertRadiusM } = user;
+    const { sounded, moved } = applyRule(
+      this.hazards.near(move, lookoutRadius(alertRadiusM)),
+      myWarnings(services),
+      { move, alertRadiusM, now: Date.now(), newId: services.device.randomId },
+    );
+
+    saveWarnings(services, moved);
+    const sounding = soundWarnings(services, sounded);
+    warningReporter(services).add(sounded.map(({ hazard }) => hazard.id));
+    tellOfArrivals(services, move.to, alertRadiusM);
+    await sounding;
+  }
+
+  /** After long without a fix, an old acknowledgement must not silence a return. */
+  private assumeLeft(): void {
+    const left = myWarnings(this.services).map((warning): Warning => ({
+      ...warning,
+      whereabouts: 'away',
+      hasLeft: true,
+    }));
+    saveWarnings(this.services, left);
+  }
+
+  private followObjects(ids: string[]): void {
+    const { services } = this;
+    const goneIds = new Set(ids.filter((id) => !services.records.get(objectRecords, id)));
+    dropWarnings(services, goneIds);
+    dropLocalAlertsAbout(services, goneIds);
+    if (this.hazards.update(ids)) this.review();
+  }
+}
+
+export const lookout = oncePerApp((services) => new Lookout(services));

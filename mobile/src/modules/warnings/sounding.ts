@@ -1,0 +1,58 @@
+import { aboutObject } from '@muster/domain/alerts/subject';
+import { PRESENCE_MS } from '@muster/domain/warnings/move';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { AccessibilityInfo } from 'react-native';
+import { i18n, t } from '@/configs/translations';
+import { keepLocalAlerts, notify, type ShownAlert } from '@/modules/alerts/localAlerts';
+import type { Services } from '@/services/services';
+import { preferencesStore } from '@/store/preferences';
+import { formatWayTo } from '@/utils/formatDistance';
+import { adviceFor, mostPressingFirst, saveWarnings, type HazardWarning } from './myWarnings';
+import { warningChoicesStore } from './stores';
+import { trail } from './trail';
+
+// The warning on screen shows all of it.
+const ADVICE_LENGTH = 300;
+
+function alertOf(services: Services, { hazard, warning }: HazardWarning): ShownAlert {
+  const advice = adviceFor(services, hazard);
+  return {
+    ...aboutObject(hazard),
+    id: warning.id,
+    kind: 'proximity',
+    title: t(`warnings.alert.${warning.level}`, { title: hazard.title }),
+    body: advice.length > ADVICE_LENGTH ? `${advice.slice(0, ADVICE_LENGTH)}…` : advice,
+    urgent: true,
+    createdAt: warning.firedAt,
+    isRead: false,
+  };
+}
+
+function whereItIs(services: Services, { hazard, warning }: HazardWarning): string {
+  const fix = trail(services).latestWithin(PRESENCE_MS);
+  if (!fix) return '';
+  const { units } = services.stores.get(preferencesStore).getState();
+  const way = formatWayTo(fix, hazard.geometry, units);
+  return t(warning.isApproximate ? 'warnings.alert.approximateWay' : 'warnings.alert.way', { way });
+}
+
+/** Saves warnings and makes them heard. Several at once sound as one, led by the most pressing. */
+export async function soundWarnings(services: Services, sounded: HazardWarning[]): Promise<void> {
+  const { device, stores } = services;
+  const [first, ...others] = mostPressingFirst(sounded, trail(services).latest);
+  if (!first) return;
+  const warnings = sounded.map(({ warning }) => warning);
+  const alert = alertOf(services, first);
+  saveWarnings(services, warnings);
+  keepLocalAlerts(services, [alert, ...others.map((other) => alertOf(services, other))]);
+
+  const more = others.length > 0 && t('warnings.alert.more', { count: others.length });
+  const body = [whereItIs(services, first), more, alert.body].filter(Boolean).join(' ');
+  const spoken = `${alert.title}. ${body}`;
+  AccessibilityInfo.announceForAccessibility(spoken);
+  void notificationAsync(NotificationFeedbackType.Error);
+  if (stores.get(warningChoicesStore).getState().aloud) {
+    device.speech.say(spoken, i18n.language).catch(device.reportError);
+  }
+  await notify(services, { ...alert, body });
+}
