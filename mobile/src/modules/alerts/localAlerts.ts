@@ -24,11 +24,9 @@ export function keepLocalAlerts({ stores }: Core, added: ShownAlert[]): void {
   const addedIds = new Set(added.map(({ id }) => id));
   const stays = ({ id, createdAt }: ShownAlert): boolean =>
     !addedIds.has(id) && Date.now() - Date.parse(createdAt) < ALERT_LIFE_MS;
-  stores
-    .get(localAlertsStore)
-    .setState(({ alerts }) => ({
-      alerts: [...added, ...alerts.filter(stays)].slice(0, MOST_KEPT),
-    }));
+  stores.get(localAlertsStore).setState(({ alerts }) => ({
+    alerts: [...added, ...alerts.filter(stays)].slice(0, MOST_KEPT),
+  }));
 }
 
 export function notify({ device }: Core, alert: ShownAlert): Promise<void> {

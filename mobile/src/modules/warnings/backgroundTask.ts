@@ -1,6 +1,7 @@
 import type { Fix } from '@muster/domain/geometry/fix';
 import { i18n } from '@/configs/translations';
 import { announceAlerts } from '@/modules/alerts/announcer';
+import { emergencyCaller } from '@/modules/emergency/caller';
 import { positionUploader } from '@/modules/positions/uploader';
 import { currentUser } from '@/services/profile';
 import type { Services } from '@/services/services';
@@ -27,7 +28,12 @@ async function handleFixes(services: Services, fixes: Fix[]): Promise<void> {
 
   const watch = lookout(services);
   for (const fix of fixes) await watch.see(fix);
-  await Promise.all([tellServer(services, fixes.at(-1)), hazardRefresh(services).runIfDue()]);
+  const newest = fixes.at(-1);
+  await Promise.all([
+    newest && emergencyCaller(services).offer(newest),
+    tellServer(services, newest),
+    hazardRefresh(services).runIfDue(),
+  ]);
   // A hazard that has just come in may have sounded.
   await warningReporter(services).send();
 }

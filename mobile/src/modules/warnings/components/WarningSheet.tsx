@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useMyFix } from '@/hooks/useMyFix';
 import { useServices } from '@/hooks/useServices';
+import { OpenIncidentButton } from '@/modules/incidents/components/OpenIncidentButton';
 import { FLOATING_SHADOW, radius, spacing, themed, useColors } from '@/styles/theme';
 import { useWithHazards } from '../hooks/useOpenWarnings';
 import { mostPressingFirst } from '../myWarnings';
@@ -57,6 +58,12 @@ export function WarningSheet({ warnings }: { warnings: Warning[] }): ReactElemen
           label={t('warnings.acknowledge', { count: items.length })}
           onPress={() => acknowledgeWarnings(services, items)}
         />
+        {items.length === 1 && (
+          <OpenIncidentButton
+            objectId={first.hazard.id}
+            onOpen={() => acknowledgeWarnings(services, items)}
+          />
+        )}
       </View>
     </View>
   );
