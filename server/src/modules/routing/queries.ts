@@ -21,12 +21,12 @@ export function findHazardsAlong(
   marginM: number,
 ): Promise<RouteHazard[]> {
   const radius = sql`greatest(hazard_radius_m, ${HALF_ROAD_M})`;
+  const course = sql`st_geomfromgeojson(${JSON.stringify(line)}::text)`;
   return db.all(sql`
     select id, title, geometry, ${radius} as radius_m from objects
     where is_hazard and (hazard_expires_at is null or hazard_expires_at > ${clock.now()})
       and ${visibleTo(viewer.departmentId)}
-      and st_dwithin(
-        shape::geography, st_geomfromgeojson(${JSON.stringify(line)}::text)::geography,
-        ${radius} + ${marginM}, false)
+      and box_around(shape, hazard_radius_m) && box_around(${course}, ${marginM + HALF_ROAD_M})
+      and st_dwithin(shape::geography, ${course}::geography, ${radius} + ${marginM}, false)
     order by title, id`);
 }
