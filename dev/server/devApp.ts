@@ -28,10 +28,14 @@ function allowPreview(app: App): void {
 /** The real server, with stand-ins for what lies outside it. */
 export async function buildDevApp(
   environment: NodeJS.Dict<string>,
-  standIns: Omit<Dependencies, 'settings'>,
+  standIns: Omit<Dependencies, 'settings' | 'readerScript'>,
 ): Promise<{ app: App; context: Context }> {
   const settings = readSettings({ ...DEV_SETTINGS, ...environment });
-  const built = await buildApp({ settings, ...standIns });
+  const built = await buildApp({
+    settings,
+    readerScript: new URL('reader.mjs', import.meta.url),
+    ...standIns,
+  });
   allowPreview(built.app);
   return built;
 }

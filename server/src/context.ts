@@ -26,6 +26,8 @@ export interface Dependencies {
   /** Gives null when there is nowhere to push to. */
   createPushSender: (db: Database, settings: Settings) => PushSender | null;
   router: Router;
+  /** The program that reads files and feeds, in a process of its own. */
+  readerScript: URL;
   logLevel: 'info' | 'warn' | 'error';
 }
 

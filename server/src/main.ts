@@ -16,6 +16,7 @@ await runProgram(async () => {
     mailer: createSmtpMailer(settings),
     createPushSender: createGorushSender,
     router: roadRouter,
+    readerScript: new URL('reader.js', import.meta.url),
     logLevel: 'info',
   });
   await app.listen({ host: settings.HOST, port: settings.PORT });
