@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BroadcastIcon } from '@/components/ui/icons';
 import { InitialsTile } from '@/components/ui/IconTile';
+import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useDepartmentName } from '@/hooks/useDepartments';
@@ -9,7 +11,7 @@ import { spacing } from '@/styles/theme';
 import { joinParts } from '@/utils/joinParts';
 
 export function WhoAmI(): ReactElement {
-  const { displayName, role, departmentId } = useMe();
+  const { displayName, role, departmentId, shareLocation } = useMe();
   const nameOf = useDepartmentName();
   return (
     <View style={styles.row}>
@@ -20,6 +22,9 @@ export function WhoAmI(): ReactElement {
           {joinParts(t(`roles.${role}`), nameOf(departmentId))}
         </Text>
       </View>
+      {shareLocation && (
+        <Pill tone="action" icon={BroadcastIcon} label={t('shell.sharingLocation')} />
+      )}
     </View>
   );
 }
@@ -27,10 +32,11 @@ export function WhoAmI(): ReactElement {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  names: { flex: 1 },
+  names: { flexGrow: 1, flexBasis: 130 },
 });

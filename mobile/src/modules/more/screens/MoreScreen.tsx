@@ -9,6 +9,7 @@ import { BoardsTile } from '@/modules/boards/components/BoardsTile';
 import { PublicChatRow } from '@/modules/chat/components/PublicChatRow';
 import { SettingsRow } from '@/modules/settings/components/SettingsRow';
 import { SyncRow } from '@/modules/sync/components/SyncRow';
+import { WarningsRow } from '@/modules/warnings/components/WarningsRow';
 import { spacing } from '@/styles/theme';
 import { WhoAmI } from '../components/WhoAmI';
 
@@ -25,6 +26,7 @@ export function MoreScreen(): ReactElement {
       <PublicChatRow />
       <AdminRow />
       <SyncRow />
+      <WarningsRow />
       <SettingsRow />
     </Screen>
   );

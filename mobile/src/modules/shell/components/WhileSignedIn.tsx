@@ -8,6 +8,7 @@ import { useDraftRecovery } from '@/modules/objectForm/hooks/useDraftRecovery';
 import { useEditNoticeToasts } from '@/modules/objects/hooks/useEditNoticeToasts';
 import { useShareMyPosition } from '@/modules/positions/hooks/useShareMyPosition';
 import { useRefusalToasts } from '@/modules/sync/hooks/useRefusalToasts';
+import { Warnings } from '@/modules/warnings/components/Warnings';
 import { followMyLocation } from '@/services/myLocation';
 import { sessionStore } from '@/store/session';
 
@@ -23,6 +24,7 @@ function SessionWork(): ReactElement {
     <>
       <RollCallPrompt />
       <Emergencies />
+      <Warnings />
     </>
   );
 }

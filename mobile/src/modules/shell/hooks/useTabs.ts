@@ -1,5 +1,6 @@
 import { isStaff } from '@muster/domain/accounts/roles';
 import {
+  BellIcon,
   ChatsCircleIcon,
   CheckSquareIcon,
   MapTrifoldIcon,
@@ -10,6 +11,7 @@ import {
 } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
+import { useUnreadAlertCount } from '@/modules/alerts/hooks/useAlerts';
 import { useUnreadPosts } from '@/modules/boards/hooks/useUnreadPosts';
 import { useUnreadMessageCount } from '@/modules/chat/hooks/useChats';
 import { useWaitingIncidentCount } from '@/modules/incidents/hooks/useWaitingIncidentCount';
@@ -35,6 +37,7 @@ export function useTabs(): Tab[] {
   const chat = tab('chat', 'chat', ChatsCircleIcon, useUnreadMessageCount());
   const tasks = tab('tasks', 'tasks', CheckSquareIcon, useNewTaskCount());
   const boards = tab('boards', 'public-boards', NewspaperIcon, useUnreadPosts().length);
+  const alerts = tab('alerts', 'my-alerts', BellIcon, useUnreadAlertCount());
   const more = tab('more', 'more', SquaresFourIcon, useSyncCounts().stuck);
-  return isStaff(useMe()) ? [map, incidents, chat, tasks, more] : [map, boards, more];
+  return isStaff(useMe()) ? [map, incidents, chat, tasks, more] : [map, boards, alerts, more];
 }
