@@ -13,7 +13,7 @@ export interface Cell extends Flat {
   count: number;
   sumX: number;
   sumY: number;
-  /** Its pins, until a closer look first hands them down to its quarters. */
+  /** Null once they have been handed down to its quarters. */
   pins: Set<Pin> | null;
   quarters: (Cell | undefined)[];
 }
