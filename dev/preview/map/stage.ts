@@ -33,6 +33,7 @@ export class Stage {
   readonly map: MapLibre;
   readonly pressListeners = new Map<string, MapSourceProps['onPress']>();
   isRemoved = false;
+  private readonly sizeWatcher: ResizeObserver;
 
   constructor(
     container: HTMLElement,
@@ -51,7 +52,11 @@ export class Stage {
       maxZoom: MAX_ZOOM,
       dragRotate: false,
       attributionControl: false,
+      trackResize: false,
     });
+    // A covered screen has no size in a browser, while on a phone it keeps its own.
+    this.sizeWatcher = new ResizeObserver(() => container.clientWidth > 0 && this.map.resize());
+    this.sizeWatcher.observe(container);
     this.map.on('move', () => onMove({ ...this.map.getCenter(), zoom: this.map.getZoom() }));
     this.listenForPresses();
   }
@@ -71,6 +76,7 @@ export class Stage {
 
   remove(): void {
     this.isRemoved = true;
+    this.sizeWatcher.disconnect();
     this.map.remove();
   }
 

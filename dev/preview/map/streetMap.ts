@@ -9,11 +9,11 @@ import { area, line } from '../../town/shapes';
 type Part = 'ground' | 'building' | 'park' | 'water' | 'road' | 'label';
 
 const COLORS: Record<Part, Record<ProviderStyle, string>> = {
-  ground: { street: '#EEF0EA', dark: '#1F2120', satellite: '#3C4733' },
-  building: { street: '#E2E5DC', dark: '#292C2A', satellite: '#6F6C62' },
+  ground: { street: '#EEF0EA', dark: '#161817', satellite: '#3C4733' },
+  building: { street: '#E2E5DC', dark: '#1E211F', satellite: '#6F6C62' },
   park: { street: '#D1E3B8', dark: '#28351F', satellite: '#2E4A24' },
   water: { street: '#C3DAE8', dark: '#1B2E3B', satellite: '#23404A' },
-  road: { street: '#FFFFFF', dark: '#3A3D3C', satellite: '#55575A' },
+  road: { street: '#FFFFFF', dark: '#2B2E2D', satellite: '#55575A' },
   label: { street: '#5F696C', dark: '#A3AAAC', satellite: '#FFFFFF' },
 };
 

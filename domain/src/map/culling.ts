@@ -5,7 +5,7 @@ import { clamp, unproject, widened, worldPointsAt, type Viewport } from './viewp
 export const MOST_MARKERS_IN_VIEW = 200;
 
 /** A grid's cells are between half this and this wide on the screen, as the zoom varies. */
-const LARGEST_CELL_POINTS = 160;
+const LARGEST_CELL_POINTS = 180;
 const CLUSTER_RADIUS_POINTS = 26;
 /** Markers are also drawn around the view, so that a pan does not reveal bare ground. */
 export const OVERDRAW = 1.5;

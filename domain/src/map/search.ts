@@ -10,6 +10,15 @@ function folded(text: string): string {
   return (hasAccents ? text.normalize('NFD') : text).toLowerCase().replace(/[\u0300-\u036f-]/g, '');
 }
 
+function wordsOf(text: string): string[] {
+  return folded(text).split(/\s+/).filter(Boolean);
+}
+
+export function isFoundBy(typed: string, text: string): boolean {
+  const words = wordsOf(typed);
+  return words.length > 0 && words.every((word) => folded(text).includes(word));
+}
+
 interface Searchable {
   title: string;
   everything: string;
@@ -66,7 +75,7 @@ export function searchObjects<Found extends MapObject>(
   objects: readonly Found[],
   { text, types, from }: Search,
 ): Found[] {
-  const words = folded(text).split(/\s+/).filter(Boolean);
+  const words = wordsOf(text);
   if (words.length === 0) return [];
   const wordsBeyondType = new Map(
     types.map(({ id, name }) => [id, words.filter((word) => !folded(name).includes(word))]),

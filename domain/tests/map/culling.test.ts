@@ -6,7 +6,8 @@ import { ShapeIndex } from '../../src/map/shapeIndex';
 import { pointsBetween, viewportOf } from '../../src/map/viewport';
 
 const CENTRE = { lat: 40.8, lng: -96.7 };
-const viewAt = (zoom, centre = CENTRE) => viewportOf({ ...centre, zoom }, { width: 390, height: 844 });
+const viewAt = (zoom, centre = CENTRE) =>
+  viewportOf({ ...centre, zoom }, { width: 390, height: 844 });
 const near = (east, north) => ({ lat: CENTRE.lat + north / 1e5, lng: CENTRE.lng + east / 1e5 });
 
 function gridOf(places) {
@@ -15,7 +16,8 @@ function gridOf(places) {
   return grid;
 }
 
-const rows = (length) => Array.from({ length }, (_, n) => near((n % 20) * 50, Math.floor(n / 20) * 50));
+const rows = (length) =>
+  Array.from({ length }, (_, n) => near((n % 20) * 50, Math.floor(n / 20) * 50));
 
 test('200 markers in view are drawn one by one', () => {
   const { pins, clusters } = cull(gridOf(rows(200)), viewAt(12));
@@ -31,13 +33,18 @@ test('201 markers in view are clustered', () => {
 test('markers outside the view do not count towards clustering', () => {
   const grid = gridOf([...rows(300), near(0, -5000)]);
 
-  expect(cull(grid, viewAt(16, near(0, -5000)))).toMatchObject({ pins: [{ id: '300' }], clusters: [] });
+  expect(cull(grid, viewAt(16, near(0, -5000)))).toMatchObject({
+    pins: [{ id: '300' }],
+    clusters: [],
+  });
 });
 
 test('clusters never overlap', () => {
   const { clusters } = cull(gridOf(rows(1000)), viewAt(13.7));
 
-  const gaps = clusters.flatMap((a, index) => clusters.slice(index + 1).map((b) => pointsBetween(a, b, 13.7)));
+  const gaps = clusters.flatMap((a, index) =>
+    clusters.slice(index + 1).map((b) => pointsBetween(a, b, 13.7)),
+  );
   expect(clusters.length).toBeGreaterThan(10);
   expect(Math.min(...gaps)).toBeGreaterThan(50);
 });
@@ -80,14 +87,24 @@ test('after any changes, each marker in view is drawn or counted exactly once', 
 
       const drawn = [...pins, ...clusters.flatMap((cluster) => cluster.pins())];
       const wanted = [...expected.keys()].filter((id) => isInView(expected.get(id)));
-      expect(drawn.filter(isInView).map(({ id }) => id).sort()).toEqual(wanted.sort());
-      expect(clusters.map(({ count }) => count)).toEqual(clusters.map((each) => each.pins().length));
+      expect(
+        drawn
+          .filter(isInView)
+          .map(({ id }) => id)
+          .sort(),
+      ).toEqual(wanted.sort());
+      expect(clusters.map(({ count }) => count)).toEqual(
+        clusters.map((each) => each.pins().length),
+      );
     }
   });
   fc.assert(property, { seed: 1, numRuns: 60 });
 });
 
-const line = (...places) => ({ type: 'LineString', coordinates: places.map(({ lng, lat }) => [lng, lat]) });
+const line = (...places) => ({
+  type: 'LineString',
+  coordinates: places.map(({ lng, lat }) => [lng, lat]),
+});
 
 test('a line that crosses the view is drawn though its ends lie far outside', () => {
   const shapes = new ShapeIndex();

@@ -24,12 +24,18 @@ test.each([
   'N 40 48.672 W 96 41.988',
   `40°48'40.3"N 96°41'59.3"W`,
 ])('%s is read as coordinates', (text) => {
-  expect(parseCoordinates(text)).toEqual({ lat: expect.closeTo(40.8112, 4), lng: expect.closeTo(-96.6998, 4) });
+  expect(parseCoordinates(text)).toEqual({
+    lat: expect.closeTo(40.8112, 4),
+    lng: expect.closeTo(-96.6998, 4),
+  });
 });
 
-test.each(['', '40.8', '91, 10', '10, 181', '40 61 N 96 0 W', 'H-12 40'])('“%s” is not coordinates', (text) => {
-  expect(parseCoordinates(text)).toBeNull();
-});
+test.each(['', '40.8', '91, 10', '10, 181', '40 61 N 96 0 W', 'H-12 40'])(
+  '“%s” is not coordinates',
+  (text) => {
+    expect(parseCoordinates(text)).toBeNull();
+  },
+);
 
 test('search ignores case, accents and hyphens', () => {
   expect(titlesFound([anObject('Peña H-12'), anObject('H-13')], 'PENA h12')).toEqual(['Peña H-12']);
@@ -67,7 +73,15 @@ test('what is nearby comes nearest first, and stops at the reach', () => {
 
 test('a long line is near when its edge is, however far its ends are', () => {
   const [, lat] = north(50);
-  const main = anObject('Main', { geometry: { type: 'LineString', coordinates: [[9, lat], [11, lat]] } });
+  const main = anObject('Main', {
+    geometry: {
+      type: 'LineString',
+      coordinates: [
+        [9, lat],
+        [11, lat],
+      ],
+    },
+  });
 
   expect(findNearby([main], HERE, () => 100)).toMatchObject([{ distanceM: expect.closeTo(50, 0) }]);
 });

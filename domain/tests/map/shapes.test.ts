@@ -10,7 +10,13 @@ import { zoneAround } from '../../src/map/zone';
 
 /** Metres east and north of where the equator meets the prime meridian. */
 const at = (east, north) => [east / 111_195, north / 111_195];
-const square = (from, to) => [at(from, from), at(to, from), at(to, to), at(from, to), at(from, from)];
+const square = (from, to) => [
+  at(from, from),
+  at(to, from),
+  at(to, to),
+  at(from, to),
+  at(from, from),
+];
 
 const point = { type: 'Point', coordinates: at(0, 0) };
 const line = { type: 'LineString', coordinates: [at(0, 0), at(600, 0), at(600, 400)] };

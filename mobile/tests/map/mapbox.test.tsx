@@ -5,7 +5,7 @@ import '@rnmapbox/maps/setup-jest';
 import { nativeMap } from '@/device/map/native';
 import { plainStyle } from '@/modules/map/drawing/baseStyles';
 import { clusterLayers } from '@/modules/map/drawing/clusters';
-import { markerLayers } from '@/modules/map/drawing/marker';
+import { markerLayers } from '@/modules/map/drawing/markerLayers';
 import { shapeLayers, zoneLayers } from '@/modules/map/drawing/objects';
 import { sketchLayers } from '@/modules/map/drawing/sketch';
 
@@ -14,10 +14,14 @@ const POINT = { type: 'Point', coordinates: [-96.7, 40.8] };
 const PLACE = { lat: 40.8, lng: -96.7 };
 
 // Both platforms have these events, but the maker's mock lacks them.
-Object.assign(RNMBXModule.EventTypes, { MapLoadingError: 'MapLoadingError', CameraChanged: 'CameraChanged' });
+Object.assign(RNMBXModule.EventTypes, {
+  MapLoadingError: 'MapLoadingError',
+  CameraChanged: 'CameraChanged',
+});
 
 const native = (name) => screen.UNSAFE_root.findAll(({ type }) => type === name);
-const emit = (name, handler, nativeEvent) => act(() => native(name)[0].props[handler]({ nativeEvent }));
+const emit = (name, handler, nativeEvent) =>
+  act(() => native(name)[0].props[handler]({ nativeEvent }));
 
 function renderMap(changes = {}) {
   const props = {
@@ -48,7 +52,9 @@ async function showMap(changes?) {
   return props;
 }
 
-const source = (props) => <nativeMap.Source id="test" level="zones" data={POINT} layers={zoneLayers} {...props} />;
+const source = (props) => (
+  <nativeMap.Source id="test" level="zones" data={POINT} layers={zoneLayers} {...props} />
+);
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -71,7 +77,10 @@ test('telemetry is turned off', async () => {
 test('the logo and the attribution are kept', async () => {
   await showMap();
 
-  expect(native('RNMBXMapView')[0].props).toMatchObject({ logoEnabled: true, attributionEnabled: true });
+  expect(native('RNMBXMapView')[0].props).toMatchObject({
+    logoEnabled: true,
+    attributionEnabled: true,
+  });
 });
 
 test('a style of the app’s own is handed over as JSON, with fonts', async () => {
@@ -81,16 +90,25 @@ test('a style of the app’s own is handed over as JSON, with fonts', async () =
   expect(style).toMatchObject({ version: 8, glyphs: expect.stringContaining('{fontstack}') });
 });
 
-test.each(Object.entries({ markers: markerLayers.onLight, clusterLayers, shapeLayers, zoneLayers, sketchLayers }))(
-  'the library accepts all of %s, bound to their source and level',
-  async (_, layers) => {
-    await showMap({ children: source({ layers }) });
+test.each(
+  Object.entries({
+    markers: markerLayers({ recedes: true }),
+    clusterLayers,
+    shapeLayers,
+    zoneLayers,
+    sketchLayers,
+  }),
+)('the library accepts all of %s, bound to their source and level', async (_, layers) => {
+  await showMap({ children: source({ layers }) });
 
-    const drawn = screen.UNSAFE_root.findAll(({ type, props }) => typeof type === 'string' && props.sourceID === 'test');
-    const [lowestLevel] = native('RNMBXBackgroundLayer');
-    expect(drawn.map(({ props }) => props.belowLayerID)).toEqual(layers.map(() => lowestLevel.props.id));
-  },
-);
+  const drawn = screen.UNSAFE_root.findAll(
+    ({ type, props }) => typeof type === 'string' && props.sourceID === 'test',
+  );
+  const [lowestLevel] = native('RNMBXBackgroundLayer');
+  expect(drawn.map(({ props }) => props.belowLayerID)).toEqual(
+    layers.map(() => lowestLevel.props.id),
+  );
+});
 
 test.each(['onPress', 'onLongPress'])('%s gives the place under the finger', async (handler) => {
   const props = await showMap();
@@ -114,7 +132,9 @@ test('a tap on a source gives its features and the place', async () => {
 test('a moving camera is reported', async () => {
   const { onMove } = await showMap();
 
-  emit('RNMBXMapView', 'onCameraChanged', { payload: { properties: { center: POINT.coordinates, zoom: 9 } } });
+  emit('RNMBXMapView', 'onCameraChanged', {
+    payload: { properties: { center: POINT.coordinates, zoom: 9 } },
+  });
 
   expect(onMove).toHaveBeenCalledWith({ ...PLACE, zoom: 9 });
 });
@@ -125,7 +145,11 @@ test('a move is sent to the native camera', async () => {
   await act(async () => ref.current.moveTo({ ...PLACE, zoom: 17 }, 500));
 
   const [, stop] = RNMBXCameraModule.updateCameraStop.mock.lastCall;
-  expect(stop).toMatchObject({ zoom: 17, duration: 500, centerCoordinate: expect.stringContaining('[-96.7,40.8]') });
+  expect(stop).toMatchObject({
+    zoom: 17,
+    duration: 500,
+    centerCoordinate: expect.stringContaining('[-96.7,40.8]'),
+  });
 });
 
 test('a move that comes before the map exists becomes its first view', async () => {

@@ -4,7 +4,14 @@ import { BackHandler } from 'react-native';
 import { effect } from '@/store/outbox/write';
 import { area, line } from '../../../dev/town/shapes';
 import { tap } from '../support/gestures';
-import { addGasLeak, addHydrant, metresAway, pointAt, setUpWorld, sharedWith } from '../support/world';
+import {
+  addGasLeak,
+  addHydrant,
+  metresAway,
+  pointAt,
+  setUpWorld,
+  sharedWith,
+} from '../support/world';
 import { addHydrants, lookAt, openMap } from './support';
 
 const world = setUpWorld();
@@ -90,7 +97,9 @@ test('an area is drawn with its hole, and opens when tapped', async () => {
   await addHydrant(world, { title: 'Depot', geometry: { type: 'Polygon', coordinates } });
   const { map } = await openMap(world);
 
-  await map.tapFeature(({ geometry }) => geometry.type === 'Polygon' && geometry.coordinates.length === 2);
+  await map.tapFeature(
+    ({ geometry }) => geometry.type === 'Polygon' && geometry.coordinates.length === 2,
+  );
 
   expect(sheetOf('Depot')).toBeVisible();
 });

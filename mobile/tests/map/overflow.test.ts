@@ -14,7 +14,8 @@ beforeEach(async () => {
   await waitFor(() => expect(map.titles()).toEqual(['Hydrant H-1']));
 });
 
-const unshare = () => world.fireDispatch.patch(`/objects/${hydrant.id}`, { visibility: 'department' });
+const unshare = () =>
+  world.fireDispatch.patch(`/objects/${hydrant.id}`, { visibility: 'department' });
 const held = () => phone.services.records.all(objectRecords);
 
 test('an object that the copy has no room for opens like any other', async () => {
@@ -25,7 +26,11 @@ test('an object that the copy has no room for opens like any other', async () =>
 
 test('moving the map fetches the new view and lets go of the old', async () => {
   const far = metresAway(20_000);
-  await addHydrant(world, { title: 'Far', geometry: pointAt(far), ...sharedWith(world.policeAdmin) });
+  await addHydrant(world, {
+    title: 'Far',
+    geometry: pointAt(far),
+    ...sharedWith(world.policeAdmin),
+  });
 
   await lookAt(phone, far);
 

@@ -6,7 +6,9 @@ import { addHydrant, metresAway, pointAt } from '../support/world';
 /** Moves the home map, and waits until it has come to rest. */
 export async function lookAt(phone, camera) {
   await phone.device.map.moveCamera(camera);
-  await waitFor(() => expect(phone.services.stores.get(cameraStore).getState().camera).toMatchObject(camera));
+  await waitFor(() =>
+    expect(phone.services.stores.get(cameraStore).getState().camera).toMatchObject(camera),
+  );
 }
 
 export async function openMap(world, caller = world.engine4, zoom = 15) {

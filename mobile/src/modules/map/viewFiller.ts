@@ -7,6 +7,7 @@ import { coalesce } from '@/utils/coalesce';
 import { viewportStore } from './stores';
 
 const MOST_OBJECTS = 2000;
+const REFILL_MS = 4000;
 
 function isIncomplete({ isCaughtUp, hasOverflowed }: FreshnessState): boolean {
   return !isCaughtUp || hasOverflowed;
@@ -15,6 +16,7 @@ function isIncomplete({ isCaughtUp, hasOverflowed }: FreshnessState): boolean {
 /** Borrows the objects in view from the server, for as long as the copy may lack some. */
 export const keepViewFilled = oncePerApp(({ api, copy, records, stores }) => {
   const freshness = stores.get(freshnessStore);
+  let timer: ReturnType<typeof setTimeout> | undefined;
   let borrowedIds = new Set<string>();
   // The feed can take an object away while an answer that still holds it is on its way.
   let sinceAsking = { changedIds: new Set<string>(), haveRightsChanged: false };
@@ -38,6 +40,14 @@ export const keepViewFilled = oncePerApp(({ api, copy, records, stores }) => {
     borrow(answer.data.items.filter(({ id }) => !changedIds.has(id)));
   });
 
+  // What the copy had no room for may lie in view, though it mostly does not.
+  function fillSoon(): void {
+    timer ??= setTimeout(() => {
+      timer = undefined;
+      void fill();
+    }, REFILL_MS);
+  }
+
   copy.subscribe((kind, ids) => {
     if (kind === accountRecords.name) {
       sinceAsking.haveRightsChanged = true;
@@ -45,7 +55,9 @@ export const keepViewFilled = oncePerApp(({ api, copy, records, stores }) => {
       void fill();
     } else if (kind === objectRecords.name && isIncomplete(freshness.getState())) {
       for (const id of ids) sinceAsking.changedIds.add(id);
-      if (ids.some((id) => borrowedIds.has(id) && !copy.get(kind, id))) void fill();
+      const unheldIds = ids.filter((id) => !copy.get(kind, id));
+      if (unheldIds.some((id) => borrowedIds.has(id))) void fill();
+      else if (unheldIds.length > 0) fillSoon();
     }
   });
   freshness.subscribe((now, before) => isIncomplete(now) !== isIncomplete(before) && fill());

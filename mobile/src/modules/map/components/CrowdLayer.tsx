@@ -53,7 +53,7 @@ export function CrowdLayer({ onPress }: { onPress: (id: string) => void }): Reac
   return (
     <>
       <ObjectShapes id="shapes" objects={shapes} onPress={onPress} />
-      <MapMarkers id="objects" level="objects" markers={markers} onPress={onPress} />
+      <MapMarkers id="objects" level="objects" markers={markers} recedes onPress={onPress} />
       <Clusters
         clusters={inView.clusters}
         onList={(listed) => listMarkers({ markers: toMarkers(listed), open: onPress })}

@@ -1,10 +1,11 @@
 import { anchorsOf } from '@muster/domain/map/anchors';
 import type { MapObject } from '@muster/domain/objects/mapObject';
+import { isLiveHazard } from '@muster/domain/warnings/hazard';
 import { useMemo, type ReactElement } from 'react';
 import type { MapLevel } from '@/device/map/types';
 import type { Local } from '@/store/records';
 import { collection, feature } from '../drawing/geoJson';
-import { hazardMarker, isActiveHazard, objectMarker, zoneLayers, zoneOf } from '../drawing/objects';
+import { hazardMarker, objectMarker, zoneLayers, zoneOf } from '../drawing/objects';
 import { useExpiryClock } from '../hooks/useExpiryClock';
 import { useTypesById } from '../hooks/useTypesById';
 import { MapMarkers } from './MapMarkers';
@@ -27,7 +28,7 @@ export function DrawnObjects(props: Props): ReactElement {
   const now = useExpiryClock(objects);
 
   const zones = useMemo(() => {
-    const hazards = objects.filter((object) => isActiveHazard(object, now));
+    const hazards = objects.filter((object) => isLiveHazard(object, now));
     return collection(hazards.map((hazard) => feature(zoneOf(hazard), { id: hazard.id })));
   }, [objects, now]);
 
@@ -35,7 +36,7 @@ export function DrawnObjects(props: Props): ReactElement {
     () =>
       objects.flatMap((object) =>
         anchorsOf(object.geometry).map((place) => ({
-          ...(isActiveHazard(object, now)
+          ...(isLiveHazard(object, now)
             ? hazardMarker(object, place)
             : objectMarker(object, place, types.get(object.typeId))),
           isSelected: object.id === selectedId,

@@ -1,4 +1,7 @@
 import { memo, type ReactElement } from 'react';
+import { EmergenciesLayer } from '@/modules/emergency/components/EmergenciesLayer';
+import { IncidentsLayer } from '@/modules/incidents/components/IncidentsLayer';
+import { PositionsLayer } from '@/modules/positions/components/PositionsLayer';
 import { DroppedPin } from './DroppedPin';
 import { MyPosition } from './MyPosition';
 import { ObjectsLayer } from './ObjectsLayer';
@@ -8,6 +11,9 @@ export const HomeLayers = memo(function HomeLayers(): ReactElement {
   return (
     <>
       <ObjectsLayer />
+      <PositionsLayer />
+      <IncidentsLayer />
+      <EmergenciesLayer />
       <DroppedPin />
       <MyPosition />
     </>

@@ -7,7 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { ADD_BUTTON_SIZE, AddButton } from '@/components/ui/AddButton';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
+import { useServices } from '@/hooks/useServices';
 import { spacing } from '@/styles/theme';
+import { EmergencyButton } from '@/modules/emergency/components/EmergencyButton';
 import type { MapHandle } from '../hooks/useCanvas';
 import { useFloatingStyles } from './floatingStyles';
 import { LocateButton } from './LocateButton';
@@ -16,7 +18,6 @@ import { MapToolbar } from './MapToolbar';
 import { NearbyButton } from './NearbyButton';
 import { NoObjectsNote } from './NoObjectsNote';
 import { UnsentChip } from './UnsentChip';
-import { useServices } from '@/hooks/useServices';
 
 interface Props {
   map: RefObject<MapHandle | null>;
@@ -41,9 +42,12 @@ export function MapControls({ map, onMeasure }: Props): ReactElement {
       <View style={[floating.column, styles.notices]}>
         <MapNotices />
       </View>
-      <View style={styles.side}>
-        {hasMap && <MapToolbar onMeasure={onMeasure} />}
-        {hasMap && <LocateButton label={t('map.goToMe')} onLocate={goTo} />}
+      <View style={styles.side}>{hasMap && <MapToolbar onMeasure={onMeasure} />}</View>
+      <View style={floating.spread}>
+        <EmergencyButton />
+        <View style={styles.locate}>
+          {hasMap && <LocateButton label={t('map.goToMe')} onLocate={goTo} />}
+        </View>
       </View>
       <NoObjectsNote />
       <View style={[floating.spread, styles.bottom]}>
@@ -59,16 +63,7 @@ export function MapControls({ map, onMeasure }: Props): ReactElement {
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, pointerEvents: 'box-none' },
   notices: { gap: spacing.sm, pointerEvents: 'box-none' },
-  side: {
-    flex: 1,
-    // On a short screen, what does not fit under the toolbar moves beside it.
-    flexWrap: 'wrap-reverse',
-    alignItems: 'flex-start',
-    alignContent: 'flex-start',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    paddingVertical: spacing.xs,
-    pointerEvents: 'box-none',
-  },
+  side: { flex: 1, alignItems: 'flex-end', paddingTop: spacing.xs, pointerEvents: 'box-none' },
+  locate: { marginLeft: 'auto', marginRight: spacing.sm, marginBottom: spacing.xs },
   bottom: { minHeight: ADD_BUTTON_SIZE, alignItems: 'center' },
 });

@@ -4,7 +4,8 @@ import type { Feature } from 'geojson';
 import { useCallback, useEffect, useMemo, type ReactElement } from 'react';
 import type { MapLevel } from '@/device/map/types';
 import { collection } from '../drawing/geoJson';
-import { markerFeature, markerLayers, type Marker } from '../drawing/marker';
+import { markerFeature, type Marker } from '../drawing/marker';
+import { markerLayers } from '../drawing/markerLayers';
 import { useCanvas } from '../hooks/useCanvas';
 import { MapSource } from './MapSource';
 
@@ -13,12 +14,15 @@ interface Props {
   level: MapLevel;
   /** Keep the array the same until a marker changes. */
   markers: readonly Marker[];
+  /** Draws them smaller from afar, so that what is urgent stands out. */
+  recedes?: boolean;
   onPress?: (id: string) => void;
 }
 
-export function MapMarkers({ id, level, markers, onPress }: Props): ReactElement {
+export function MapMarkers({ id, level, markers, recedes, onPress }: Props): ReactElement {
   const { isDark, addMarkers, pressMarker } = useCanvas();
   const data = useMemo(() => collection(markers.map(markerFeature)), [markers]);
+  const layers = useMemo(() => markerLayers({ isDark, recedes }), [isDark, recedes]);
 
   useEffect(
     () => onPress && addMarkers({ markers, open: onPress }),
@@ -41,7 +45,7 @@ export function MapMarkers({ id, level, markers, onPress }: Props): ReactElement
       id={id}
       level={level}
       data={data}
-      layers={isDark ? markerLayers.onDark : markerLayers.onLight}
+      layers={layers}
       onPress={onPress && pressNearest}
     />
   );

@@ -5,6 +5,7 @@ import { RulerIcon, StackIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
 import { useStored } from '@/hooks/useStored';
 import { FLOATING_SHADOW, radius, themed } from '@/styles/theme';
+import { RouteButton } from '@/modules/route/components/RouteButton';
 import { layersStore } from '../stores';
 import { LayersDrawer } from './LayersDrawer';
 
@@ -25,6 +26,7 @@ export function MapToolbar({ onMeasure }: { onMeasure: () => void }): ReactEleme
       />
       {hidesSome && <View style={styles.dot} />}
       <IconButton icon={RulerIcon} label={t('map.measure.title')} onPress={onMeasure} />
+      <RouteButton />
       {showsLayers && <LayersDrawer onClose={() => setShowsLayers(false)} />}
     </View>
   );

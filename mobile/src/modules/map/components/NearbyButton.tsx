@@ -1,4 +1,5 @@
 import { findNearby } from '@muster/domain/map/nearby';
+import { isLiveHazard, rangeOf } from '@muster/domain/warnings/hazard';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,7 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
 import { spacing, useColors } from '@/styles/theme';
-import { isActiveHazard } from '../drawing/objects';
 import { useExpiryClock } from '../hooks/useExpiryClock';
 import { useHazards } from '../hooks/useHazards';
 import { useSteadyPosition } from '../hooks/useOrigin';
@@ -22,9 +22,8 @@ function useHazardsInRange(): number {
   const now = useExpiryClock(hazards);
   return useMemo(() => {
     if (!position) return 0;
-    const active = hazards.filter((hazard) => isActiveHazard(hazard, now));
-    return findNearby(active, position, (each) => Math.max(alertRadiusM, each.hazardRadiusM))
-      .length;
+    const active = hazards.filter((hazard) => isLiveHazard(hazard, now));
+    return findNearby(active, position, (each) => rangeOf(each, alertRadiusM)).length;
   }, [hazards, position, alertRadiusM, now]);
 }
 

@@ -1,4 +1,4 @@
-import { isStaff } from '@muster/domain/accounts/roles';
+import { canDispatch, isStaff } from '@muster/domain/accounts/roles';
 import type { LatLng } from '@muster/domain/geometry/schema';
 import { formatCoordinates } from '@muster/domain/map/coordinates';
 import { setStringAsync } from 'expo-clipboard';
@@ -7,13 +7,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Group } from '@/components/layouts/Group';
 import { ActionTile, ActionTiles } from '@/components/ui/ActionTiles';
-import { CopyIcon, MapPinPlusIcon } from '@/components/ui/icons';
+import { CopyIcon, MapPinPlusIcon, SirenIcon } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toasts';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
 import { useWayTo } from '@/hooks/useMyFix';
 import { joinParts } from '@/utils/joinParts';
+import { RouteToPlaceTile } from '@/modules/route/components/RouteTile';
 import { pointAt } from '../drawing/geoJson';
 import { useSelect } from '../hooks/useSelection';
 
@@ -45,12 +46,19 @@ export function PlaceSheet({ place }: { place: LatLng }): ReactElement {
         </Text>
       </View>
       <ActionTiles>
+        <RouteToPlaceTile place={place} />
         {isStaff(me) && (
           <ActionTile
-            primary
             icon={MapPinPlusIcon}
             label={t('map.place.addObject')}
             onPress={() => startHere('/objects/new')}
+          />
+        )}
+        {canDispatch(me) && (
+          <ActionTile
+            icon={SirenIcon}
+            label={t('incidents.new')}
+            onPress={() => startHere('/incidents/new')}
           />
         )}
         <ActionTile icon={CopyIcon} label={t('map.place.copy')} onPress={copy} />

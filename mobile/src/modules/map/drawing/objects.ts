@@ -4,6 +4,7 @@ import { zoneAround } from '@muster/domain/map/zone';
 import type { MapObject } from '@muster/domain/objects/mapObject';
 import type { ObjectType } from '@muster/domain/objectTypes/objectType';
 import { isPastThreshold, sensorOf } from '@muster/domain/sensors/sensor';
+import { isLiveHazard } from '@muster/domain/warnings/hazard';
 import type { Feature } from 'geojson';
 import type { MapLayer } from '@/device/map/types';
 import { readingLabel } from '@/modules/sensors/readingLabel';
@@ -11,10 +12,6 @@ import type { Local } from '@/store/records';
 import { feature } from './geoJson';
 import type { Marker } from './marker';
 import { palette } from './palette';
-
-export function isActiveHazard({ isHazard, hazardExpiresAt }: MapObject, now: number): boolean {
-  return isHazard && (hazardExpiresAt === null || Date.parse(hazardExpiresAt) > now);
-}
 
 // Buffering a long line is slow, and a record is replaced whenever it changes.
 const zones = new WeakMap<MapObject, Geometry>();
@@ -27,7 +24,7 @@ export function zoneOf(hazard: MapObject): Geometry {
 
 /** All the ground that is drawn for an object. */
 export function extentOf(object: MapObject, now: number): Geometry {
-  return isActiveHazard(object, now) ? zoneOf(object) : object.geometry;
+  return isLiveHazard(object, now) ? zoneOf(object) : object.geometry;
 }
 
 export function objectMarker(

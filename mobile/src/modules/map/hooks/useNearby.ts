@@ -2,11 +2,11 @@ import type { LatLng } from '@muster/domain/geometry/schema';
 import { findNearby, type Near } from '@muster/domain/map/nearby';
 import { objectRecords, type MapObject } from '@muster/domain/objects/mapObject';
 import type { Category } from '@muster/domain/objectTypes/objectType';
+import { isLiveHazard, rangeOf } from '@muster/domain/warnings/hazard';
 import { useMemo } from 'react';
 import { useMe } from '@/hooks/useMe';
 import { useRecords } from '@/hooks/useRecords';
 import type { Local } from '@/store/records';
-import { isActiveHazard } from '../drawing/objects';
 import { useExpiryClock } from './useExpiryClock';
 import { useHazards } from './useHazards';
 import { useTypesById } from './useTypesById';
@@ -34,12 +34,10 @@ export function useNearby(origin: LatLng, reachM: number): NearbyItem[] {
 
   return useMemo(() => {
     function reachOf(object: MapObject): number {
-      return isActiveHazard(object, now)
-        ? Math.max(reachM, alertRadiusM, object.hazardRadiusM)
-        : reachM;
+      return isLiveHazard(object, now) ? Math.max(reachM, rangeOf(object, alertRadiusM)) : reachM;
     }
     function categoryOf(object: MapObject): Category {
-      if (isActiveHazard(object, now)) return 'hazard';
+      if (isLiveHazard(object, now)) return 'hazard';
       const category = types.get(object.typeId)?.category ?? 'asset';
       const wasCleared = category === 'hazard';
       return wasCleared ? 'event' : category;

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { ADD_BUTTON_SIZE } from '@/components/ui/AddButton';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useServices } from '@/hooks/useServices';
-import { spacing } from '@/styles/theme';
+import { spacing, TOUCH_SIZE } from '@/styles/theme';
 import { HomeLayers } from '../components/HomeLayers';
 import { MapCanvas, type MapHandle } from '../components/MapCanvas';
 import { MapControls } from '../components/MapControls';
@@ -27,6 +27,7 @@ import { useSelect } from '../hooks/useSelection';
 import { cameraStore, viewportStore } from '../stores';
 import { keepViewFilled } from '../viewFiller';
 
+const BESIDE_EMERGENCY_BUTTON = TOUCH_SIZE + spacing.sm;
 const ABOVE_BUTTONS = ADD_BUTTON_SIZE + spacing.lg;
 const ABOVE_MEASURE_CARD = 240;
 
@@ -63,7 +64,7 @@ export function MapScreen(): ReactElement {
 
   const hiddenBySheet = selection ? covered : {};
   const creditsAt = {
-    left: hiddenBySheet.left ?? spacing.lg,
+    left: (hiddenBySheet.left ?? spacing.lg) + BESIDE_EMERGENCY_BUTTON,
     bottom: hiddenBySheet.bottom ?? (isMeasuring ? ABOVE_MEASURE_CARD : ABOVE_BUTTONS),
   };
   const Host = isWide ? SidePanel : MapSheet;
