@@ -47,7 +47,7 @@ export function sendText(origin: Origin, text: string, objectId: string | null):
     text,
     subjectId: id,
     needs: [channel.id],
-    request: { via: 'socket', event: sendMessageEvent.name, payload },
+    request: { via: 'socket', event: sendMessageEvent.name, payload, fallbackPath: '/messages' },
     effects: [showMessage(origin, { text, objectId })],
   };
 }
