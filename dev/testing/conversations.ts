@@ -1,8 +1,8 @@
 import type { NewPost, Post } from '@muster/domain/boards/post';
 import type { Channel, NewChannel } from '@muster/domain/chat/channel';
 import type { Message } from '@muster/domain/chat/message';
-import { metresAway } from './builders';
 import type { Caller } from './caller';
+import { activeIncident } from './incidents';
 import type { World } from './world';
 
 export function say(
@@ -36,15 +36,7 @@ export function openGroup(world: World, changes: Partial<NewChannel> = {}): Prom
 
 /** The id of Fire's incident, and so of its channel. Patrol 12 takes part. */
 export async function openIncidentChat(world: World): Promise<string> {
-  const { fireDispatch, patrol12 } = world;
-  const { id } = await fireDispatch.post('/incidents', {
-    title: 'Gas main strike',
-    severity: 1,
-    ...metresAway(0),
-    departmentIds: [patrol12.departmentId],
-  });
-  await fireDispatch.put(`/incidents/${id}/participants/${patrol12.id}`);
-  return id;
+  return (await activeIncident(world)).id;
 }
 
 /** On the author's internal board, unless told otherwise. */

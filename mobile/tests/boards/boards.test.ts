@@ -13,7 +13,7 @@ test('a cross-agency post reaches those whom the composer names', async () => {
   await tap('New post');
   await tap('Cross-agency');
   await tap('Police');
-  expect(screen.getByText('Only Fire, Police staff can read this.')).toBeOnTheScreen();
+  expect(screen.getByText('Only Fire and Police staff can read this.')).toBeOnTheScreen();
 
   await fillIn('Title', 'Parade route');
   await fillIn('Message', 'It starts at ten.');

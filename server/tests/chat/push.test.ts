@@ -1,5 +1,7 @@
 import { MINUTE_MS } from '@muster/domain/time';
 import { expect, test } from 'vitest';
+import { markChannel } from '../../src/modules/chat/channels';
+import { sendMessage } from '../../src/modules/chat/messages';
 import { setUpWorld } from '../support/world';
 import { openGroup, say } from './support';
 
@@ -31,7 +33,11 @@ test('the author gets no push', async () => {
 test('a member who reads the message at once gets no push', async () => {
   const { id } = await openGroup(world);
 
-  await mark(id, { readSeq: (await say(world.engine4, id, 'On scene')).seq });
+  // One transaction, so that a slow machine cannot let the push overtake the reading.
+  await world.server.context.db.transaction(async (tx) => {
+    await sendMessage(tx, world.engine4, { channelId: id, text: 'On scene' });
+    await markChannel(tx, world.patrol12, id, { readSeq: 1 });
+  });
 
   expect(await pushesTo(world.patrol12)).toEqual([]);
 });

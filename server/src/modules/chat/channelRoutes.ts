@@ -26,6 +26,12 @@ export function registerChannelRoutes(app: App, { db, realtime }: Context): void
     ({ user, query }) => listChannels(db, user, query),
   );
 
+  app.get(
+    '/channels/:id',
+    { schema: { summary: 'Read a channel', params: idParamsSchema, response: { 200: channelSchema } } },
+    ({ user, params }) => getChannel(db, user, params.id),
+  );
+
   app.post(
     '/channels',
     {

@@ -8,7 +8,7 @@ import { XIcon } from '@/components/ui/icons';
 import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
 import { t } from '@/configs/translations';
 import type { LocalFile } from '@/device/files/types';
-import { useDepartmentName } from '@/hooks/useDepartments';
+import { useDepartmentList } from '@/modules/conversations/hooks/useWording';
 import { ObjectTile } from '@/modules/objects/components/ObjectTile';
 import { radius, spacing, TOUCH_SIZE } from '@/styles/theme';
 
@@ -51,13 +51,12 @@ interface CardProps extends Removable {
 
 /** Tells the author who will not get the card. */
 export function AttachedCard({ object, channel, onRemove }: CardProps): ReactElement {
-  const nameOf = useDepartmentName();
+  const leftOut = useDepartmentList(channel.departmentIds.filter((id) => !departmentSees(id, object)));
 
   function reach(): string {
     if (everyReaderSees(channel, object)) return t('chat.cardForAll');
     if (channel.scope === 'public') return t('chat.cardNotPublic');
-    const leftOut = channel.departmentIds.filter((id) => !departmentSees(id, object));
-    return t('chat.cardForSome', { departments: leftOut.map(nameOf).join(', ') });
+    return t('chat.cardForSome', { departments: leftOut });
   }
 
   return (

@@ -1,11 +1,9 @@
 import { channelRecords, joinEvent, type Channel } from '@muster/domain/chat/channel';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { useRecord } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 import { isRefusal } from '@/services/failure';
-import { connectedEvent } from '@/services/socket';
+import type { Services } from '@/services/services';
 
 interface Joined {
   channel: Channel | undefined;
@@ -13,23 +11,24 @@ interface Joined {
   retry: () => void;
 }
 
+async function join({ socket, api }: Services, channelId: string): Promise<Channel> {
+  if (socket.isConnected()) return socket.ask(joinEvent, { channelId });
+  return (await api.get<Channel>(`/channels/${encodeURIComponent(channelId)}`)).data;
+}
+
 /** An open channel comes from the copy. For any other, `join` tells if it is closed or not ours. */
 export function useJoinedChannel(channelId: string): Joined {
-  const { socket } = useServices();
-  const isOffline = useIsOffline();
+  const services = useServices();
   const kept = useRecord(channelRecords, channelId);
   const { data, error, refetch } = useQuery({
     // It asks again when the channel leaves the copy.
     queryKey: [joinEvent.name, channelId, kept !== undefined],
-    queryFn: () => socket.ask(joinEvent, { channelId }),
+    queryFn: () => join(services, channelId),
     gcTime: 0,
   });
-  useEffect(() => socket.on(connectedEvent, () => void refetch()), [socket, refetch]);
-
-  const isConnecting = !isOffline && !socket.isConnected();
   return {
     channel: kept ?? (isRefusal(error) ? undefined : data),
-    error: isConnecting ? null : error,
+    error,
     retry: () => void refetch(),
   };
 }

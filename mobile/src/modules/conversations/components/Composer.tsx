@@ -56,6 +56,7 @@ export function Composer(props: Props): ReactElement {
         {!!leading && <View style={styles.leading}>{leading}</View>}
         <Input
           multiline
+          numberOfLines={draft === '' ? 1 : undefined}
           aria-label={label}
           placeholder={label}
           value={draft}

@@ -5,10 +5,17 @@ import { useDepartmentName } from '@/hooks/useDepartments';
 import { useRecord } from '@/hooks/useRecords';
 import { joinParts } from '@/utils/joinParts';
 
+/** "Fire, Police and Utilities" */
+export function useDepartmentList(ids: string[]): string {
+  const names = ids.map(useDepartmentName());
+  const last = names.at(-1) ?? '';
+  return names.length > 1 ? t('chat.list', { others: names.slice(0, -1).join(', '), last }) : last;
+}
+
 /** A sentence that says who reads something. */
 export function useWhoReads({ scope, orgId, departmentIds }: Readership): string {
   const organization = useRecord(organizationRecords, orgId)?.name;
-  const departments = departmentIds.map(useDepartmentName()).join(', ');
+  const departments = useDepartmentList(departmentIds);
   if (scope === 'public') return t('chat.readers.public', { organization });
   if (scope === 'incident') return t('chat.readers.incident', { departments });
   return t('chat.readers.departments', { departments });
