@@ -28,7 +28,13 @@ export function registerChannelRoutes(app: App, { db, realtime }: Context): void
 
   app.get(
     '/channels/:id',
-    { schema: { summary: 'Read a channel', params: idParamsSchema, response: { 200: channelSchema } } },
+    {
+      schema: {
+        summary: 'Read a channel',
+        params: idParamsSchema,
+        response: { 200: channelSchema },
+      },
+    },
     ({ user, params }) => getChannel(db, user, params.id),
   );
 

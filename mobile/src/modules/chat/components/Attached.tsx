@@ -51,7 +51,9 @@ interface CardProps extends Removable {
 
 /** Tells the author who will not get the card. */
 export function AttachedCard({ object, channel, onRemove }: CardProps): ReactElement {
-  const leftOut = useDepartmentList(channel.departmentIds.filter((id) => !departmentSees(id, object)));
+  const leftOut = useDepartmentList(
+    channel.departmentIds.filter((id) => !departmentSees(id, object)),
+  );
 
   function reach(): string {
     if (everyReaderSees(channel, object)) return t('chat.cardForAll');
