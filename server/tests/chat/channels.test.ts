@@ -49,7 +49,7 @@ describe('an incident’s channel', () => {
   test.each(['patrol12', 'policeDispatch'])('admits %s', async (key) => {
     const id = await openIncidentChat(world);
 
-    expect(await join(world[key], id)).toMatchObject({ id, name: 'Gas main strike' });
+    expect(await join(world[key], id)).toMatchObject({ id, scope: 'incident' });
   });
 
   test.each(['patrol7', 'utilitiesDispatch', 'resident'])('does not exist for %s', async (key) => {
