@@ -1,17 +1,10 @@
-import { SEVERITIES, type Incident, type Severity } from '@muster/domain/incidents/incident';
+import type { Incident, Severity } from '@muster/domain/incidents/incident';
 import type { Option } from '@/components/ui/option';
 import { t } from '@/configs/translations';
 import { joinParts } from '@/utils/joinParts';
 
 export function severityLabel(severity: Severity): string {
   return t('incidents.severityPill', { severity, word: t(`incidents.severities.${severity}`) });
-}
-
-export function severityOptions(): Option<Severity>[] {
-  return SEVERITIES.map((value) => ({
-    value,
-    label: joinParts(String(value), t(`incidents.severities.${value}`)),
-  }));
 }
 
 /** Newest first. */

@@ -9,7 +9,7 @@ import { ConnectionBanner } from '@/components/layouts/ConnectionBanner';
 import { Screen } from '@/components/layouts/Screen';
 import { Steps } from '@/components/layouts/Steps';
 import { Button } from '@/components/ui/Button';
-import { Chips } from '@/components/ui/Chips';
+import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { Field } from '@/components/ui/Field';
 import { BoundTextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/Toasts';
@@ -19,7 +19,7 @@ import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { ShapeEditor } from '@/modules/map/components/ShapeEditor';
 import { palette } from '@/modules/map/drawing/palette';
 import type { Api } from '@/services/api';
-import { severityOptions } from '../labels';
+import { severityLabel } from '../labels';
 
 const detailsSchema = newIncidentSchema.pick({ title: true, severity: true });
 type Details = Pick<NewIncident, 'title' | 'severity'>;
@@ -95,12 +95,8 @@ export function IncidentForm({ title, saveLabel, details, place, ...props }: Pro
             hint={t('incidents.form.titleHint')}
           />
           <Field label={t('incidents.form.severity')}>
-            <Chips
-              options={severityOptions()}
-              chosen={[severity.value]}
-              onPress={severity.onChange}
-            />
-          </Field>
+            {SEVERITIES.map((level) => <ChoiceCard key={level} title={severityLabel(level)} checked={level === severity.value} onPress={() => severity.onChange(level)} />)}
+</Field>
           {props.children}
         </>
       )}

@@ -1,4 +1,4 @@
-import { incidentRecords, incidentStateSchema } from '@muster/domain/incidents/incident';
+import { incidentRecords, incidentStateSchema, SEVERITIES } from '@muster/domain/incidents/incident';
 import type { ReactElement } from 'react';
 import { SortAndFilter, type FilterGroup } from '@/components/layouts/SortAndFilter';
 import { t } from '@/configs/translations';
@@ -10,7 +10,6 @@ import {
   type IncidentFilterKey,
   type Listing,
 } from '../hooks/useIncidentList';
-import { severityOptions } from '../labels';
 
 function useFilterGroups(): FilterGroup<IncidentFilterKey>[] {
   const nameOf = useDepartmentName();
@@ -23,7 +22,7 @@ function useFilterGroups(): FilterGroup<IncidentFilterKey>[] {
   const groups: Omit<FilterGroup<IncidentFilterKey>, 'label'>[] = [
     {
       key: 'severity',
-      options: severityOptions().map((each) => ({ ...each, value: String(each.value) })),
+      options: SEVERITIES.map((each) => ({ value: String(each), label: t(`incidents.severities.${each}`) })),
     },
     {
       key: 'state',

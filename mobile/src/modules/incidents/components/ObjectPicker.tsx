@@ -9,12 +9,13 @@ import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useServices } from '@/hooks/useServices';
 import { ObjectRow } from '@/modules/objects/components/ObjectRow';
+import { myLocationStore } from '@/store/myLocation';
 import { spacing } from '@/styles/theme';
 import { matchesSearch } from '@/utils/matchesSearch';
 
 const MOST_SHOWN = 20;
 
-function nearestFirst(objects: MapObject[], place: LatLng | undefined): MapObject[] {
+function nearestFirst(objects: MapObject[], place: LatLng | null): MapObject[] {
   if (!place) return objects;
   return objects
     .map((object) => ({ object, metres: nearestTo(place, object.geometry).distanceM }))
@@ -23,15 +24,18 @@ function nearestFirst(objects: MapObject[], place: LatLng | undefined): MapObjec
 }
 
 interface Props {
-  near: LatLng | undefined;
+  title?: string;
+  /** Objects nearest to it come first. By default it is where the phone is. */
+  near?: LatLng;
   exceptIds?: string[];
   onPick: (id: string) => void;
   onClose: () => void;
 }
 
-export function ObjectPicker({ near, exceptIds, onPick, onClose }: Props): ReactElement {
-  const { records } = useServices();
-  const [objects] = useState(() => nearestFirst(records.all(objectRecords), near));
+export function ObjectPicker(props: Props): ReactElement {
+  const { near, exceptIds, onPick, onClose } = props;
+  const { records, stores } = useServices();
+  const [objects] = useState(() => nearestFirst(records.all(objectRecords), near ?? stores.get(myLocationStore).getState().fix));
   const [search, setSearch] = useState('');
   const sought = useDeferredValue(search);
   const found = useMemo(
@@ -43,7 +47,7 @@ export function ObjectPicker({ near, exceptIds, onPick, onClose }: Props): React
   );
 
   return (
-    <Drawer title={t('incidents.links.add')} onClose={onClose}>
+    <Drawer title={props.title ?? t('incidents.links.add')} onClose={onClose}>
       <SearchField label={t('incidents.links.search')} value={search} onChange={setSearch} />
       <View style={styles.rows}>
         {found.map((object) => (

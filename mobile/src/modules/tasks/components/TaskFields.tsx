@@ -8,9 +8,7 @@ import { LinkIcon } from '@/components/ui/icons';
 import { PickerBox } from '@/components/ui/PickerBox';
 import { BoundTextField } from '@/components/ui/TextField';
 import { t } from '@/configs/translations';
-import { useServices } from '@/hooks/useServices';
 import { ObjectPicker } from '@/modules/incidents/components/ObjectPicker';
-import { myLocationStore } from '@/store/myLocation';
 import { formatDuration } from '@/utils/formatTime';
 import type { TaskFieldProps } from '../hooks/useTaskForm';
 import { useTaskLinks } from '../hooks/useTaskLinks';
@@ -54,7 +52,6 @@ export function DueField({ control }: TaskFieldProps): ReactElement {
 }
 
 export function ObjectField({ control }: TaskFieldProps): ReactElement {
-  const { stores } = useServices();
   const { onChange } = useController({ control, name: 'objectId' }).field;
   const { incident, object } = useTaskLinks(useWatch({ control }));
   const [isOpen, setOpen] = useState(false);
@@ -70,7 +67,7 @@ export function ObjectField({ control }: TaskFieldProps): ReactElement {
       />
       {isOpen && (
         <ObjectPicker
-          near={incident ?? stores.get(myLocationStore).getState().fix ?? undefined}
+          near={incident}
           onPick={onChange}
           onClose={() => setOpen(false)}
         />
