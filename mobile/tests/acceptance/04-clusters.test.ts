@@ -7,7 +7,9 @@ const world = setUpWorld();
 
 async function addHydrantGrid(rows, columns) {
   for (let row = 0; row < rows; row += 1) {
-    const places = Array.from({ length: columns }, (_, column) => metresAway(column * 40, row * 40));
+    const places = Array.from({ length: columns }, (_, column) =>
+      metresAway(column * 40, row * 40),
+    );
     await Promise.all(places.map((place) => addHydrant(world, { geometry: pointAt(place) })));
   }
 }

@@ -22,6 +22,10 @@ test('assigning a task makes a new incident active, and pushes to the assignee',
 
   expect(await screen.findByText('Active')).toBeVisible();
   expect((await world.recordings()).pushes).toContainEqual(
-    expect.objectContaining({ userId: world.patrol12.id, title: 'New task', body: 'Close Mill Street' }),
+    expect.objectContaining({
+      userId: world.patrol12.id,
+      title: 'New task',
+      body: 'Close Mill Street',
+    }),
   );
 });

@@ -15,7 +15,9 @@ test('the screen is held and released under the caller’s own tag', async () =>
 });
 
 test('a release while Android has no window is not an error', async () => {
-  jest.mocked(deactivateKeepAwake).mockRejectedValueOnce(new Error('The current activity is no longer available'));
+  jest
+    .mocked(deactivateKeepAwake)
+    .mockRejectedValueOnce(new Error('The current activity is no longer available'));
 
   await expect(nativeKeepAwake.release('incident')).resolves.toBeUndefined();
 });

@@ -8,7 +8,8 @@ import { addGasLeak, addHydrant, metresAway, setUpWorld } from '../support/world
 
 const world = setUpWorld();
 
-const listedTitles = () => screen.queryAllByText(/^(Pothole|Gas leak|Crash)$/).map(({ props }) => props.children);
+const listedTitles = () =>
+  screen.queryAllByText(/^(Pothole|Gas leak|Crash)$/).map(({ props }) => props.children);
 
 function expectOnServer(path, fields) {
   return waitFor(async () => expect(await world.fireDispatch.get(path)).toMatchObject(fields));
@@ -55,7 +56,9 @@ describe('a new incident', () => {
 
     await tap('Create incident');
 
-    await expectOnServer('/incidents', { items: [{ title: hazard.title, objectIds: [hazard.id] }] });
+    await expectOnServer('/incidents', {
+      items: [{ title: hazard.title, objectIds: [hazard.id] }],
+    });
   });
 
   test('takes no title from an object that one department cannot see', async () => {
@@ -147,7 +150,9 @@ test('another jurisdiction is brought in under an agreement', async () => {
   await tap('Departments');
   await tap('Sheriff (Prairie County)');
 
-  await expectOnServer(path, { departmentIds: expect.arrayContaining([world.deputy3.departmentId]) });
+  await expectOnServer(path, {
+    departmentIds: expect.arrayContaining([world.deputy3.departmentId]),
+  });
 });
 
 test('command is given to another participant', async () => {
@@ -163,7 +168,11 @@ test('command is given to another participant', async () => {
 test('the assignee picker shows department, distance and open tasks', async () => {
   const { id } = await activeIncident(world);
   await world.patrol12.patch('/me', { shareLocation: true });
-  await world.patrol12.post('/positions', { ...metresAway(400), accuracyM: 5, recordedAt: new Date().toISOString() });
+  await world.patrol12.post('/positions', {
+    ...metresAway(400),
+    accuracyM: 5,
+    recordedAt: new Date().toISOString(),
+  });
   await openApp(world, world.fireDispatch, `/tasks/new?incidentId=${id}`);
 
   await tap('Assignee');

@@ -66,7 +66,9 @@ test('a responder adds a task for themselves offline', async () => {
   await tap('Save task');
   await reconnect(phone);
 
-  expect((await world.fireDispatch.get('/tasks')).items).toMatchObject([{ title: 'Refuel', assigneeId: world.engine4.id }]);
+  expect((await world.fireDispatch.get('/tasks')).items).toMatchObject([
+    { title: 'Refuel', assigneeId: world.engine4.id },
+  ]);
 });
 
 test('the timeline is readable after a restart without a network', async () => {
@@ -125,7 +127,9 @@ test('a roll call is answered in one tap from another screen', async () => {
 
   await tap('I’m OK');
 
-  await waitFor(() => expect(commander.all(rollCallRecords)).toMatchObject([{ answers: [{ status: 'ok' }] }]));
+  await waitFor(() =>
+    expect(commander.all(rollCallRecords)).toMatchObject([{ answers: [{ status: 'ok' }] }]),
+  );
   expect(screen.queryByRole('button', { name: 'I’m OK' })).toBeNull();
 });
 

@@ -110,6 +110,15 @@ test('a late OK to an earlier roll call does not answer the new one', async () =
   ]);
 });
 
+test('someone taken off the incident is no longer waited for', async () => {
+  const incident = await activeIncident(world);
+  await callRoll(incident);
+
+  await world.fireDispatch.delete(`${incident.path}/participants/${world.patrol12.id}`);
+
+  expect(await copyOf(world.fireDispatch, rollCallRecords)).toMatchObject([{ asked: [] }]);
+});
+
 test('someone who was not asked cannot answer', async () => {
   const rollCall = await callRoll(await activeIncident(world));
 

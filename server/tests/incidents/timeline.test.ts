@@ -1,6 +1,6 @@
 import { timelineRecords } from '@muster/domain/incidents/timeline';
 import { limits } from '@muster/domain/limits';
-import { HOUR_MS } from '@muster/domain/time';
+import { HOUR_MS, SECOND_MS } from '@muster/domain/time';
 import { randomUUID } from 'node:crypto';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
@@ -54,6 +54,15 @@ test('a time in the future counts as now', async () => {
   });
 
   expect(note.doneAt).toBe(note.arrivedAt);
+});
+
+test('a phone whose clock is a little slow does not start a task before it was assigned', async () => {
+  const { id, task } = await activeIncident(world);
+  const doneAt = new Date(Date.now() - 2 * SECOND_MS).toISOString();
+
+  await world.patrol12.patch(`/tasks/${task.id}`, { state: 'in_progress', doneAt });
+
+  expect((await timelineOf(world.engine4, id)).at(-1).kind).toBe('task_started');
 });
 
 test('a note that is sent again is kept once', async () => {

@@ -4,6 +4,7 @@ import type { WholeIncident } from '@muster/domain/incidents/incident';
 import { timelineRecords, type TimelineKind } from '@muster/domain/incidents/timeline';
 import { limits } from '@muster/domain/limits';
 import { audience } from '@muster/domain/sync/audience';
+import { SECOND_MS } from '@muster/domain/time';
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../database/transaction';
 import { publish, unpublish } from '../feed/publish';
@@ -23,11 +24,14 @@ export interface TimelineEvent {
   doneAt?: string;
 }
 
+// Phones' clocks differ a little, which must not shuffle what arrives without delay.
+const CLOCK_TOLERANCE_MS = 10 * SECOND_MS;
+
 /** A phone's clock may be wrong, so its time is held between `earliest` and now. */
 export function plausibleTime(tx: Transaction, earliest: string, claimed?: string): string {
   const now = tx.now.getTime();
   const time = claimed ? Math.max(Date.parse(claimed), Date.parse(earliest)) : now;
-  return new Date(Math.min(time, now)).toISOString();
+  return new Date(now - time > CLOCK_TOLERANCE_MS ? time : now).toISOString();
 }
 
 /** Runs after each new entry, so at most one has dropped out of the latest. */

@@ -95,8 +95,15 @@ export function IncidentForm({ title, saveLabel, details, place, ...props }: Pro
             hint={t('incidents.form.titleHint')}
           />
           <Field label={t('incidents.form.severity')}>
-            {SEVERITIES.map((level) => <ChoiceCard key={level} title={severityLabel(level)} checked={level === severity.value} onPress={() => severity.onChange(level)} />)}
-</Field>
+            {SEVERITIES.map((level) => (
+              <ChoiceCard
+                key={level}
+                title={severityLabel(level)}
+                checked={level === severity.value}
+                onPress={() => severity.onChange(level)}
+              />
+            ))}
+          </Field>
           {props.children}
         </>
       )}

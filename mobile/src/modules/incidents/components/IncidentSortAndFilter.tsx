@@ -1,4 +1,8 @@
-import { incidentRecords, incidentStateSchema, SEVERITIES } from '@muster/domain/incidents/incident';
+import {
+  incidentRecords,
+  incidentStateSchema,
+  SEVERITIES,
+} from '@muster/domain/incidents/incident';
 import type { ReactElement } from 'react';
 import { SortAndFilter, type FilterGroup } from '@/components/layouts/SortAndFilter';
 import { t } from '@/configs/translations';
@@ -22,7 +26,10 @@ function useFilterGroups(): FilterGroup<IncidentFilterKey>[] {
   const groups: Omit<FilterGroup<IncidentFilterKey>, 'label'>[] = [
     {
       key: 'severity',
-      options: SEVERITIES.map((each) => ({ value: String(each), label: t(`incidents.severities.${each}`) })),
+      options: SEVERITIES.map((each) => ({
+        value: String(each),
+        label: t(`incidents.severities.${each}`),
+      })),
     },
     {
       key: 'state',

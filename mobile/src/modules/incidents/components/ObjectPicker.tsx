@@ -1,56 +1,52 @@
-import { nearestTo } from '@muster/domain/geometry/distance';
 import type { LatLng } from '@muster/domain/geometry/schema';
+import { findNearby } from '@muster/domain/map/nearby';
+import { searchObjects } from '@muster/domain/map/search';
 import { objectRecords, type MapObject } from '@muster/domain/objects/mapObject';
+import { objectTypeRecords } from '@muster/domain/objectTypes/objectType';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Drawer } from '@/components/layouts/Drawer';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
-import { useServices } from '@/hooks/useServices';
+import { useRecords } from '@/hooks/useRecords';
+import { useOrigin } from '@/modules/map/hooks/useOrigin';
 import { ObjectRow } from '@/modules/objects/components/ObjectRow';
-import { myLocationStore } from '@/store/myLocation';
 import { spacing } from '@/styles/theme';
-import { matchesSearch } from '@/utils/matchesSearch';
 
 const MOST_SHOWN = 20;
+const NEARBY_M = 2000;
 
-function nearestFirst(objects: MapObject[], place: LatLng | null): MapObject[] {
-  if (!place) return objects;
-  return objects
-    .map((object) => ({ object, metres: nearestTo(place, object.geometry).distanceM }))
-    .sort((a, b) => a.metres - b.metres)
-    .map(({ object }) => object);
+/** What matches the text or, before any is typed, what lies nearby. */
+function useFoundObjects(text: string, from: LatLng): MapObject[] {
+  const objects = useRecords(objectRecords);
+  const types = useRecords(objectTypeRecords);
+  return useMemo(() => {
+    if (text) return searchObjects(objects, { text, types, from });
+    return findNearby(objects, from, () => NEARBY_M).map(({ object }) => object);
+  }, [objects, types, text, from]);
 }
 
 interface Props {
   title?: string;
-  /** Objects nearest to it come first. By default it is where the phone is. */
+  /** By default, where the user is. */
   near?: LatLng;
   exceptIds?: string[];
   onPick: (id: string) => void;
   onClose: () => void;
 }
 
-export function ObjectPicker(props: Props): ReactElement {
-  const { near, exceptIds, onPick, onClose } = props;
-  const { records, stores } = useServices();
-  const [objects] = useState(() => nearestFirst(records.all(objectRecords), near ?? stores.get(myLocationStore).getState().fix));
+export function ObjectPicker({ title, near, exceptIds, onPick, onClose }: Props): ReactElement {
+  const { origin } = useOrigin();
   const [search, setSearch] = useState('');
-  const sought = useDeferredValue(search);
-  const found = useMemo(
-    () =>
-      objects
-        .filter(({ id, title }) => !exceptIds?.includes(id) && matchesSearch(sought, title))
-        .slice(0, MOST_SHOWN),
-    [objects, exceptIds, sought],
-  );
+  const text = useDeferredValue(search.trim());
+  const found = useFoundObjects(text, near ?? origin).filter(({ id }) => !exceptIds?.includes(id));
 
   return (
-    <Drawer title={props.title ?? t('incidents.links.add')} onClose={onClose}>
+    <Drawer title={title ?? t('incidents.links.add')} onClose={onClose}>
       <SearchField label={t('incidents.links.search')} value={search} onChange={setSearch} />
       <View style={styles.rows}>
-        {found.map((object) => (
+        {found.slice(0, MOST_SHOWN).map((object) => (
           <ObjectRow
             key={object.id}
             object={object}
@@ -61,7 +57,11 @@ export function ObjectPicker(props: Props): ReactElement {
           />
         ))}
       </View>
-      {found.length === 0 && <Text color="muted">{t('incidents.links.noMatch')}</Text>}
+      {found.length === 0 && (
+        <Text color="muted">
+          {t(text ? 'incidents.links.noMatch' : 'incidents.links.noneNearby')}
+        </Text>
+      )}
     </Drawer>
   );
 }

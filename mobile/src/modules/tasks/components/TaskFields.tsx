@@ -65,13 +65,7 @@ export function ObjectField({ control }: TaskFieldProps): ReactElement {
         onOpen={() => setOpen(true)}
         onClear={() => onChange(null)}
       />
-      {isOpen && (
-        <ObjectPicker
-          near={incident}
-          onPick={onChange}
-          onClose={() => setOpen(false)}
-        />
-      )}
+      {isOpen && <ObjectPicker near={incident} onPick={onChange} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { t } from '@/configs/translations';
 import { TaskRow } from '@/modules/tasks/components/TaskRow';
+import { HazardReach } from '@/modules/warnings/components/HazardReach';
 import { useIncidentActions } from '../../hooks/useIncidentActions';
 import { useIncidentTasks, useLinkedObjects, useMayRun } from '../../hooks/useIncidentParts';
 import type { TabProps } from '../../tabs';
@@ -19,6 +20,7 @@ const TASKS_SHOWN = 4;
 export function OverviewTab({ incident, header, onOpenTab }: TabProps): ReactElement {
   const tasks = useIncidentTasks(incident.id);
   const objects = useLinkedObjects(incident);
+  const hazards = objects.filter(({ isHazard }) => isHazard);
   const mayRun = useMayRun(incident);
   const actions = useIncidentActions(incident.id);
   const [isLinking, setLinking] = useState(false);
@@ -30,6 +32,9 @@ export function OverviewTab({ incident, header, onOpenTab }: TabProps): ReactEle
       <Group inset>
         <EndBanner incident={incident} />
         <RollCallBanner incident={incident} onShow={() => onOpenTab('people')} />
+        {hazards.map(({ id }) => (
+          <HazardReach key={id} objectId={id} />
+        ))}
       </Group>
       {tasks.slice(0, TASKS_SHOWN).map((task) => (
         <TaskRow key={task.id} task={task} />
