@@ -1,14 +1,16 @@
 import type { MapObject } from '@muster/domain/objects/mapObject';
 import { isWhole } from '@muster/domain/objects/visibility';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Group } from '@/components/layouts/Group';
 import { FactRow } from '@/components/ui/FactRow';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { ObjectDocuments } from '@/modules/attachments/components/ObjectDocuments';
 import { ObjectPhotos } from '@/modules/attachments/components/ObjectPhotos';
+import { ObjectWork } from '@/modules/incidents/components/ObjectWork';
 import type { Local } from '@/store/records';
+import { spacing } from '@/styles/theme';
 import { formatMoment } from '@/utils/formatTime';
 import { EditNotices } from './EditNotices';
 import { FieldFacts } from './FieldFacts';
@@ -40,6 +42,13 @@ export function ObjectBody({ object, menu, moreFacts }: Props): ReactElement {
         <FactRow label={t('objects.fact.updated')} value={formatMoment(object.updatedAt)} />
       </View>
       {isWhole(object) && <FieldNotes object={object} />}
+      <View style={styles.edgeToEdge}>
+        <ObjectWork object={object} />
+      </View>
     </Group>
   );
 }
+
+const styles = StyleSheet.create({
+  edgeToEdge: { marginHorizontal: -spacing.lg, marginTop: -spacing.md },
+});

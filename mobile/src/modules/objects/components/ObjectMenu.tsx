@@ -1,5 +1,4 @@
 import { canDispatch } from '@muster/domain/accounts/roles';
-import { anchorsOf } from '@muster/domain/map/anchors';
 import type { MapObject } from '@muster/domain/objects/mapObject';
 import { mayAttach } from '@muster/domain/objects/permissions';
 import { isWhole } from '@muster/domain/objects/visibility';
@@ -31,7 +30,7 @@ interface Props {
 }
 
 export function ObjectMenu({ object, firstItem, onDeleted }: Props): ReactElement {
-  const { id, title, geometry } = object;
+  const { id, title } = object;
   const me = useMe();
   const mayEdit = useMayEdit(object);
   const attach = useAttach(object);
@@ -60,10 +59,7 @@ export function ObjectMenu({ object, firstItem, onDeleted }: Props): ReactElemen
       icon: SirenIcon,
       label: t('objects.newIncident'),
       onPress: () =>
-        router.push({
-          pathname: '/incidents/new',
-          params: { objectId: id, ...anchorsOf(geometry)[0] },
-        }),
+        router.push(`/incidents/new?objectId=${id}`),
     },
     isWhole(object) && {
       icon: ClockCounterClockwiseIcon,

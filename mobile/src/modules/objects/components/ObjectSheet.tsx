@@ -22,7 +22,7 @@ export function ObjectSheet({ id }: { id: string }): ReactElement {
     onPress: () => router.push(`/objects/${id}`),
   };
   return (
-    <View key={id} style={styles.sheet}>
+    <View style={styles.sheet}>
       <ObjectBody
         object={object}
         menu={<ObjectMenu object={object} firstItem={openDetail} onDeleted={() => select(null)} />}
