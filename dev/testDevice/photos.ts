@@ -6,7 +6,7 @@ import type { TestFiles } from './files';
 
 export interface TestPhotos extends PhotosAdapter {
   cameraPermission: Permission;
-  /** The next pick never returns, and its photo waits for `recover`, as after a kill on Android. */
+  /** The next photo never reaches the app, but waits for `recover`, as after a kill on Android. */
   outliveTheApp: () => void;
 }
 
@@ -25,7 +25,7 @@ export function createTestPhotos(files: TestFiles): TestPhotos {
       if (!outlivesTheApp) return photo;
       outlivesTheApp = false;
       pending.push(photo);
-      return new Promise(() => {});
+      return null;
     },
   };
   return photos;

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { TrashIcon, XIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
+import { OpenWarnings } from '@/modules/warnings/components/Warnings';
 import { spacing, themed } from '@/styles/theme';
 import { ServerPhoto, type PhotoProps } from './ServerPhoto';
 import { Zoomable } from './Zoomable';
@@ -44,6 +45,8 @@ export function PhotoViewer({ onClose, onRemove, ...photo }: Props): ReactElemen
           )}
         </View>
       </GestureHandlerRootView>
+      {/* A modal covers all else, and a hazard's warning must never be covered. */}
+      <OpenWarnings />
     </Modal>
   );
 }

@@ -9,6 +9,8 @@ import { t } from '@/configs/translations';
 import { ObjectDocuments } from '@/modules/attachments/components/ObjectDocuments';
 import { ObjectPhotos } from '@/modules/attachments/components/ObjectPhotos';
 import { ObjectWork } from '@/modules/incidents/components/ObjectWork';
+import { ClearHazardButton } from '@/modules/warnings/components/ClearHazardButton';
+import { HazardReach } from '@/modules/warnings/components/HazardReach';
 import type { Local } from '@/store/records';
 import { spacing } from '@/styles/theme';
 import { formatMoment } from '@/utils/formatTime';
@@ -34,6 +36,8 @@ export function ObjectBody({ object, menu, moreFacts }: Props): ReactElement {
       <EditNotices object={object} />
       <ObjectActions object={object} />
       {object.notes !== '' && <Text selectable>{object.notes}</Text>}
+      <HazardReach objectId={object.id} />
+      <ClearHazardButton object={object} />
       <ObjectPhotos object={object} />
       <ObjectDocuments object={object} />
       <View>
