@@ -58,8 +58,7 @@ export function ObjectMenu({ object, firstItem, onDeleted }: Props): ReactElemen
     canDispatch(me) && {
       icon: SirenIcon,
       label: t('objects.newIncident'),
-      onPress: () =>
-        router.push(`/incidents/new?objectId=${id}`),
+      onPress: () => router.push(`/incidents/new?objectId=${id}`),
     },
     isWhole(object) && {
       icon: ClockCounterClockwiseIcon,
