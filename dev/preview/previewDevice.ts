@@ -1,5 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import type { Device } from '@/device/device';
+import { previewCamera } from './camera';
+import { previewCompass } from './compass';
 import { PreviewDatePicker } from './DatePicker';
 import { previewFiles } from './files';
 import { previewKeepAwake } from './keepAwake';
@@ -11,6 +13,8 @@ import { previewPhotos } from './photos';
 import { previewSpeech } from './speech';
 import { previewTracking } from './tracking';
 import { previewSecrets, previewStorage } from './storage';
+import { previewVideo } from './video';
+import { previewWebrtc } from './webrtc';
 
 declare global {
   interface Window {
@@ -26,6 +30,8 @@ export const previewDevice: Device = {
   reportError: console.error,
   DatePicker: PreviewDatePicker,
   storage: previewStorage,
+  camera: previewCamera,
+  compass: previewCompass,
   files: previewFiles,
   keepAwake: previewKeepAwake,
   location: previewLocation,
@@ -36,4 +42,6 @@ export const previewDevice: Device = {
   secrets: previewSecrets,
   speech: previewSpeech,
   tracking: previewTracking,
+  video: previewVideo,
+  webrtc: previewWebrtc,
 };

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Device } from '@/device/device';
+import { createTestCamera, type TestCamera } from './camera';
+import { createTestCompass, type TestCompass } from './compass';
 import { TestDatePicker } from './DatePicker';
 import { createTestFiles, type TestFiles } from './files';
 import { createTestKeepAwake, type TestKeepAwake } from './keepAwake';
@@ -12,10 +14,14 @@ import { createTestSecrets, type TestSecrets } from './secrets';
 import { createTestSpeech, type TestSpeech } from './speech';
 import { createTestStorage, type TestStorage } from './storage';
 import { createTestTracking, type TestTracking } from './tracking';
+import { createTestVideo, type TestVideo } from './video';
+import { createTestWebrtc, type TestWebrtc } from './webrtc';
 
 /** A phone for tests. Each stand-in has controls beside its adapter's interface. */
 export interface TestDevice extends Device {
   reportedErrors: unknown[];
+  camera: TestCamera;
+  compass: TestCompass;
   files: TestFiles;
   keepAwake: TestKeepAwake;
   location: TestLocation;
@@ -27,6 +33,8 @@ export interface TestDevice extends Device {
   speech: TestSpeech;
   storage: TestStorage;
   tracking: TestTracking;
+  video: TestVideo;
+  webrtc: TestWebrtc;
 }
 
 export function createTestDevice(apiUrl: string): TestDevice {
@@ -40,6 +48,8 @@ export function createTestDevice(apiUrl: string): TestDevice {
     reportedErrors,
     reportError: (error) => void reportedErrors.push(error),
     DatePicker: TestDatePicker,
+    camera: createTestCamera(),
+    compass: createTestCompass(),
     files,
     keepAwake: createTestKeepAwake(),
     location,
@@ -51,5 +61,7 @@ export function createTestDevice(apiUrl: string): TestDevice {
     speech: createTestSpeech(),
     storage: createTestStorage(),
     tracking: createTestTracking(location),
+    video: createTestVideo(),
+    webrtc: createTestWebrtc(),
   };
 }

@@ -2,6 +2,7 @@ import type { Context } from '@muster/server/context';
 import type { Transaction } from '@muster/server/database/transaction';
 import { findUserByEmail } from '@muster/server/modules/accounts/queries';
 import { demoAccounts } from './accounts';
+import { seedApplets } from './applets';
 import { seedLandmarks } from './landmarks';
 import { seedAdministration } from './administration';
 import { seedBoards } from './boards';
@@ -10,7 +11,9 @@ import { seedFeeds } from './feeds';
 import { seedFieldWork } from './fieldWork';
 import { seedIncidents } from './incidents';
 import { seedPositions } from './positions';
+import { seedPublicAlerts } from './publicAlerts';
 import { seedReports } from './reports';
+import { seedVideo } from './video';
 import { seedWarnings } from './warnings';
 import { seedStreetFurniture } from './streetFurniture';
 import { seedEmptyTown, type Town } from './town';
@@ -27,6 +30,9 @@ export async function fillDemoTown(tx: Transaction, town: Town, context: Context
   await seedChat(tx, scene);
   await seedBoards(tx, scene);
   await seedReports(tx, scene);
+  await seedVideo(tx, scene);
+  await seedApplets(tx, scene);
+  await seedPublicAlerts(tx, scene);
 }
 
 /** Fills a new database through the server's own services, and leaves a seeded one alone. */

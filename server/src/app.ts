@@ -1,14 +1,18 @@
 import type { App, Context, Dependencies } from './context';
 import { createHttpServer } from './http/httpServer';
 import { createContext } from './lifecycle';
+import { registerAccountDeletion } from './modules/accountDeletion/routes';
 import { registerAccounts } from './modules/accounts/routes';
 import { registerAgreements } from './modules/agreements/routes';
 import { registerAlerts } from './modules/alerts/routes';
+import { registerApplets } from './modules/applets/routes';
 import { registerAttachments } from './modules/attachments/routes';
 import { registerAudit } from './modules/audit/routes';
 import { requireSessions } from './modules/auth/hooks';
 import { registerAuth } from './modules/auth/routes';
 import { registerBoards } from './modules/boards/routes';
+import { registerBroadcasts } from './modules/broadcasts/routes';
+import { registerCalls } from './modules/calls/routes';
 import { registerChat } from './modules/chat/routes';
 import { registerConnectors } from './modules/connectors/routes';
 import { registerEmergencies } from './modules/emergencies/routes';
@@ -25,7 +29,9 @@ import { registerObjects } from './modules/objects/routes';
 import { registerObjectTypes } from './modules/objectTypes/routes';
 import { registerOrganizations } from './modules/organizations/routes';
 import { registerPositions } from './modules/positions/routes';
+import { registerPublicAlerts } from './modules/publicAlerts/routes';
 import { registerPush } from './modules/push/routes';
+import { registerReports } from './modules/reports/routes';
 import { registerRollCalls } from './modules/rollCalls/routes';
 import { registerRouting } from './modules/routing/routes';
 import { registerSensors } from './modules/sensors/routes';
@@ -68,6 +74,12 @@ export async function buildApp(
   registerConnectors(app, context);
   registerSensors(app, context);
   registerRouting(app, context);
+  registerReports(app, context);
+  registerPublicAlerts(app, context);
+  registerAccountDeletion(app, context);
+  registerApplets(app, context);
+  registerCalls(app, context);
+  registerBroadcasts(app, context);
 
   return { app, context };
 }

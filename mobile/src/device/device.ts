@@ -1,3 +1,5 @@
+import type { CameraAdapter } from './camera/types';
+import type { CompassAdapter } from './compass/types';
 import type { DatePicker } from './datePicker/types';
 import type { FilesAdapter } from './files/types';
 import type { KeepAwakeAdapter } from './keepAwake/types';
@@ -10,6 +12,8 @@ import type { SecretsAdapter } from './secrets/types';
 import type { SpeechAdapter } from './speech/types';
 import type { StorageAdapter } from './storage/types';
 import type { TrackingAdapter } from './tracking/types';
+import type { VideoAdapter } from './video/types';
+import type { WebrtcAdapter } from './webrtc/types';
 
 /** All that the app needs from the phone. Each entry point hands in its own. */
 export interface Device {
@@ -19,6 +23,8 @@ export interface Device {
   randomId: () => string;
   reportError: (error: unknown) => void;
   DatePicker: DatePicker;
+  camera: CameraAdapter;
+  compass: CompassAdapter;
   files: FilesAdapter;
   keepAwake: KeepAwakeAdapter;
   location: LocationAdapter;
@@ -30,4 +36,6 @@ export interface Device {
   speech: SpeechAdapter;
   storage: StorageAdapter;
   tracking: TrackingAdapter;
+  video: VideoAdapter;
+  webrtc: WebrtcAdapter;
 }

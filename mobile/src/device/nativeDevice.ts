@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { modelName } from 'expo-device';
+import { nativeCamera } from './camera/native';
+import { nativeCompass } from './compass/native';
 import { reportError } from './crashReports';
 import { NativeDatePicker } from './datePicker/native';
 import type { Device } from './device';
@@ -14,6 +16,8 @@ import { nativePhotos } from './photos/native';
 import { nativeSecrets } from './secrets/native';
 import { nativeSpeech } from './speech/native';
 import { nativeTracking } from './tracking/native';
+import { nativeVideo } from './video/native';
+import { nativeWebrtc } from './webrtc/native';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('This build has no server: set EXPO_PUBLIC_API_URL and build again.');
@@ -25,6 +29,8 @@ export const nativeDevice: Device = {
   reportError,
   DatePicker: NativeDatePicker,
   storage: AsyncStorage,
+  camera: nativeCamera,
+  compass: nativeCompass,
   files: nativeFiles,
   keepAwake: nativeKeepAwake,
   location: nativeLocation,
@@ -35,4 +41,6 @@ export const nativeDevice: Device = {
   secrets: nativeSecrets,
   speech: nativeSpeech,
   tracking: nativeTracking,
+  video: nativeVideo,
+  webrtc: nativeWebrtc,
 };

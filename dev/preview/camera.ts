@@ -1,0 +1,3 @@
+import type { CameraAdapter } from '@/device/camera/types';
+
+export const previewCamera: CameraAdapter = {};

@@ -1,0 +1,3 @@
+import type { CompassAdapter } from '@/device/compass/types';
+
+export const previewCompass: CompassAdapter = {};

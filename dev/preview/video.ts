@@ -1,0 +1,3 @@
+import type { VideoAdapter } from '@/device/video/types';
+
+export const previewVideo: VideoAdapter = {};

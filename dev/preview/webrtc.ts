@@ -1,0 +1,3 @@
+import type { WebrtcAdapter } from '@/device/webrtc/types';
+
+export const previewWebrtc: WebrtcAdapter = {};

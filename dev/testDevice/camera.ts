@@ -1,0 +1,7 @@
+import type { CameraAdapter } from '@/device/camera/types';
+
+export type TestCamera = CameraAdapter;
+
+export function createTestCamera(): TestCamera {
+  return {};
+}

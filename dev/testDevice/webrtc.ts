@@ -1,0 +1,7 @@
+import type { WebrtcAdapter } from '@/device/webrtc/types';
+
+export type TestWebrtc = WebrtcAdapter;
+
+export function createTestWebrtc(): TestWebrtc {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { CompassAdapter } from './types';
+
+export const nativeCompass: CompassAdapter = {};

@@ -1,0 +1,3 @@
+import type { VideoAdapter } from './types';
+
+export const nativeVideo: VideoAdapter = {};
