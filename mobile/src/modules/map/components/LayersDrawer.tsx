@@ -55,7 +55,7 @@ function LayerList({
           title={name}
           detail={joinParts(
             nameOf(type?.departmentId),
-            count > 0 && t('map.objects', { count, total: formatNumber(count) }),
+            (count > 0 || !!type) && t('map.objects', { count, total: formatNumber(count) }),
           )}
           leading={type && <TypeIcon type={type} />}
         />

@@ -10,6 +10,7 @@ import { useMe } from '@/hooks/useMe';
 import { useServices } from '@/hooks/useServices';
 import { spacing } from '@/styles/theme';
 import { EmergencyButton } from '@/modules/emergency/components/EmergencyButton';
+import { ReadinessChip } from '@/modules/warnings/components/ReadinessChip';
 import type { MapHandle } from '../hooks/useCanvas';
 import { useFloatingStyles } from './floatingStyles';
 import { LocateButton } from './LocateButton';
@@ -37,6 +38,7 @@ export function MapControls({ map, onMeasure }: Props): ReactElement {
   return (
     <>
       <View style={styles.chips}>
+        <ReadinessChip />
         <UnsentChip />
       </View>
       <View style={[floating.column, styles.notices]}>

@@ -1,3 +1,4 @@
+import { isStaff } from '@muster/domain/accounts/roles';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,6 +8,8 @@ import { MagnifyingGlassIcon } from '@/components/ui/icons';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
+import { useMe } from '@/hooks/useMe';
+import { AlertsBell } from '@/modules/alerts/components/AlertsBell';
 import { spacing, themed, useColors } from '@/styles/theme';
 import { useFloatingStyles } from './floatingStyles';
 
@@ -21,6 +24,7 @@ export function MapOverlay({ left, children }: Props): ReactElement {
   const styles = useStyles();
   const floating = useFloatingStyles();
   const colors = useColors();
+  const me = useMe();
   const insets = useSafeAreaInsets();
   const edges = {
     top: insets.top + spacing.sm,
@@ -40,6 +44,7 @@ export function MapOverlay({ left, children }: Props): ReactElement {
             {t('map.search.label')}
           </Text>
         </Tappable>
+        {isStaff(me) && <AlertsBell />}
       </View>
       <View style={floating.column}>
         <ConnectionBanner shape="floating" />
