@@ -5,7 +5,7 @@ import manifest from './package.json' with { type: 'json' };
 const external = Object.keys(manifest.dependencies).filter((name) => name !== '@muster/domain');
 
 await build({
-  entryPoints: ['src/main.ts', 'src/commands/*.ts'],
+  entryPoints: ['src/main.ts', 'src/reader.ts', 'src/commands/*.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -1,0 +1,111 @@
+import type { SourceKind } from '@muster/domain/connectors/kinds';
+import type { VideoSource } from '@muster/domain/connectors/videoSource';
+import type { Geometry } from '@muster/domain/geometry/schema';
+import type { Props } from '@muster/domain/objectTypes/fields';
+import type { ObjectType } from '@muster/domain/objectTypes/objectType';
+import type { RowFault } from '@muster/domain/sources/faults';
+import type { FieldMap } from '@muster/domain/sources/fieldMap';
+import type { Preview } from '@muster/domain/sources/preview';
+import type { OfficialWarning } from './source';
+
+/** The EPSG code of plain latitude and longitude. */
+export const WGS84 = 4326;
+
+/** How to turn a source's records into items. */
+export interface Mapping {
+  kind: SourceKind;
+  fieldMap: FieldMap;
+  type: Pick<ObjectType, 'name' | 'fields'>;
+  isPublic: boolean;
+  isHazard: boolean;
+}
+
+export interface Measurement {
+  metric: string;
+  unit: string;
+  /** Oldest first. */
+  readings: { value: number; at?: string }[];
+}
+
+/** A record, mapped and ready to save. */
+export interface Item {
+  row: number;
+  /** What it is known by from one reading of the source to the next. */
+  key: string;
+  /** A digest of all that the source says about it. */
+  content: string;
+  title: string;
+  notes: string;
+  geometry: Geometry;
+  props: Props;
+  time?: string;
+  expiresAt?: string;
+  heading?: number;
+  video?: Pick<VideoSource, 'streamUrl' | 'imageUrl' | 'live'>;
+  measurement?: Measurement;
+  warning?: OfficialWarning;
+}
+
+/** An official warning that cannot be drawn. */
+export type Notice = Pick<Item, 'key' | 'title'> & OfficialWarning;
+
+export interface Mapped
+  extends Pick<Preview, 'fields' | 'fieldMap' | 'hasShapes' | 'recordPaths' | 'metrics' | 'fault'> {
+  /** The system that the items' shapes are still in. */
+  epsg: number;
+  looksLikeDegrees: boolean;
+  /** The keys of `props` that this source fills, and those of them that the public may see. */
+  propKeys: string[];
+  publicProps: string[] | null;
+  /** Lists of items as JSON, so that the server only ever parses a little at a time. */
+  chunks: string[];
+  itemCount: number;
+  refused: RowFault[];
+  /** The keys of refused records, which the source does still list. */
+  refusedKeys: string[];
+  notices: Notice[];
+}
+
+export const nothingMapped: Mapped = {
+  fields: [],
+  fieldMap: {},
+  hasShapes: false,
+  recordPaths: [],
+  metrics: [],
+  fault: null,
+  epsg: WGS84,
+  looksLikeDegrees: false,
+  propKeys: [],
+  publicProps: null,
+  chunks: [],
+  itemCount: 0,
+  refused: [],
+  refusedKeys: [],
+  notices: [],
+};
+
+const CHUNK_SIZE = 1000;
+
+export function inChunks<Value>(values: Value[]): Value[][] {
+  return Array.from({ length: Math.ceil(values.length / CHUNK_SIZE) }, (_, index) =>
+    values.slice(index * CHUNK_SIZE, (index + 1) * CHUNK_SIZE),
+  );
+}
+
+const CHUNK_CHARACTERS = 1_000_000;
+
+/** Detailed shapes make for shorter chunks. */
+export function packItems(items: Item[]): string[] {
+  const chunks: string[][] = [];
+  let characters = Infinity;
+  for (const item of items) {
+    if (characters > CHUNK_CHARACTERS || chunks.at(-1)?.length === CHUNK_SIZE) {
+      chunks.push([]);
+      characters = 0;
+    }
+    const json = JSON.stringify(item);
+    chunks.at(-1)?.push(json);
+    characters += json.length;
+  }
+  return chunks.map((chunk) => `[${chunk.join()}]`);
+}

@@ -1,0 +1,94 @@
+import { isMovingKind, rolesByKind, type SourceKind } from '@muster/domain/connectors/kinds';
+import { limits } from '@muster/domain/limits';
+import { fieldRoleSchema, type FieldMap, type FieldRole } from '@muster/domain/sources/fieldMap';
+import { SourceError } from '../faults';
+import { WGS84, type Mapping } from '../item';
+import type { Cell, Source } from '../source';
+import { guessLocation, type Examples } from './guessLocation';
+import { EVENT_TITLE_NAMES, idNamesFor, leafName, plainName, USUAL_NAMES } from './names';
+import { findDateOrder } from './times';
+
+const EXAMPLE_COUNT = 20;
+
+export function examplesOf({ records, columns = [] }: Source): Examples {
+  const examples: Examples = new Map(columns.map((name) => [name, []]));
+  for (const { fields } of records) {
+    for (const [name, cell] of fields) {
+      const cells = examples.get(name) ?? [];
+      if (cells.length < EXAMPLE_COUNT) examples.set(name, [...cells, cell]);
+    }
+    if (examples.size > limits.propCount) throw new SourceError('too_many_fields');
+  }
+  return examples;
+}
+
+export function cellsOf({ records }: Source, name: string | null | undefined): Cell[] {
+  return name ? records.flatMap(({ fields }) => fields.get(name) ?? []) : [];
+}
+
+/** A sensor or vehicle may report several times in one answer. */
+export function mayRepeatIds(kind: SourceKind): boolean {
+  return kind === 'iot' || (kind !== 'file' && isMovingKind(kind));
+}
+
+function usualNames(role: FieldRole, { kind, type }: Mapping): string[] {
+  if (role === 'id') return idNamesFor(kind, type.name);
+  const names = USUAL_NAMES[role] ?? [];
+  if (role !== 'title') return names;
+  return [...names, `${plainName(type.name)}name`, ...(kind === 'file' ? [] : EVENT_TITLE_NAMES)];
+}
+
+function guessRole(
+  role: FieldRole,
+  source: Source,
+  names: string[],
+  mapping: Mapping,
+): string | undefined {
+  const usual = usualNames(role, mapping);
+  const candidates = [plainName, leafName].flatMap((spell) =>
+    usual.flatMap((wanted) => names.filter((name) => spell(name) === wanted)),
+  );
+  if (role !== 'id' || mayRepeatIds(mapping.kind)) return candidates[0];
+  return candidates.find((name) => {
+    const ids = cellsOf(source, name).map(String);
+    return ids.length > source.records.length / 2 && new Set(ids).size === ids.length;
+  });
+}
+
+/** The admin's choices, spelled as this source spells them. */
+function respell(chosen: FieldMap, names: string[]): FieldMap {
+  const spelling = (given: string): string =>
+    names.includes(given)
+      ? given
+      : (names.find((name) => plainName(name) === plainName(given)) ?? given);
+  const fieldMap = { ...chosen, publicFields: chosen.publicFields?.map(spelling) };
+  for (const role of fieldRoleSchema.options) {
+    const given = chosen[role];
+    if (given) fieldMap[role] = spelling(given);
+  }
+  return fieldMap;
+}
+
+export function hasOwnShapes({ records }: Source): boolean {
+  return records.some(({ shape, warning }) => shape || warning);
+}
+
+export function locationCandidates({ epsg }: FieldMap, examples: Examples): FieldMap[] {
+  return guessLocation(examples, Boolean(epsg) && epsg !== WGS84);
+}
+
+/** Fills the roles that the admin left open. Those that no field fits stay open. */
+export function completeFieldMap(source: Source, examples: Examples, mapping: Mapping): FieldMap {
+  const names = [...examples.keys()];
+  const fieldMap: FieldMap = { ...source.roles, ...respell(mapping.fieldMap, names) };
+  for (const role of rolesByKind[mapping.kind]) {
+    if (fieldMap[role] === undefined) fieldMap[role] = guessRole(role, source, names, mapping);
+  }
+  const times = [fieldMap.time, fieldMap.expires].flatMap((name) => cellsOf(source, name));
+  fieldMap.dateOrder ??= findDateOrder(times);
+
+  const isChosen = [fieldMap.lat, fieldMap.lng, fieldMap.location].some((name) => name !== undefined);
+  if (isChosen || hasOwnShapes(source)) return fieldMap;
+  const candidates = locationCandidates(fieldMap, examples);
+  return candidates.length === 1 ? { ...fieldMap, ...candidates[0] } : fieldMap;
+}

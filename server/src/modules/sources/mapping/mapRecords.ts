@@ -1,0 +1,79 @@
+import { RowError, SourceError } from '../faults';
+import { WGS84, type Item, type Mapped, type Mapping } from '../item';
+import type { SourceRecord } from '../source';
+import { readContent, type Column } from './content';
+import { readDetails } from './details';
+import { mayRepeatIds } from './guess';
+import type { Identity } from './identity';
+import { readLocation } from './location';
+import { checkInDegrees, extentOf, toGeometry, type Extent } from './shapes';
+
+interface Plan {
+  mapping: Mapping;
+  columns: Column[];
+  epsg: number;
+  identify: (record: SourceRecord) => Identity;
+}
+
+export interface Outcome extends Pick<Mapped, 'refused' | 'refusedKeys' | 'notices'> {
+  items: Map<string, Item>;
+  extents: Record<Extent, number>;
+}
+
+/** The later report stands, and a sensor keeps the readings of both. */
+function mergeReports(first: Item, second: Item): Item {
+  const later = (second.time ?? '') >= (first.time ?? '') ? second : first;
+  first.measurement?.readings.push(...(second.measurement?.readings ?? []));
+  return { ...later, measurement: first.measurement };
+}
+
+function keep({ items }: Outcome, item: Item, record: SourceRecord, mapping: Mapping): void {
+  const earlier = items.get(item.key);
+  if (earlier && !mayRepeatIds(mapping.kind)) {
+    const field = mapping.fieldMap.id ?? '';
+    const id = record.fields.get(field);
+    if (mapping.kind === 'file') throw new SourceError('id_repeats', `${field}: ${id}`);
+    throw new RowError('repeated_id', id);
+  }
+  items.set(item.key, earlier ? mergeReports(earlier, item) : item);
+}
+
+function mapRecord(outcome: Outcome, record: SourceRecord, row: number, plan: Plan): void {
+  const { mapping, columns, epsg, identify } = plan;
+  const { fields, warning } = record;
+  let identity: Identity | undefined;
+  try {
+    identity = identify(record);
+    if (record.fault) throw new RowError(record.fault);
+    const geometry = toGeometry(readLocation(record, mapping.fieldMap));
+    outcome.extents[extentOf(geometry)] += 1;
+    if (epsg === WGS84) checkInDegrees(geometry);
+
+    const said = { ...readContent(fields, columns, mapping), ...readDetails(fields, mapping) };
+    keep(outcome, { row, ...identity, ...said, geometry, warning }, record, mapping);
+  } catch (error) {
+    if (!(error instanceof RowError)) throw error;
+    if (warning && identity && error.code !== 'repeated_id') {
+      const { title } = readContent(fields, [], { ...mapping, isPublic: false });
+      outcome.notices.push({ key: identity.key, title, ...warning });
+      return;
+    }
+    outcome.refused.push({ row, code: error.code, detail: error.detail });
+    if (identity) outcome.refusedKeys.push(identity.key);
+  }
+}
+
+export function mapRecords(records: SourceRecord[], plan: Plan): Outcome {
+  const outcome: Outcome = {
+    items: new Map(),
+    refused: [],
+    refusedKeys: [],
+    notices: [],
+    extents: { degrees: 0, swapped: 0, projected: 0 },
+  };
+  records.forEach((record, index) => mapRecord(outcome, record, record.row ?? index + 1, plan));
+  for (const { measurement } of outcome.items.values()) {
+    measurement?.readings.sort((a, b) => (a.at ?? '').localeCompare(b.at ?? ''));
+  }
+  return outcome;
+}

@@ -1,0 +1,45 @@
+import type { FeedFormat } from '@muster/domain/connectors/kinds';
+import { firstArcgisPage } from './formats/arcgis';
+import { readPage, readPages, type FeedReading } from './formats/feed';
+import { readFile, type NamedFile } from './formats/file';
+import { firstMastodonPage } from './formats/mastodon';
+import { firstSensorThingsPage } from './formats/sensorThings';
+import { firstSocrataPage } from './formats/socrata';
+import type { Mapped, Mapping } from './item';
+import { mapSource } from './mapping/mapSource';
+import type { Page } from './source';
+
+const FIRST_PAGES: Partial<Record<FeedFormat, typeof firstMastodonPage>> = {
+  arcgis: firstArcgisPage,
+  socrata: firstSocrataPage,
+  sensorthings: firstSensorThingsPage,
+  mastodon: firstMastodonPage,
+};
+
+interface PageOutline {
+  count: number;
+  next: string[];
+  cursor?: string;
+}
+
+/** All that the reader's process does. It has no database and makes no requests. */
+export const readerTasks = {
+  async mapFile(file: NamedFile, mapping: Mapping): Promise<Mapped> {
+    return mapSource(await readFile(file, mapping.fieldMap.recordsPath), mapping);
+  },
+
+  firstPage(format: FeedFormat, endpoint: string, cursor: string | null): string {
+    return FIRST_PAGES[format]?.(endpoint, cursor) ?? endpoint;
+  },
+
+  outlinePage(page: Page, reading: FeedReading): PageOutline {
+    const { records, next = [], cursor } = readPage(page, reading);
+    return { count: records.length, next, cursor };
+  },
+
+  mapPages(pages: Page[], reading: FeedReading, mapping: Mapping): Mapped {
+    return mapSource(readPages(pages, reading), mapping);
+  },
+};
+
+export type ReaderTasks = typeof readerTasks;

@@ -1,0 +1,4 @@
+import { worker } from 'workerpool';
+import { readerTasks } from './modules/sources/readerTasks';
+
+worker(readerTasks);
