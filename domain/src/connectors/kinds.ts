@@ -52,3 +52,26 @@ export const rolesByKind: Record<SourceKind, FieldRole[]> = {
   drone: ['title', 'id', 'heading', 'time', 'streamUrl', 'live'],
   camera: ['title', 'id', 'streamUrl', 'imageUrl', 'live'],
 };
+
+interface Defaults {
+  format: FeedFormat;
+  pollSec: number;
+  hazardMinutes: number | null;
+  keepHours: number;
+}
+
+const DEFAULTS: Defaults = { format: 'json', pollSec: 60, hazardMinutes: null, keepHours: 24 };
+
+const DEFAULTS_BY_KIND: Partial<Record<ConnectorKind, Partial<Defaults>>> = {
+  cad_rms: { pollSec: 30 },
+  gis: { format: 'arcgis', pollSec: 3600 },
+  vehicle: { pollSec: 15 },
+  drone: { pollSec: 15 },
+  camera: { pollSec: 300 },
+  gunshot: { pollSec: 15, hazardMinutes: 30 },
+  social: { format: 'mastodon' },
+};
+
+export function defaultsByKind(kind: ConnectorKind): Defaults {
+  return { ...DEFAULTS, ...DEFAULTS_BY_KIND[kind] };
+}

@@ -17,5 +17,5 @@ export const videoSourceSchema = latLngSchema.extend({
 });
 export type VideoSource = z.infer<typeof videoSourceSchema>;
 
-/** For the connector's department and those it is shared with. Never for the public. */
+/** For staff who see the connector's data. Never for residents, even when it is public. */
 export const videoSourceRecords: RecordKind<VideoSource> = { name: 'videoSource' };

@@ -31,7 +31,6 @@ export const faultCodeSchema = z.enum([
   'needs_time_zone',
   'needs_date_order',
   'nothing_usable',
-  'sharing_ended',
   'unreachable',
   'private_address',
   'timed_out',

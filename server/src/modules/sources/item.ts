@@ -109,3 +109,8 @@ export function packItems(items: Item[]): string[] {
   }
   return chunks.map((chunk) => `[${chunk.join()}]`);
 }
+
+/** Where the item's marker stands. */
+export function placeOf({ geometry }: Item): LatLng {
+  return anchorOf(geometry);
+}

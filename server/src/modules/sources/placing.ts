@@ -6,7 +6,7 @@ import type { Queryable } from '../../database/database';
 import { SourceError } from './faults';
 import { WGS84, type Item, type Mapped } from './item';
 
-const MOST_MATCHES = 50;
+export const MOST_MATCHES = 50;
 const systemName = sql`split_part(srtext, '"', 2)`;
 
 export function findCoordinateSystems(db: Queryable, search: string): Promise<CoordinateSystem[]> {

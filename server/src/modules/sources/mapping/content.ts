@@ -1,5 +1,6 @@
 import { limits } from '@muster/domain/limits';
 import type { Field } from '@muster/domain/objectTypes/fields';
+import { sensorPropKeys } from '@muster/domain/sensors/sensor';
 import type { FieldRole } from '@muster/domain/sources/fieldMap';
 import type { Item, Mapping } from '../item';
 import { RowError } from '../faults';
@@ -24,6 +25,7 @@ export function planColumns(names: string[], { kind, fieldMap, type }: Mapping):
   const roles = kind === 'iot' ? [...PLACED_ROLES, ...SENSOR_ROLES] : PLACED_ROLES;
   const columns: Column[] = names
     .filter((name) => roles.every((role) => fieldMap[role] !== name))
+    .filter((name) => kind !== 'iot' || !sensorPropKeys.includes(name))
     .map((name) => ({ name, key: name }));
 
   for (const [key, field] of Object.entries(type.fields.properties)) {

@@ -1,7 +1,7 @@
 import type { FieldRole } from '@muster/domain/sources/fieldMap';
 import { RowError } from '../faults';
 import type { Item, Mapping } from '../item';
-import type { Cell, Fields } from '../source';
+import type { Cell, SourceRecord } from '../source';
 import { shorten } from '../text';
 import { readTime } from './times';
 import { toBoolean, toNumber } from './values';
@@ -19,12 +19,15 @@ function toMediaAddress(cell: Cell | undefined): string | null {
 type Details = Pick<Item, 'time' | 'expiresAt' | 'heading' | 'video' | 'measurement'>;
 
 /** What a record holds for its kind of feed, besides its text and its place. */
-export function readDetails(fields: Fields, { kind, fieldMap, isHazard }: Mapping): Details {
+export function readDetails(
+  { fields, warning }: SourceRecord,
+  { kind, fieldMap, isHazard }: Mapping,
+): Details {
   const cell = (role: FieldRole): Cell | undefined => fields.get(fieldMap[role] ?? '');
   const label = (role: FieldRole): string => shorten(String(cell(role) ?? ''), LABEL_LENGTH);
 
   const details: Details = { time: readTime(cell('time'), fieldMap) };
-  if (isHazard) details.expiresAt = readTime(cell('expires'), fieldMap);
+  if (isHazard || warning) details.expiresAt = readTime(cell('expires'), fieldMap);
 
   const heading = toNumber(cell('heading'));
   if (heading !== undefined && heading >= 0 && heading <= 360) details.heading = heading;

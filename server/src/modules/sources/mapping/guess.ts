@@ -35,7 +35,8 @@ function usualNames(role: FieldRole, { kind, type }: Mapping): string[] {
   if (role === 'id') return idNamesFor(kind, type.name);
   const names = USUAL_NAMES[role] ?? [];
   if (role !== 'title') return names;
-  return [...names, `${plainName(type.name)}name`, ...(kind === 'file' ? [] : EVENT_TITLE_NAMES)];
+  if (kind === 'file') return [...names, `${plainName(type.name)}name`];
+  return [...names, ...(mayRepeatIds(kind) ? idNamesFor(kind, type.name) : EVENT_TITLE_NAMES)];
 }
 
 function guessRole(

@@ -49,7 +49,7 @@ function mapRecord(outcome: Outcome, record: SourceRecord, row: number, plan: Pl
     outcome.extents[extentOf(geometry)] += 1;
     if (epsg === WGS84) checkInDegrees(geometry);
 
-    const said = { ...readContent(fields, columns, mapping), ...readDetails(fields, mapping) };
+    const said = { ...readContent(fields, columns, mapping), ...readDetails(record, mapping) };
     keep(outcome, { row, ...identity, ...said, geometry, warning }, record, mapping);
   } catch (error) {
     if (!(error instanceof RowError)) throw error;

@@ -1,0 +1,40 @@
+import type { Multipart } from '@fastify/multipart';
+import { limits } from '@muster/domain/limits';
+import type { FastifyRequest } from 'fastify';
+import { invalid, Refusal } from '../../refusals';
+import { readableName } from '../attachments/transfer';
+import type { NamedFile } from '../sources/formats/file';
+
+const JSON_FIELDS = ['mapping', 'sharedWith'];
+const FORM_LIMITS = { files: 1, fields: 10, fileSize: limits.importBytes };
+
+function valueOf({ fieldname, value }: Multipart & { type: 'field' }): unknown {
+  if (typeof value !== 'string' || !JSON_FIELDS.includes(fieldname)) return value;
+  try {
+    return JSON.parse(value);
+  } catch {
+    throw invalid({ [fieldname]: 'This is not valid JSON.' });
+  }
+}
+
+function noFile(): Refusal {
+  return invalid({ file: 'Send one file, as a multipart form.' });
+}
+
+export async function readForm(
+  request: FastifyRequest,
+): Promise<{ fields: Record<string, unknown>; file: NamedFile }> {
+  const parts: (Multipart & { type: 'field' })[] = [];
+  let file: NamedFile | undefined;
+  try {
+    for await (const part of request.parts({ limits: FORM_LIMITS })) {
+      if (part.type === 'field') parts.push(part);
+      else file = { name: readableName(part.filename), bytes: await part.toBuffer() };
+    }
+  } catch (error) {
+    if (!(error instanceof request.server.multipartErrors.RequestFileTooLargeError)) throw noFile();
+    throw new Refusal(413, { code: 'too_large', message: 'A file to import has at most 50 MB.' });
+  }
+  if (!file) throw noFile();
+  return { file, fields: Object.fromEntries(parts.map((part) => [part.fieldname, valueOf(part)])) };
+}

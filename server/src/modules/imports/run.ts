@@ -1,0 +1,94 @@
+import type { NewImport } from '@muster/domain/imports/import';
+import type { ObjectType } from '@muster/domain/objectTypes/objectType';
+import type { Fault } from '@muster/domain/sources/faults';
+import { MINUTE_MS, SECOND_MS } from '@muster/domain/time';
+import type { Context } from '../../context';
+import type { Database, Transaction } from '../../database/transaction';
+import { cancelJob, enqueue, type Job } from '../../jobs';
+import { toRefusal } from '../../refusals';
+import { findUser } from '../accounts/queries';
+import { findObjectType } from '../objectTypes/queries';
+import { SourceError } from '../sources/faults';
+import { inChunks, type Mapping } from '../sources/item';
+import { checkMapped, placeChunk } from '../sources/placing';
+import type { Reader } from '../sources/reader';
+import { saveChunk, type ImportRun } from './chunks';
+import { loadFile } from './files';
+import { endImport, findRunningImport, setTotal, type ImportOrder } from './queries';
+
+export const importJob: Job<{ id: string }> = { name: 'import_file' };
+
+const TURN_CHECK_MS = SECOND_MS;
+const RESUME_AFTER_MS = 3 * MINUTE_MS;
+// While PostgreSQL writes one chunk, the server prepares the next.
+const CHUNKS_AT_ONCE = 3;
+
+const jobKeyOf = (id: string): string => `import ${id}`;
+
+export function scheduleImport(tx: Transaction, id: string, delayMs: number = 0): Promise<void> {
+  const runAt = new Date(tx.now.getTime() + delayMs);
+  return enqueue(tx, importJob, { id }, { runAt, key: jobKeyOf(id) });
+}
+
+export function fileMapping(
+  { mapping, visibility }: Pick<NewImport, 'mapping' | 'visibility'>,
+  type: ObjectType,
+): Mapping {
+  return { kind: 'file', fieldMap: mapping, type, isPublic: visibility === 'public', isHazard: false };
+}
+
+async function saveChunks(db: Database, run: ImportRun): Promise<void> {
+  const { chunks, refused, epsg } = run.mapped;
+  const waiting = [...chunks.entries()];
+
+  async function saveWaitingChunks(): Promise<void> {
+    for (let next = waiting.shift(); next; next = waiting.shift()) {
+      const [position, chunk] = next;
+      const placed = await placeChunk(db, chunk, { epsg, repairs: false });
+      await db.transaction((tx) => saveChunk(tx, run, { position, ...placed }));
+    }
+  }
+
+  const savers = Array.from({ length: CHUNKS_AT_ONCE }, saveWaitingChunks);
+  // If one fails, the others finish before the import is said to have ended.
+  await Promise.allSettled(savers);
+  await Promise.all(savers);
+
+  for (const [index, rows] of inChunks(refused).entries()) {
+    const chunk = { position: chunks.length + index, items: [], refused: rows };
+    await db.transaction((tx) => saveChunk(tx, run, chunk));
+  }
+}
+
+async function importFile(db: Database, reader: Reader, order: ImportOrder): Promise<void> {
+  const type = await findObjectType(db, order.typeId);
+  const author = order.createdBy && (await findUser(db, order.createdBy));
+  if (!type || !author) throw new SourceError('server_error');
+
+  const file = await loadFile(db, { id: order.fileId, name: order.fileName });
+  const mapped = await reader('mapFile', file, fileMapping(order, type));
+  await checkMapped(db, mapped);
+  await setTotal(db, order.id, mapped.itemCount + mapped.refused.length);
+  await saveChunks(db, { order, type, author, mapped });
+}
+
+/** Schedules itself again before it starts, so that an import outlives its process. */
+export async function runImport({ db, log }: Context, reader: Reader, id: string): Promise<void> {
+  const order = await findRunningImport(db, id);
+  if (!order) return;
+  await db.transaction((tx) => scheduleImport(tx, id, order.mustWait ? TURN_CHECK_MS : RESUME_AFTER_MS));
+  if (order.mustWait) return;
+
+  let fault: Fault | null = null;
+  try {
+    await importFile(db, reader, order);
+  } catch (error) {
+    const isPassing = !(error instanceof SourceError) && toRefusal(error, log).status === 503;
+    if (isPassing) return;
+    fault = error instanceof SourceError ? error.fault : { code: 'server_error' };
+  }
+  await db.transaction(async (tx) => {
+    await endImport(tx, id, fault);
+    await cancelJob(tx, jobKeyOf(id));
+  });
+}

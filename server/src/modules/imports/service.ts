@@ -1,0 +1,96 @@
+import type { StaffUser } from '@muster/domain/accounts/user';
+import type {
+  Import,
+  ImportFile,
+  ImportSummary,
+  NewImport,
+  RefusalQuery,
+  RefusedRow,
+} from '@muster/domain/imports/import';
+import { toList, type List } from '@muster/domain/input/list';
+import { limits } from '@muster/domain/limits';
+import { sharingAfter } from '@muster/domain/objects/editing';
+import type { Preview } from '@muster/domain/sources/preview';
+import { randomUUID } from 'node:crypto';
+import type { Queryable } from '../../database/database';
+import type { Database, Transaction } from '../../database/transaction';
+import { conflict, idTaken, notFound } from '../../refusals';
+import { checkSharing, requireOwnType } from '../objects/validation';
+import { previewSource } from '../sources/preview';
+import type { Reader } from '../sources/reader';
+import { faultMessage, refusalReason } from '../sources/wording';
+import { loadFile, requireFile } from './files';
+import { findImport, insertImport, listRefusalsOf } from './queries';
+import { fileMapping, scheduleImport } from './run';
+import { startUndo } from './undo';
+
+async function requireImport(db: Queryable, admin: StaffUser, id: string): Promise<ImportSummary> {
+  const found = await findImport(db, admin.departmentId, id);
+  if (!found) throw notFound('import');
+  return found;
+}
+
+export async function listRefusals(
+  db: Queryable,
+  admin: StaffUser,
+  id: string,
+  query: RefusalQuery,
+): Promise<List<RefusedRow>> {
+  await requireImport(db, admin, id);
+  const rows = await listRefusalsOf(db, id, query);
+  const refused = rows.map((each) => ({ ...each, id: String(each.row), reason: refusalReason(each) }));
+  return toList(refused, query.limit);
+}
+
+export async function getImport(db: Queryable, admin: StaffUser, id: string): Promise<Import> {
+  const summary = await requireImport(db, admin, id);
+  if (summary.state === 'running') return { ...summary, refused: [] };
+  const { items } = await listRefusals(db, admin, id, { cursor: 0, limit: limits.pageSize });
+  return { ...summary, refused: items, ...(summary.fault && { message: faultMessage(summary.fault) }) };
+}
+
+export async function previewImport(
+  db: Database,
+  reader: Reader,
+  admin: StaffUser,
+  fileId: string,
+  input: NewImport,
+): Promise<Preview> {
+  const file = await loadFile(db, await requireFile(db, admin, fileId));
+  const type = await db.transaction((tx) => requireOwnType(tx, admin.departmentId, input.typeId));
+  return previewSource(db, () => reader('mapFile', file, fileMapping(input, type)), { repairs: false });
+}
+
+export async function startImport(
+  tx: Transaction,
+  admin: StaffUser,
+  file: ImportFile,
+  { id = randomUUID(), typeId, mapping, ...chosen }: NewImport,
+): Promise<Import> {
+  const { departmentId } = admin;
+  await requireOwnType(tx, departmentId, typeId);
+  const sharing = sharingAfter({ ...chosen, ownerDeptId: departmentId }, chosen);
+  await checkSharing(tx, { ...sharing, ownerDeptId: departmentId });
+
+  const isNew = await insertImport(tx, {
+    ...sharing,
+    id,
+    departmentId,
+    typeId,
+    mapping,
+    fileId: file.id,
+    fileName: file.name,
+    createdBy: admin.id,
+    createdAt: tx.now.toISOString(),
+  });
+  if (isNew) await scheduleImport(tx, id);
+  else if (!(await findImport(tx, departmentId, id))) throw idTaken();
+  return getImport(tx, admin, id);
+}
+
+export async function undoImport(tx: Transaction, admin: StaffUser, id: string): Promise<ImportSummary> {
+  const { state } = await requireImport(tx, admin, id);
+  if (state === 'running') throw conflict('import_running', 'Wait until the import has finished.');
+  await startUndo(tx, id, admin.id);
+  return requireImport(tx, admin, id);
+}
