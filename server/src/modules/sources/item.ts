@@ -1,6 +1,7 @@
 import type { SourceKind } from '@muster/domain/connectors/kinds';
 import type { VideoSource } from '@muster/domain/connectors/videoSource';
-import type { Geometry } from '@muster/domain/geometry/schema';
+import type { Geometry, LatLng } from '@muster/domain/geometry/schema';
+import { anchorsOf } from '@muster/domain/map/anchors';
 import type { Props } from '@muster/domain/objectTypes/fields';
 import type { ObjectType } from '@muster/domain/objectTypes/objectType';
 import type { RowFault } from '@muster/domain/sources/faults';
@@ -112,5 +113,7 @@ export function packItems(items: Item[]): string[] {
 
 /** Where the item's marker stands. */
 export function placeOf({ geometry }: Item): LatLng {
-  return anchorOf(geometry);
+  const [anchor] = anchorsOf(geometry);
+  if (!anchor) throw new Error('An item has an empty shape.');
+  return anchor;
 }

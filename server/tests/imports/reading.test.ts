@@ -1,0 +1,122 @@
+import { describe, expect, test } from 'vitest';
+import { readerTasks } from '../../src/modules/sources/readerTasks';
+import { shpOfPoint, UTM_14N, workbookOf, zipOf } from './fixtures';
+
+const type = { name: 'Hydrant', fields: { properties: { flow: { type: 'number' } } } };
+const MILL_STREET = { type: 'Point', coordinates: [-96.6998, 40.8112] };
+
+async function read(content, name = 'hydrants.csv', fieldMap = {}) {
+  const mapped = await readerTasks
+    .mapFile({ name, bytes: Buffer.from(content) }, { kind: 'file', fieldMap, type })
+    .catch(({ fault }) => ({ fault, chunks: [] }));
+  return { ...mapped, items: mapped.chunks.flatMap((chunk) => JSON.parse(chunk)) };
+}
+
+async function objectsIn(...file) {
+  const { items } = await read(...file);
+  return items.map(({ key, title, geometry, props }) => ({ key, title, geometry, props }));
+}
+
+describe('a CSV', () => {
+  const CLEAN = 'name,lat,lng,flow\nMill,40.8112,-96.6998,870.5\nUnion,40.813,-96.701,1060\n';
+
+  test.each([
+    ['semicolons and decimal commas', CLEAN.replaceAll(',', ';').replaceAll('.', ',')],
+    ['tabs', CLEAN.replaceAll(',', '\t')],
+    ['a byte order mark', `\uFEFF${CLEAN}`],
+    ['Windows line ends', CLEAN.replaceAll('\n', '\r\n')],
+    ['a title row', `Hydrants of Cedar Bend,,,\n\n${CLEAN}`],
+    ['empty rows', CLEAN.replaceAll('\n', '\n,,,\n\n')],
+    ['other letter case', CLEAN.replace('name,lat,lng,flow', 'NAME,Lat,LNG,Flow')],
+  ])('with %s gives the same objects as the clean one', async (_change, content) => {
+    const objects = await objectsIn(content);
+    expect(objects).toHaveLength(2);
+    expect(objects).toEqual(await objectsIn(CLEAN));
+  });
+
+  test.each([
+    ['X and Y', 'X,Y\n-96.6998,40.8112'],
+    ['names that only contain the axis', 'GPS_Lat,GPS_Lon\n40.8112,-96.6998'],
+    ['hemispheres', 'lat,lon\n40.8112 N,96.6998 W'],
+    ['WKT', 'the_geom\nPOINT (-96.6998 40.8112)'],
+    ['"(lat, lng)" after an address', 'kind,Location\nDry,"12 Mill St\n(40.8112, -96.6998)"'],
+  ])('is located by %s', async (_way, content) => {
+    expect(await objectsIn(content)).toMatchObject([{ geometry: MILL_STREET }]);
+  });
+
+  test('with no title column takes the type’s name', async () => {
+    expect(await objectsIn('lat,lng\n40.8,-96.7')).toMatchObject([{ title: 'Hydrant' }]);
+  });
+
+  test('keeps as text a number that could be read in two ways', async () => {
+    expect(await objectsIn('lat,lng,flow\n40.8,-96.7,"1,060"')).toMatchObject([{ props: { flow: '1,060' } }]);
+  });
+
+  test('keeps rows apart whose id column repeats', async () => {
+    expect(await objectsIn('id,lat,lng\nA,40.8,-96.7\nA,40.9,-96.7')).toHaveLength(2);
+  });
+
+  test('keeps identical rows apart', async () => {
+    expect(await objectsIn('lat,lng\n40.8,-96.7\n40.8,-96.7')).toHaveLength(2);
+  });
+
+  test('cannot go by a chosen id column that repeats', async () => {
+    const { fault } = await read('zone,lat,lng\nA,40.8,-96.7\nA,40.9,-96.7', 'a.csv', { id: 'zone' });
+    expect(fault).toEqual({ code: 'id_repeats', detail: 'zone: A' });
+  });
+
+  test('refuses a row whose cells have shifted', async () => {
+    const { refused } = await read('name,lat,lng\nMill,40.8,-96.7\nGate,12,40.8,-96.7');
+    expect(refused).toMatchObject([{ row: 3, code: 'extra_cells' }]);
+  });
+});
+
+describe('other formats', () => {
+  test('a workbook is read from below its title row', async () => {
+    const workbook = workbookOf([['Hydrants'], ['Name', 'Lat', 'Lon', 'ZIP'], ['Mill', 40.8112, -96.6998, '01234']]);
+    expect(await objectsIn(workbook, 'a.xlsx')).toMatchObject([
+      { title: 'Mill', geometry: MILL_STREET, props: { ZIP: '01234' } },
+    ]);
+  });
+
+  test('GeoJSON’s own coordinate system wins over a picked one', async () => {
+    const crs = { properties: { name: 'urn:ogc:def:crs:EPSG::2263' } };
+    const features = [{ geometry: { type: 'Point', coordinates: [1041150, 220683] } }];
+    const { epsg } = await read(JSON.stringify({ crs, features }), 'a.geojson', { epsg: 3857 });
+    expect(epsg).toBe(2263);
+  });
+
+  test('KML gives up the fields in its description’s table, without the markup', async () => {
+    const kml = `<kml><Placemark><name>Mill</name>
+      <description><![CDATA[<table><tr><td>Flow</td><td>870</td></tr></table><script>run()</script>]]></description>
+      <Point><coordinates>-96.6998,40.8112,0</coordinates></Point></Placemark></kml>`;
+    const [{ geometry, props }] = await objectsIn(kml, 'a.kml');
+    expect({ geometry, props }).toEqual({ geometry: MILL_STREET, props: { flow: 870 } });
+  });
+
+  test('a shapefile uses the system in its .prj', async () => {
+    const zip = zipOf({ 'a.shp': shpOfPoint(500_000, 4_500_000), 'a.prj': UTM_14N });
+    const [{ geometry }] = await objectsIn(zip, 'a.zip');
+    expect(geometry.coordinates).toEqual([expect.closeTo(-99), expect.closeTo(40.65)]);
+  });
+});
+
+test.each([
+  ['no_records', 'a.csv', ''],
+  ['no_location_fields', 'a.csv', 'name,address\nMill,12 Mill St'],
+  ['rival_location_fields', 'a.csv', 'old_lat,old_lng,new_lat,new_lng\n40,-96,41,-97'],
+  ['swapped_coordinates', 'a.csv', 'lat,lng\n-96.7,40.8'],
+  ['bad_csv', 'a.csv', 'name,lat,lng\n"Mill,40.8,-96.7\nUnion,40.9,-96.7'],
+  ['not_utf8', 'a.csv', Buffer.from('name,lat,lng\nCafé,40.8,-96.7', 'latin1')],
+  ['web_page', 'a.csv', '<!DOCTYPE html><p>Sign in'],
+  ['too_many_records', 'a.csv', `lat,lng${'\n40,-96'.repeat(250_001)}`],
+  ['bad_json', 'a.geojson', '{"features": ['],
+  ['bad_xml', 'a.kml', '<kml><Placemark>'],
+  ['bad_zip', 'a.xlsx', 'name,lat,lng'],
+  ['needs_projection', 'a.zip', zipOf({ 'a.shp': shpOfPoint(500_000, 4_500_000) })],
+  ['several_layers', 'a.zip', zipOf({ 'a.shp': '', 'b.shp': '' })],
+  ['too_large', 'a.zip', zipOf({ 'a.shp': new Uint8Array(51 * 1024 * 1024) })],
+  ['unknown_format', 'a.pdf', '%PDF'],
+])('a file that cannot be used is answered with %s', async (code, name, content) => {
+  expect((await read(content, name)).fault.code).toBe(code);
+});
