@@ -65,7 +65,7 @@ const demoFeeds: Record<string, DemoFeed> = {
     fieldMap: { place: toLatLng(atBlock(-6.5, 5.5)) },
     type: {
       name: 'Social post',
-      iconKey: 'megaphone',
+      iconKey: 'flag',
       color: '#6B3FA0',
       category: 'event',
       fields: { properties: { author: text('Author') } },

@@ -1,0 +1,1 @@
+export { EditConnectorScreen as default } from '@/modules/connectors/screens/EditConnectorScreen';

@@ -1,0 +1,1 @@
+export { NewConnectorScreen as default } from '@/modules/connectors/screens/NewConnectorScreen';

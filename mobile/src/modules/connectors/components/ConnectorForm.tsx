@@ -1,0 +1,95 @@
+import type { Connector } from '@muster/domain/connectors/connector';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { goBack } from '@/components/layouts/TopBar';
+import { t } from '@/configs/translations';
+import { useOnlineAction } from '@/hooks/useOnlineAction';
+import { SharingStep } from '@/modules/sources/components/SharingStep';
+import { StepPage, type NextButton } from '@/modules/sources/components/StepPage';
+import { useDraft } from '@/modules/sources/hooks/useDraft';
+import { usePreview } from '@/modules/sources/hooks/usePreview';
+import { connectorFormSchema, initialValues, PATIENT, type ConnectorValues } from '../connectorForm';
+import { AddressStep } from './AddressStep';
+import { FieldsStep } from './FieldsStep';
+import { KindStep } from './KindStep';
+import { PlaceStep } from './PlaceStep';
+
+const STEPS = ['kind', 'place', 'address', 'fields', 'sharing'] as const;
+type Step = (typeof STEPS)[number];
+
+const CHECKED_FIELDS: Partial<Record<Step, (keyof ConnectorValues)[]>> = {
+  address: ['name', 'endpoint', 'typeId', 'credentials'],
+  fields: ['threshold'],
+};
+
+/** Only what changes the records, so that the feed is not fetched again for anything else. */
+function testOf(values: ConnectorValues, id?: string): object {
+  const { kind, format, endpoint, credentials, typeId, fieldMap } = values;
+  return { id, kind, format, endpoint, credentials, typeId, fieldMap: { ...fieldMap, publicFields: undefined } };
+}
+
+export function ConnectorForm({ saved }: { saved?: Connector }): ReactElement {
+  const draft = useDraft<ConnectorValues>(connectorFormSchema, initialValues(saved));
+  const { values, change } = draft;
+  const [newId] = useState(randomUUID);
+  const [index, setIndex] = useState(0);
+  const steps = STEPS.filter((each) => !(each === 'kind' && saved) && (each !== 'place' || values.kind === 'social'));
+  const step = steps[index] ?? 'address';
+  const preview = usePreview('/connectors/test', testOf(values, saved?.id), index >= steps.indexOf('fields'));
+
+  const save = useOnlineAction((api) =>
+    saved ? api.patch(`/connectors/${saved.id}`, values, PATIENT) : api.post('/connectors', { ...values, id: newId }),
+  );
+
+  function leave(): void {
+    draft.markSaved();
+    if (saved) goBack();
+    else router.replace(`/admin/connectors/${newId}`);
+  }
+
+  async function advance(): Promise<void> {
+    const fields = CHECKED_FIELDS[step];
+    if (!fields || (await draft.check(fields))) setIndex(index + 1);
+  }
+
+  function nextButton(): NextButton {
+    if (step === 'sharing') {
+      const onPress = (): void => save.mutate(undefined, { onSuccess: leave });
+      return { label: t('common.save'), busy: save.isPending, onPress };
+    }
+    if (step === 'address') return { label: t('connectors.test'), onPress: advance };
+    // A feed that is down just now can still be set up.
+    const hasFailed = step === 'fields' && preview.data?.fault;
+    return {
+      label: t(hasFailed ? 'connectors.continueAnyway' : 'common.next'),
+      disabled: step === 'fields' && preview.isFetching,
+      onPress: advance,
+    };
+  }
+
+  return (
+    <StepPage
+      title={t(saved ? 'connectors.edit' : 'connectors.add')}
+      labels={steps.map((each) => t(`connectors.steps.${each}`))}
+      step={index}
+      onReturn={setIndex}
+      next={nextButton()}
+      body={step === 'place' ? 'fixed' : 'padded'}
+    >
+      {step === 'kind' && <KindStep {...draft} />}
+      {step === 'place' && <PlaceStep {...draft} />}
+      {step === 'address' && <AddressStep {...draft} hasSaved={saved?.hasCredentials ?? false} />}
+      {step === 'fields' && <FieldsStep {...draft} preview={preview} />}
+      {step === 'sharing' && (
+        <SharingStep
+          value={values}
+          onChange={change}
+          preview={preview.data}
+          fieldMap={values.fieldMap}
+          onFieldMapChange={(fieldMap) => change({ fieldMap })}
+        />
+      )}
+    </StepPage>
+  );
+}

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { ConnectorForm } from '../components/ConnectorForm';
+
+export function NewConnectorScreen(): ReactElement {
+  return <ConnectorForm />;
+}
