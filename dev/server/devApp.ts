@@ -1,12 +1,15 @@
 import { buildApp } from '@muster/server/app';
 import type { App, Context, Dependencies } from '@muster/server/context';
 import { readSettings } from '@muster/server/settings';
+import { registerDemoFeeds } from './demoFeeds';
 
 const DEV_SETTINGS = {
   SMTP_URL: 'smtp://localhost',
   MAIL_FROM: 'muster@cedarbend.test',
   PUBLIC_URL: 'http://localhost:3000',
   SECRET_KEY: 'for development only, never for a real server',
+  // The demo town's feeds are served by this very server.
+  CONNECTOR_ALLOWED_HOSTS: '127.0.0.1',
 };
 
 // The preview is a page from another origin. Phones have none, so the product sends no such headers.
@@ -37,5 +40,6 @@ export async function buildDevApp(
     ...standIns,
   });
   allowPreview(built.app);
+  registerDemoFeeds(built.app, built.context);
   return built;
 }

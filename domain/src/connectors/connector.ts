@@ -14,8 +14,8 @@ export const endpointSchema = z
 
 /** A token, which goes in `header` if one is named; or with `username`, a password. */
 export const credentialsSchema = z.object({
-  secret: z.string().regex(/^[\x20-\x7e]{1,4000}$/, 'Use only letters, digits and punctuation.'),
-  username: z.string().max(200).optional(),
+  secret: z.string().min(1, 'Enter the token or password.').regex(/^[\x20-\x7e]{0,4000}$/, 'Use only letters, digits and punctuation.'),
+  username: z.string().min(1, 'Enter a user name.').max(200).optional(),
   header: z
     .string()
     .regex(/^[\w-]{1,80}$/, 'Enter a header name such as X-Api-Key.')
@@ -23,7 +23,7 @@ export const credentialsSchema = z.object({
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
-const settingsSchema = z.object({
+export const connectorSettingsSchema = z.object({
   name: nameSchema,
   kind: connectorKindSchema,
   format: feedFormatSchema,
@@ -43,16 +43,16 @@ const settingsSchema = z.object({
   keepHours: z.int().min(1).max(8760),
   threshold: thresholdSchema.nullable(),
 });
-export type ConnectorSettings = z.infer<typeof settingsSchema>;
+export type ConnectorSettings = z.infer<typeof connectorSettingsSchema>;
 
-export const newConnectorSchema = settingsSchema
+export const newConnectorSchema = connectorSettingsSchema
   .partial()
   .required({ name: true, kind: true, format: true, endpoint: true })
   .extend({ id: idSchema.optional(), credentials: credentialsSchema.nullish() });
 export type NewConnector = z.infer<typeof newConnectorSchema>;
 
 /** Null `credentials` removes them. Left out, they stay while the address keeps its host. */
-export const connectorChangeSchema = settingsSchema
+export const connectorChangeSchema = connectorSettingsSchema
   .omit({ kind: true })
   .extend({ paused: z.boolean(), credentials: credentialsSchema.nullable() })
   .partial();
@@ -63,7 +63,7 @@ export const connectorTestSchema = newConnectorSchema.partial({ name: true });
 export type ConnectorTest = z.infer<typeof connectorTestSchema>;
 
 /** A connector as its department's admins see it. */
-export const connectorSchema = settingsSchema.extend({
+export const connectorSchema = connectorSettingsSchema.extend({
   id: idSchema,
   departmentId: idSchema,
   status: z.enum(['ok', 'error', 'paused']),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { ObjectType } from '../objectTypes/objectType';
 import type { FieldRole } from '../sources/fieldMap';
 
 export const connectorKindSchema = z.enum([
@@ -35,6 +36,10 @@ export function isMovingKind(kind: ConnectorKind): kind is 'vehicle' | 'drone' {
 /** Its records stay for a set time, whether or not the feed still lists them. */
 export function isEventKind(kind: ConnectorKind): boolean {
   return kind === 'gunshot' || kind === 'social';
+}
+
+export function makesHazards(kind: ConnectorKind, type?: Pick<ObjectType, 'category'>): boolean {
+  return kind === 'gunshot' || (type?.category === 'hazard' && !isMovingKind(kind));
 }
 
 export type SourceKind = ConnectorKind | 'file';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { geometrySchema } from '../geometry/schema';
 import { idSchema, instantSchema } from '../input/fields';
 import { listQuerySchema } from '../input/list';
 import { sharedWithSchema, visibilitySchema } from '../objects/mapObject';
@@ -62,5 +63,7 @@ export const importSchema = importSummarySchema.extend({
   /** The first 5,000, once the import has ended. `GET /imports/:id/refusals` pages all. */
   refused: z.array(refusedRowSchema),
   message: z.string().optional(),
+  /** The box around the first of the objects that it added. */
+  extent: geometrySchema.nullable(),
 });
 export type Import = z.infer<typeof importSchema>;

@@ -1,4 +1,5 @@
 import type { ConnectorSettings } from '@muster/domain/connectors/connector';
+import { makesHazards } from '@muster/domain/connectors/kinds';
 import { limits } from '@muster/domain/limits';
 import { noFields } from '@muster/domain/objectTypes/fields';
 import type { ObjectType } from '@muster/domain/objectTypes/objectType';
@@ -16,17 +17,13 @@ export interface Feed extends Mapped {
   cursor: string | null;
 }
 
-export function makesHazards({ kind }: ConnectorSettings, type?: ObjectType): boolean {
-  return kind === 'gunshot' || type?.category === 'hazard';
-}
-
 function mappingOf(connector: ConnectorSettings, type?: ObjectType): Mapping {
   return {
     kind: connector.kind,
     fieldMap: connector.fieldMap,
     type: type ?? { name: connector.name, fields: noFields },
     isPublic: connector.visibility === 'public',
-    isHazard: makesHazards(connector, type),
+    isHazard: makesHazards(connector.kind, type),
   };
 }
 

@@ -1,5 +1,7 @@
+import type { Geometry } from '@muster/domain/geometry/schema';
 import type { ImportSummary, RefusalQuery } from '@muster/domain/imports/import';
 import type { ListQuery } from '@muster/domain/input/list';
+import { limits } from '@muster/domain/limits';
 import type { Sharing } from '@muster/domain/objects/visibility';
 import type { Fault, RowFault } from '@muster/domain/sources/faults';
 import type { FieldMap } from '@muster/domain/sources/fieldMap';
@@ -80,6 +82,13 @@ export function listImportsOf(
 ): Promise<ImportSummary[]> {
   const older = cursor ? sql`seq < (select seq from imports where id = ${cursor})` : sql`true`;
   return summaries(db, sql`department_id = ${departmentId} and ${older}`, limit + 1);
+}
+
+export async function findExtent(db: Queryable, id: string): Promise<Geometry | null> {
+  const { extent } = await db.one<{ extent: Geometry | null }>(sql`
+    select st_asgeojson(st_extent(shape))::json as extent from objects where id in (
+      select unnest(created_ids) from import_chunks where import_id = ${id} limit ${limits.pageSize})`);
+  return extent;
 }
 
 export async function insertRefusals(tx: Transaction, id: string, refused: RowFault[]): Promise<void> {

@@ -20,7 +20,7 @@ import { previewSource } from '../sources/preview';
 import type { Reader } from '../sources/reader';
 import { faultMessage, refusalReason } from '../sources/wording';
 import { loadFile, requireFile } from './files';
-import { findImport, insertImport, listRefusalsOf } from './queries';
+import { findExtent, findImport, insertImport, listRefusalsOf } from './queries';
 import { fileMapping, scheduleImport } from './run';
 import { startUndo } from './undo';
 
@@ -44,9 +44,10 @@ export async function listRefusals(
 
 export async function getImport(db: Queryable, admin: StaffUser, id: string): Promise<Import> {
   const summary = await requireImport(db, admin, id);
-  if (summary.state === 'running') return { ...summary, refused: [] };
+  if (summary.state === 'running') return { ...summary, refused: [], extent: null };
   const { items } = await listRefusals(db, admin, id, { cursor: 0, limit: limits.pageSize });
-  return { ...summary, refused: items, ...(summary.fault && { message: faultMessage(summary.fault) }) };
+  const message = summary.fault ? faultMessage(summary.fault) : undefined;
+  return { ...summary, refused: items, message, extent: await findExtent(db, id) };
 }
 
 export async function previewImport(

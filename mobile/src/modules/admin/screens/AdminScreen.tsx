@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import {
   BuildingsIcon,
   ClipboardTextIcon,
+  FileArrowUpIcon,
   ShapesIcon,
   TicketIcon,
   UsersIcon,
@@ -11,6 +12,7 @@ import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { t } from '@/configs/translations';
 import { AgreementsRow } from '@/modules/agreements/components/AgreementsRow';
+import { ConnectorsRow } from '@/modules/connectors/components/ConnectorsRow';
 import { useOwnTypes } from '@/modules/objectTypes/hooks/useOwnTypes';
 import { AdminPage } from '../components/AdminPage';
 import { useOwnMembers } from '../hooks/useOwnMembers';
@@ -42,6 +44,13 @@ export function AdminScreen(): ReactElement {
         detail={t('objectTypes.count', { count: types.length })}
         onPress={() => router.push('/admin/types')}
       />
+      <Row
+        icon={FileArrowUpIcon}
+        title={t('imports.title')}
+        detail={t('imports.summary')}
+        onPress={() => router.push('/admin/imports')}
+      />
+      <ConnectorsRow />
       <Row
         icon={BuildingsIcon}
         title={t('admin.organization.title')}

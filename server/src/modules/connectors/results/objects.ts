@@ -1,4 +1,4 @@
-import { isEventKind } from '@muster/domain/connectors/kinds';
+import { isEventKind, makesHazards } from '@muster/domain/connectors/kinds';
 import type { WholeObject } from '@muster/domain/objects/mapObject';
 import type { ObjectType } from '@muster/domain/objectTypes/objectType';
 import { addHours } from 'date-fns/addHours';
@@ -13,7 +13,7 @@ import { inChunks, type Item } from '../../sources/item';
 import { markGone, type PresentRecord } from '../../sources/queries';
 import { matchItems, saveMatches, stampOf, type Match, type Saved } from '../../sources/save';
 import type { StoredConnector } from '../queries';
-import { makesHazards, type Feed } from '../readFeed';
+import type { Feed } from '../readFeed';
 
 export interface ObjectPoll {
   connector: StoredConnector;
@@ -30,7 +30,7 @@ type Hazard = Pick<WholeObject, 'isHazard' | 'hazardRadiusM' | 'hazardExpiresAt'
 
 function hazardOf(match: Match, { connector, type }: ObjectPoll, now: Date): Hazard {
   const { hazardRadiusM } = type;
-  if (!makesHazards(connector, type) && !match.item.warning) {
+  if (!makesHazards(connector.kind, type) && !match.item.warning) {
     return { isHazard: false, hazardRadiusM, hazardExpiresAt: null };
   }
   const { hazardMinutes } = connector;
