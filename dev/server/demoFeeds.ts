@@ -47,6 +47,8 @@ export function registerDemoFeeds(app: App, context: Context): void {
   for (const [name, answer] of Object.entries(feeds)) {
     app.get(`/demo-feeds/${name}`, OPEN, () => answer(now()));
   }
-  app.get(STILL_PATH, OPEN, async (_request, reply) => reply.type('image/png').send(await drawStill(now())));
+  app.get(STILL_PATH, OPEN, async (_request, reply) =>
+    reply.type('image/png').send(await drawStill(now())),
+  );
   servers.set(context, app);
 }

@@ -6,7 +6,8 @@ import { atBlock, avenueName, streetName } from './grid';
 // What the town's other systems would answer at a given time.
 
 const placeAt = (east: number, north: number): LatLng => toLatLng(atBlock(east, north));
-const cornerName = (east: number, north: number): string => `${streetName(north)} and ${avenueName(east)}`;
+const cornerName = (east: number, north: number): string =>
+  `${streetName(north)} and ${avenueName(east)}`;
 
 /** The last `count` multiples of `stepMs`, oldest first. */
 function recentTicks(now: number, stepMs: number, count: number): number[] {
@@ -14,7 +15,13 @@ function recentTicks(now: number, stepMs: number, count: number): number[] {
   return Array.from({ length: count }, (_, index) => latest - count + 1 + index);
 }
 
-const CALL_TYPES = ['Medical aid', 'Alarm sounding', 'Vehicle collision', 'Smoke report', 'Lift assist'];
+const CALL_TYPES = [
+  'Medical aid',
+  'Alarm sounding',
+  'Vehicle collision',
+  'Smoke report',
+  'Lift assist',
+];
 const CALL_EVERY_MS = 20 * MINUTE_MS;
 
 export function dispatchCalls(now: number): object {

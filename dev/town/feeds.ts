@@ -54,7 +54,9 @@ const demoFeeds: Record<string, DemoFeed> = {
       name: 'Traffic camera',
       iconKey: 'security-camera',
       color: '#404E69',
-      fields: { properties: { id: text('Camera'), inService: { type: 'boolean', title: 'In service' } } },
+      fields: {
+        properties: { id: text('Camera'), inService: { type: 'boolean', title: 'In service' } },
+      },
     },
   },
   posts: {
@@ -89,7 +91,12 @@ const demoFeeds: Record<string, DemoFeed> = {
 
 /** Each connector's first poll, which follows at once, fills the map. */
 export async function seedFeeds(tx: Transaction, { people, context }: Scene): Promise<void> {
-  const city = sharedWith(people.fireAdmin, people.policeAdmin, people.worksAdmin, people.utilitiesAdmin);
+  const city = sharedWith(
+    people.fireAdmin,
+    people.policeAdmin,
+    people.worksAdmin,
+    people.utilitiesAdmin,
+  );
   for (const [name, { admin: adminKey, type, ...settings }] of Object.entries(demoFeeds)) {
     const admin = requireAdmin(people[adminKey]);
     const madeType = type && (await createObjectType(tx, admin, newObjectTypeSchema.parse(type)));

@@ -14,7 +14,10 @@ export const endpointSchema = z
 
 /** A token, which goes in `header` if one is named; or with `username`, a password. */
 export const credentialsSchema = z.object({
-  secret: z.string().min(1, 'Enter the token or password.').regex(/^[\x20-\x7e]{0,4000}$/, 'Use only letters, digits and punctuation.'),
+  secret: z
+    .string()
+    .min(1, 'Enter the token or password.')
+    .regex(/^[\x20-\x7e]{0,4000}$/, 'Use only letters, digits and punctuation.'),
   username: z.string().min(1, 'Enter a user name.').max(200).optional(),
   header: z
     .string()

@@ -33,7 +33,11 @@ export function sensorOf({ source, props }: Pick<MapObject, 'source' | 'props'>)
   return sensorSchema.safeParse(props).data ?? null;
 }
 
-export function isPastThreshold({ value, threshold, alertWhen }: Pick<Sensor, 'value' | 'threshold' | 'alertWhen'>): boolean {
+export function isPastThreshold({
+  value,
+  threshold,
+  alertWhen,
+}: Pick<Sensor, 'value' | 'threshold' | 'alertWhen'>): boolean {
   if (threshold === undefined) return false;
   return alertWhen === 'above' ? value >= threshold : value <= threshold;
 }

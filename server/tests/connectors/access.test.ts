@@ -38,7 +38,9 @@ describe('a private host that the operator has not listed', () => {
   });
 
   test('is not reached through a paging link', async () => {
-    expect((await connect({ calls: [aCall(1)], next: unlisted() })).lastError.code).toBe('private_address');
+    expect((await connect({ calls: [aCall(1)], next: unlisted() })).lastError.code).toBe(
+      'private_address',
+    );
   });
 });
 

@@ -8,10 +8,19 @@ const numbersUpTo = (length) => Array.from({ length }, (_, index) => index + 1);
 
 test.each([
   ['json', { data: { calls: [{ id: 1, call: { title: 'Alarm', place: HERE } }] } }],
-  ['geojson', { type: 'FeatureCollection', features: [{ properties: { name: 'Alarm' }, geometry: POINT }] }],
+  [
+    'geojson',
+    { type: 'FeatureCollection', features: [{ properties: { name: 'Alarm' }, geometry: POINT }] },
+  ],
   ['csv', `id,title,lat,lng\n1,Alarm,${HERE.lat},${HERE.lng}`],
-  ['georss', `<feed><entry><id>1</id><title>Alarm</title><georss:point>${HERE.lat} ${HERE.lng}</georss:point></entry></feed>`],
-  ['georss', `<rss><channel><item><title>Alarm</title><geo:lat>${HERE.lat}</geo:lat><geo:long>${HERE.lng}</geo:long></item></channel></rss>`],
+  [
+    'georss',
+    `<feed><entry><id>1</id><title>Alarm</title><georss:point>${HERE.lat} ${HERE.lng}</georss:point></entry></feed>`,
+  ],
+  [
+    'georss',
+    `<rss><channel><item><title>Alarm</title><geo:lat>${HERE.lat}</geo:lat><geo:long>${HERE.lng}</geo:long></item></channel></rss>`,
+  ],
 ])('a %s feed puts its record in the right place', async (format, answer) => {
   await connect(answer, { format });
   expect(await objectsOf(world.engine4)).toMatchObject([{ title: 'Alarm', geometry: POINT }]);
@@ -19,13 +28,23 @@ test.each([
 
 test('a test offers the lists of a document that has several', async () => {
   feed.serve({ open: [aCall(1)], closed: [aCall(2)] });
-  const preview = await world.fireAdmin.post('/connectors/test', { kind: 'cad_rms', format: 'json', endpoint: feed.url });
-  expect(preview).toMatchObject({ fault: { code: 'no_records_path' }, recordPaths: ['open', 'closed'] });
+  const preview = await world.fireAdmin.post('/connectors/test', {
+    kind: 'cad_rms',
+    format: 'json',
+    endpoint: feed.url,
+  });
+  expect(preview).toMatchObject({
+    fault: { code: 'no_records_path' },
+    recordPaths: ['open', 'closed'],
+  });
 });
 
 describe('an ArcGIS layer', () => {
   const layer = () => ({ kind: 'gis', format: 'arcgis', endpoint: `${feed.url}/FeatureServer/0` });
-  const feature = (OBJECTID) => ({ attributes: { OBJECTID }, geometry: { x: HERE.lng, y: HERE.lat } });
+  const feature = (OBJECTID) => ({
+    attributes: { OBJECTID },
+    geometry: { x: HERE.lng, y: HERE.lat },
+  });
 
   test('is paged while it says that more lies ahead, past an empty page too', async () => {
     const pages = [
@@ -33,20 +52,30 @@ describe('an ArcGIS layer', () => {
       { features: [], exceededTransferLimit: true },
       { features: [feature(3)] },
     ];
-    const { recordCount } = await connect((url) => pages[Number(url.searchParams.get('resultOffset'))], layer());
+    const { recordCount } = await connect(
+      (url) => pages[Number(url.searchParams.get('resultOffset'))],
+      layer(),
+    );
     expect(recordCount).toBe(2);
   });
 
   test('on a server that ignores offsets is paged by id', async () => {
     const { recordCount } = await connect((url) => {
       const after = Number(url.searchParams.get('where').split('>')[1] ?? 0);
-      return { features: numbersUpTo(502).slice(after, after + 500).map(feature) };
+      return {
+        features: numbersUpTo(502)
+          .slice(after, after + 500)
+          .map(feature),
+      };
     }, layer());
     expect(recordCount).toBe(502);
   });
 
   test('that asks for a token with HTTP 200 has failed', async () => {
-    const { lastError } = await connect({ error: { code: 499, message: 'Token Required' } }, layer());
+    const { lastError } = await connect(
+      { error: { code: 499, message: 'Token Required' } },
+      layer(),
+    );
     expect(lastError.code).toBe('access_denied');
   });
 });
@@ -69,15 +98,26 @@ test('SensorThings is followed to its next page', async () => {
     Observations: [{ result: '7.5', phenomenonTime: new Date(), resultTime: null }],
   });
   await connect(
-    (url) => (url.pathname === '/more' ? { value: [stream(2)] } : { value: [stream(1)], '@iot.nextLink': `${feed.url}/more` }),
+    (url) =>
+      url.pathname === '/more'
+        ? { value: [stream(2)] }
+        : { value: [stream(1)], '@iot.nextLink': `${feed.url}/more` },
     { kind: 'iot', format: 'sensorthings' },
   );
-  expect(await objectsOf(world.engine4)).toMatchObject([{ title: 'Gauge 1' }, { props: { value: 7.5, unit: 'ft' } }]);
+  expect(await objectsOf(world.engine4)).toMatchObject([
+    { title: 'Gauge 1' },
+    { props: { value: 7.5, unit: 'ft' } },
+  ]);
 });
 
 describe('a Mastodon timeline', () => {
   const settings = { kind: 'social', format: 'mastodon', fieldMap: { place: HERE } };
-  const post = (id, content) => ({ id, content, created_at: new Date(), account: { acct: 'streets' } });
+  const post = (id, content) => ({
+    id,
+    content,
+    created_at: new Date(),
+    account: { acct: 'streets' },
+  });
 
   test('makes plain-text posts', async () => {
     await connect([post('9', '<p>Smoke &amp; <b>flames</b><script>run()</script></p>')], settings);
@@ -94,7 +134,14 @@ describe('a Mastodon timeline', () => {
 describe('a CAP warning', () => {
   const SQUARE = '<polygon>40,-97 41,-97 41,-96 40,-96 40,-97</polygon>';
   const settings = { kind: 'other', format: 'cap' };
-  const message = ({ id = 'A', type = 'Alert', status = 'Actual', scope = 'Public', shape = SQUARE, event = 'Tornado' } = {}) => `
+  const message = ({
+    id = 'A',
+    type = 'Alert',
+    status = 'Actual',
+    scope = 'Public',
+    shape = SQUARE,
+    event = 'Tornado',
+  } = {}) => `
     <alert xmlns="urn:oasis:names:tc:emergency:cap:1.2">
       <identifier>${id}</identifier><status>${status}</status><msgType>${type}</msgType><scope>${scope}</scope>
       <references>${type === 'Alert' ? '' : 'weather,A,2027-01-01T00:00:00Z'}</references>
@@ -105,7 +152,12 @@ describe('a CAP warning', () => {
   test('becomes a hazard that expires', async () => {
     await connect(message(), settings);
     expect(await objectsOf(world.engine4)).toMatchObject([
-      { title: 'Tornado', notes: 'Take cover.', isHazard: true, hazardExpiresAt: '2099-01-01T06:00:00.000Z' },
+      {
+        title: 'Tornado',
+        notes: 'Take cover.',
+        isHazard: true,
+        hazardExpiresAt: '2099-01-01T06:00:00.000Z',
+      },
     ]);
   });
 
@@ -119,11 +171,17 @@ describe('a CAP warning', () => {
   test('is ended by a cancellation that its index links to', async () => {
     const index = '<feed><entry><link href="/a"/></entry><entry><link href="/b"/></entry></feed>';
     const documents = { '/': index, '/a': message(), '/b': message({ id: 'B', type: 'Cancel' }) };
-    expect(await connect((url) => documents[url.pathname], settings)).toMatchObject({ recordCount: 0, lastError: null });
+    expect(await connect((url) => documents[url.pathname], settings)).toMatchObject({
+      recordCount: 0,
+      lastError: null,
+    });
   });
 
   test('is ignored when it is an exercise', async () => {
-    expect(await connect(message({ status: 'Exercise' }), settings)).toMatchObject({ recordCount: 0, lastError: null });
+    expect(await connect(message({ status: 'Exercise' }), settings)).toMatchObject({
+      recordCount: 0,
+      lastError: null,
+    });
   });
 
   test('is kept from the public when its scope is restricted', async () => {
@@ -140,6 +198,8 @@ describe('a CAP warning', () => {
   test('with no shape alerts dispatch once, naming the area', async () => {
     await connect(message({ shape: '' }), settings);
     await poll();
-    expect(await alertsOf(world.fireDispatch)).toMatchObject([{ title: 'Official warning: Tornado', body: 'Prairie County' }]);
+    expect(await alertsOf(world.fireDispatch)).toMatchObject([
+      { title: 'Official warning: Tornado', body: 'Prairie County' },
+    ]);
   });
 });

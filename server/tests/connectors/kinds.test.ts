@@ -13,8 +13,13 @@ describe('a dispatch feed of hazards', () => {
   const hazards = (fieldMap = {}) => ({ typeId: world.types.gasLeak.id, fieldMap });
 
   test('reads a local end time in the chosen zone', async () => {
-    await connect([aCall(1, { expires: '07/25/2099 03:30 PM' })], hazards({ timeZone: 'America/Chicago' }));
-    expect(await objectsOf(world.engine4)).toMatchObject([{ isHazard: true, hazardExpiresAt: '2099-07-25T20:30:00.000Z' }]);
+    await connect(
+      [aCall(1, { expires: '07/25/2099 03:30 PM' })],
+      hazards({ timeZone: 'America/Chicago' }),
+    );
+    expect(await objectsOf(world.engine4)).toMatchObject([
+      { isHazard: true, hazardExpiresAt: '2099-07-25T20:30:00.000Z' },
+    ]);
   });
 
   test('never guesses the time zone', async () => {
@@ -23,7 +28,10 @@ describe('a dispatch feed of hazards', () => {
   });
 
   test('never guesses whether the day or the month comes first', async () => {
-    const { lastError } = await connect([aCall(1, { expires: '01/02/2099 15:30' })], hazards({ timeZone: 'UTC' }));
+    const { lastError } = await connect(
+      [aCall(1, { expires: '01/02/2099 15:30' })],
+      hazards({ timeZone: 'UTC' }),
+    );
     expect(lastError.code).toBe('needs_date_order');
   });
 });
@@ -41,7 +49,9 @@ describe('a gunshot', () => {
   test('alerts dispatch once', async () => {
     await connect([shot()], { kind: 'gunshot' });
     await poll();
-    expect(await alertsOf(world.fireDispatch)).toMatchObject([{ title: 'Gunshots detected', ...HERE }]);
+    expect(await alertsOf(world.fireDispatch)).toMatchObject([
+      { title: 'Gunshots detected', ...HERE },
+    ]);
   });
 
   test('from hours ago alerts nobody', async () => {
@@ -65,8 +75,18 @@ describe('a gunshot', () => {
 });
 
 describe('a camera', () => {
-  const camera = { id: 1, name: 'Mill Street', stream_url: 'https://video.test/1.m3u8', backup: 'https://video.test/b', ...HERE };
-  const settings = { kind: 'camera', visibility: 'public', fieldMap: { publicFields: Object.keys(camera) } };
+  const camera = {
+    id: 1,
+    name: 'Mill Street',
+    stream_url: 'https://video.test/1.m3u8',
+    backup: 'https://video.test/b',
+    ...HERE,
+  };
+  const settings = {
+    kind: 'camera',
+    visibility: 'public',
+    fieldMap: { publicFields: Object.keys(camera) },
+  };
 
   test('becomes a video source for staff', async () => {
     await connect([camera], settings);
@@ -77,7 +97,10 @@ describe('a camera', () => {
 
   test('shows residents no stream, even when it is ticked', async () => {
     await connect([camera], settings);
-    const seen = [await objectsOf(world.resident), await copyOf(world.resident, videoSourceRecords)];
+    const seen = [
+      await objectsOf(world.resident),
+      await copyOf(world.resident, videoSourceRecords),
+    ];
     expect(JSON.stringify(seen)).not.toContain('video.test');
   });
 
@@ -93,8 +116,16 @@ describe('a vehicle feed', () => {
 
   test('makes one position of each vehicle’s latest report', async () => {
     const plow = { id: 'P-1', name: 'Plow 1', ...HERE };
-    await connect([{ ...plow, heading: 90, time: ago(0) }, { ...plow, heading: 10, time: ago(MINUTE_MS) }], { kind: 'vehicle' });
-    expect(await positions()).toMatchObject([{ subjectKind: 'vehicle', label: 'Plow 1', heading: 90 }]);
+    await connect(
+      [
+        { ...plow, heading: 90, time: ago(0) },
+        { ...plow, heading: 10, time: ago(MINUTE_MS) },
+      ],
+      { kind: 'vehicle' },
+    );
+    expect(await positions()).toMatchObject([
+      { subjectKind: 'vehicle', label: 'Plow 1', heading: 90 },
+    ]);
   });
 
   test('drops a vehicle that it no longer lists', async () => {
@@ -106,13 +137,22 @@ describe('a vehicle feed', () => {
   test('of drones gives each position its video source', async () => {
     await connect([aCall(1, { stream_url: 'https://video.test/1.m3u8' })], { kind: 'drone' });
     const [{ subjectId }] = await positions();
-    expect(await copyOf(world.engine4, videoSourceRecords)).toMatchObject([{ id: subjectId, kind: 'drone' }]);
+    expect(await copyOf(world.engine4, videoSourceRecords)).toMatchObject([
+      { id: subjectId, kind: 'drone' },
+    ]);
   });
 });
 
 describe('a sensor', () => {
   const settings = { kind: 'iot', threshold: { value: 10 } };
-  const gauge = (value, changes = {}) => ({ id: 'G-1', name: 'Gauge', unit: 'ft', value, ...HERE, ...changes });
+  const gauge = (value, changes = {}) => ({
+    id: 'G-1',
+    name: 'Gauge',
+    unit: 'ft',
+    value,
+    ...HERE,
+    ...changes,
+  });
 
   async function alertsAfter(first, ...values) {
     await connect([gauge(first)], settings);
@@ -122,7 +162,9 @@ describe('a sensor', () => {
 
   test('carries its value and threshold in its object', async () => {
     await connect([gauge('7.5')], settings);
-    expect(await objectsOf(world.engine4)).toMatchObject([{ props: { value: 7.5, unit: 'ft', threshold: 10 } }]);
+    expect(await objectsOf(world.engine4)).toMatchObject([
+      { props: { value: 7.5, unit: 'ft', threshold: 10 } },
+    ]);
   });
 
   test('alerts once while it hovers at the threshold', async () => {
@@ -138,20 +180,34 @@ describe('a sensor', () => {
   });
 
   test('has the threshold only if it measures the chosen thing', async () => {
-    const readings = [gauge(7, { metric: 'level' }), gauge(20, { metric: 'heat', name: 'Thermometer' })];
+    const readings = [
+      gauge(7, { metric: 'level' }),
+      gauge(20, { metric: 'heat', name: 'Thermometer' }),
+    ];
     await connect(readings, { kind: 'iot', threshold: { value: 10, metric: 'level' } });
-    expect((await objectsOf(world.engine4)).map(({ props }) => props.threshold)).toEqual([10, undefined]);
+    expect((await objectsOf(world.engine4)).map(({ props }) => props.threshold)).toEqual([
+      10,
+      undefined,
+    ]);
   });
 
   test('lists its readings of the last 24 hours, oldest first', async () => {
-    await connect([1, 30, 5].map((hours) => gauge(hours, { time: ago(hours * HOUR_MS) })), settings);
+    await connect(
+      [1, 30, 5].map((hours) => gauge(hours, { time: ago(hours * HOUR_MS) })),
+      settings,
+    );
     const [{ id }] = await objectsOf(world.engine4);
-    expect((await world.engine4.get(`/objects/${id}/readings`)).items).toMatchObject([{ value: 5 }, { value: 1 }]);
+    expect((await world.engine4.get(`/objects/${id}/readings`)).items).toMatchObject([
+      { value: 5 },
+      { value: 1 },
+    ]);
   });
 
   test('keeps its readings from the public unless the value is ticked', async () => {
     await connect([gauge(7)], { ...settings, visibility: 'public' });
     const [{ id }] = await objectsOf(world.resident);
-    await expect(world.resident.get(`/objects/${id}/readings`)).rejects.toMatchObject({ status: 404 });
+    await expect(world.resident.get(`/objects/${id}/readings`)).rejects.toMatchObject({
+      status: 404,
+    });
   });
 });

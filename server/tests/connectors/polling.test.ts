@@ -27,7 +27,9 @@ describe('a poll', () => {
   test('makes objects that not even an admin can edit', async () => {
     await connect([aCall(1)]);
     const [{ id }] = await objectsOf(world.engine4);
-    await expect(world.fireAdmin.patch(`/objects/${id}`, { title: 'X' })).rejects.toMatchObject({ status: 403 });
+    await expect(world.fireAdmin.patch(`/objects/${id}`, { title: 'X' })).rejects.toMatchObject({
+      status: 403,
+    });
   });
 
   test('sends phones nothing when nothing changed', async () => {
@@ -105,7 +107,9 @@ describe('an outage', () => {
 
   test('alerts the admins once, however long it lasts', async () => {
     expect(await failPolls(5)).toMatchObject({ status: 'error' });
-    expect(await alertsOf(world.fireAdmin)).toMatchObject([{ title: 'County CAD has stopped updating' }]);
+    expect(await alertsOf(world.fireAdmin)).toMatchObject([
+      { title: 'County CAD has stopped updating' },
+    ]);
   });
 
   test('ends with the first success', async () => {
@@ -117,7 +121,15 @@ describe('an outage', () => {
   test('tells responders the data’s age, but neither the address nor the error', async () => {
     const { id, departmentId, lastSyncAt } = await failPolls(1);
     expect(await copyOf(world.engine4, connectorRecords)).toEqual([
-      { id, departmentId, lastSyncAt, name: 'County CAD', kind: 'cad_rms', status: 'ok', isStale: true },
+      {
+        id,
+        departmentId,
+        lastSyncAt,
+        name: 'County CAD',
+        kind: 'cad_rms',
+        status: 'ok',
+        isStale: true,
+      },
     ]);
   });
 });
@@ -129,5 +141,7 @@ test('deleting a connector takes its objects off the map', async () => {
 });
 
 test('a connector cannot be polled more often than every 15 seconds', async () => {
-  await expect(connect([], { pollSec: 14 })).rejects.toMatchObject({ fields: { pollSec: expect.any(String) } });
+  await expect(connect([], { pollSec: 14 })).rejects.toMatchObject({
+    fields: { pollSec: expect.any(String) },
+  });
 });

@@ -12,7 +12,11 @@ H-2,Union Street,40.8131,-96.7012,870.5,01235`;
 
 describe('an import', () => {
   test('makes an object of each row, with its other columns as fields', async () => {
-    expect(await importFile(world, HYDRANTS)).toMatchObject({ state: 'done', created: 2, refused: [] });
+    expect(await importFile(world, HYDRANTS)).toMatchObject({
+      state: 'done',
+      created: 2,
+      refused: [],
+    });
     expect((await objectsOf(world.engine4))[0]).toMatchObject({
       title: 'Mill Street',
       geometry: { type: 'Point', coordinates: [-96.6998, 40.8112] },
@@ -29,24 +33,39 @@ describe('an import', () => {
   });
 
   test('refuses an area whose outline crosses itself', async () => {
-    const { refused } = await importFile(world, 'name,wkt\nBow,"POLYGON ((5 5, 6 6, 6 5, 5 6, 5 5))"');
+    const { refused } = await importFile(
+      world,
+      'name,wkt\nBow,"POLYGON ((5 5, 6 6, 6 5, 5 6, 5 5))"',
+    );
     expect(refused).toMatchObject([{ row: 2, code: 'invalid_shape' }]);
   });
 
   test('saves a file of several chunks whole', async () => {
     const rows = Array.from({ length: 2500 }, (_, index) => `H-${index},40.8,-96.7`);
-    expect(await importFile(world, ['name,lat,lng', ...rows].join('\n'))).toMatchObject({ created: 2500 });
+    expect(await importFile(world, ['name,lat,lng', ...rows].join('\n'))).toMatchObject({
+      created: 2500,
+    });
   });
 
   test('tells nobody who follows the type', async () => {
-    await world.engine4.patch('/me', { shareLocation: true, followedTypeIds: [world.types.hydrant.id] });
-    await world.engine4.post('/positions', { lat: 40.8112, lng: -96.6998, accuracyM: 5, recordedAt: new Date() });
+    await world.engine4.patch('/me', {
+      shareLocation: true,
+      followedTypeIds: [world.types.hydrant.id],
+    });
+    await world.engine4.post('/positions', {
+      lat: 40.8112,
+      lng: -96.6998,
+      accuracyM: 5,
+      recordedAt: new Date(),
+    });
     await importFile(world, HYDRANTS);
     expect((await world.recordings()).pushes).toEqual([]);
   });
 
   test('is for admins only', async () => {
-    await expect(postFile(world, HYDRANTS, { caller: world.fireDispatch })).rejects.toMatchObject({ status: 403 });
+    await expect(postFile(world, HYDRANTS, { caller: world.fireDispatch })).rejects.toMatchObject({
+      status: 403,
+    });
   });
 
   test('does not exist for another department', async () => {
@@ -61,13 +80,20 @@ describe('an import', () => {
   });
 
   test('refuses a file over 50 MB', async () => {
-    await expect(postFile(world, Buffer.alloc(51 * 1024 * 1024))).rejects.toMatchObject({ status: 413 });
+    await expect(postFile(world, Buffer.alloc(51 * 1024 * 1024))).rejects.toMatchObject({
+      status: 413,
+    });
   });
 
   test('can be previewed without saving anything', async () => {
     const file = await world.fireAdmin.post('/import-files', formWith(HYDRANTS, 'hydrants.csv'));
-    const preview = await world.fireAdmin.post(`/import-files/${file.id}/preview`, { typeId: world.types.hydrant.id });
-    expect(preview).toMatchObject({ usableCount: 2, fieldMap: { id: 'Asset ID', lat: 'Latitude' } });
+    const preview = await world.fireAdmin.post(`/import-files/${file.id}/preview`, {
+      typeId: world.types.hydrant.id,
+    });
+    expect(preview).toMatchObject({
+      usableCount: 2,
+      fieldMap: { id: 'Asset ID', lat: 'Latitude' },
+    });
     expect(await objectsOf(world.fireAdmin)).toEqual([]);
   });
 });
@@ -76,7 +102,10 @@ describe('projected coordinates', () => {
   const MERCATOR = 'X,Y\n-10764572.5,4984533.3';
 
   test('are never guessed', async () => {
-    expect(await importFile(world, MERCATOR)).toMatchObject({ state: 'failed', fault: { code: 'needs_projection' } });
+    expect(await importFile(world, MERCATOR)).toMatchObject({
+      state: 'failed',
+      fault: { code: 'needs_projection' },
+    });
   });
 
   test('use the system that the admin picks', async () => {
@@ -96,7 +125,9 @@ describe('projected coordinates', () => {
   });
 
   test('have systems that can be found by their everyday names', async () => {
-    const { items } = await world.fireAdmin.get('/coordinate-systems?search=state plane georgia east feet');
+    const { items } = await world.fireAdmin.get(
+      '/coordinate-systems?search=state plane georgia east feet',
+    );
     expect(items.map(({ epsg }) => epsg)).toContain(2239);
   });
 });
@@ -104,12 +135,18 @@ describe('projected coordinates', () => {
 describe('importing again', () => {
   test('creates nothing from the same file', async () => {
     await importFile(world, HYDRANTS);
-    expect(await importFile(world, HYDRANTS)).toMatchObject({ created: 0, updated: 0, unchanged: 2 });
+    expect(await importFile(world, HYDRANTS)).toMatchObject({
+      created: 0,
+      updated: 0,
+      unchanged: 2,
+    });
   });
 
   test('creates nothing from the same file with another id column', async () => {
     await importFile(world, HYDRANTS);
-    expect(await importFile(world, HYDRANTS, { mapping: { id: 'ZIP' } })).toMatchObject({ created: 0 });
+    expect(await importFile(world, HYDRANTS, { mapping: { id: 'ZIP' } })).toMatchObject({
+      created: 0,
+    });
   });
 
   test('creates nothing when both imports start at once', async () => {
@@ -120,7 +157,10 @@ describe('importing again', () => {
 
   test('updates a changed row by its id', async () => {
     await importFile(world, HYDRANTS);
-    const result = await importFile(world, HYDRANTS.replace('Mill Street,40.8112', 'Mill Lane,40.82'));
+    const result = await importFile(
+      world,
+      HYDRANTS.replace('Mill Street,40.8112', 'Mill Lane,40.82'),
+    );
     expect(result).toMatchObject({ created: 0, updated: 1, unchanged: 1 });
   });
 
@@ -146,13 +186,18 @@ describe('importing again', () => {
 });
 
 describe('a public import', () => {
-  const OWNERS = 'name,notes,lat,lng,zone,phone\nPrivate house,Gate code 4411,40.8,-96.7,North,555-0100';
+  const OWNERS =
+    'name,notes,lat,lng,zone,phone\nPrivate house,Gate code 4411,40.8,-96.7,North,555-0100';
   const options = { visibility: 'public', mapping: { publicFields: ['zone'] } };
 
   test('shows residents only the ticked fields, in the title and notes too', async () => {
     await importFile(world, OWNERS, options);
     const [{ title, notes, props }] = await objectsOf(world.resident);
-    expect({ title, notes, props }).toEqual({ title: 'Hydrant', notes: '', props: { zone: 'North' } });
+    expect({ title, notes, props }).toEqual({
+      title: 'Hydrant',
+      notes: '',
+      props: { zone: 'North' },
+    });
   });
 
   test('keeps the other columns for the department', async () => {

@@ -49,7 +49,9 @@ describe('a CSV', () => {
   });
 
   test('keeps as text a number that could be read in two ways', async () => {
-    expect(await objectsIn('lat,lng,flow\n40.8,-96.7,"1,060"')).toMatchObject([{ props: { flow: '1,060' } }]);
+    expect(await objectsIn('lat,lng,flow\n40.8,-96.7,"1,060"')).toMatchObject([
+      { props: { flow: '1,060' } },
+    ]);
   });
 
   test('keeps rows apart whose id column repeats', async () => {
@@ -61,7 +63,9 @@ describe('a CSV', () => {
   });
 
   test('cannot go by a chosen id column that repeats', async () => {
-    const { fault } = await read('zone,lat,lng\nA,40.8,-96.7\nA,40.9,-96.7', 'a.csv', { id: 'zone' });
+    const { fault } = await read('zone,lat,lng\nA,40.8,-96.7\nA,40.9,-96.7', 'a.csv', {
+      id: 'zone',
+    });
     expect(fault).toEqual({ code: 'id_repeats', detail: 'zone: A' });
   });
 
@@ -73,7 +77,11 @@ describe('a CSV', () => {
 
 describe('other formats', () => {
   test('a workbook is read from below its title row', async () => {
-    const workbook = workbookOf([['Hydrants'], ['Name', 'Lat', 'Lon', 'ZIP'], ['Mill', 40.8112, -96.6998, '01234']]);
+    const workbook = workbookOf([
+      ['Hydrants'],
+      ['Name', 'Lat', 'Lon', 'ZIP'],
+      ['Mill', 40.8112, -96.6998, '01234'],
+    ]);
     expect(await objectsIn(workbook, 'a.xlsx')).toMatchObject([
       { title: 'Mill', geometry: MILL_STREET, props: { ZIP: '01234' } },
     ]);

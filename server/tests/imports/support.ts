@@ -1,5 +1,9 @@
 /** Starts an import of Fire's hydrants. */
-export function postFile(world, content, { name = 'hydrants.csv', caller = world.fireAdmin, ...fields } = {}) {
+export function postFile(
+  world,
+  content,
+  { name = 'hydrants.csv', caller = world.fireAdmin, ...fields } = {},
+) {
   const form = new FormData();
   for (const [field, value] of Object.entries({ typeId: world.types.hydrant.id, ...fields })) {
     form.append(field, typeof value === 'string' ? value : JSON.stringify(value));

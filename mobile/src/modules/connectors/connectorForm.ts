@@ -13,7 +13,10 @@ export const PATIENT = { timeout: 5 * MINUTE_MS };
 
 export const connectorFormSchema = connectorSettingsSchema
   .extend({ credentials: credentialsSchema.nullish() })
-  .refine(({ kind, typeId }) => isMovingKind(kind) || typeId, { path: ['typeId'], when: () => true });
+  .refine(({ kind, typeId }) => isMovingKind(kind) || typeId, {
+    path: ['typeId'],
+    when: () => true,
+  });
 export type ConnectorValues = z.infer<typeof connectorFormSchema>;
 export type ConnectorDraft = Draft<ConnectorValues>;
 

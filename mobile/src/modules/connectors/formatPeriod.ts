@@ -4,5 +4,7 @@ import { formatDuration } from '@/utils/formatTime';
 
 export function formatPeriod(seconds: number): string {
   const isWholeMinutes = seconds % 60 === 0;
-  return isWholeMinutes ? formatDuration(seconds * SECOND_MS) : t('connectors.seconds', { count: seconds });
+  return isWholeMinutes
+    ? formatDuration(seconds * SECOND_MS)
+    : t('connectors.seconds', { count: seconds });
 }

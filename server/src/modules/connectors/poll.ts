@@ -26,7 +26,12 @@ const ENOUGH_TO_JUDGE = 10;
 const jobKeyOf = (id: string): string => `poll ${id}`;
 
 export function schedulePoll(tx: Transaction, id: string, delayMs: number = 0): Promise<void> {
-  return enqueue(tx, pollJob, { id }, { runAt: addMilliseconds(tx.now, delayMs), key: jobKeyOf(id) });
+  return enqueue(
+    tx,
+    pollJob,
+    { id },
+    { runAt: addMilliseconds(tx.now, delayMs), key: jobKeyOf(id) },
+  );
 }
 
 export function cancelPoll(tx: Transaction, id: string): Promise<void> {
@@ -34,7 +39,11 @@ export function cancelPoll(tx: Transaction, id: string): Promise<void> {
 }
 
 /** Schedules the next poll first, so that polling goes on even if this process dies. */
-async function claimPoll(tx: Transaction, id: string, isBusy: boolean): Promise<StoredConnector | undefined> {
+async function claimPoll(
+  tx: Transaction,
+  id: string,
+  isBusy: boolean,
+): Promise<StoredConnector | undefined> {
   const connector = await lockConnector(tx, id);
   if (!connector || connector.paused) return undefined;
   const mustWait = isBusy || (await isBeingPolled(tx, id));
@@ -87,7 +96,11 @@ async function saveFeed(db: Database, poll: Poll): Promise<void> {
   });
 }
 
-async function pollConnector(context: Context, reader: Reader, connector: StoredConnector): Promise<void> {
+async function pollConnector(
+  context: Context,
+  reader: Reader,
+  connector: StoredConnector,
+): Promise<void> {
   const { db, log } = context;
   try {
     const type = connector.typeId ? await findObjectType(db, connector.typeId) : undefined;

@@ -13,7 +13,11 @@ async function hideOldEvents(tx: Transaction, id: string): Promise<void> {
   const connector = await lockConnector(tx, id);
   if (!connector || !isEventKind(connector.kind)) return;
   const records = await listPresentRecords(tx, id);
-  await hideRecords(tx, id, records.filter((record) => isPastKeeping(record, tx.now)));
+  await hideRecords(
+    tx,
+    id,
+    records.filter((record) => isPastKeeping(record, tx.now)),
+  );
 }
 
 /** Each successful poll hides old events too. This covers feeds that are paused or failing. */

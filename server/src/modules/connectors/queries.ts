@@ -42,7 +42,9 @@ export function listConnectorsOf(
   departmentId: string,
   query: ListQuery,
 ): Promise<StoredConnector[]> {
-  return db.all(sql`${selectConnectors} where department_id = ${departmentId} and ${pageById(query)}`);
+  return db.all(
+    sql`${selectConnectors} where department_id = ${departmentId} and ${pageById(query)}`,
+  );
 }
 
 export function lockConnectorsSharedWith(
@@ -60,7 +62,10 @@ export function listAllConnectors(db: Queryable): Promise<{ id: string }[]> {
 }
 
 /** False when the id exists. */
-export async function insertConnector(tx: Transaction, connector: StoredConnector): Promise<boolean> {
+export async function insertConnector(
+  tx: Transaction,
+  connector: StoredConnector,
+): Promise<boolean> {
   const inserted = await tx.first(sql`
     insert into connectors (${columns})
     select ${columns} from json_populate_recordset(null::connectors, ${toJsonRows([connector])})
@@ -80,10 +85,16 @@ export async function deleteConnectorRow(tx: Transaction, id: string): Promise<v
 }
 
 export async function isBeingPolled(tx: Transaction, id: string): Promise<boolean> {
-  const held = await tx.first(sql`select id from connectors where id = ${id} and polling_until > ${tx.now}`);
+  const held = await tx.first(
+    sql`select id from connectors where id = ${id} and polling_until > ${tx.now}`,
+  );
   return held !== undefined;
 }
 
-export async function setPollingUntil(db: Queryable, id: string, until: Date | null): Promise<void> {
+export async function setPollingUntil(
+  db: Queryable,
+  id: string,
+  until: Date | null,
+): Promise<void> {
   await db.run(sql`update connectors set polling_until = ${until} where id = ${id}`);
 }

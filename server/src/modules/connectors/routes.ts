@@ -49,8 +49,10 @@ export function registerConnectors(app: App, context: Context): void {
     },
   );
 
-  app.get('/connectors/:id', { schema: { ...one, summary: 'Read a connector' } }, ({ user, params }) =>
-    getConnector(db, user, params.id),
+  app.get(
+    '/connectors/:id',
+    { schema: { ...one, summary: 'Read a connector' } },
+    ({ user, params }) => getConnector(db, user, params.id),
   );
 
   app.post(
@@ -65,7 +67,9 @@ export function registerConnectors(app: App, context: Context): void {
     (request, reply) => {
       const admin = requireAdmin(request.user);
       reply.code(201);
-      return writeOnce(db, request, (tx) => createConnector(tx, admin, request.body, settings.SECRET_KEY));
+      return writeOnce(db, request, (tx) =>
+        createConnector(tx, admin, request.body, settings.SECRET_KEY),
+      );
     },
   );
 
@@ -84,7 +88,13 @@ export function registerConnectors(app: App, context: Context): void {
 
   app.patch(
     '/connectors/:id',
-    { schema: { ...one, summary: 'Change, pause or resume a connector', body: connectorChangeSchema } },
+    {
+      schema: {
+        ...one,
+        summary: 'Change, pause or resume a connector',
+        body: connectorChangeSchema,
+      },
+    },
     (request) =>
       writeOnce(db, request, (tx) =>
         changeConnector(tx, request.user, request.params.id, request.body, settings.SECRET_KEY),

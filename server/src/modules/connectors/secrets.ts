@@ -37,7 +37,8 @@ export function unseal(sealed: string | null, secretKey: string): Secrets {
   });
 }
 
-const SECRET_PARAMETER = /(token|secret|password|(api|access|subscription)[-_]?key)$|^(key|auth|sig|appid)$/i;
+const SECRET_PARAMETER =
+  /(token|secret|password|(api|access|subscription)[-_]?key)$|^(key|auth|sig|appid)$/i;
 
 /** The address is shown to admins, so a password or key that was pasted in it moves out. */
 export function splitEndpoint(address: string): Secrets & { endpoint: string } {

@@ -55,7 +55,8 @@ async function auditSharing(
   const goesPublic = after.visibility === 'public' && before.visibility !== 'public';
   if (goesPublic) await recordAudit(tx, { ...deed, action: 'made_public' });
   if (added.length > 0) await recordAudit(tx, { ...deed, action: 'shared', departmentIds: added });
-  if (removed.length > 0) await recordAudit(tx, { ...deed, action: 'unshared', departmentIds: removed });
+  if (removed.length > 0)
+    await recordAudit(tx, { ...deed, action: 'unshared', departmentIds: removed });
 }
 
 export async function getConnector(db: Queryable, user: User, id: string): Promise<Connector> {

@@ -58,10 +58,13 @@ export function applySettings(
   const after = {
     ...before,
     ...settings,
-    ...sharingAfter({ ...before, ownerDeptId: before.departmentId }, {
-      visibility: change.visibility,
-      sharedWith: change.sharedWith,
-    }),
+    ...sharingAfter(
+      { ...before, ownerDeptId: before.departmentId },
+      {
+        visibility: change.visibility,
+        sharedWith: change.sharedWith,
+      },
+    ),
     ...accessAfter(before, { credentials, endpoint: change.endpoint }, secretKey),
   };
   return isMovingKind(after.kind) ? { ...after, typeId: null } : after;

@@ -25,18 +25,29 @@ function narrowed(object: WholeObject, allowedIds: string[], leavesPublic: boole
 }
 
 /** Access is withdrawn at once, even while the feed is down. The next poll grants what is new. */
-async function narrowObjects(tx: Transaction, before: StoredConnector, after: StoredConnector): Promise<void> {
+async function narrowObjects(
+  tx: Transaction,
+  before: StoredConnector,
+  after: StoredConnector,
+): Promise<void> {
   const leavesPublic = showsPublicLess(before, after);
   if (!leavesPublic && before.sharedWith.every((id) => after.sharedWith.includes(id))) return;
 
   for (const records of inChunks(await listPresentRecords(tx, after.id))) {
-    const objects = await lockObjects(tx, records.flatMap(({ objectId }) => objectId ?? []));
+    const objects = await lockObjects(
+      tx,
+      records.flatMap(({ objectId }) => objectId ?? []),
+    );
     const revisions = objects.map((object) => ({
       before: object,
       after: narrowed(object, after.sharedWith, leavesPublic),
     }));
     await reviseObjects(tx, null, revisions);
-    await clearStamps(tx, after.id, records.map(({ key }) => key));
+    await clearStamps(
+      tx,
+      after.id,
+      records.map(({ key }) => key),
+    );
   }
 }
 

@@ -14,14 +14,24 @@ export async function recordSuccess(
   before: StoredConnector,
   findings: Findings,
 ): Promise<void> {
-  const after = { ...before, ...findings, failures: 0, lastFault: null, lastSyncAt: tx.now.toISOString() };
+  const after = {
+    ...before,
+    ...findings,
+    failures: 0,
+    lastFault: null,
+    lastSyncAt: tx.now.toISOString(),
+  };
   await updateConnector(tx, after);
   const isNews =
     before.lastSyncAt === null || before.failures > 0 || before.recordCount !== after.recordCount;
   if (isNews) await publishConnector(tx, after);
 }
 
-export async function recordFailure(tx: Transaction, before: StoredConnector, fault: Fault): Promise<void> {
+export async function recordFailure(
+  tx: Transaction,
+  before: StoredConnector,
+  fault: Fault,
+): Promise<void> {
   const after = { ...before, failures: before.failures + 1, lastFault: fault };
   await updateConnector(tx, after);
   const isNews = after.failures <= FAILURES_FOR_ERROR || before.lastFault?.code !== fault.code;

@@ -57,7 +57,10 @@ function insidersOfConnector(connector: StoredConnector): Audience[] {
 /** Who sees positions and video. Making these public reaches the city's staff, never residents. */
 export function staffOf(connector: StoredConnector): Audience[] {
   const isPublic = connector.visibility === 'public';
-  return [...insidersOfConnector(connector), ...(isPublic ? [audience.organizationStaff(connector.orgId)] : [])];
+  return [
+    ...insidersOfConnector(connector),
+    ...(isPublic ? [audience.organizationStaff(connector.orgId)] : []),
+  ];
 }
 
 export function publishConnector(tx: Transaction, stored: StoredConnector): Promise<void> {

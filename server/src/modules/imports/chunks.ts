@@ -33,14 +33,25 @@ export interface Replaced {
 }
 
 /** An agreement may have ended since the sharing was chosen. */
-export function withinPartners(sharing: Sharing, partnerIds: string[]): Omit<Sharing, 'ownerDeptId'> {
-  return sharingAfter(sharing, { sharedWith: sharing.sharedWith.filter((id) => partnerIds.includes(id)) });
+export function withinPartners(
+  sharing: Sharing,
+  partnerIds: string[],
+): Omit<Sharing, 'ownerDeptId'> {
+  return sharingAfter(sharing, {
+    sharedWith: sharing.sharedWith.filter((id) => partnerIds.includes(id)),
+  });
 }
 
 /** Keeps what the file says nothing about: other fields, and a title or notes with no column. */
-function overlay(before: WholeObject, imported: WholeObject, { fieldMap, propKeys }: Mapped): WholeObject {
+function overlay(
+  before: WholeObject,
+  imported: WholeObject,
+  { fieldMap, propKeys }: Mapped,
+): WholeObject {
   const filled = propKeys.map(plainName);
-  const otherProps = Object.entries(before.props).filter(([key]) => !filled.includes(plainName(key)));
+  const otherProps = Object.entries(before.props).filter(
+    ([key]) => !filled.includes(plainName(key)),
+  );
   // Nobody ticked what was typed in by hand, so it must not go public with the import.
   const goesPublic = imported.visibility === 'public' && before.visibility !== 'public';
   const { title, notes, geometry, visibility, sharedWith, publicProps, updatedAt } = imported;
@@ -72,7 +83,13 @@ async function saveItems(tx: Transaction, run: ImportRun, items: Item[]): Promis
 
   const stamp = stampOf(mapped.fieldMap, [sharing, type.fields]);
   const matches = await matchItems(tx, type.id, items);
-  return saveMatches(tx, matches, { scopeId: type.id, stamp, actor: author, quiet: true, toObject });
+  return saveMatches(tx, matches, {
+    scopeId: type.id,
+    stamp,
+    actor: author,
+    quiet: true,
+    toObject,
+  });
 }
 
 /** Does nothing for a chunk that an earlier run of the same import saved. */
@@ -84,7 +101,9 @@ export async function saveChunk(tx: Transaction, run: ImportRun, chunk: Chunk): 
   if (!isNew) return;
 
   const saved = await saveItems(tx, run, chunk.items);
-  const createdIds = saved.filter(({ outcome }) => outcome === 'created').map((each) => each.objectId);
+  const createdIds = saved
+    .filter(({ outcome }) => outcome === 'created')
+    .map((each) => each.objectId);
   const replaced = saved.flatMap(({ outcome, item, before }): Replaced[] =>
     outcome === 'updated' && before ? [{ key: item.key, object: before }] : [],
   );

@@ -29,7 +29,11 @@ export async function storeFile(
   return { id, name };
 }
 
-export async function requireFile(db: Queryable, admin: StaffUser, id: string): Promise<ImportFile> {
+export async function requireFile(
+  db: Queryable,
+  admin: StaffUser,
+  id: string,
+): Promise<ImportFile> {
   const file = await db.first<ImportFile>(sql`
     select id, name from import_files where id = ${id} and department_id = ${admin.departmentId}`);
   if (!file) throw notFound('file');

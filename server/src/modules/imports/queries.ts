@@ -91,7 +91,11 @@ export async function findExtent(db: Queryable, id: string): Promise<Geometry | 
   return extent;
 }
 
-export async function insertRefusals(tx: Transaction, id: string, refused: RowFault[]): Promise<void> {
+export async function insertRefusals(
+  tx: Transaction,
+  id: string,
+  refused: RowFault[],
+): Promise<void> {
   if (refused.length === 0) return;
   await tx.run(sql`
     insert into import_refusals (import_id, "row", code, detail)

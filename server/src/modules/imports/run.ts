@@ -34,7 +34,13 @@ export function fileMapping(
   { mapping, visibility }: Pick<NewImport, 'mapping' | 'visibility'>,
   type: ObjectType,
 ): Mapping {
-  return { kind: 'file', fieldMap: mapping, type, isPublic: visibility === 'public', isHazard: false };
+  return {
+    kind: 'file',
+    fieldMap: mapping,
+    type,
+    isPublic: visibility === 'public',
+    isHazard: false,
+  };
 }
 
 async function saveChunks(db: Database, run: ImportRun): Promise<void> {
@@ -76,7 +82,9 @@ async function importFile(db: Database, reader: Reader, order: ImportOrder): Pro
 export async function runImport({ db, log }: Context, reader: Reader, id: string): Promise<void> {
   const order = await findRunningImport(db, id);
   if (!order) return;
-  await db.transaction((tx) => scheduleImport(tx, id, order.mustWait ? TURN_CHECK_MS : RESUME_AFTER_MS));
+  await db.transaction((tx) =>
+    scheduleImport(tx, id, order.mustWait ? TURN_CHECK_MS : RESUME_AFTER_MS),
+  );
   if (order.mustWait) return;
 
   let fault: Fault | null = null;

@@ -38,7 +38,11 @@ export async function listRefusals(
 ): Promise<List<RefusedRow>> {
   await requireImport(db, admin, id);
   const rows = await listRefusalsOf(db, id, query);
-  const refused = rows.map((each) => ({ ...each, id: String(each.row), reason: refusalReason(each) }));
+  const refused = rows.map((each) => ({
+    ...each,
+    id: String(each.row),
+    reason: refusalReason(each),
+  }));
   return toList(refused, query.limit);
 }
 
@@ -59,7 +63,9 @@ export async function previewImport(
 ): Promise<Preview> {
   const file = await loadFile(db, await requireFile(db, admin, fileId));
   const type = await db.transaction((tx) => requireOwnType(tx, admin.departmentId, input.typeId));
-  return previewSource(db, () => reader('mapFile', file, fileMapping(input, type)), { repairs: false });
+  return previewSource(db, () => reader('mapFile', file, fileMapping(input, type)), {
+    repairs: false,
+  });
 }
 
 export async function startImport(
@@ -89,7 +95,11 @@ export async function startImport(
   return getImport(tx, admin, id);
 }
 
-export async function undoImport(tx: Transaction, admin: StaffUser, id: string): Promise<ImportSummary> {
+export async function undoImport(
+  tx: Transaction,
+  admin: StaffUser,
+  id: string,
+): Promise<ImportSummary> {
   const { state } = await requireImport(tx, admin, id);
   if (state === 'running') throw conflict('import_running', 'Wait until the import has finished.');
   await startUndo(tx, id, admin.id);

@@ -22,7 +22,11 @@ interface SavedChunk {
 }
 
 /** Those of the objects that nobody has edited, noted or photographed since. */
-async function untouchedSince(tx: Transaction, objects: WholeObject[], savedAt: string): Promise<WholeObject[]> {
+async function untouchedSince(
+  tx: Transaction,
+  objects: WholeObject[],
+  savedAt: string,
+): Promise<WholeObject[]> {
   const ids = objects.map(({ id }) => id);
   const noted = await tx.all<{ objectId: string }>(sql`
     select object_id from field_notes where object_id = any(${ids}) and created_at >= ${savedAt}
@@ -47,8 +51,16 @@ async function undoChunk(
     return object ? { before, after: { ...object, ...withinPartners(object, partnerIds) } } : [];
   });
   await reviseObjects(tx, actor, revisions);
-  await clearStamps(tx, chunk.typeId, untouched.flatMap(({ id }) => earlier.get(id)?.key ?? []));
-  await removeObjects(tx, actor, untouched.filter(({ id }) => !earlier.has(id)));
+  await clearStamps(
+    tx,
+    chunk.typeId,
+    untouched.flatMap(({ id }) => earlier.get(id)?.key ?? []),
+  );
+  await removeObjects(
+    tx,
+    actor,
+    untouched.filter(({ id }) => !earlier.has(id)),
+  );
   return { undone: untouched.length, spared: live.length - untouched.length };
 }
 

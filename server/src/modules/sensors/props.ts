@@ -35,5 +35,9 @@ export function withSensorProps(
   const ticked = PROPS_BY_ROLE.flatMap(([role, keys]) =>
     fieldMap.publicFields?.includes(fieldMap[role] ?? '') ? keys : [],
   );
-  return { ...object, props, publicProps: object.publicProps && [...object.publicProps, ...ticked] };
+  return {
+    ...object,
+    props,
+    publicProps: object.publicProps && [...object.publicProps, ...ticked],
+  };
 }

@@ -31,8 +31,13 @@ import { crossingAlert } from './wording';
 // A feed without times cannot say whether a repeated value is a new reading.
 const STEADY_READING_MS = 10 * MINUTE_MS;
 
-function newReadingsOf({ item, objectId, outcome }: Saved, lastReadingAt: string, now: Date): NewReading[] {
-  const isDue = outcome !== 'unchanged' || now.getTime() - Date.parse(lastReadingAt) >= STEADY_READING_MS;
+function newReadingsOf(
+  { item, objectId, outcome }: Saved,
+  lastReadingAt: string,
+  now: Date,
+): NewReading[] {
+  const isDue =
+    outcome !== 'unchanged' || now.getTime() - Date.parse(lastReadingAt) >= STEADY_READING_MS;
   const nowText = now.toISOString();
   return (item.measurement?.readings ?? []).flatMap(({ value, at }) => {
     // A time in the future would hide every true reading until then.
@@ -94,13 +99,31 @@ function updateOf(saved: Saved, earlier: SensorState | undefined, watch: Watch, 
   return { ...update, alert: { kind: 'sensor', to: watch.alertTo, text, ...about } };
 }
 
-export async function recordReadings(tx: Transaction, sensors: Saved[], watch: Watch): Promise<void> {
-  const states = await findSensorStates(tx, sensors.map(({ objectId }) => objectId));
+export async function recordReadings(
+  tx: Transaction,
+  sensors: Saved[],
+  watch: Watch,
+): Promise<void> {
+  const states = await findSensorStates(
+    tx,
+    sensors.map(({ objectId }) => objectId),
+  );
   const earlier = new Map(states.map((state) => [state.id, state]));
-  const updates = sensors.map((saved) => updateOf(saved, earlier.get(saved.objectId), watch, tx.now));
-  await saveSensorStates(tx, updates.map(({ state }) => state));
-  await insertReadings(tx, updates.flatMap(({ readings }) => readings));
-  await raiseAlerts(tx, updates.flatMap(({ alert }) => alert ?? []));
+  const updates = sensors.map((saved) =>
+    updateOf(saved, earlier.get(saved.objectId), watch, tx.now),
+  );
+  await saveSensorStates(
+    tx,
+    updates.map(({ state }) => state),
+  );
+  await insertReadings(
+    tx,
+    updates.flatMap(({ readings }) => readings),
+  );
+  await raiseAlerts(
+    tx,
+    updates.flatMap(({ alert }) => alert ?? []),
+  );
 }
 
 export async function listDayOfReadings(
@@ -117,5 +140,8 @@ export async function listDayOfReadings(
 
   const { metric, unit } = sensor;
   const readings = await listExtremesSince(db, objectId, subHours(now, 24));
-  return { items: readings.map((each) => ({ ...each, connectorId, metric, unit })), nextCursor: null };
+  return {
+    items: readings.map((each) => ({ ...each, connectorId, metric, unit })),
+    nextCursor: null,
+  };
 }

@@ -50,8 +50,10 @@ export interface Item {
 /** An official warning that cannot be drawn. */
 export type Notice = Pick<Item, 'key' | 'title'> & OfficialWarning;
 
-export interface Mapped
-  extends Pick<Preview, 'fields' | 'fieldMap' | 'hasShapes' | 'recordPaths' | 'metrics' | 'fault'> {
+export interface Mapped extends Pick<
+  Preview,
+  'fields' | 'fieldMap' | 'hasShapes' | 'recordPaths' | 'metrics' | 'fault'
+> {
   /** The system that the items' shapes are still in. */
   epsg: number;
   looksLikeDegrees: boolean;

@@ -53,7 +53,9 @@ export async function placeChunk(
   const rows = await db.all<{ row: number; geometry: unknown }>(sql`
     select "row", valid_shape_in_degrees(geometry, ${epsg}, ${repairs}) as geometry
     from json_to_recordset(${shapes}) as given ("row" integer, geometry text)`);
-  const placed = new Map(rows.map(({ row, geometry }) => [row, geometrySchema.safeParse(geometry).data]));
+  const placed = new Map(
+    rows.map(({ row, geometry }) => [row, geometrySchema.safeParse(geometry).data]),
+  );
 
   const items: Item[] = [];
   const refused: RowFault[] = [];

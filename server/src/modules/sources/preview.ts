@@ -10,7 +10,16 @@ const REFUSAL_COUNT = 5;
 function describe(mapped: Mapped): Preview {
   const { fields, fieldMap, hasShapes, recordPaths, metrics, fault } = mapped;
   const nothingUsable = { usableCount: 0, refusedCount: 0, samples: [], refused: [] };
-  return { fields, fieldMap, hasShapes, recordPaths, metrics, fault, coordinateSystem: null, ...nothingUsable };
+  return {
+    fields,
+    fieldMap,
+    hasShapes,
+    recordPaths,
+    metrics,
+    fault,
+    coordinateSystem: null,
+    ...nothingUsable,
+  };
 }
 
 /** Goes the way of a real import or poll, as far as its first chunk, and saves nothing. */

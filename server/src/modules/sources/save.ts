@@ -23,7 +23,11 @@ export function stampOf(fieldMap: FieldMap, settings: unknown[]): string {
 }
 
 /** Finds each item's earlier self: by its key, by the warning it updates, or by its content. */
-export async function matchItems(tx: Transaction, scopeId: string, items: Item[]): Promise<Match[]> {
+export async function matchItems(
+  tx: Transaction,
+  scopeId: string,
+  items: Item[],
+): Promise<Match[]> {
   const keysOf = ({ key, warning }: Item): string[] => [key, ...(warning?.replaces ?? [])];
   const contents = items.map(({ content }) => content);
   const records = await findKnownRecords(tx, scopeId, items.flatMap(keysOf), contents);
@@ -65,7 +69,11 @@ function outcomeOf({ known, before, after }: Draft): Saved['outcome'] {
   return isSame ? 'unchanged' : 'updated';
 }
 
-async function writeObjects(tx: Transaction, saved: Saved[], { actor, quiet }: Saving): Promise<void> {
+async function writeObjects(
+  tx: Transaction,
+  saved: Saved[],
+  { actor, quiet }: Saving,
+): Promise<void> {
   const objectsOf = (wanted: Saved['outcome']): WholeObject[] =>
     saved.flatMap(({ outcome, after }) => (outcome === wanted && after) || []);
   const [created, restored] = [objectsOf('created'), objectsOf('restored')];
@@ -78,7 +86,9 @@ async function writeObjects(tx: Transaction, saved: Saved[], { actor, quiet }: S
 }
 
 async function remember(tx: Transaction, drafts: Draft[], saving: Saving): Promise<void> {
-  const formerKeys = drafts.flatMap(({ item, known }) => (known && known.key !== item.key ? known.key : []));
+  const formerKeys = drafts.flatMap(({ item, known }) =>
+    known && known.key !== item.key ? known.key : [],
+  );
   await forgetKeys(tx, saving.scopeId, formerKeys);
   const now = tx.now.toISOString();
   const rows = drafts.map((draft) => ({
@@ -93,11 +103,16 @@ async function remember(tx: Transaction, drafts: Draft[], saving: Saving): Promi
 }
 
 /** A record that the source has not changed is left alone, and so are any edits to its object. */
-export async function saveMatches(tx: Transaction, matches: Match[], saving: Saving): Promise<Saved[]> {
+export async function saveMatches(
+  tx: Transaction,
+  matches: Match[],
+  saving: Saving,
+): Promise<Saved[]> {
   const untouched: Saved[] = [];
   const changed: Match[] = [];
   for (const { item, known } of matches) {
-    const isSame = known?.key === item.key && known.content === item.content && known.stamp === saving.stamp;
+    const isSame =
+      known?.key === item.key && known.content === item.content && known.stamp === saving.stamp;
     if (isSame && known.isLive && known.objectId) {
       untouched.push({ item, objectId: known.objectId, outcome: 'unchanged' });
     } else {
@@ -111,7 +126,11 @@ export async function saveMatches(tx: Transaction, matches: Match[], saving: Sav
     const before = live.get(match.known?.objectId ?? '');
     return { ...match, before, after: saving.toObject(match, before) };
   });
-  const saved = drafts.map((draft) => ({ ...draft, objectId: draft.after.id, outcome: outcomeOf(draft) }));
+  const saved = drafts.map((draft) => ({
+    ...draft,
+    objectId: draft.after.id,
+    outcome: outcomeOf(draft),
+  }));
   await writeObjects(tx, saved, saving);
   await remember(tx, drafts, saving);
   return [...untouched, ...saved];

@@ -29,16 +29,25 @@ export function AddressStep(props: ConnectorDraft & { hasSaved: boolean }): Reac
         autoCorrect={false}
         error={errors.endpoint?.message}
         value={values.endpoint}
-        onChangeText={(endpoint) => change({ endpoint, format: formatOfAddress(endpoint) ?? values.format })}
+        onChangeText={(endpoint) =>
+          change({ endpoint, format: formatOfAddress(endpoint) ?? values.format })
+        }
       />
       <SelectField
         label={t('connectors.format')}
-        options={feedFormatSchema.options.map((value) => ({ value, label: t(`connectors.formats.${value}`) }))}
+        options={feedFormatSchema.options.map((value) => ({
+          value,
+          label: t(`connectors.formats.${value}`),
+        }))}
         value={values.format}
         onChange={(format) => change({ format })}
       />
       {!isMovingKind(values.kind) && (
-        <TypeSelect value={values.typeId} onChange={(typeId) => change({ typeId })} isMissing={!!errors.typeId} />
+        <TypeSelect
+          value={values.typeId}
+          onChange={(typeId) => change({ typeId })}
+          isMissing={!!errors.typeId}
+        />
       )}
       <PeriodSelect
         label={t('connectors.pollEvery')}

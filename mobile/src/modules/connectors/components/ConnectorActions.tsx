@@ -4,13 +4,23 @@ import type { ReactElement } from 'react';
 import { useConfirm } from '@/components/layouts/Confirmation';
 import { goBack } from '@/components/layouts/TopBar';
 import { ActionTile, ActionTiles } from '@/components/ui/ActionTiles';
-import { ArrowsClockwiseIcon, PauseIcon, PencilSimpleIcon, PlayIcon, TrashIcon } from '@/components/ui/icons';
+import {
+  ArrowsClockwiseIcon,
+  PauseIcon,
+  PencilSimpleIcon,
+  PlayIcon,
+  TrashIcon,
+} from '@/components/ui/icons';
 import { showToast } from '@/components/ui/Toasts';
 import { t } from '@/configs/translations';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { PATIENT } from '../connectorForm';
 
-export function ConnectorActions({ connector: { id, name, status } }: { connector: Connector }): ReactElement {
+export function ConnectorActions({
+  connector: { id, name, status },
+}: {
+  connector: Connector;
+}): ReactElement {
   const confirm = useConfirm();
   const path = `/connectors/${id}`;
   const setPaused = useOnlineAction((api, paused: boolean) => api.patch(path, { paused }));
@@ -32,11 +42,25 @@ export function ConnectorActions({ connector: { id, name, status } }: { connecto
   return (
     <ActionTiles>
       {status === 'paused' ? (
-        <ActionTile primary icon={PlayIcon} label={t('connectors.resume')} onPress={() => setPaused.mutate(false)} />
+        <ActionTile
+          primary
+          icon={PlayIcon}
+          label={t('connectors.resume')}
+          onPress={() => setPaused.mutate(false)}
+        />
       ) : (
         <>
-          <ActionTile primary icon={ArrowsClockwiseIcon} label={t('connectors.syncNow')} onPress={sync.mutate} />
-          <ActionTile icon={PauseIcon} label={t('connectors.pause')} onPress={() => setPaused.mutate(true)} />
+          <ActionTile
+            primary
+            icon={ArrowsClockwiseIcon}
+            label={t('connectors.syncNow')}
+            onPress={sync.mutate}
+          />
+          <ActionTile
+            icon={PauseIcon}
+            label={t('connectors.pause')}
+            onPress={() => setPaused.mutate(true)}
+          />
         </>
       )}
       <ActionTile

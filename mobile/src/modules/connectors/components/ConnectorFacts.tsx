@@ -24,14 +24,23 @@ export function ConnectorFacts({ connector }: { connector: Connector }): ReactEl
 
   return (
     <View>
-      {!!lastSyncAt && <FactRow label={t('connectors.facts.lastSync')} value={formatMoment(lastSyncAt)} />}
-      {refusedCount > 0 && <FactRow label={t('connectors.facts.refused')} value={formatNumber(refusedCount)} />}
+      {!!lastSyncAt && (
+        <FactRow label={t('connectors.facts.lastSync')} value={formatMoment(lastSyncAt)} />
+      )}
+      {refusedCount > 0 && (
+        <FactRow label={t('connectors.facts.refused')} value={formatNumber(refusedCount)} />
+      )}
       <FactRow label={t('connectors.pollEvery')} value={formatPeriod(connector.pollSec)} />
       <FactRow label={t('connectors.steps.kind')} value={t(`connectors.kinds.${kind}.label`)} />
       <FactRow label={t('connectors.format')} value={t(`connectors.formats.${format}`)} />
       {type && <FactRow label={t('imports.source.type')} value={type.name} />}
-      {threshold && <FactRow label={t('connectors.facts.threshold')} value={describeThreshold(threshold)} />}
-      <FactRow label={t('sharing.whoCanSee')} value={visibility === 'public' ? t('sharing.public') : departments} />
+      {threshold && (
+        <FactRow label={t('connectors.facts.threshold')} value={describeThreshold(threshold)} />
+      )}
+      <FactRow
+        label={t('sharing.whoCanSee')}
+        value={visibility === 'public' ? t('sharing.public') : departments}
+      />
       <FactRow label={t('connectors.steps.address')} value={connector.endpoint} />
     </View>
   );

@@ -9,7 +9,12 @@ import { SharingStep } from '@/modules/sources/components/SharingStep';
 import { StepPage, type NextButton } from '@/modules/sources/components/StepPage';
 import { useDraft } from '@/modules/sources/hooks/useDraft';
 import { usePreview } from '@/modules/sources/hooks/usePreview';
-import { connectorFormSchema, initialValues, PATIENT, type ConnectorValues } from '../connectorForm';
+import {
+  connectorFormSchema,
+  initialValues,
+  PATIENT,
+  type ConnectorValues,
+} from '../connectorForm';
 import { AddressStep } from './AddressStep';
 import { FieldsStep } from './FieldsStep';
 import { KindStep } from './KindStep';
@@ -26,7 +31,15 @@ const CHECKED_FIELDS: Partial<Record<Step, (keyof ConnectorValues)[]>> = {
 /** Only what changes the records, so that the feed is not fetched again for anything else. */
 function testOf(values: ConnectorValues, id?: string): object {
   const { kind, format, endpoint, credentials, typeId, fieldMap } = values;
-  return { id, kind, format, endpoint, credentials, typeId, fieldMap: { ...fieldMap, publicFields: undefined } };
+  return {
+    id,
+    kind,
+    format,
+    endpoint,
+    credentials,
+    typeId,
+    fieldMap: { ...fieldMap, publicFields: undefined },
+  };
 }
 
 export function ConnectorForm({ saved }: { saved?: Connector }): ReactElement {
@@ -34,12 +47,20 @@ export function ConnectorForm({ saved }: { saved?: Connector }): ReactElement {
   const { values, change } = draft;
   const [newId] = useState(randomUUID);
   const [index, setIndex] = useState(0);
-  const steps = STEPS.filter((each) => !(each === 'kind' && saved) && (each !== 'place' || values.kind === 'social'));
+  const steps = STEPS.filter(
+    (each) => !(each === 'kind' && saved) && (each !== 'place' || values.kind === 'social'),
+  );
   const step = steps[index] ?? 'address';
-  const preview = usePreview('/connectors/test', testOf(values, saved?.id), index >= steps.indexOf('fields'));
+  const preview = usePreview(
+    '/connectors/test',
+    testOf(values, saved?.id),
+    index >= steps.indexOf('fields'),
+  );
 
   const save = useOnlineAction((api) =>
-    saved ? api.patch(`/connectors/${saved.id}`, values, PATIENT) : api.post('/connectors', { ...values, id: newId }),
+    saved
+      ? api.patch(`/connectors/${saved.id}`, values, PATIENT)
+      : api.post('/connectors', { ...values, id: newId }),
   );
 
   function leave(): void {

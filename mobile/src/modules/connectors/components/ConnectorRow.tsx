@@ -1,6 +1,11 @@
 import type { Connector } from '@muster/domain/connectors/connector';
 import type { ReactElement } from 'react';
-import { CheckCircleIcon, ClockIcon, PauseCircleIcon, WarningCircleIcon } from '@/components/ui/icons';
+import {
+  CheckCircleIcon,
+  ClockIcon,
+  PauseCircleIcon,
+  WarningCircleIcon,
+} from '@/components/ui/icons';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -26,7 +31,13 @@ function healthOf({ status, failures, lastSyncAt }: Connector): keyof typeof LOO
   return lastSyncAt ? 'ok' : 'starting';
 }
 
-export function ConnectorRow({ connector, onPress }: { connector: Connector; onPress?: () => void }): ReactElement {
+export function ConnectorRow({
+  connector,
+  onPress,
+}: {
+  connector: Connector;
+  onPress?: () => void;
+}): ReactElement {
   const { name, kind, recordCount, lastSyncAt, lastError } = connector;
   const now = useNow();
   const health = healthOf(connector);

@@ -17,7 +17,11 @@ export function ConnectorsRow(): ReactElement {
       detail={count === 0 ? t('connectors.prompt') : t('connectors.count', { count })}
       trailing={
         failing > 0 && (
-          <Pill tone="danger" icon={WarningCircleIcon} label={t('connectors.failingCount', { count: failing })} />
+          <Pill
+            tone="danger"
+            icon={WarningCircleIcon}
+            label={t('connectors.failingCount', { count: failing })}
+          />
         )
       }
       onPress={() => router.push('/admin/connectors')}

@@ -26,8 +26,11 @@ export function CredentialFields(props: ConnectorDraft & { hasSaved: boolean }):
   const { values, errors, change, hasSaved } = props;
   const { credentials } = values;
   const method = methodOf(credentials, hasSaved);
-  const methods: Method[] = hasSaved ? ['saved', 'none', 'token', 'password'] : ['none', 'token', 'password'];
-  const enter = (part: Partial<Credentials>): void => change({ credentials: { secret: '', ...credentials, ...part } });
+  const methods: Method[] = hasSaved
+    ? ['saved', 'none', 'token', 'password']
+    : ['none', 'token', 'password'];
+  const enter = (part: Partial<Credentials>): void =>
+    change({ credentials: { secret: '', ...credentials, ...part } });
 
   return (
     <>
@@ -51,7 +54,9 @@ export function CredentialFields(props: ConnectorDraft & { hasSaved: boolean }):
         <TextField
           {...VERBATIM}
           secureTextEntry
-          label={t(method === 'token' ? 'connectors.signIn.tokenField' : 'connectors.signIn.passwordField')}
+          label={t(
+            method === 'token' ? 'connectors.signIn.tokenField' : 'connectors.signIn.passwordField',
+          )}
           hint={t('connectors.signIn.secretHint')}
           error={errors.credentials?.secret?.message}
           value={credentials.secret}

@@ -1,4 +1,8 @@
-import { connectorKindSchema, defaultsByKind, type ConnectorKind } from '@muster/domain/connectors/kinds';
+import {
+  connectorKindSchema,
+  defaultsByKind,
+  type ConnectorKind,
+} from '@muster/domain/connectors/kinds';
 import type { ReactElement } from 'react';
 import { Group } from '@/components/layouts/Group';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
@@ -9,7 +13,8 @@ import { KIND_ICONS } from '../kindIcons';
 
 export function KindStep({ values, change }: ConnectorDraft): ReactElement {
   function choose(kind: ConnectorKind): void {
-    if (kind !== values.kind) change({ kind, ...defaultsByKind(kind), fieldMap: {}, threshold: null });
+    if (kind !== values.kind)
+      change({ kind, ...defaultsByKind(kind), fieldMap: {}, threshold: null });
   }
 
   return (

@@ -16,8 +16,13 @@ interface Props {
 
 export function PeriodSelect({ unit, choices, ...select }: Props): ReactElement {
   // A period that was set through the API may be none of the usual ones.
-  const periods = [...new Set(select.value ? [...choices, select.value] : choices)].sort((a, b) => a - b);
+  const periods = [...new Set(select.value ? [...choices, select.value] : choices)].sort(
+    (a, b) => a - b,
+  );
   return (
-    <SelectField {...select} options={periods.map((value) => ({ value, label: formatPeriod(value * SECONDS_IN[unit]) }))} />
+    <SelectField
+      {...select}
+      options={periods.map((value) => ({ value, label: formatPeriod(value * SECONDS_IN[unit]) }))}
+    />
   );
 }

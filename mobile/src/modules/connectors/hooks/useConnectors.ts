@@ -25,7 +25,8 @@ export function useLiveConnectors(): Connector[] {
 
   return useOwnConnectors().map((connector) => {
     const fetched = data?.items.find(({ id }) => id === connector.id);
-    if (!fetched?.lastSyncAt || fetched.lastSyncAt <= (connector.lastSyncAt ?? '')) return connector;
+    if (!fetched?.lastSyncAt || fetched.lastSyncAt <= (connector.lastSyncAt ?? ''))
+      return connector;
     return { ...connector, lastSyncAt: fetched.lastSyncAt, refusedCount: fetched.refusedCount };
   });
 }

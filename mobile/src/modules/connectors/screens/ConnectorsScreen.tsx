@@ -20,9 +20,16 @@ export function ConnectorsScreen(): ReactElement {
       <List
         items={connectors}
         isLoading={isCopying}
-        empty={{ icon: PlugsIcon, title: t('connectors.emptyTitle'), message: t('connectors.emptyMessage') }}
+        empty={{
+          icon: PlugsIcon,
+          title: t('connectors.emptyTitle'),
+          message: t('connectors.emptyMessage'),
+        }}
         renderItem={(connector) => (
-          <ConnectorRow connector={connector} onPress={() => router.push(`/admin/connectors/${connector.id}`)} />
+          <ConnectorRow
+            connector={connector}
+            onPress={() => router.push(`/admin/connectors/${connector.id}`)}
+          />
         )}
       />
     </AdminPage>

@@ -52,7 +52,9 @@ export function ImportOutcome({ summary }: { summary: ImportSummary }): ReactEle
         {fault && <Banner tone="danger" icon={WarningCircleIcon} message={describeFault(fault)} />}
         {state === 'running' ? <Progress summary={summary} /> : <Counts summary={summary} />}
       </Group>
-      {state !== 'running' && refusedCount > 0 && <SectionTitle inset title={t('imports.refusedRows')} />}
+      {state !== 'running' && refusedCount > 0 && (
+        <SectionTitle inset title={t('imports.refusedRows')} />
+      )}
     </>
   );
 }

@@ -1,7 +1,12 @@
 import type { ImportSummary } from '@muster/domain/imports/import';
 import { objectTypeRecords } from '@muster/domain/objectTypes/objectType';
 import type { ReactElement } from 'react';
-import { ArrowUUpLeftIcon, CheckCircleIcon, ClockIcon, WarningCircleIcon } from '@/components/ui/icons';
+import {
+  ArrowUUpLeftIcon,
+  CheckCircleIcon,
+  ClockIcon,
+  WarningCircleIcon,
+} from '@/components/ui/icons';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { t } from '@/configs/translations';
@@ -23,7 +28,13 @@ function stageOf({ state, undo }: ImportSummary): keyof typeof LOOKS {
   return state;
 }
 
-export function ImportRow({ summary, onPress }: { summary: ImportSummary; onPress?: () => void }): ReactElement {
+export function ImportRow({
+  summary,
+  onPress,
+}: {
+  summary: ImportSummary;
+  onPress?: () => void;
+}): ReactElement {
   const type = useRecord(objectTypeRecords, summary.typeId);
   const stage = stageOf(summary);
   return (

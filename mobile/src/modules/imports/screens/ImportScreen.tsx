@@ -36,7 +36,13 @@ function OutcomeWithRefusals({ result }: { result: Import }): ReactElement {
   );
 }
 
-function Actions({ result, onUndone }: { result: Import; onUndone: () => Promise<unknown> }): ReactElement {
+function Actions({
+  result,
+  onUndone,
+}: {
+  result: Import;
+  onUndone: () => Promise<unknown>;
+}): ReactElement {
   const services = useServices();
   const confirm = useConfirm();
   const undo = useOnlineAction((api) => api.post(`/imports/${result.id}/undo`).then(onUndone));
@@ -52,7 +58,13 @@ function Actions({ result, onUndone }: { result: Import; onUndone: () => Promise
 
   return (
     <>
-      <Button grow variant="outline" label={t('imports.undo')} busy={undo.isPending} onPress={askToUndo} />
+      <Button
+        grow
+        variant="outline"
+        label={t('imports.undo')}
+        busy={undo.isPending}
+        onPress={askToUndo}
+      />
       <Button
         grow
         label={t('imports.openMap')}
@@ -74,7 +86,11 @@ export function ImportScreen(): ReactElement {
 
   const title = t('imports.one');
   if (!data) {
-    return <AdminPage title={title}>{error ? <Failed error={error} onRetry={refetch} /> : <Loading />}</AdminPage>;
+    return (
+      <AdminPage title={title}>
+        {error ? <Failed error={error} onRetry={refetch} /> : <Loading />}
+      </AdminPage>
+    );
   }
 
   const hasEnded = data.state !== 'running';

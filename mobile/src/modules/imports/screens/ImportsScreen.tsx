@@ -14,7 +14,9 @@ const PATH = '/imports';
 export function ImportsScreen(): ReactElement {
   const { queries } = useServices();
   const imports = useFetchedList<ImportSummary>(PATH);
-  useFocusEffect(useCallback(() => void queries.invalidateQueries({ queryKey: [PATH] }), [queries]));
+  useFocusEffect(
+    useCallback(() => void queries.invalidateQueries({ queryKey: [PATH] }), [queries]),
+  );
 
   return (
     <AdminPage
@@ -24,9 +26,16 @@ export function ImportsScreen(): ReactElement {
     >
       <List
         {...imports}
-        empty={{ icon: FileArrowUpIcon, title: t('imports.emptyTitle'), message: t('imports.emptyMessage') }}
+        empty={{
+          icon: FileArrowUpIcon,
+          title: t('imports.emptyTitle'),
+          message: t('imports.emptyMessage'),
+        }}
         renderItem={(summary) => (
-          <ImportRow summary={summary} onPress={() => router.push(`/admin/imports/${summary.id}`)} />
+          <ImportRow
+            summary={summary}
+            onPress={() => router.push(`/admin/imports/${summary.id}`)}
+          />
         )}
       />
     </AdminPage>

@@ -74,7 +74,11 @@ export function NewImportScreen(): ReactElement {
       {step === 'file' && (
         <>
           <FileField value={file} onChange={changeFile} isMissing={hasTriedNext && !file} />
-          <TypeSelect value={typeId} onChange={(id) => change({ typeId: id })} isMissing={!!errors.typeId} />
+          <TypeSelect
+            value={typeId}
+            onChange={(id) => change({ typeId: id })}
+            isMissing={!!errors.typeId}
+          />
         </>
       )}
       {step === 'columns' && (

@@ -18,12 +18,18 @@ interface Props {
   readings: Reading[];
 }
 
-function Plot({ sensor, readings, bottom, top }: Props & { bottom: number; top: number }): ReactElement {
+function Plot({
+  sensor,
+  readings,
+  bottom,
+  top,
+}: Props & { bottom: number; top: number }): ReactElement {
   const colors = useColors();
   const now = useNow();
   const [width, setWidth] = useState(0);
 
-  const xOf = (at: string): number => (width - INSET) * Math.min(1, 1 - (now - Date.parse(at)) / DAY_MS);
+  const xOf = (at: string): number =>
+    (width - INSET) * Math.min(1, 1 - (now - Date.parse(at)) / DAY_MS);
   const yOf = (value: number): number =>
     top === bottom ? HEIGHT / 2 : INSET + ((top - value) / (top - bottom)) * (HEIGHT - 2 * INSET);
   const points = readings.map(({ at, value }) => ({ x: xOf(at), y: yOf(value) }));
@@ -33,7 +39,10 @@ function Plot({ sensor, readings, bottom, top }: Props & { bottom: number; top: 
   return (
     <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <Svg width={width} height={HEIGHT}>
-        <Polygon points={`${first?.x},${HEIGHT} ${line} ${last?.x},${HEIGHT}`} fill={tint(colors.info)} />
+        <Polygon
+          points={`${first?.x},${HEIGHT} ${line} ${last?.x},${HEIGHT}`}
+          fill={tint(colors.info)}
+        />
         {sensor.threshold !== undefined && (
           <Line
             x2={width}
@@ -44,7 +53,13 @@ function Plot({ sensor, readings, bottom, top }: Props & { bottom: number; top: 
             strokeDasharray="6 4"
           />
         )}
-        <Polyline points={line} fill="none" stroke={colors.info} strokeWidth={2} strokeLinejoin="round" />
+        <Polyline
+          points={line}
+          fill="none"
+          stroke={colors.info}
+          strokeWidth={2}
+          strokeLinejoin="round"
+        />
         <Circle cx={last?.x} cy={last?.y} r={4} fill={colors.info} />
       </Svg>
     </View>
@@ -58,7 +73,10 @@ export function ReadingChart({ sensor, readings }: Props): ReactElement {
   const scale = threshold === undefined ? values : [...values, threshold];
   const [bottom, top] = [Math.min(...scale), Math.max(...scale)];
   const label = (value: number): string => readingLabel({ value, unit });
-  const summary = t('sensors.chart', { lowest: label(Math.min(...values)), highest: label(Math.max(...values)) });
+  const summary = t('sensors.chart', {
+    lowest: label(Math.min(...values)),
+    highest: label(Math.max(...values)),
+  });
 
   return (
     <View style={styles.chart}>

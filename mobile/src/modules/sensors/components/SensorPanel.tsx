@@ -47,7 +47,9 @@ function History({ object, sensor }: Props): ReactElement {
   }
   if (!error) return <Loading />;
   const retry = { label: t('common.tryAgain'), onPress: refetch };
-  return <Banner tone="muted" icon={CloudSlashIcon} message={t('sensors.chartFailed')} action={retry} />;
+  return (
+    <Banner tone="muted" icon={CloudSlashIcon} message={t('sensors.chartFailed')} action={retry} />
+  );
 }
 
 function ThresholdPill({ sensor }: Pick<Props, 'sensor'>): ReactElement | null {
@@ -90,5 +92,10 @@ const useStyles = themed((colors) => ({
     borderColor: colors.divider,
     borderRadius: radius.card,
   },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 }));

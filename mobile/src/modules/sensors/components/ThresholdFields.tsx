@@ -17,7 +17,12 @@ interface Props {
   onChange: (value: Threshold | null) => void;
 }
 
-export function ThresholdFields({ metrics, error, value: threshold, onChange }: Props): ReactElement {
+export function ThresholdFields({
+  metrics,
+  error,
+  value: threshold,
+  onChange,
+}: Props): ReactElement {
   // An empty field is null here, and NaN in the threshold, which the form's schema refuses.
   const [entered, setEntered] = useState(threshold?.value ?? null);
 

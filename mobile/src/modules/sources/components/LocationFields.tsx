@@ -27,7 +27,11 @@ function SystemField({ preview, chosen, onChoose }: MappingProps): ReactElement 
       hint={t('imports.source.systemHint')}
       searchLabel={t('imports.source.searchSystems')}
       path="/coordinate-systems"
-      toOption={({ epsg, name }: CoordinateSystem) => ({ value: epsg, label: name, detail: `EPSG ${epsg}` })}
+      toOption={({ epsg, name }: CoordinateSystem) => ({
+        value: epsg,
+        label: name,
+        detail: `EPSG ${epsg}`,
+      })}
       text={chosen.epsg ? (coordinateSystem ?? `EPSG ${chosen.epsg}`) : undefined}
       value={chosen.epsg}
       onChange={(epsg) => onChoose({ epsg })}
@@ -41,10 +45,13 @@ export function LocationFields(props: MappingProps): ReactElement {
   const [pickedWay, setWay] = useState<Way>();
   const current = { ...preview.fieldMap, ...chosen };
   const way = pickedWay ?? wayOf(current, preview.hasShapes);
-  const ways: Way[] = preview.hasShapes ? ['ownShapes', 'twoFields', 'oneField'] : ['twoFields', 'oneField'];
+  const ways: Way[] = preview.hasShapes
+    ? ['ownShapes', 'twoFields', 'oneField']
+    : ['twoFields', 'oneField'];
 
   // Once one axis is chosen, the server no longer guesses the other.
-  const chooseAxis = (change: FieldMap): void => onChoose({ lat: current.lat, lng: current.lng, ...change });
+  const chooseAxis = (change: FieldMap): void =>
+    onChoose({ lat: current.lat, lng: current.lng, ...change });
 
   function pickWay(picked: Way): void {
     if (picked === way) return;

@@ -21,13 +21,16 @@ interface Lookup<Item, Value> {
   onChange: (value: Value) => void;
 }
 
-function LookupDrawer<Item, Value>(props: Lookup<Item, Value> & { onClose: () => void }): ReactElement {
+function LookupDrawer<Item, Value>(
+  props: Lookup<Item, Value> & { onClose: () => void },
+): ReactElement {
   const { label, searchLabel, path, toOption, value, onChange, onClose } = props;
   const { api } = useServices();
   const [search, setSearch] = useState('');
   const { data, error, isPending, refetch } = useQuery({
     queryKey: [path, search],
-    queryFn: async ({ signal }) => (await api.get<List<Item>>(path, { params: { search }, signal })).data,
+    queryFn: async ({ signal }) =>
+      (await api.get<List<Item>>(path, { params: { search }, signal })).data,
     placeholderData: keepPreviousData,
   });
 
@@ -60,7 +63,12 @@ interface Props<Item, Value> extends Lookup<Item, Value> {
 }
 
 /** One choice from a list so long that the server searches it. */
-export function LookupField<Item, Value>({ text, hint, onClear, ...lookup }: Props<Item, Value>): ReactElement {
+export function LookupField<Item, Value>({
+  text,
+  hint,
+  onClear,
+  ...lookup
+}: Props<Item, Value>): ReactElement {
   const [isOpen, setOpen] = useState(false);
   return (
     <>

@@ -16,7 +16,10 @@ function RecordsPathSelect({ preview, chosen, onChoose }: MappingProps): ReactEl
   return (
     <SelectField
       label={t('imports.source.recordsPath')}
-      options={recordPaths.map((path) => ({ value: path, label: path || t('imports.source.wholeDocument') }))}
+      options={recordPaths.map((path) => ({
+        value: path,
+        label: path || t('imports.source.wholeDocument'),
+      }))}
       value={chosen.recordsPath}
       onChange={(recordsPath) => onChoose({ recordsPath })}
     />

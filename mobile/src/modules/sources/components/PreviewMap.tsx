@@ -28,7 +28,10 @@ export function PreviewMap({ samples, look }: Props): ReactElement {
       ),
     [samples, icon, color],
   );
-  const shapes = useMemo(() => collection(samples.map(({ geometry }) => feature(geometry, {}))), [samples]);
+  const shapes = useMemo(
+    () => collection(samples.map(({ geometry }) => feature(geometry, {}))),
+    [samples],
+  );
   const outline = useMemo(
     (): MapLayer[] => [{ type: 'line', paint: { 'line-color': color, 'line-width': 2 } }],
     [color],
@@ -38,7 +41,11 @@ export function PreviewMap({ samples, look }: Props): ReactElement {
   // The key fits the view anew when other columns move the records.
   return (
     <View style={styles.frame}>
-      <MapCanvas key={String(coordinates[0])} interactive={false} fit={{ type: 'MultiPoint', coordinates }}>
+      <MapCanvas
+        key={String(coordinates[0])}
+        interactive={false}
+        fit={{ type: 'MultiPoint', coordinates }}
+      >
         <MapSource id="preview-shapes" level="shapes" data={shapes} layers={outline} />
         <MapMarkers id="preview" level="objects" markers={markers} />
       </MapCanvas>

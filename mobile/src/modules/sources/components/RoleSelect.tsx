@@ -16,14 +16,23 @@ function hintFor(role: FieldRole, isFilled: boolean): string | undefined {
   return role === 'title' && !isFilled ? t('imports.source.titleHint') : undefined;
 }
 
-export function RoleSelect({ name, preview, chosen, onChoose }: MappingProps & { name: FieldRole }): ReactElement {
+export function RoleSelect({
+  name,
+  preview,
+  chosen,
+  onChoose,
+}: MappingProps & { name: FieldRole }): ReactElement {
   const value = chosen[name] === undefined ? preview.fieldMap[name] : chosen[name];
   return (
     <SelectField
       label={t(`imports.source.roles.${name}`)}
       hint={hintFor(name, Boolean(value))}
       placeholder={t('imports.source.unused')}
-      options={preview.fields.map((field) => ({ value: field.name, label: field.name, detail: field.example }))}
+      options={preview.fields.map((field) => ({
+        value: field.name,
+        label: field.name,
+        detail: field.example,
+      }))}
       value={value}
       onChange={(field) => onChoose({ [name]: field })}
       onClear={() => onChoose({ [name]: null })}

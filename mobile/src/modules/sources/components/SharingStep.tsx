@@ -23,7 +23,9 @@ function PublicFields({ preview, fieldMap, onFieldMapChange }: FieldsProps): Rea
   const examples = new Map(preview?.fields.map(({ name, example }) => [name, example]));
   // A location is always shown and a stream never, so ticking them would mean nothing.
   const fixed = [roles.lat, roles.lng, roles.location, roles.streamUrl, roles.imageUrl];
-  const names = [...new Set([...examples.keys(), ...ticked])].filter((name) => !fixed.includes(name));
+  const names = [...new Set([...examples.keys(), ...ticked])].filter(
+    (name) => !fixed.includes(name),
+  );
 
   function detailOf(name: string): string {
     const role = (['title', 'notes', 'value'] as const).find((each) => roles[each] === name);

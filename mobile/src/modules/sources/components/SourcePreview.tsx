@@ -36,22 +36,37 @@ function SampleRows({ samples }: Pick<Preview, 'samples'>): ReactElement {
 }
 
 /** What a file or feed would put on the map, or why it cannot. */
-export function SourcePreview({ query, look }: { query: PreviewQuery; look?: MarkerLook }): ReactElement {
+export function SourcePreview({
+  query,
+  look,
+}: {
+  query: PreviewQuery;
+  look?: MarkerLook;
+}): ReactElement {
   const { data, error, isFetching, refetch } = query;
   if (error && !isFetching) return <Failed error={error} onRetry={refetch} />;
   if (!data || (data.fault && isFetching)) return <Loading />;
 
   const { fault, samples, usableCount, refusedCount, refused } = data;
-  if (fault) return <Banner tone="danger" icon={WarningCircleIcon} message={describeFault(fault)} />;
+  if (fault)
+    return <Banner tone="danger" icon={WarningCircleIcon} message={describeFault(fault)} />;
   if (usableCount + refusedCount === 0) {
     return <Banner tone="info" icon={InfoIcon} message={t('imports.source.none')} />;
   }
   return (
     <Group gap="md">
       <PillRow>
-        <Pill tone="action" icon={CheckCircleIcon} label={t('imports.source.usable', { count: usableCount })} />
+        <Pill
+          tone="action"
+          icon={CheckCircleIcon}
+          label={t('imports.source.usable', { count: usableCount })}
+        />
         {refusedCount > 0 && (
-          <Pill tone="pending" icon={WarningCircleIcon} label={t('imports.source.refused', { count: refusedCount })} />
+          <Pill
+            tone="pending"
+            icon={WarningCircleIcon}
+            label={t('imports.source.refused', { count: refusedCount })}
+          />
         )}
         {isFetching && <Pill tone="muted" icon={ClockIcon} label={t('imports.source.checking')} />}
       </PillRow>
@@ -71,6 +86,11 @@ export function SourcePreview({ query, look }: { query: PreviewQuery; look?: Mar
 }
 
 const useStyles = themed((colors) => ({
-  samples: { gap: spacing.sm, padding: spacing.md, borderRadius: radius.card, backgroundColor: colors.tile },
+  samples: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.tile,
+  },
   sample: { flexDirection: 'row' },
 }));

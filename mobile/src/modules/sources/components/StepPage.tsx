@@ -31,7 +31,9 @@ export function StepPage({ labels, step, onReturn, next, ...page }: Props): Reac
       top={<Steps labels={labels} current={step} onReturn={onReturn} />}
       footer={
         <>
-          {step > 0 && <Button grow variant="outline" label={t('common.back')} onPress={stepBack} />}
+          {step > 0 && (
+            <Button grow variant="outline" label={t('common.back')} onPress={stepBack} />
+          )}
           <Button grow {...next} />
         </>
       }

@@ -18,7 +18,9 @@ export function TypeSelect({ value, onChange, isMissing }: Props): ReactElement 
 
   if (types.length === 0) {
     const action = { label: t('common.add'), onPress: () => router.push('/admin/types/new') };
-    return <Banner tone="info" icon={InfoIcon} message={t('imports.source.noTypes')} action={action} />;
+    return (
+      <Banner tone="info" icon={InfoIcon} message={t('imports.source.noTypes')} action={action} />
+    );
   }
   return (
     <SelectField

@@ -13,16 +13,26 @@ import { gunshotAlert, officialWarningAlert } from '../wording';
 // A warning can list dozens of counties, and a push holds 4 KB.
 const AREA_LENGTH = 500;
 
-function warningAlert(connector: StoredConnector, title: string, warning: OfficialWarning): NewAlert {
+function warningAlert(
+  connector: StoredConnector,
+  title: string,
+  warning: OfficialWarning,
+): NewAlert {
   return {
     kind: 'connector',
-    to: warning.isRestricted ? [audience.dispatchers(connector.departmentId)] : dispatchersOf(connector),
+    to: warning.isRestricted
+      ? [audience.dispatchers(connector.departmentId)]
+      : dispatchersOf(connector),
     text: officialWarningAlert(title, shorten(warning.area, AREA_LENGTH)),
   };
 }
 
 /** Dispatch hears of each new gunshot and official warning, however far from it they sit. */
-export async function alertDispatch(tx: Transaction, connector: StoredConnector, saved: Saved[]): Promise<void> {
+export async function alertDispatch(
+  tx: Transaction,
+  connector: StoredConnector,
+  saved: Saved[],
+): Promise<void> {
   const newHazards = saved.filter(({ outcome, after }) => outcome === 'created' && after?.isHazard);
   const alerts = newHazards.flatMap(({ item, objectId }): NewAlert[] => {
     const about = { refId: objectId, link: `/objects/${objectId}`, place: placeOf(item) };
@@ -65,5 +75,8 @@ export async function announceNotices(
   const news = unseen
     .map(([, notice]) => notice)
     .filter((notice) => keysOf(notice).every((key) => told.get(key) !== contentOf(notice)));
-  await raiseAlerts(tx, news.map((notice) => warningAlert(connector, notice.title, notice)));
+  await raiseAlerts(
+    tx,
+    news.map((notice) => warningAlert(connector, notice.title, notice)),
+  );
 }

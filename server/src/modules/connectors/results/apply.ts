@@ -44,16 +44,28 @@ export async function applyItems(tx: Transaction, poll: Poll, items: Item[]): Pr
       alertTo: connector.lastSyncAt ? dispatchersOf(connector) : [],
     });
   }
-  return saveVideoSources(tx, connector, saved.map(({ objectId, item }) => ({ id: objectId, item })));
+  return saveVideoSources(
+    tx,
+    connector,
+    saved.map(({ objectId, item }) => ({ id: objectId, item })),
+  );
 }
 
 /** Takes away what a complete poll no longer lists, and returns how many records remain. */
-export async function removeMissing(tx: Transaction, { connector, feed }: Poll, seen: Seen): Promise<number> {
+export async function removeMissing(
+  tx: Transaction,
+  { connector, feed }: Poll,
+  seen: Seen,
+): Promise<number> {
   const { id, kind } = connector;
   const listedKeys = [...seen.keys, ...feed.refusedKeys];
   await removeVideoSources(tx, id, seen.videoIds);
   if (isMovingKind(kind)) {
-    await removeConnectorPositions(tx, id, listedKeys.map((key) => subjectIdOf(id, key)));
+    await removeConnectorPositions(
+      tx,
+      id,
+      listedKeys.map((key) => subjectIdOf(id, key)),
+    );
     return seen.keys.length;
   }
 

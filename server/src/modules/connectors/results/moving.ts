@@ -7,7 +7,10 @@ import { staffOf } from '../views';
 
 /** The same vehicle of the same feed always gets the same id. */
 export function subjectIdOf(connectorId: string, key: string): string {
-  return hash('sha256', connectorId + key).replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
+  return hash('sha256', connectorId + key).replace(
+    /^(.{8})(.{4})(.{4})(.{4})(.{12}).*/,
+    '$1-$2-$3-$4-$5',
+  );
 }
 
 export async function saveFeedPositions(

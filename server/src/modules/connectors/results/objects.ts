@@ -34,7 +34,9 @@ function hazardOf(match: Match, { connector, type }: ObjectPoll, now: Date): Haz
     return { isHazard: false, hazardRadiusM, hazardExpiresAt: null };
   }
   const { hazardMinutes } = connector;
-  const timedEnd = hazardMinutes ? addMinutes(startOf(match, now), hazardMinutes).toISOString() : null;
+  const timedEnd = hazardMinutes
+    ? addMinutes(startOf(match, now), hazardMinutes).toISOString()
+    : null;
   const hazardExpiresAt = match.item.expiresAt ?? timedEnd;
   const isOver = hazardExpiresAt !== null && hazardExpiresAt <= now.toISOString();
   return { isHazard: !isOver, hazardRadiusM, hazardExpiresAt };
@@ -69,17 +71,30 @@ function toObject(match: Match, poll: ObjectPoll, now: Date, before?: WholeObjec
   return withSensorProps(object, item.measurement, connector.threshold, feed.fieldMap);
 }
 
-export async function saveFeedObjects(tx: Transaction, poll: ObjectPoll, items: Item[]): Promise<Saved[]> {
+export async function saveFeedObjects(
+  tx: Transaction,
+  poll: ObjectPoll,
+  items: Item[],
+): Promise<Saved[]> {
   const { connector, type, feed } = poll;
   const { id, kind, visibility, sharedWith, hazardMinutes, keepHours, threshold } = connector;
   const keepUntil = (match: Match): string | null =>
     isEventKind(kind) ? addHours(startOf(match, tx.now), keepHours).toISOString() : null;
 
   const matches = await matchItems(tx, id, items);
-  const current = matches.filter((match) => !isPastKeeping({ keepUntil: keepUntil(match) }, tx.now));
+  const current = matches.filter(
+    (match) => !isPastKeeping({ keepUntil: keepUntil(match) }, tx.now),
+  );
   return saveMatches(tx, current, {
     scopeId: id,
-    stamp: stampOf(feed.fieldMap, [type, visibility, sharedWith, hazardMinutes, keepHours, threshold]),
+    stamp: stampOf(feed.fieldMap, [
+      type,
+      visibility,
+      sharedWith,
+      hazardMinutes,
+      keepHours,
+      threshold,
+    ]),
     actor: null,
     quiet: connector.lastSyncAt === null,
     toObject: (match, before) => toObject(match, poll, tx.now, before),
@@ -98,8 +113,15 @@ export async function hideRecords(
   records: PresentRecord[],
 ): Promise<void> {
   for (const chunk of inChunks(records)) {
-    const objects = await lockObjects(tx, chunk.flatMap(({ objectId }) => objectId ?? []));
+    const objects = await lockObjects(
+      tx,
+      chunk.flatMap(({ objectId }) => objectId ?? []),
+    );
     await removeObjects(tx, null, objects);
-    await markGone(tx, connectorId, chunk.map(({ key }) => key));
+    await markGone(
+      tx,
+      connectorId,
+      chunk.map(({ key }) => key),
+    );
   }
 }

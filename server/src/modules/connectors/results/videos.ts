@@ -6,7 +6,11 @@ import { placeOf, type Item } from '../../sources/item';
 import type { StoredConnector } from '../queries';
 import { staffOf } from '../views';
 
-function publishSources(tx: Transaction, connector: StoredConnector, sources: VideoSource[]): Promise<void> {
+function publishSources(
+  tx: Transaction,
+  connector: StoredConnector,
+  sources: VideoSource[],
+): Promise<void> {
   const audiences = staffOf(connector);
   const publications = sources.map((record) => ({ id: record.id, views: [{ audiences, record }] }));
   return publish(tx, videoSourceRecords, publications);
@@ -43,11 +47,22 @@ export async function removeVideoSources(
   const removed = await tx.all<{ id: string }>(sql`
     delete from video_sources where connector_id = ${connectorId} and id <> all(${keptIds})
     returning id`);
-  await unpublish(tx, videoSourceRecords, removed.map(({ id }) => id));
+  await unpublish(
+    tx,
+    videoSourceRecords,
+    removed.map(({ id }) => id),
+  );
 }
 
-export async function republishVideoSources(tx: Transaction, connector: StoredConnector): Promise<void> {
+export async function republishVideoSources(
+  tx: Transaction,
+  connector: StoredConnector,
+): Promise<void> {
   const rows = await tx.all<{ source: VideoSource }>(sql`
     select source from video_sources where connector_id = ${connector.id}`);
-  await publishSources(tx, connector, rows.map(({ source }) => source));
+  await publishSources(
+    tx,
+    connector,
+    rows.map(({ source }) => source),
+  );
 }

@@ -64,12 +64,18 @@ const AFTER_ID = / AND \S+ > \d+$/;
 function pageAfterLastId(address: string, document: Tree, { records }: Source): string {
   const [typed = 'OBJECTID'] = fieldsOfType(document, 'esriFieldTypeOID');
   const idField = textOf(document.objectIdFieldName) || typed;
-  const lastId = records.reduce((last, { fields }) => Math.max(last, Number(fields.get(idField))), 0);
+  const lastId = records.reduce(
+    (last, { fields }) => Math.max(last, Number(fields.get(idField))),
+    0,
+  );
   if (Number.isNaN(lastId)) throw new SourceError('paging_stuck');
 
   const where = parameterOf(address, 'where') ?? '1=1';
   const filter = AFTER_ID.test(where) ? where.replace(AFTER_ID, '') : `(${where})`;
-  return withParameters(address, { where: `${filter} AND ${idField} > ${lastId}`, resultOffset: 0 });
+  return withParameters(address, {
+    where: `${filter} AND ${idField} > ${lastId}`,
+    resultOffset: 0,
+  });
 }
 
 function pageAtNextOffset(address: string, count: number): string {
@@ -82,7 +88,8 @@ function pageAtNextOffset(address: string, count: number): string {
 export function withArcgisPaging(source: Source, json: unknown, page: Page): PageSource {
   const document = treeOf(json);
   const count = source.records.length;
-  const exceeded = document.exceededTransferLimit ?? treeOf(document.properties).exceededTransferLimit;
+  const exceeded =
+    document.exceededTransferLimit ?? treeOf(document.properties).exceededTransferLimit;
   // Old servers cut a page short without saying so.
   const hasMore = exceeded ?? (count > 0 && count % SMALLEST_CAP === 0);
   if (!hasMore) return source;

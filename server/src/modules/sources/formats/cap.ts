@@ -49,7 +49,9 @@ export function readCapGeoJson(json: unknown, now: number): PageSource {
   if (!Array.isArray(features)) throw new SourceError('wrong_format');
   const messages = features.map(treeOf).map(({ properties, geometry }) => {
     const alert = treeOf(properties);
-    const references = listOf(alert.references).map((each) => `,${textOf(treeOf(each).identifier)}`);
+    const references = listOf(alert.references).map(
+      (each) => `,${textOf(treeOf(each).identifier)}`,
+    );
     return {
       ...alert,
       identifier: alert.id,

@@ -6,7 +6,9 @@ import { toFields } from './fields';
 /** GeoRSS and CAP both list latitude first. */
 export function readPositions(text: string): number[][] {
   const numbers = text.split(/[\s,]+/).map(Number);
-  return numbers.flatMap((lat, index) => (index % 2 === 0 ? [[numbers[index + 1] ?? NaN, lat]] : []));
+  return numbers.flatMap((lat, index) =>
+    index % 2 === 0 ? [[numbers[index + 1] ?? NaN, lat]] : [],
+  );
 }
 
 function boxToRing([[west, south] = [], [east, north] = []]: number[][]): unknown[] {

@@ -28,7 +28,9 @@ export function firstSensorThingsPage(endpoint: string): string {
 function toRecord(stream: Tree, observation: Tree): SourceRecord {
   const [location] = listOf(treeOf(stream.Thing).Locations);
   const place =
-    treeOf(location).location ?? treeOf(observation.FeatureOfInterest).feature ?? stream.observedArea;
+    treeOf(location).location ??
+    treeOf(observation.FeatureOfInterest).feature ??
+    stream.observedArea;
   const fields = toFields({
     id: stream['@iot.id'],
     name: stream.name,

@@ -88,7 +88,9 @@ export function completeFieldMap(source: Source, examples: Examples, mapping: Ma
   const times = [fieldMap.time, fieldMap.expires].flatMap((name) => cellsOf(source, name));
   fieldMap.dateOrder ??= findDateOrder(times);
 
-  const isChosen = [fieldMap.lat, fieldMap.lng, fieldMap.location].some((name) => name !== undefined);
+  const isChosen = [fieldMap.lat, fieldMap.lng, fieldMap.location].some(
+    (name) => name !== undefined,
+  );
   if (isChosen || hasOwnShapes(source)) return fieldMap;
   const candidates = locationCandidates(fieldMap, examples);
   return candidates.length === 1 ? { ...fieldMap, ...candidates[0] } : fieldMap;

@@ -12,10 +12,16 @@ export type Identity = Pick<Item, 'key' | 'content'>;
 const LONGEST_KEY = 300;
 
 /** Another file's row 1 is another thing, unless the admin says that the number identifies it. */
-function isGuessedRowNumber(source: Source, { kind, fieldMap }: Mapping, isChosen: boolean): boolean {
+function isGuessedRowNumber(
+  source: Source,
+  { kind, fieldMap }: Mapping,
+  isChosen: boolean,
+): boolean {
   if (kind !== 'file' || isChosen || !fieldMap.id) return false;
   const numbers = cellsOf(source, fieldMap.id).map(Number);
-  const countsRows = numbers.every((number) => Number.isInteger(number) && number <= numbers.length);
+  const countsRows = numbers.every(
+    (number) => Number.isInteger(number) && number <= numbers.length,
+  );
   return countsRows || ROW_NUMBER_NAMES.includes(plainName(fieldMap.id));
 }
 
@@ -47,7 +53,10 @@ export function createIdentifier(
   function keyOf(record: SourceRecord, content: string): string {
     const id = record.fields.get(idField);
     if (kind === 'iot') {
-      return digest([id ?? readLocation(record, fieldMap), record.fields.get(fieldMap.metric ?? '')]);
+      return digest([
+        id ?? readLocation(record, fieldMap),
+        record.fields.get(fieldMap.metric ?? ''),
+      ]);
     }
     if (id === undefined && mayRepeatIds(kind)) throw new RowError('no_id');
     if (id === undefined) return content;

@@ -80,7 +80,9 @@ const RECORD_ID_NAMES = list(
   'globalid guid uuid assetid assetnum assetnumber facilityid featureid id incidentnumber incidentid callnumber callid eventid cameraid rowid',
 );
 const UNIT_ID_NAMES = list('vehicleid droneid unitid uid id callsign unit label name');
-const SENSOR_ID_NAMES = list('sensorid stationid siteid monitoringlocationid sensor station id name');
+const SENSOR_ID_NAMES = list(
+  'sensorid stationid siteid monitoringlocationid sensor station id name',
+);
 
 export function idNamesFor(kind: SourceKind, typeName: string): string[] {
   if (kind === 'iot') return SENSOR_ID_NAMES;

@@ -31,7 +31,8 @@ function joinCollection(shape: unknown): unknown {
 /** Checks a shape's structure, in whatever coordinate system it is. */
 export function toGeometry(shape: unknown): Geometry {
   if (shape === undefined) throw new RowError('no_location');
-  const geometry = (partSchema.safeParse(shape).data ?? joinCollection(shape)) as Geometry | undefined;
+  const geometry = (partSchema.safeParse(shape).data ?? joinCollection(shape)) as
+    Geometry | undefined;
   if (!geometry) throw new RowError('invalid_shape');
 
   const positions = positionsOf(geometry);
