@@ -1,4 +1,5 @@
 import type { App, Context } from '@muster/server/context';
+import type { AddressInfo } from 'node:net';
 import sharp from 'sharp';
 import {
   cameras,
@@ -17,7 +18,8 @@ const STILL_PATH = '/demo-feeds/still.png';
 const servers = new WeakMap<Context, App>();
 
 export function demoFeedUrl(context: Context, name: string): string {
-  return `http://127.0.0.1:${servers.get(context)?.addresses()[0]?.port}/demo-feeds/${name}`;
+  const { port } = servers.get(context)?.server.address() as AddressInfo;
+  return `http://127.0.0.1:${port}/demo-feeds/${name}`;
 }
 
 function drawStill(now: number): Promise<Buffer> {

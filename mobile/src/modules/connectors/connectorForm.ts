@@ -4,6 +4,7 @@ import {
   type Connector,
 } from '@muster/domain/connectors/connector';
 import { defaultsByKind, isMovingKind, type FeedFormat } from '@muster/domain/connectors/kinds';
+import { thresholdSchema } from '@muster/domain/sensors/sensor';
 import { MINUTE_MS } from '@muster/domain/time';
 import type { z } from 'zod';
 import type { Draft } from '@/modules/sources/hooks/useDraft';
@@ -12,7 +13,7 @@ import type { Draft } from '@/modules/sources/hooks/useDraft';
 export const PATIENT = { timeout: 5 * MINUTE_MS };
 
 export const connectorFormSchema = connectorSettingsSchema
-  .extend({ credentials: credentialsSchema.nullish() })
+  .extend({ credentials: credentialsSchema.nullish(), threshold: thresholdSchema.required({ alertWhen: true }).nullable() })
   .refine(({ kind, typeId }) => isMovingKind(kind) || typeId, {
     path: ['typeId'],
     when: () => true,

@@ -4,7 +4,6 @@ import {
   type FaultCode,
   type RowFaultCode,
 } from '@muster/domain/sources/faults';
-import { z } from 'zod';
 import { shorten, storable } from './text';
 
 const DETAIL_LENGTH = 200;
@@ -15,11 +14,15 @@ function toDetail(detail: unknown): string | undefined {
 
 /** The whole file or poll cannot be used. */
 export class SourceError extends Error {
-  readonly fault: Fault;
+  readonly detail?: string;
 
-  constructor(code: FaultCode, detail?: unknown) {
+  constructor(readonly code: FaultCode, detail?: unknown) {
     super(code);
-    this.fault = { code, detail: toDetail(detail) };
+    this.detail = toDetail(detail);
+  }
+
+  get fault(): Fault {
+    return { code: this.code, detail: this.detail };
   }
 }
 
@@ -36,11 +39,9 @@ export class RowError extends Error {
   }
 }
 
-const carrierSchema = z.object({ fault: faultSchema });
-
 /** Goes by shape, since an error from the reader's process has lost its class. */
 export function faultIn(error: unknown): Fault | undefined {
-  return carrierSchema.safeParse(error).data?.fault;
+  return faultSchema.safeParse(error).data;
 }
 
 /** Whatever a library throws while it reads means that the source is at fault. */

@@ -57,7 +57,7 @@ export function ConnectorForm({ saved }: { saved?: Connector }): ReactElement {
     index >= steps.indexOf('fields'),
   );
 
-  const save = useOnlineAction((api) =>
+  const save = useOnlineAction((api): Promise<unknown> =>
     saved
       ? api.patch(`/connectors/${saved.id}`, values, PATIENT)
       : api.post('/connectors', { ...values, id: newId }),

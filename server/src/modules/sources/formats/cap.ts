@@ -33,7 +33,7 @@ export function readCapXml(document: Tree, now: number): PageSource {
   }
   const { entries, next } = readEntries(document);
   const linked = entries.filter((entry) => !messageIn(entry)).map(linkOf);
-  const messages = entries.flatMap((entry) => messageIn(entry) ?? []);
+  const messages = entries.map(messageIn).filter((message) => message !== undefined);
   return readMessages(messages, now, [...linked.filter(Boolean), ...next]);
 }
 

@@ -11,7 +11,8 @@ export function readPositions(text: string): number[][] {
   );
 }
 
-function boxToRing([[west, south] = [], [east, north] = []]: number[][]): unknown[] {
+function boxToRing(corners: number[][]): unknown[] {
+  const [west, south, east, north] = corners.flat();
   return [
     [west, south],
     [east, south],
