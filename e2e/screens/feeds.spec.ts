@@ -12,7 +12,13 @@ async function previewFile(page, content) {
   await button(page, 'Import a file').click();
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'File').click();
-  await (await chooser).setFiles({ name: 'East side hydrants.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+  await (
+    await chooser
+  ).setFiles({
+    name: 'East side hydrants.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(content),
+  });
   await choose(page, 'Object type', 'Hydrant');
   await expect(page.getByText('East side hydrants.csv')).toBeVisible();
 }
@@ -24,7 +30,10 @@ test('importing a file', async ({ world, openPhone }) => {
   });
   const header = 'Asset ID,Name,Latitude,Longitude,Flow,District';
   const page = await openPhone(world.fireAdmin, { route: '/admin/imports' });
-  await previewFile(page, [header, ...rows, 'H-801,Hydrant H-801,0,0', 'H-802,Hydrant H-802'].join('\n'));
+  await previewFile(
+    page,
+    [header, ...rows, 'H-801,Hydrant H-801,0,0', 'H-802,Hydrant H-802'].join('\n'),
+  );
   await capture(page, 'import-file');
 
   await button(page, 'Next').click();

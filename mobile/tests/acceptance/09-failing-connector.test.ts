@@ -42,7 +42,9 @@ test('after three polls of an unreachable address, the status is error and admin
   expect(screen.getByText(/could not be reached/)).toBeOnTheScreen();
 
   act(() => router.push('/alerts'));
-  expect(await screen.findByRole('button', { name: /County CAD has stopped updating/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /County CAD has stopped updating/ }),
+  ).toBeOnTheScreen();
 });
 
 test('the first poll that succeeds again restores the connector', async () => {

@@ -106,7 +106,9 @@ describe('a sensor feed', () => {
 
   test('shows a day’s chart with the threshold', async () => {
     await openSensor();
-    expect(await screen.findByLabelText('The last 24 hours: lowest 6 ft, highest 8.5 ft')).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText('The last 24 hours: lowest 6 ft, highest 8.5 ft'),
+    ).toBeOnTheScreen();
     expect(screen.getByText('Threshold 10 ft')).toBeOnTheScreen();
   });
 

@@ -13,7 +13,10 @@ import type { Draft } from '@/modules/sources/hooks/useDraft';
 export const PATIENT = { timeout: 5 * MINUTE_MS };
 
 export const connectorFormSchema = connectorSettingsSchema
-  .extend({ credentials: credentialsSchema.nullish(), threshold: thresholdSchema.required({ alertWhen: true }).nullable() })
+  .extend({
+    credentials: credentialsSchema.nullish(),
+    threshold: thresholdSchema.required({ alertWhen: true }).nullable(),
+  })
   .refine(({ kind, typeId }) => isMovingKind(kind) || typeId, {
     path: ['typeId'],
     when: () => true,

@@ -16,7 +16,10 @@ function toDetail(detail: unknown): string | undefined {
 export class SourceError extends Error {
   readonly detail?: string;
 
-  constructor(readonly code: FaultCode, detail?: unknown) {
+  constructor(
+    readonly code: FaultCode,
+    detail?: unknown,
+  ) {
     super(code);
     this.detail = toDetail(detail);
   }
