@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { ObjectDocuments } from '@/modules/attachments/components/ObjectDocuments';
 import { ObjectPhotos } from '@/modules/attachments/components/ObjectPhotos';
+import { FeedSection } from '@/modules/connectors/components/FeedSection';
 import { ObjectWork } from '@/modules/incidents/components/ObjectWork';
 import { ClearHazardButton } from '@/modules/warnings/components/ClearHazardButton';
 import { HazardReach } from '@/modules/warnings/components/HazardReach';
@@ -35,6 +36,7 @@ export function ObjectBody({ object, menu, moreFacts }: Props): ReactElement {
       <ObjectPills object={object} />
       <EditNotices object={object} />
       <ObjectActions object={object} />
+      <FeedSection object={object} />
       {object.notes !== '' && <Text selectable>{object.notes}</Text>}
       <HazardReach objectId={object.id} />
       <ClearHazardButton object={object} />
