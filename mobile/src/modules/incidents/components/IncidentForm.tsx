@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { toLatLng, toPosition } from '@muster/domain/geometry/distance';
 import type { LatLng } from '@muster/domain/geometry/schema';
 import type { Sketch } from '@muster/domain/geometry/sketch';
-import { newIncidentSchema, type NewIncident } from '@muster/domain/incidents/incident';
+import { newIncidentSchema, SEVERITIES, type NewIncident } from '@muster/domain/incidents/incident';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { ConnectionBanner } from '@/components/layouts/ConnectionBanner';
