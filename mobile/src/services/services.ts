@@ -55,8 +55,7 @@ export function oncePerApp<Service>(
 ): (services: Services) => Service {
   const made = new WeakMap<Services, Service>();
   return (services) => {
-    const service = made.get(services) ?? create(services);
-    made.set(services, service);
-    return service;
+    if (!made.has(services)) made.set(services, create(services));
+    return made.get(services) as Service;
   };
 }

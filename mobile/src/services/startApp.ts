@@ -7,9 +7,9 @@ import { oncePerApp, type Services } from './services';
 /** Reads the saved stores and the outbox: all that a background task needs. */
 export const loadSession = oncePerApp(async (services) => {
   const { stores, account, outbox, tokens, device } = services;
+  await stores.load();
   // Made now, so that it clears files away even if no screen asks for one.
   keptFiles(services);
-  await stores.load();
   if (account.user) await outbox.open(account.user.id);
   // An iPhone's keychain outlives the app, so a new install may find an old token.
   else await tokens.retire().catch(device.reportError);
