@@ -1,0 +1,174 @@
+import { objectRecords } from '@muster/domain/objects/mapObject';
+import { waitFor } from '@testing-library/react-native';
+import { addGasLeak, addHydrant, setUpWorld } from '../support/world';
+import {
+  ALL_CLEAR,
+  carryTo,
+  DANGER,
+  passMinutes,
+  phoneInPocket,
+  pocket,
+  soundsOf,
+  writesOf,
+} from './support';
+
+const world = setUpWorld();
+afterEach(() => jest.restoreAllMocks());
+
+test('an offline phone with sharing off and no screen warns once, across restarts', async () => {
+  await addGasLeak(world, { notes: 'No ignition sources.' });
+  const phone = await phoneInPocket(world, world.patrol12);
+  await phone.goOffline();
+
+  await carryTo(phone, 1100);
+  await carryTo(phone, 200);
+  await carryTo(await pocket(phone), 150);
+
+  expect(phone.device.notifications.shown).toMatchObject([
+    { title: DANGER, body: 'It is 200 m west. No ignition sources.', data: { urgent: true } },
+  ]);
+  expect(phone.device.reportedErrors).toEqual([]);
+});
+
+test('a hazard created afterwards gives one warning, with sharing off and no gateway', async () => {
+  const phone = await phoneInPocket(world, world.patrol12);
+  await carryTo(phone, 200);
+  await addGasLeak(world);
+
+  passMinutes(1);
+  await carryTo(phone, 200);
+  passMinutes(1);
+  await carryTo(phone, 200);
+
+  expect(soundsOf(phone)).toEqual([DANGER]);
+  expect(writesOf(phone)).toEqual([]);
+});
+
+test('a hazard learnt in the background still warns after a restart offline', async () => {
+  const phone = await phoneInPocket(world, world.patrol12);
+  await addGasLeak(world);
+  await carryTo(phone, 5000);
+  await phone.goOffline();
+
+  await carryTo(await pocket(phone), 200);
+
+  expect(soundsOf(phone)).toEqual([DANGER]);
+});
+
+test('a car that crosses a small zone between two runs of the task is warned', async () => {
+  await world.patrol12.patch('/me', { alertRadiusM: 100 });
+  await addGasLeak(world, { hazardRadiusM: 20 });
+  const phone = await phoneInPocket(world, world.patrol12);
+
+  await carryTo(phone, -200);
+  await carryTo(await pocket(phone), 200);
+
+  expect(soundsOf(phone)).toEqual([DANGER]);
+});
+
+test('a resident is warned of a public hazard and never of an internal one', async () => {
+  await addGasLeak(world, { title: 'Armed suspect' });
+  await addGasLeak(world, { visibility: 'public', notes: 'Keep away.' });
+  const phone = await phoneInPocket(world, world.resident);
+
+  await carryTo(phone, 200);
+
+  expect(phone.device.notifications.shown).toMatchObject([
+    { title: DANGER, body: 'It is 200 m west. Keep away.' },
+  ]);
+});
+
+test('a cleared hazard gives an all-clear', async () => {
+  const { id } = await addGasLeak(world);
+  const phone = await phoneInPocket(world, world.patrol12);
+  await carryTo(phone, 200);
+  await world.fireDispatch.patch(`/objects/${id}`, { isHazard: false });
+
+  passMinutes(3);
+  await carryTo(phone, 200);
+
+  expect(soundsOf(phone)).toEqual([DANGER, ALL_CLEAR]);
+});
+
+test('an offline phone says that a hazard expired, and does not call it clear', async () => {
+  await addGasLeak(world, { hazardExpiresAt: new Date(Date.now() + 300_000).toISOString() });
+  const phone = await phoneInPocket(world, world.patrol12);
+  await phone.goOffline();
+  await carryTo(phone, 200);
+
+  passMinutes(6);
+  await carryTo(phone, 200);
+
+  expect(soundsOf(phone)).toEqual([DANGER, 'Expired: Gas main strike']);
+});
+
+test('a hazard that is unshared leaves the phone, with its warning', async () => {
+  const { id } = await addGasLeak(world);
+  const phone = await phoneInPocket(world, world.patrol12);
+  await carryTo(phone, 200);
+  await world.fireDispatch.patch(`/objects/${id}`, { visibility: 'department' });
+
+  passMinutes(1);
+  await carryTo(phone, 200);
+
+  expect(phone.device.notifications.tray.size).toBe(0);
+  expect([...phone.device.storage.rows.values()].join()).not.toContain('Gas main strike');
+});
+
+test('with sharing on, dispatch sees that the warning was delivered', async () => {
+  await world.patrol12.patch('/me', { shareLocation: true });
+  const { id } = await addGasLeak(world);
+
+  await carryTo(await phoneInPocket(world, world.patrol12), 200);
+
+  const { items } = await world.fireDispatch.get(`/objects/${id}/reach`);
+  expect(items).toMatchObject([{ displayName: 'Patrol 12', status: 'delivered' }]);
+});
+
+test('without a gateway, an alert from the server becomes one local notification', async () => {
+  const phone = await phoneInPocket(world, world.engine4);
+  const task = await world.fireDispatch.post('/tasks', {
+    title: 'Close the valve',
+    assigneeId: world.engine4.id,
+  });
+
+  await carryTo(phone, 0);
+  await phone.launchWithoutScreens();
+  await phone.synced();
+
+  expect(phone.device.notifications.shown).toMatchObject([{ data: { link: `/tasks/${task.id}` } }]);
+});
+
+test('a follower who shares no position is told once of a new object nearby', async () => {
+  await world.engine4.patch('/me', { followedTypeIds: [world.types.hydrant.id] });
+  const phone = await phoneInPocket(world, world.engine4);
+  await addHydrant(world);
+
+  await carryTo(phone, 500);
+  await carryTo(phone, 400);
+
+  expect(soundsOf(phone)).toEqual(['New nearby: Hydrant H-1']);
+});
+
+test('the task loads no ordinary objects, and costs the app none', async () => {
+  await addHydrant(world, { title: 'Before' });
+  const phone = await phoneInPocket(world, world.engine4);
+  await addHydrant(world, { title: 'After' });
+  const titles = () => phone.services.records.all(objectRecords).map(({ title }) => title);
+
+  await carryTo(phone, 0);
+  expect(titles()).toEqual([]);
+
+  await phone.launchWithoutScreens();
+  await waitFor(() => expect(titles().sort()).toEqual(['After', 'Before']));
+});
+
+test('a revoked phone stops tracking', async () => {
+  const phone = await phoneInPocket(world, world.patrol12);
+  phone.device.tracking.isRunning = true;
+  await world.patrol12.post('/auth/sign-out');
+
+  await carryTo(phone, 0);
+
+  await waitFor(() => expect(phone.device.tracking.isRunning).toBe(false));
+});

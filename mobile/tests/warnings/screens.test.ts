@@ -1,0 +1,252 @@
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { fillIn, tap } from '../support/gestures';
+import { newPhone, openApp } from '../support/phone';
+import { addGasLeak, metresAway, pointAt, setUpWorld } from '../support/world';
+import { DANGER, NEARBY, passMinutes, soundsOf, walkTo, writesOf } from './support';
+
+const world = setUpWorld();
+afterEach(() => jest.restoreAllMocks());
+
+async function sharePosition(caller, east) {
+  await caller.patch('/me', { shareLocation: true });
+  const recordedAt = new Date().toISOString();
+  await caller.post('/positions', { ...metresAway(east), accuracyM: 5, recordedAt });
+}
+
+function expectReach(hazard, status) {
+  return waitFor(async () => {
+    const { items } = await world.fireDispatch.get(`/objects/${hazard.id}/reach`);
+    expect(items).toMatchObject([{ status }]);
+  });
+}
+
+describe('a warning', () => {
+  test('says what, how far, which way and what to do, over any screen', async () => {
+    await addGasLeak(world, { notes: 'No ignition sources.' });
+    const phone = await openApp(world, world.patrol12, '/sync');
+
+    await walkTo(phone, 200);
+
+    for (const text of ['Gas main strike', '200 m', 'west', 'No ignition sources.']) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  test('from a poor fix says that it is approximate', async () => {
+    await addGasLeak(world);
+    const phone = await openApp(world, world.patrol12, '/sync');
+
+    await walkTo(phone, 200, { accuracyM: 400 });
+
+    expect(screen.getByText('Your position is approximate')).toBeOnTheScreen();
+  });
+
+  test('joins others in one list, nearest first, with one sound', async () => {
+    await addGasLeak(world, { title: 'Far leak', geometry: pointAt(metresAway(900)) });
+    await addGasLeak(world, { title: 'Near leak', geometry: pointAt(metresAway(500)) });
+    const phone = await openApp(world, world.patrol12, '/sync');
+
+    await walkTo(phone, 0);
+
+    const titles = screen.getAllByText(/^\w+ leak$/).map(({ props }) => props.children);
+    expect(titles).toEqual(['Near leak', 'Far leak']);
+    expect(soundsOf(phone)).toEqual(['Hazard nearby: Near leak']);
+  });
+
+  test('is read aloud for a driver who asked', async () => {
+    await addGasLeak(world, { notes: 'No ignition sources.' });
+    const phone = await openApp(world, world.patrol12, '/warnings');
+    await tap('Read warnings aloud');
+
+    await walkTo(phone, 200);
+
+    expect(phone.device.speech.said).toEqual([`${DANGER}. It is 200 m west. No ignition sources.`]);
+  });
+
+  test('that only the server noticed sounds on a phone that has no fix', async () => {
+    await sharePosition(world.patrol12, 200);
+    const phone = await openApp(world, world.patrol12, '/sync');
+
+    const hazard = await addGasLeak(world);
+
+    await expectReach(hazard, 'delivered');
+    expect(soundsOf(phone)).toEqual([DANGER]);
+  });
+});
+
+describe('an acknowledgement', () => {
+  test('stays on the phone while sharing is off', async () => {
+    await addGasLeak(world);
+    const phone = await openApp(world, world.patrol12, '/sync');
+    await walkTo(phone, 200);
+
+    await tap('Acknowledge');
+    await phone.synced();
+
+    expect(screen.queryByText('You are in the danger zone')).toBeNull();
+    expect(writesOf(phone)).toEqual([]);
+  });
+
+  test('made offline reaches dispatch after a restart', async () => {
+    await world.patrol12.patch('/me', { shareLocation: true });
+    const hazard = await addGasLeak(world);
+    const phone = await openApp(world, world.patrol12, '/sync');
+    await phone.goOffline();
+    await walkTo(phone, 200);
+    await tap('Acknowledge');
+
+    await phone.kill();
+    await phone.goOnline();
+    await phone.launch('/sync');
+
+    await expectReach(hazard, 'acknowledged');
+    expect(soundsOf(phone)).toEqual([DANGER]);
+  });
+
+  test('at 900 m does not silence entering the danger zone an hour later', async () => {
+    await addGasLeak(world);
+    const phone = await openApp(world, world.patrol12, '/sync');
+    await walkTo(phone, 900);
+    await tap('Acknowledge');
+
+    for (const east of [900, 900, 200]) {
+      passMinutes(20);
+      await walkTo(phone, east);
+    }
+
+    expect(soundsOf(phone)).toEqual([NEARBY, DANGER]);
+  });
+});
+
+describe('the alerts feed', () => {
+  async function openFeedWithWarning() {
+    await addGasLeak(world, { geometry: pointAt(metresAway(3000)) });
+    const phone = await openApp(world, world.patrol12);
+    await walkTo(phone, 2100);
+    await tap('Alerts, 1 unread');
+    return phone;
+  }
+
+  test('centres the map on a tapped alert', async () => {
+    const phone = await openFeedWithWarning();
+
+    await tap(new RegExp(NEARBY));
+
+    await waitFor(() => expect(phone.device.map.camera().lng).toBeCloseTo(metresAway(3000).lng, 3));
+  });
+
+  test('filters out what has been read', async () => {
+    await openFeedWithWarning();
+    await tap('Mark all as read');
+
+    await tap('Filter');
+    await tap('Unread');
+    await tap('Done');
+
+    expect(await screen.findByText('No alerts match')).toBeOnTheScreen();
+  });
+});
+
+test('a tapped notification opens its screen from a cold start', async () => {
+  const phone = await newPhone(world, world.patrol12);
+  phone.device.notifications.tap({ link: '/warnings', tag: 'any', urgent: false });
+
+  await phone.launch();
+
+  expect(await screen.findByText('Will I be warned?')).toBeOnTheScreen();
+});
+
+describe('“Will I be warned?”', () => {
+  test('opens from the map’s chip, and says that push is off', async () => {
+    await walkTo(await openApp(world, world.patrol12), 0);
+
+    await tap('Warnings on');
+
+    expect(await screen.findByText(/^Push is off on this server/)).toBeOnTheScreen();
+  });
+
+  test('says no without location, and offers to allow it', async () => {
+    const phone = await newPhone(world, world.patrol12);
+    phone.device.location.access = { permission: 'askable', isPrecise: true };
+    await phone.launch('/warnings');
+    await screen.findByText('No. Muster cannot tell where you are.');
+
+    await tap('Allow location');
+
+    await waitFor(() => expect(phone.device.tracking.isRunning).toBe(true));
+  });
+
+  test('has one switch that stops tracking at the end of a shift', async () => {
+    const { device } = await openApp(world, world.patrol12, '/warnings');
+    expect(device.tracking.isRunning).toBe(true);
+
+    await tap('Warn me in the background');
+
+    expect(device.tracking.isRunning).toBe(false);
+  });
+
+  test('says for how long tracking lapsed', async () => {
+    const phone = await openApp(world, world.patrol12, '/warnings');
+    await walkTo(phone, 0);
+
+    passMinutes(45);
+    await walkTo(phone, 0);
+
+    expect(await screen.findByText(/warnings stopped for 45 min/)).toBeOnTheScreen();
+  });
+});
+
+test('a first sign-in offers warnings and sharing, and asks for nothing unexplained', async () => {
+  const phone = await newPhone(world);
+  const { location, notifications, tracking } = phone.device;
+  location.access = { permission: 'askable', isPrecise: true };
+  notifications.permission = 'askable';
+  await phone.launch();
+  await fillIn('Email', world.engine4.email);
+  await tap('Email me a code');
+  await screen.findByText('Check your email');
+  await fillIn('Code', await world.mailedCode(world.engine4.email));
+
+  await screen.findByText('Be warned near a hazard');
+  expect([location.access.permission, notifications.permission]).toEqual(['askable', 'askable']);
+  for (const answer of ['Warn me', 'Notify me', 'Share location']) await tap(answer);
+  await phone.synced();
+
+  expect([tracking.isRunning, notifications.permission]).toEqual([true, 'granted']);
+  expect(await world.engine4.get('/me')).toMatchObject({ shareLocation: true });
+});
+
+test('signing out stops tracking and empties the tray', async () => {
+  await addGasLeak(world);
+  const phone = await openApp(world, world.patrol12, '/sync');
+  await walkTo(phone, 200);
+
+  await act(() => phone.services.account.signOut());
+
+  expect(phone.device.tracking.isRunning).toBe(false);
+  expect(phone.device.notifications.tray.size).toBe(0);
+});
+
+describe('a dispatcher', () => {
+  test('sees who was not reached', async () => {
+    const { id } = await addGasLeak(world);
+    await sharePosition(world.patrol12, 200);
+    await openApp(world, world.fireDispatch, `/objects/${id}`);
+
+    await tap(/^1 person near the hazard/);
+
+    const row = await screen.findByRole('button', { name: /Patrol 12/ });
+    expect(within(row).getByText('Not reached')).toBeOnTheScreen();
+  });
+
+  test('clears a hazard', async () => {
+    const { id } = await addGasLeak(world);
+    const phone = await openApp(world, world.fireDispatch, `/objects/${id}`);
+
+    await tap('Clear hazard');
+    await tap('Send all-clear');
+    await phone.synced();
+
+    expect(await world.patrol12.get(`/objects/${id}`)).toMatchObject({ isHazard: false });
+  });
+});
