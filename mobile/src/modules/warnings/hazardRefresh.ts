@@ -50,10 +50,10 @@ async function pullPage(services: Services): Promise<boolean> {
 
   const cursor = page.fresh ? '' : copyCursor;
   const changes = page.changes.flatMap((change) => forFirstShelf(services, change));
+  if (!page.more) progress.setState({ refreshedAt: Date.now() });
   copy.apply({ ...page, changes, cursor });
   await copy.save();
   progress.setState({ cursor: page.cursor, startedFrom: cursor });
-  if (!page.more) progress.setState({ refreshedAt: Date.now() });
   return page.more;
 }
 

@@ -63,6 +63,8 @@ class Lookout {
       { move, alertRadiusM, now: Date.now(), newId: services.device.randomId },
     );
 
+    // Saved warnings and the saved fix must agree, or a restart would look like a move.
+    if (sounded.length > 0 || moved.length > 0) trail(services).save();
     saveWarnings(services, moved);
     const sounding = soundWarnings(services, sounded);
     warningReporter(services).add(sounded.map(({ hazard }) => hazard.id));

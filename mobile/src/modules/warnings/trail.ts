@@ -35,9 +35,11 @@ class Trail {
     this.noteLapseBefore(fix);
     this.unsaved = fix;
     const { savedFix } = this.store.getState();
-    if (!savedFix || Math.abs(msBetween(savedFix, fix)) >= SAVE_EVERY_MS) {
-      this.store.setState({ savedFix: fix });
-    }
+    if (!savedFix || Math.abs(msBetween(savedFix, fix)) >= SAVE_EVERY_MS) this.save();
+  }
+
+  save(): void {
+    this.store.setState({ savedFix: this.latest });
   }
 
   private noteLapseBefore(fix: Fix): void {
