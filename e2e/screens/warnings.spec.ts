@@ -10,7 +10,10 @@ test('a warning in the danger zone, and the feed', async ({ world, openPhone }) 
   await capture(page, 'warning');
 
   await page.getByRole('button', { name: 'Acknowledge' }).click();
-  await world.fireDispatch.post('/tasks', { title: 'Check the care home', assigneeId: world.fireAdmin.id });
+  await world.fireDispatch.post('/tasks', {
+    title: 'Check the care home',
+    assigneeId: world.fireAdmin.id,
+  });
   await page.goto('/alerts');
   await expect(page.getByText(/Check the care home/)).toBeVisible();
   await capture(page, 'alerts');

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { SharedAlert } from './alert';
+import type { AlertKind, SharedAlert } from './alert';
 
 export const pushDeviceSchema = z.object({
   token: z.string('Give the token from APNs or FCM.').min(1).max(1024),
@@ -29,7 +29,10 @@ export function channelOf({ urgent }: PushData): string {
   return urgent ? channels.urgent : channels.ordinary;
 }
 
-/** Tagged by its subject, so that the newest word on it stands alone. */
+// Several of these can share a subject, and none outdates another or a warning.
+const UNRELATED_KINDS: AlertKind[] = ['task', 'sensor', 'connector'];
+
+/** Most alerts are tagged by their subject, so that the newest word on it stands alone. */
 export function pushDataOf({
   id,
   kind,
@@ -37,5 +40,6 @@ export function pushDataOf({
   link,
   urgent,
 }: Omit<SharedAlert, 'text' | 'lat' | 'lng'>): PushData {
-  return { link: link ?? '/alerts', tag: refId ?? id, urgent, alertId: id, alertKind: kind };
+  const tag = refId && !UNRELATED_KINDS.includes(kind) ? refId : id;
+  return { link: link ?? '/alerts', tag, urgent, alertId: id, alertKind: kind };
 }

@@ -9,7 +9,13 @@ import { acknowledge } from '../../src/warnings/warning';
 
 const METRES_PER_DEGREE = 111_195.08;
 const at = (east, north = 0) => [east / METRES_PER_DEGREE, north / METRES_PER_DEGREE];
-const square = (half) => [at(-half, -half), at(half, -half), at(half, half), at(-half, half), at(-half, -half)];
+const square = (half) => [
+  at(-half, -half),
+  at(half, -half),
+  at(half, half),
+  at(-half, half),
+  at(-half, -half),
+];
 
 const GAS_LEAK = {
   id: 'leak',
@@ -170,7 +176,9 @@ describe('the stretch between two fixes', () => {
 
 describe('a fix worse than 100 m', () => {
   test('warns, and says that it is approximate', () => {
-    expect(new Walker().go(900, { accuracyM: 150 }).sounds).toMatchObject([{ isApproximate: true }]);
+    expect(new Walker().go(900, { accuracyM: 150 }).sounds).toMatchObject([
+      { isApproximate: true },
+    ]);
   });
 
   test('never counts as leaving', () => {

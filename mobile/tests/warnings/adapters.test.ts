@@ -47,7 +47,9 @@ describe('tracking', () => {
     nativeTracking.defineTask(task);
     const coords = { latitude: 40, longitude: -96, accuracy: 8, heading: -1, speed: 0 };
 
-    await TaskManager.defineTask.mock.lastCall[1]({ data: { locations: [{ coords, timestamp: 0 }] } });
+    await TaskManager.defineTask.mock.lastCall[1]({
+      data: { locations: [{ coords, timestamp: 0 }] },
+    });
 
     expect(task.mock.lastCall[0]).toMatchObject([{ lat: 40, lng: -96, accuracyM: 8 }]);
   });
@@ -100,7 +102,9 @@ describe('notifications', () => {
 
   test('report the tap that started the app, and then forget it', () => {
     const listener = jest.fn();
-    Notifications.getLastNotificationResponse.mockReturnValue({ notification: notificationOf(WARNING) });
+    Notifications.getLastNotificationResponse.mockReturnValue({
+      notification: notificationOf(WARNING),
+    });
 
     nativeNotifications.onTap(listener);
 
