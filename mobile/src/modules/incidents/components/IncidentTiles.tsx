@@ -53,7 +53,7 @@ export function IncidentTiles({ incident, onRollCalled }: Props): ReactElement {
         <ActionTile
           icon={HandWavingIcon}
           label={t('incidents.rollCall.title')}
-          onPress={callRoll}
+          onPress={() => void callRoll()}
         />
       )}
     </ActionTiles>

@@ -68,7 +68,11 @@ export function LinkedObjectRow({ incident, object }: Props): ReactElement {
           tone="muted"
           icon={EyeSlashIcon}
           message={t('incidents.links.hiddenFrom', { departments })}
-          action={mayShare ? { label: t('incidents.links.shareShort'), onPress: share } : undefined}
+          action={
+            mayShare
+              ? { label: t('incidents.links.shareShort'), onPress: () => void share() }
+              : undefined
+          }
         />
       )}
       {isMenuOpen && (

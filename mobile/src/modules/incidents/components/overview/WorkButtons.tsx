@@ -73,7 +73,7 @@ export function ResolvedButtons({ incident }: Props): ReactElement {
         variant="outline"
         label={t('incidents.close')}
         disabled={actions.isBusy}
-        onPress={close}
+        onPress={() => void close()}
       />
       <Button
         grow

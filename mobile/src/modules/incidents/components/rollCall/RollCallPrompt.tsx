@@ -1,5 +1,10 @@
 import { incidentRecords, type Incident } from '@muster/domain/incidents/incident';
-import { rollCallRecords, standingOf, type RollCall } from '@muster/domain/incidents/rollCall';
+import {
+  rollCallRecords,
+  standingOf,
+  type RollCall,
+  type RollCallAnswer,
+} from '@muster/domain/incidents/rollCall';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
@@ -12,6 +17,7 @@ import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
 import { useRecords } from '@/hooks/useRecords';
+import type { Local } from '@/store/records';
 import { FLOATING_SHADOW, radius, spacing, themed, TOUCH_SIZE } from '@/styles/theme';
 import { joinParts } from '@/utils/joinParts';
 import { useAnswerRollCall } from '../../hooks/useAnswerRollCall';
@@ -81,8 +87,9 @@ export function RollCallPrompt(): ReactElement | null {
     );
   }
 
-  const isHelpUnsent = rollCalls.some(
-    (each) => each.pendingLocal && standingOf(each, me.id) === 'help',
+  const answers: Local<RollCallAnswer>[] = rollCalls.flatMap((rollCall) => rollCall.answers);
+  const isHelpUnsent = answers.some(
+    ({ status, pendingLocal }) => status === 'help' && pendingLocal,
   );
   if (!isHelpUnsent) return null;
   return (
