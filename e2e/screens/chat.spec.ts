@@ -1,3 +1,4 @@
+import { tinyJpeg } from '../../dev/testing/uploads';
 import { GAS_STRIKE_INCIDENT_ID } from '../../dev/town/incidents';
 import { capture } from '../support/capture';
 import { expect, test } from '../support/test';
@@ -31,10 +32,21 @@ test('a chat room', async ({ world, openPhone }) => {
 
   await press(page, 'Attach');
   await press(page, 'Map object');
-  await page.getByLabel('Search by title').fill('ing');
-  await capture(page, 'chat-object-picker');
+  await page.getByLabel('Search objects').fill('sobriety');
   await press(page, /sobriety/);
   await capture(page, 'chat-card');
+});
+
+test('a photo in a chat', async ({ world, openPhone }) => {
+  const page = await openPhone(world.engine4, { route: `/chat/${world.engine4.departmentId}` });
+  await press(page, 'Attach');
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Take a photo');
+  await (await chooser).setFiles({ name: 'scene.jpg', mimeType: 'image/jpeg', buffer: tinyJpeg });
+  await expect(page.getByLabel('Remove Photo')).toBeVisible();
+  await press(page, 'Send');
+  await expect(page.getByText(/· Sent$/)).toBeVisible();
+  await capture(page, 'chat-photo');
 });
 
 test('boards', async ({ world, openPhone }) => {

@@ -162,8 +162,9 @@ describe('reading', () => {
 describe('objects', () => {
   test('a chat started from an object opens with its card', async () => {
     const object = await addHydrant(world, sharedWith(world.policeAdmin));
-    const phone = await openApp(world, world.engine4, `/chat/start?objectId=${object.id}`);
+    const phone = await openApp(world, world.engine4, `/objects/${object.id}`);
 
+    await tap('Chat');
     await tap(/New chat/);
     await tap('Police');
     await tap('Start chat');

@@ -4,7 +4,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { CameraIcon, ImagesIcon, MapPinIcon, PaperclipIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
 import type { PhotoSource } from '@/device/photos/types';
-import { ObjectPicker } from './ObjectPicker';
+import { ObjectPicker } from '@/modules/incidents/components/ObjectPicker';
 
 interface Props {
   onPhoto: (source: PhotoSource) => void;
@@ -41,7 +41,7 @@ export function AttachButton({ onPhoto, onObject }: Props): ReactElement {
           ]}
         />
       )}
-      {drawer === 'objects' && <ObjectPicker onPick={onObject} onClose={close} />}
+      {drawer === 'objects' && <ObjectPicker title={t('chat.attachObject')} onPick={onObject} onClose={close} />}
     </>
   );
 }
