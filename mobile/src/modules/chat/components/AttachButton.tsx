@@ -41,7 +41,9 @@ export function AttachButton({ onPhoto, onObject }: Props): ReactElement {
           ]}
         />
       )}
-      {drawer === 'objects' && <ObjectPicker title={t('chat.attachObject')} onPick={onObject} onClose={close} />}
+      {drawer === 'objects' && (
+        <ObjectPicker title={t('chat.attachObject')} onPick={onObject} onClose={close} />
+      )}
     </>
   );
 }
