@@ -43,8 +43,11 @@ describe('a department’s channel', () => {
 describe('an incident’s channel', () => {
   const removePatrol = (id) =>
     world.fireDispatch.delete(`/incidents/${id}/participants/${world.patrol12.id}`);
-  const dismiss = (id) =>
-    world.fireDispatch.patch(`/incidents/${id}`, { state: 'closed', dismissReason: 'false_alarm' });
+
+  async function closeIncident(id) {
+    await world.fireDispatch.patch(`/incidents/${id}`, { state: 'resolved' });
+    await world.fireDispatch.patch(`/incidents/${id}`, { state: 'closed' });
+  }
 
   test.each(['patrol12', 'policeDispatch'])('admits %s', async (key) => {
     const id = await openIncidentChat(world);
@@ -88,7 +91,7 @@ describe('an incident’s channel', () => {
     const id = await openIncidentChat(world);
     await say(world.patrol12, id, 'Nothing here');
 
-    await dismiss(id);
+    await closeIncident(id);
 
     await expect(say(world.patrol12, id, 'Hello')).rejects.toMatchObject({
       code: 'channel_closed',
@@ -98,7 +101,7 @@ describe('an incident’s channel', () => {
 
   test('is lost, though closed, to a participant who changes department', async () => {
     const id = await openIncidentChat(world);
-    await dismiss(id);
+    await closeIncident(id);
     const { code } = await world.sheriffAdmin.post('/join-codes', { role: 'responder' });
 
     await world.patrol12.post('/me/join', { joinCode: code });
