@@ -44,6 +44,10 @@ test.describe('the demo town', () => {
 
     await page.setViewportSize({ width: 1024, height: 768 });
     await capture(page, 'map-tablet');
+
+    await button(page, 'Close').click();
+    await page.setViewportSize({ width: 844, height: 450 });
+    await capture(page, 'map-landscape');
   });
 
   test('layers, Nearby, Measure and a dropped pin', async ({ world, openPhone }) => {
@@ -76,8 +80,23 @@ test.describe('the demo town', () => {
   });
 });
 
+test('drawing an area', async ({ world, openPhone }) => {
+  const { lat, lng } = metresAway(0);
+  const page = await openPhone(world.fireDispatch, { route: `/objects/new?lat=${lat}&lng=${lng}` });
+  await page.getByText('Unsafe building').click();
+  await page.getByLabel(/^Step 2/).click();
+  await page.getByRole('radio', { name: 'Area' }).click();
+  await page.mouse.click(290, 400);
+  await page.mouse.click(280, 540);
+  await page.mouse.click(290, 400);
+  await capture(page, 'map-shape-editor');
+});
+
 test('a new organization, with location denied', async ({ world, openPhone }) => {
   const page = await openPhone(world.fireAdmin, { position: null });
   await expect(page.getByText('No objects yet — tap + to add one.')).toBeVisible();
   await capture(page, 'map-empty');
+
+  await page.setViewportSize({ width: 320, height: 600 });
+  await capture(page, 'map-small');
 });

@@ -43,17 +43,12 @@ function useIsAuthorized(): boolean {
   return isAuthorized;
 }
 
-export function MapboxView({ ref, ...props }: MapViewProps): ReactElement | null {
+function StyledMap({ ref, styleUrl, ...props }: MapViewProps & { styleUrl: string }): ReactElement {
   const { initialCamera, images, interactive, creditsAt, children } = props;
   const isAuthorized = useIsAuthorized();
-  const styleUrl = styleUrlOf(props.baseStyle);
   const hasStyleLoaded = useRef(false);
   const camera = useRef<Camera>(null);
   const [start, setStart] = useState(initialCamera);
-
-  useEffect(() => {
-    hasStyleLoaded.current = false;
-  }, [styleUrl]);
 
   useImperativeHandle(ref, () => ({
     moveTo(target, animationDuration) {
@@ -109,4 +104,10 @@ export function MapboxView({ ref, ...props }: MapViewProps): ReactElement | null
       {children}
     </MapView>
   );
+}
+
+export function MapboxView(props: MapViewProps): ReactElement {
+  const styleUrl = styleUrlOf(props.baseStyle);
+  // Errors do not say what failed, so in a shared view the last style's tiles could fail the next.
+  return <StyledMap key={styleUrl} styleUrl={styleUrl} {...props} />;
 }

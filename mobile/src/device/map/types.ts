@@ -51,6 +51,7 @@ export interface MapViewHandle {
 
 export interface MapViewProps {
   ref: Ref<MapViewHandle>;
+  /** Where a newly made view starts. Changing it moves nothing. */
   initialCamera: Camera;
   baseStyle: BaseStyle;
   images: Record<string, MapImage>;
