@@ -15,10 +15,10 @@ export function atBlock(east: number, north: number): Position {
 }
 
 /** The town reaches this many blocks from its centre. */
-export const REACH = 16;
+export const REACH = 24;
 
 const STREETS =
-  'Mill Market Cedar Walnut Depot Orchard Prairie Union Chapel Linden Harvest Foundry Willow Garden Quarry Summit Boundary Meadow Ferry Sumac Granary Juniper Wagon Bluff Cotton Maple Tanner Spring Locust Bridge Canal Water Elm'.split(
+  'Mill Market Cedar Walnut Depot Orchard Prairie Union Chapel Linden Harvest Foundry Willow Garden Quarry Summit Boundary Aspen Hickory Ridge Clover Lantern Alder Pioneer County Levee Cooper Sorrel Anchor Birch Wharf Heron Laurel Meadow Ferry Sumac Granary Juniper Wagon Bluff Cotton Maple Tanner Spring Locust Bridge Canal Water Elm'.split(
     ' ',
   );
 
@@ -34,4 +34,14 @@ const SUFFIXES: Partial<Record<Intl.LDMLPluralRule, string>> = { one: 'st', two:
 export function avenueName(east: number): string {
   const number = east + REACH + 1;
   return `${number}${SUFFIXES[ORDINALS.select(number)] ?? 'th'} Avenue`;
+}
+
+/** From 0 up to 1. It looks random, and is the same on every run. */
+export function chanceAt(east: number, north: number): number {
+  return Math.abs(Math.sin(east * 12.99 + north * 78.23 + 1) * 43_758.5) % 1;
+}
+
+/** How many blocks north of the centre the river runs. */
+export function riverAt(east: number): number {
+  return -15.5 + 0.05 * east + Math.sin(east / 4);
 }

@@ -1,6 +1,6 @@
 import type { Transaction } from '@muster/server/database/transaction';
 import { createObject } from '@muster/server/modules/objects/service';
-import { avenueName, streetName } from './grid';
+import { avenueName, chanceAt, REACH, riverAt, streetName } from './grid';
 import { point } from './shapes';
 import { sharedWith } from './sharing';
 import type { Town } from './town';
@@ -11,12 +11,31 @@ interface Crossroads {
   number: number;
 }
 
-/** Every `step`th crossroads within `reach` blocks of the centre. */
-function crossroads(reach: number, step: number): Crossroads[] {
+const NEIGHBOURHOODS = [
+  { east: -12, north: 11, radius: 9 },
+  { east: 14, north: 9, radius: 8 },
+  { east: 2, north: 17, radius: 7 },
+  { east: -15, north: -7, radius: 8 },
+  { east: 12, north: -8, radius: 6 },
+  { east: 3, north: -21, radius: 5 },
+];
+const THINNEST_SPREAD = 0.06;
+
+function densityAt(east: number, north: number): number {
+  const densities = NEIGHBOURHOODS.map(
+    (area) => 1 - (Math.hypot(east - area.east, north - area.north) / area.radius) ** 2,
+  );
+  return Math.max(THINNEST_SPREAD, ...densities);
+}
+
+/** Some crossroads: this `share` of those in the heart of a neighbourhood, and fewer elsewhere. */
+function crossroads(share: number): Crossroads[] {
   const found: Crossroads[] = [];
-  for (let north = -reach; north <= reach; north += 1) {
-    for (let east = -reach; east <= reach; east += 1) {
-      if ((east + 3 * north) % step === 0) found.push({ east, north, number: found.length + 1 });
+  for (let north = 1 - REACH; north < REACH; north += 1) {
+    for (let east = 1 - REACH; east < REACH; east += 1) {
+      const isDry = Math.abs(north - riverAt(east)) > 1.2;
+      const isChosen = chanceAt(east + share, north) < share * densityAt(east, north);
+      if (isDry && isChosen) found.push({ east, north, number: found.length + 1 });
     }
   }
   return found;
@@ -26,7 +45,7 @@ function crossroads(reach: number, step: number): Crossroads[] {
 export async function seedStreetFurniture(tx: Transaction, { people, types }: Town): Promise<void> {
   const { fireDispatch, policeDispatch, worksDispatch, utilitiesDispatch } = people;
 
-  for (const { east, north, number } of crossroads(13, 2)) {
+  for (const { east, north, number } of crossroads(0.65)) {
     await createObject(tx, fireDispatch, {
       typeId: types.hydrant.id,
       title: `Hydrant H-${String(number).padStart(4, '0')}`,
@@ -41,7 +60,7 @@ export async function seedStreetFurniture(tx: Transaction, { people, types }: To
     });
   }
 
-  for (const { east, north, number } of crossroads(12, 5)) {
+  for (const { east, north, number } of crossroads(0.22)) {
     await createObject(tx, utilitiesDispatch, {
       typeId: types.valve.id,
       title: `Valve V-${100 + number}`,
@@ -51,7 +70,7 @@ export async function seedStreetFurniture(tx: Transaction, { people, types }: To
     });
   }
 
-  for (const { east, north, number } of crossroads(11, 7)) {
+  for (const { east, north, number } of crossroads(0.14)) {
     await createObject(tx, worksDispatch, {
       typeId: types.drain.id,
       title: `Storm drain D-${number}`,
@@ -59,7 +78,7 @@ export async function seedStreetFurniture(tx: Transaction, { people, types }: To
     });
   }
 
-  for (const { east, north } of crossroads(7, 8)) {
+  for (const { east, north } of crossroads(0.06)) {
     await createObject(tx, worksDispatch, {
       typeId: types.signal.id,
       title: `Signal at ${streetName(north)} and ${avenueName(east)}`,

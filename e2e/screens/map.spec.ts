@@ -6,6 +6,7 @@ const button = (page, name) => page.getByRole('button', { name, exact: true }).l
 async function openTown(world, openPhone, position = metresAway(150, -480)) {
   const page = await openPhone(world.fireDispatch, { position });
   await page.waitForFunction(() => window.musterMap?.getZoom() > 10 && window.musterMap.loaded());
+  await button(page, 'Acknowledge').click();
   return page;
 }
 
@@ -31,10 +32,10 @@ test.describe('the demo town', () => {
 
   test('clusters, markers and the sheet', async ({ world, openPhone }) => {
     const page = await openTown(world, openPhone);
-    await look(page, metresAway(0), 13.4);
+    await look(page, metresAway(0), 12.6);
     await capture(page, 'map-clusters');
 
-    await look(page, metresAway(0, -150), 14.8);
+    await look(page, metresAway(-60), 14.3);
     await capture(page, 'map');
 
     const result = await find(page, 'hydrant 018', /Hydrant H-0186/);
@@ -46,7 +47,7 @@ test.describe('the demo town', () => {
     await capture(page, 'map-tablet');
 
     await button(page, 'Close').click();
-    await page.setViewportSize({ width: 844, height: 450 });
+    await page.setViewportSize({ width: 844, height: 470 });
     await capture(page, 'map-landscape');
   });
 

@@ -3,7 +3,7 @@ import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
 import type { ProviderStyle } from '@/device/map/types';
 import { collection, feature } from '@/modules/map/drawing/geoJson';
 import { fonts } from '@/styles/theme';
-import { avenueName, REACH, streetName } from '../../town/grid';
+import { avenueName, chanceAt, REACH, riverAt, streetName } from '../../town/grid';
 import { area, line } from '../../town/shapes';
 
 type Part = 'ground' | 'building' | 'park' | 'water' | 'road' | 'label';
@@ -19,18 +19,13 @@ const COLORS: Record<Part, Record<ProviderStyle, string>> = {
 
 const BLOCKS = Array.from({ length: 2 * REACH + 1 }, (_, index) => index - REACH);
 
-/** Looks random, and is the same on every run. */
-function chance(east: number, north: number): number {
-  return Math.abs(Math.sin(east * 12.99 + north * 78.23 + 1) * 43_758.5) % 1;
-}
-
 function block(east: number, north: number): Feature[] {
-  if (chance(east, north) < 0.05) {
+  if (chanceAt(east, north) < 0.05) {
     return [feature(area(east, north, east + 1, north + 1), { part: 'park' })];
   }
   return [east + 0.14, east + 0.53].flatMap((west) =>
     [north + 0.14, north + 0.53].map((south) => {
-      const [width, depth] = [0.2 + chance(west, south) * 0.14, 0.2 + chance(south, west) * 0.14];
+      const [width, depth] = [0.2 + chanceAt(west, south) * 0.14, 0.2 + chanceAt(south, west) * 0.14];
       return feature(area(west, south, west + width, south + depth), { part: 'building' });
     }),
   );
@@ -46,7 +41,7 @@ function roads(at: number): Feature[] {
 
 const riverBends = Array.from({ length: 161 }, (_, step): [number, number] => {
   const east = step / 2 - 40;
-  return [east, -15.5 + 0.05 * east + Math.sin(east / 4)];
+  return [east, riverAt(east)];
 });
 const lots = BLOCKS.slice(0, -1);
 const town = collection([
