@@ -25,6 +25,7 @@ export function PreviewMapView({ ref, ...props }: MapViewProps): ReactElement {
   const container = useRef<HTMLDivElement>(null);
   const map = useRef<MapLibre>(null);
   const [stage, setStage] = useState<Stage | null>(null);
+  const [hasImages, setHasImages] = useState(false);
   const [initialCamera] = useState(props.initialCamera);
   const onMove = useEffectEvent((camera: Camera) => props.onMove(camera));
   const onPress = useEffectEvent((place: LatLng) => props.onPress(place));
@@ -51,19 +52,24 @@ export function PreviewMapView({ ref, ...props }: MapViewProps): ReactElement {
   useEffect(() => stage?.setBase(baseStyle), [stage, baseStyle]);
 
   useEffect(() => {
-    for (const [name, image] of Object.entries(images)) {
-      stage?.addImage(name, image).catch(console.warn);
-    }
+    if (!stage) return;
+    // MapLibre misses an image that arrives while it lays a source out, so sources wait.
+    const loads = Object.entries(images).map(([name, image]) => stage.addImage(name, image));
+    void Promise.allSettled(loads).then(() => setHasImages(true));
   }, [stage, images]);
 
   useImperativeHandle(ref, () => ({
-    moveTo: (center, duration) => void map.current?.easeTo({ center, zoom: center.zoom, duration }),
+    moveTo(center, duration) {
+      // A glide ends off its mark if the map is resized on the way, as a just uncovered one is.
+      const hasItsSize = map.current?.transform.height === container.current?.clientHeight;
+      map.current?.easeTo({ center, zoom: center.zoom, duration: hasItsSize ? duration : 0 });
+    },
   }));
 
   return (
     <>
       <div ref={container} style={{ position: 'absolute', inset: 0 }} />
-      <StageContext value={stage}>{children}</StageContext>
+      <StageContext value={hasImages ? stage : null}>{children}</StageContext>
     </>
   );
 }

@@ -25,7 +25,10 @@ function block(east: number, north: number): Feature[] {
   }
   return [east + 0.14, east + 0.53].flatMap((west) =>
     [north + 0.14, north + 0.53].map((south) => {
-      const [width, depth] = [0.2 + chanceAt(west, south) * 0.14, 0.2 + chanceAt(south, west) * 0.14];
+      const [width, depth] = [
+        0.2 + chanceAt(west, south) * 0.14,
+        0.2 + chanceAt(south, west) * 0.14,
+      ];
       return feature(area(west, south, west + width, south + depth), { part: 'building' });
     }),
   );

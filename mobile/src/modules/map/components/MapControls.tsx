@@ -2,7 +2,7 @@ import { isStaff } from '@muster/domain/accounts/roles';
 import type { LatLng } from '@muster/domain/geometry/schema';
 import { STREET_ZOOM } from '@muster/domain/map/viewport';
 import { router } from 'expo-router';
-import type { ReactElement, RefObject } from 'react';
+import { useState, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ADD_BUTTON_SIZE, AddButton } from '@/components/ui/AddButton';
 import { t } from '@/configs/translations';
@@ -30,6 +30,7 @@ export function MapControls({ map, onMeasure }: Props): ReactElement {
   const floating = useFloatingStyles();
   const me = useMe();
   const hasMap = useServices().device.map.isAvailable;
+  const [room, setRoom] = useState(Infinity);
 
   function goTo({ lat, lng }: LatLng): void {
     map.current?.moveTo({ lat, lng, zoom: Math.max(STREET_ZOOM, map.current.camera().zoom) });
@@ -44,7 +45,9 @@ export function MapControls({ map, onMeasure }: Props): ReactElement {
       <View style={[floating.column, styles.notices]}>
         <MapNotices />
       </View>
-      <View style={styles.side}>{hasMap && <MapToolbar onMeasure={onMeasure} />}</View>
+      <View style={styles.side} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
+        {hasMap && <MapToolbar room={room} onMeasure={onMeasure} />}
+      </View>
       <View style={floating.spread}>
         <EmergencyButton />
         <View style={styles.locate}>
@@ -65,7 +68,7 @@ export function MapControls({ map, onMeasure }: Props): ReactElement {
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, pointerEvents: 'box-none' },
   notices: { gap: spacing.sm, pointerEvents: 'box-none' },
-  side: { flex: 1, alignItems: 'flex-end', paddingTop: spacing.xs, pointerEvents: 'box-none' },
+  side: { flex: 1, alignItems: 'flex-end', pointerEvents: 'box-none' },
   locate: { marginLeft: 'auto', marginRight: spacing.sm, marginBottom: spacing.xs },
   bottom: { minHeight: ADD_BUTTON_SIZE, alignItems: 'center' },
 });

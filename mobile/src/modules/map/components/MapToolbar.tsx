@@ -1,19 +1,25 @@
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { RulerIcon, StackIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
 import { useStored } from '@/hooks/useStored';
-import { FLOATING_SHADOW, radius, themed } from '@/styles/theme';
+import { FLOATING_SHADOW, radius, themed, TOUCH_SIZE } from '@/styles/theme';
 import { RouteButton } from '@/modules/route/components/RouteButton';
 import { layersStore } from '../stores';
 import { LayersDrawer } from './LayersDrawer';
 
-const UPRIGHT_FROM_HEIGHT = 600;
+const TOOL_COUNT = 3;
 
-export function MapToolbar({ onMeasure }: { onMeasure: () => void }): ReactElement {
+interface Props {
+  /** With too little height to stand in, the toolbar lies down. */
+  room: number;
+  onMeasure: () => void;
+}
+
+export function MapToolbar({ room, onMeasure }: Props): ReactElement {
   const styles = useStyles();
-  const isUpright = useWindowDimensions().height >= UPRIGHT_FROM_HEIGHT;
+  const isUpright = room >= TOOL_COUNT * TOUCH_SIZE;
   const hidesSome = useStored(layersStore, ({ hidden }) => hidden.length > 0);
   const [showsLayers, setShowsLayers] = useState(false);
 
