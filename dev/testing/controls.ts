@@ -2,6 +2,7 @@ import type { App, Context } from '@muster/server/context';
 import type { Transaction } from '@muster/server/database/transaction';
 import type { Mail } from '@muster/server/mail';
 import { startSession } from '@muster/server/modules/auth/sessions';
+import { addDepartment, type NewDepartment } from '@muster/server/modules/organizations/service';
 import sql, { raw } from 'sql-template-tag';
 import { z } from 'zod';
 import type { SentPush } from '../server/recordingPushSender';
@@ -59,6 +60,10 @@ export function registerControls(app: App, context: Context, recordings: Recordi
       return { ...town, tokens };
     });
   });
+
+  control('add-department', z.custom<NewDepartment>(), (input) =>
+    db.transaction((tx) => addDepartment(tx, input)),
+  );
 
   control('pass-time', z.object({ ms: z.number() }), async ({ ms }) => {
     await finishDueJobs(db);
