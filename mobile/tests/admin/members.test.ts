@@ -44,7 +44,7 @@ test('the only admin is told why they cannot step down', async () => {
 test('an admin deactivates a member', async () => {
   await openMember(world.engine4);
 
-  await tap('Deactivate');
+  await tap(/^Deactivate/);
   await screen.findByText('Deactivate Engine 4?');
   await tap('Deactivate');
 

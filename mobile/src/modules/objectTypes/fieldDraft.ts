@@ -33,7 +33,7 @@ export const fieldDraftSchema = z
   .refine(
     ({ kind, minimum, maximum }) =>
       !isNumeric(kind) || (minimum ?? -Infinity) <= (maximum ?? Infinity),
-    { path: ['maximum'], error: 'This is below the least.' },
+    { path: ['maximum'], error: 'This is below the minimum.' },
   );
 export type FieldDraft = z.infer<typeof fieldDraftSchema>;
 

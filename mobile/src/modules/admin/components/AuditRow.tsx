@@ -28,13 +28,15 @@ const ICONS: Record<AuditTopic, Icon> = {
 export function AuditRow({ entry }: { entry: AuditEntry }): ReactElement {
   const { action, actorName, memberName, subject, role, departmentIds, count, at } = entry;
   const nameOf = useDepartmentName();
+  const departments = departmentIds.map(nameOf).sort().join(', ');
   const title = t(`admin.audit.actions.${action}`, {
     subject: subject ?? t('admin.audit.objects', { count, number: formatNumber(count) }),
     device: subject || t('admin.devices.unnamed'),
     member: memberName,
     role: role && t(`roles.${role}`),
-    departments: departmentIds.map(nameOf).sort().join(', '),
+    departments,
   });
-  const detail = joinParts(actorName, formatMoment(at));
+  const byline = joinParts(actorName, formatMoment(at));
+  const detail = action === 'shared' ? `${t('admin.audit.with', { departments })}\n${byline}` : byline;
   return <Row icon={ICONS[topicOf(action)]} title={title} detail={detail} />;
 }

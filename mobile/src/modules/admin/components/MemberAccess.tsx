@@ -3,11 +3,11 @@ import type { Member } from '@muster/domain/accounts/user';
 import type { ReactElement } from 'react';
 import { Group } from '@/components/layouts/Group';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { FactRow } from '@/components/ui/FactRow';
 import { Field } from '@/components/ui/Field';
 import { InfoIcon, ProhibitIcon, UserMinusIcon, UserPlusIcon } from '@/components/ui/icons';
+import { Row } from '@/components/ui/Row';
 import { t } from '@/configs/translations';
 import { useMemberActions } from '../hooks/useMemberActions';
 import { useOwnMembers } from '../hooks/useOwnMembers';
@@ -15,12 +15,9 @@ import { useOwnMembers } from '../hooks/useOwnMembers';
 export function MemberAccess({ member }: { member: Member }): ReactElement {
   const { isBusy, setRole, deactivate, reactivate } = useMemberActions(member);
   const mustStay = isLastAdmin(member.id, useOwnMembers());
-  const toggle = member.active
-    ? { icon: UserMinusIcon, label: t('admin.members.deactivate'), onPress: deactivate }
-    : { icon: UserPlusIcon, label: t('admin.members.reactivate'), onPress: reactivate };
 
   return (
-    <Group inset gap="lg">
+<><Group inset gap="lg">
       {mustStay && <Banner tone="info" icon={InfoIcon} message={t('admin.members.lastAdmin')} />}
       {!member.active && (
         <Banner tone="danger" icon={ProhibitIcon} message={t('admin.members.cannotSignIn')} />
@@ -38,7 +35,13 @@ export function MemberAccess({ member }: { member: Member }): ReactElement {
           />
         ))}
       </Field>
-      {!mustStay && <Button variant="outline" disabled={isBusy} {...toggle} />}
-    </Group>
+</Group>
+{member.active && !mustStay && (
+<Row icon={UserMinusIcon} iconColor="danger" title={t('admin.members.deactivate')} detail={t('admin.members.deactivateDetail')} onPress={deactivate} />
+)}
+{!member.active && (
+<Row icon={UserPlusIcon} iconColor="action" title={t('admin.members.reactivate')} detail={t('admin.members.reactivateDetail')} onPress={reactivate} />
+)}
+</>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Group } from '@/components/layouts/Group';
-import { ArrowsLeftRightIcon, EyeSlashIcon, LinkBreakIcon } from '@/components/ui/icons';
+import { ArrowsLeftRightIcon, EyeSlashIcon, XCircleIcon } from '@/components/ui/icons';
 import { IconTile } from '@/components/ui/IconTile';
 import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
 import { t } from '@/configs/translations';
@@ -10,7 +10,7 @@ import { spacing } from '@/styles/theme';
 const TERMS = [
   { key: 'allows', icon: ArrowsLeftRightIcon },
   { key: 'revealsNothing', icon: EyeSlashIcon },
-  { key: 'eitherEnds', icon: LinkBreakIcon },
+  { key: 'eitherEnds', icon: XCircleIcon },
 ] as const;
 
 export function Terms(): ReactElement {
