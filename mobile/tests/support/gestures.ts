@@ -5,7 +5,8 @@ const CONTROLS = /^(button|tab|radio|checkbox|switch|link)$/;
 /** Waits for a control and taps it. Of several alike, it takes the last, as a drawer's lies on top. */
 export async function tap(name: string | RegExp) {
   const controls = await screen.findAllByRole(CONTROLS, { name, disabled: false });
-  await act(async () => fireEvent.press(controls.at(-1)));
+  // A handler may be waiting for the next tap, as one that asks to confirm is.
+  await act(async () => void fireEvent.press(controls.at(-1)));
 }
 
 export async function fillIn(label: string | RegExp, text: string) {
