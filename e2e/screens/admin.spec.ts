@@ -42,7 +42,9 @@ test('a new department’s types', async ({ world, openPhone }) => {
 });
 
 test('the type form', async ({ world, openPhone }) => {
-  const page = await openPhone(world.fireAdmin, { route: `/admin/types/${world.types.hydrant.id}` });
+  const page = await openPhone(world.fireAdmin, {
+    route: `/admin/types/${world.types.hydrant.id}`,
+  });
   await expect(page.getByText('How it looks on the map')).toBeVisible();
   await capture(page, 'admin-type');
 

@@ -9,7 +9,8 @@ const world = setUpWorld();
 
 const SVG = '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 8 8"><circle r="4"/></svg>';
 
-const openHydrantType = () => openApp(world, world.fireAdmin, `/admin/types/${world.types.hydrant.id}`);
+const openHydrantType = () =>
+  openApp(world, world.fireAdmin, `/admin/types/${world.types.hydrant.id}`);
 
 async function startType(name) {
   const phone = await openApp(world, world.fireAdmin, '/admin/types/new');

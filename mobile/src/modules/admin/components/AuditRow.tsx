@@ -37,6 +37,7 @@ export function AuditRow({ entry }: { entry: AuditEntry }): ReactElement {
     departments,
   });
   const byline = joinParts(actorName, formatMoment(at));
-  const detail = action === 'shared' ? `${t('admin.audit.with', { departments })}\n${byline}` : byline;
+  const detail =
+    action === 'shared' ? `${t('admin.audit.with', { departments })}\n${byline}` : byline;
   return <Row icon={ICONS[topicOf(action)]} title={title} detail={detail} />;
 }

@@ -17,31 +17,44 @@ export function MemberAccess({ member }: { member: Member }): ReactElement {
   const mustStay = isLastAdmin(member.id, useOwnMembers());
 
   return (
-<><Group inset gap="lg">
-      {mustStay && <Banner tone="info" icon={InfoIcon} message={t('admin.members.lastAdmin')} />}
-      {!member.active && (
-        <Banner tone="danger" icon={ProhibitIcon} message={t('admin.members.cannotSignIn')} />
+    <>
+      <Group inset gap="lg">
+        {mustStay && <Banner tone="info" icon={InfoIcon} message={t('admin.members.lastAdmin')} />}
+        {!member.active && (
+          <Banner tone="danger" icon={ProhibitIcon} message={t('admin.members.cannotSignIn')} />
+        )}
+        <FactRow label={t('auth.email')} value={member.email ?? ''} />
+        <Field label={t('admin.members.role')}>
+          {staffRoleSchema.options.map((role) => (
+            <ChoiceCard
+              key={role}
+              title={t(`roles.${role}`)}
+              detail={t(`admin.members.roleDetails.${role}`)}
+              checked={role === member.role}
+              disabled={role !== member.role && (mustStay || isBusy)}
+              onPress={() => setRole(role)}
+            />
+          ))}
+        </Field>
+      </Group>
+      {member.active && !mustStay && (
+        <Row
+          icon={UserMinusIcon}
+          iconColor="danger"
+          title={t('admin.members.deactivate')}
+          detail={t('admin.members.deactivateDetail')}
+          onPress={deactivate}
+        />
       )}
-      <FactRow label={t('auth.email')} value={member.email ?? ''} />
-      <Field label={t('admin.members.role')}>
-        {staffRoleSchema.options.map((role) => (
-          <ChoiceCard
-            key={role}
-            title={t(`roles.${role}`)}
-            detail={t(`admin.members.roleDetails.${role}`)}
-            checked={role === member.role}
-            disabled={role !== member.role && (mustStay || isBusy)}
-            onPress={() => setRole(role)}
-          />
-        ))}
-      </Field>
-</Group>
-{member.active && !mustStay && (
-<Row icon={UserMinusIcon} iconColor="danger" title={t('admin.members.deactivate')} detail={t('admin.members.deactivateDetail')} onPress={deactivate} />
-)}
-{!member.active && (
-<Row icon={UserPlusIcon} iconColor="action" title={t('admin.members.reactivate')} detail={t('admin.members.reactivateDetail')} onPress={reactivate} />
-)}
-</>
+      {!member.active && (
+        <Row
+          icon={UserPlusIcon}
+          iconColor="action"
+          title={t('admin.members.reactivate')}
+          detail={t('admin.members.reactivateDetail')}
+          onPress={reactivate}
+        />
+      )}
+    </>
   );
 }
