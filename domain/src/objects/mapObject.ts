@@ -66,7 +66,7 @@ export type MapObject = z.infer<typeof mapObjectSchema>;
 
 export const newObjectSchema = editableSchema
   .partial()
-  .required({ typeId: true, title: true, geometry: true })
+  .extend(editableSchema.pick({ typeId: true, title: true, geometry: true }).shape)
   .extend({ id: idSchema.optional() });
 export type NewObject = z.infer<typeof newObjectSchema>;
 

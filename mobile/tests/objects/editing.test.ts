@@ -106,7 +106,7 @@ test('the share drawer says who will lose the object', async () => {
   await tap('Share');
   await tap('My department');
 
-  await expectText('It will be removed from the phones of: Police.');
+  await expectText('Police will no longer see it.');
 });
 
 test('the history words a change', async () => {

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { formWith, tinyJpeg } from '../../../dev/testing/uploads';
+import { listAttachments, purgeAttachments } from '../../src/modules/attachments/queries';
 import { copyOf } from '../support/feed';
 import { addHydrant, aHydrant, setUpWorld, sharedWith } from '../support/world';
 
@@ -190,4 +191,16 @@ test('another department’s dispatcher cannot remove a photo', async () => {
   const path = await attachPhoto(await addHydrant(world, sharedWith(world.policeAdmin)));
 
   await expect(world.policeDispatch.delete(path)).rejects.toMatchObject({ status: 403 });
+});
+
+test('the purge erases only the files of deleted objects', async () => {
+  const { db } = world.server.context;
+  const [kept, deleted] = [await addHydrant(world), await addHydrant(world)];
+  await attachPhoto(kept);
+  await attachPhoto(deleted);
+  await world.fireDispatch.delete(`/objects/${deleted.id}`);
+
+  await purgeAttachments(db, new Date(Date.now() + limits.deletionUndoMs));
+
+  expect(await listAttachments(db, [kept.id, deleted.id])).toMatchObject([{ objectId: kept.id }]);
 });

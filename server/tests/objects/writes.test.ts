@@ -63,3 +63,9 @@ test('pages give each object once', async () => {
 
   expect([...first.items, ...rest].map(({ id }) => id)).toEqual(added.map(({ id }) => id).sort());
 });
+
+test('a new object of an archived type is refused', async () => {
+  await world.fireAdmin.patch(`/object-types/${world.types.hydrant.id}`, { archived: true });
+
+  await expect(addHydrant(world)).rejects.toHaveProperty('fields.typeId');
+});

@@ -39,6 +39,7 @@ async function findLosses(
 
 /** Tells those whose values the edit replaces unseen. Call it before the edit is saved. */
 export async function noticeLostEdits(tx: Transaction, editor: User, edit: Edit): Promise<void> {
+  if (edit.basedOn === edit.before.updatedAt) return;
   for (const [userId, changes] of await findLosses(tx, editor, edit)) {
     const notice = {
       id: randomUUID(),

@@ -1,4 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
+import { useConfirm } from '@/components/layouts/Confirmation';
+import { t } from '@/configs/translations';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useServices } from '@/hooks/useServices';
 import { keptFiles } from '@/services/keptFiles';
@@ -17,6 +19,7 @@ export interface Drafting {
 /** The form's state. Each change is written to disk, as the system may end the app at any moment. */
 export function useDraft(fresh: Draft): Drafting {
   const services = useServices();
+  const confirm = useConfirm();
   const store = services.stores.get(draftsStore);
   const route = routeOf(fresh);
   const [draft, setDraft] = useState(() => store.getState()[route] ?? fresh);
@@ -47,7 +50,13 @@ export function useDraft(fresh: Draft): Drafting {
     isResumed,
     update: (change) =>
       setDraft((now) => ({ ...now, ...(typeof change === 'function' ? change(now) : change) })),
-    startOver() {
+    async startOver() {
+      const isConfirmed = await confirm({
+        title: t('common.discardTitle'),
+        message: t('common.discardMessage'),
+        action: t('common.discard'),
+      });
+      if (!isConfirmed) return;
       discardPhotos();
       setDraft(fresh);
       setResumed(false);
