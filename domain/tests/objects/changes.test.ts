@@ -24,5 +24,8 @@ test('the same departments in another order are no change', () => {
 });
 
 test('a change of departments carries the visibility with it', () => {
-  expect(changeTo({ sharedWith: ['police'] })).toEqual({ visibility: 'shared', sharedWith: ['police'] });
+  expect(changeTo({ sharedWith: ['police'] })).toEqual({
+    visibility: 'shared',
+    sharedWith: ['police'],
+  });
 });
