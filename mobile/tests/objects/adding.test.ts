@@ -86,7 +86,7 @@ test('a long press starts the object where it was pressed', async () => {
   const phone = await openMap(world, world.engine4);
 
   await phone.device.map.longPress(metresAway(200));
-  for (const control of ['Add object here', 'Hydrant', 'Next', 'Save']) await tap(control);
+  for (const control of ['Add object', 'Hydrant', 'Next', 'Save']) await tap(control);
 
   expect(await sentBy(phone)).toMatchObject([{ geometry: pointAt(metresAway(200)) }]);
 });
