@@ -1,3 +1,0 @@
-import type { CameraAdapter } from '@/device/camera/types';
-
-export const previewCamera: CameraAdapter = {};
