@@ -20,9 +20,10 @@ const LOCATION_USE =
   'Muster shows where you are on the map and warns you when you come near a hazard.';
 const BACKGROUND_LOCATION_USE =
   'Muster checks your position against hazards while the phone is locked, so it can warn you.';
-const CAMERA_USE = 'Muster uses the camera for photos of what you add to the map.';
+const CAMERA_USE = 'Muster uses the camera for photos, the AR view, video calls and broadcasts.';
 const MICROPHONE_USE = 'Muster uses the microphone for calls and broadcasts.';
 const PHOTOS_USE = 'Muster attaches the photos that you pick to objects, reports and messages.';
+const RECORDING = { cameraPermission: CAMERA_USE, microphonePermission: MICROPHONE_USE };
 
 const config: ExpoConfig = {
   name: 'Muster',
@@ -36,11 +37,14 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    // A call goes on while the phone is locked.
+    infoPlist: { UIBackgroundModes: ['audio'] },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
     package: APP_ID,
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     permissions: ['VIBRATE', 'RECEIVE_BOOT_COMPLETED'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: OLIVE },
@@ -54,6 +58,8 @@ const config: ExpoConfig = {
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: OLIVE, defaultChannel: 'updates' },
     ],
+    ['expo-camera', { ...RECORDING, barcodeScannerEnabled: false }],
+    ['@config-plugins/react-native-webrtc', RECORDING],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
@@ -73,8 +79,7 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         photosPermission: PHOTOS_USE,
-        cameraPermission: CAMERA_USE,
-        microphonePermission: MICROPHONE_USE,
+        ...RECORDING,
       },
     ],
   ],

@@ -38,7 +38,11 @@ function read<Result>(schema: z.ZodType<Result>, environment: NodeJS.Dict<string
 }
 
 export function readSettings(environment: NodeJS.Dict<string>): Settings {
-  return read(settingsSchema, environment);
+  const settings = read(settingsSchema, environment);
+  if (settings.TURN_URLS.length > 0 && !settings.TURN_SECRET) {
+    throw new Error('TURN_SECRET is not set, and TURN_URLS needs it.');
+  }
+  return settings;
 }
 
 export function readDatabaseUrl(environment: NodeJS.Dict<string>): string {

@@ -27,9 +27,9 @@ function transmit(core: Core, { id, request }: OutboxEntry): Promise<unknown> {
         headers,
       });
     case 'socket':
-      return request.fallbackPath && !core.socket.isConnected()
-        ? core.api.post(request.fallbackPath, request.payload)
-        : core.socket.ask({ name: request.event }, request.payload);
+      return core.socket.isConnected()
+        ? core.socket.ask({ name: request.event }, request.payload)
+        : core.api.post(request.fallbackPath, request.payload);
     case 'upload':
       return upload(core, { path: request.path, file: request.file, headers });
   }

@@ -4,7 +4,7 @@ import type { LocalFile } from '@/device/files/types';
 export type WriteRequest =
   | { via: 'http'; method: 'POST' | 'PUT' | 'PATCH' | 'DELETE'; path: string; body?: object }
   /** `fallbackPath` takes the same payload on a network that blocks sockets. */
-  | { via: 'socket'; event: string; payload: object; fallbackPath?: string }
+  | { via: 'socket'; event: string; payload: object; fallbackPath: string }
   | { via: 'upload'; path: string; file: LocalFile };
 
 /** How a write shows on the phone until the server's own record replaces it. */
