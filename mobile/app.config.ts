@@ -23,6 +23,7 @@ const BACKGROUND_LOCATION_USE =
 const CAMERA_USE = 'Muster uses the camera for photos, the AR view, video calls and broadcasts.';
 const MICROPHONE_USE = 'Muster uses the microphone for calls and broadcasts.';
 const PHOTOS_USE = 'Muster attaches the photos that you pick to objects, reports and messages.';
+const MOTION_USE = 'Muster uses the motion sensors to point the AR view’s labels the right way.';
 const RECORDING = { cameraPermission: CAMERA_USE, microphonePermission: MICROPHONE_USE };
 
 const config: ExpoConfig = {
@@ -44,9 +45,13 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACTIVITY_RECOGNITION',
+    ],
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
-    permissions: ['VIBRATE', 'RECEIVE_BOOT_COMPLETED'],
+    // Without the high rate, Android samples the compass only five times a second.
+    permissions: ['VIBRATE', 'HIGH_SAMPLING_RATE_SENSORS', 'RECEIVE_BOOT_COMPLETED'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: OLIVE },
   },
   plugins: [
@@ -60,6 +65,7 @@ const config: ExpoConfig = {
     ],
     ['expo-camera', { ...RECORDING, barcodeScannerEnabled: false }],
     ['@config-plugins/react-native-webrtc', RECORDING],
+    ['expo-sensors', { motionPermission: MOTION_USE }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',

@@ -13,7 +13,6 @@ import { seedIncidents } from './incidents';
 import { seedPositions } from './positions';
 import { seedPublicAlerts } from './publicAlerts';
 import { seedReports } from './reports';
-import { seedVideo } from './video';
 import { seedWarnings } from './warnings';
 import { seedStreetFurniture } from './streetFurniture';
 import { seedEmptyTown, type Town } from './town';
@@ -30,7 +29,6 @@ export async function fillDemoTown(tx: Transaction, town: Town, context: Context
   await seedChat(tx, scene);
   await seedBoards(tx, scene);
   await seedReports(tx, scene);
-  await seedVideo(tx, scene);
   await seedApplets(tx, scene);
   await seedPublicAlerts(tx, scene);
 }
