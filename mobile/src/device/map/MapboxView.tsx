@@ -43,7 +43,11 @@ function useIsAuthorized(): boolean {
   return isAuthorized;
 }
 
-function StyledMap({ ref, styleUrl, ...props }: MapViewProps & { styleUrl: string }): ReactElement {
+function StyledMap({
+  ref,
+  styleUrl,
+  ...props
+}: MapViewProps & { styleUrl: string }): ReactElement | null {
   const { initialCamera, images, interactive, creditsAt, children } = props;
   const isAuthorized = useIsAuthorized();
   const hasStyleLoaded = useRef(false);

@@ -15,6 +15,8 @@ export const mapLevels = [
   'zones',
   'shapes',
   'objects',
+  // Text lies under the markers that matter most, and so never hides one.
+  'text',
   'units',
   'hazards',
   'incidents',

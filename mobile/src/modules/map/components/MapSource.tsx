@@ -26,7 +26,7 @@ export const MapSource = memo(function MapSource(props: MapSourceProps): ReactEl
         layers={graphics}
         onPress={capturesTaps ? undefined : onPress}
       />
-      {texts.length > 0 && <Source id={`${id}-text`} level={level} data={data} layers={texts} />}
+      {texts.length > 0 && <Source id={`${id}-text`} level="text" data={data} layers={texts} />}
     </>
   );
 });

@@ -9,6 +9,7 @@ type Scale = (length: number) => ExpressionSpecification;
 const SELECTED_SIZE = 1.3;
 const RECEDED_SIZE = 0.6;
 const RING_SIZE = 1.25;
+const LABELS_FROM_ZOOM = 13;
 const FADED_OPACITY = 0.55;
 
 const is = (flag: keyof Marker): ExpressionSpecification => ['==', ['get', flag], true];
@@ -101,6 +102,7 @@ function uploadedIcon(scaled: Scale): MapLayer {
 function label(color: string, halo: string): MapLayer {
   return {
     type: 'symbol',
+    minzoom: LABELS_FROM_ZOOM,
     filter: ['has', 'label'],
     layout: {
       'text-field': ['get', 'label'],
