@@ -72,13 +72,8 @@ export function MyEmergencyCard({ emergency }: { emergency: MyEmergency }): Reac
       icon={delivery === 'failed' ? CloudSlashIcon : SirenIcon}
       buttons={
         <>
-          <Button
-            grow
-            variant="outline"
-            label={t('emergency.mine.hide')}
-            onPress={() => setHiddenAs(state)}
-          />
-          {!isCancelled && <Button grow label={t('emergency.mine.cancel')} onPress={cancel} />}
+{!isCancelled && <Button grow variant="outline" label={t('emergency.mine.cancel')} onPress={cancel} />}
+<Button grow label={t('emergency.mine.hide')} onPress={() => setHiddenAs(state)} />
         </>
       }
     >

@@ -29,6 +29,7 @@ import { showOnMap } from '@/modules/map/showOnMap';
 import { FixFacts } from '@/modules/positions/components/FixFacts';
 import { RouteToPlaceTile } from '@/modules/route/components/RouteTile';
 import { connectionStore } from '@/store/connection';
+import { spacing } from '@/styles/theme';
 import { EmergenciesLayer } from '../components/EmergenciesLayer';
 import { EmergencySummary } from '../components/EmergencySummary';
 import { useOthersEmergencies } from '../hooks/useEmergencies';
@@ -133,4 +134,4 @@ export function EmergencyScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 280, marginVertical: 4 } });
+const styles = StyleSheet.create({ map: { height: 280, marginVertical: spacing.sm } });
