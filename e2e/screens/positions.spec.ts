@@ -9,13 +9,19 @@ const position = metresAway(-700, -1650);
 
 const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 
+async function captureMap(page, name) {
+  await page.waitForFunction(() => window.musterMap?.hasImage('muster-person'));
+  await page.waitForFunction(() => window.musterMap.loaded());
+  await capture(page, name);
+}
+
 test('live positions', async ({ world, openPhone }) => {
   const page = await openPhone(world.fireDispatch, { position });
   const { items } = await world.fireDispatch.get('/positions');
   const { lat, lng } = items.find(({ label }) => label === 'Ladder 2');
   await page.waitForFunction(() => window.musterMap?.getZoom() > 5);
   await page.evaluate((center) => void window.musterMap.jumpTo({ center, zoom: 14.4 }), [lng, lat]);
-  await capture(page, 'positions');
+  await captureMap(page, 'positions');
 
   await expect(async () => {
     const { x, y } = await page.evaluate((place) => window.musterMap.project(place), [lng, lat]);
@@ -55,10 +61,10 @@ test('hearing a call for help', async ({ world, openPhone }) => {
   await raiseEmergency(world.ladder2, fixAt(metresAway(118, -400)));
   const page = await openPhone(world.fireDispatch, { position });
   await expect(page.getByText('Ladder 2 needs help').first()).toBeVisible();
-  await capture(page, 'emergency-incoming');
+  await captureMap(page, 'emergency-incoming');
 
   await press(page, 'See where');
-  await capture(page, 'emergency');
+  await captureMap(page, 'emergency');
 });
 
 test('route', async ({ world, openPhone }) => {
@@ -66,5 +72,5 @@ test('route', async ({ world, openPhone }) => {
   const route = `/route?lat=${lat}&lng=${lng}&title=Valve V-17`;
   const page = await openPhone(world.fireDispatch, { route, position });
   await expect(page.getByText(/Enters a danger zone/)).toBeVisible();
-  await capture(page, 'route');
+  await captureMap(page, 'route');
 });

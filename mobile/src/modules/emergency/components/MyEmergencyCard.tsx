@@ -72,8 +72,10 @@ export function MyEmergencyCard({ emergency }: { emergency: MyEmergency }): Reac
       icon={delivery === 'failed' ? CloudSlashIcon : SirenIcon}
       buttons={
         <>
-{!isCancelled && <Button grow variant="outline" label={t('emergency.mine.cancel')} onPress={cancel} />}
-<Button grow label={t('emergency.mine.hide')} onPress={() => setHiddenAs(state)} />
+          {!isCancelled && (
+            <Button grow variant="outline" label={t('emergency.mine.cancel')} onPress={cancel} />
+          )}
+          <Button grow label={t('emergency.mine.hide')} onPress={() => setHiddenAs(state)} />
         </>
       }
     >
