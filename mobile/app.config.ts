@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties } from 'expo/config-plugins';
+import { withGradleProperties, withInfoPlist } from 'expo/config-plugins';
 
 const APP_ID = 'app.muster.field';
 const OLIVE = '#4F6E2C';
@@ -16,6 +16,15 @@ function withLargerStorage(expoConfig: ExpoConfig): ExpoConfig {
   });
 }
 
+// expo-task-manager asks for background fetch, which Muster does not use.
+function withoutBackgroundFetch(expoConfig: ExpoConfig): ExpoConfig {
+  return withInfoPlist(expoConfig, (plist) => {
+    const modes = plist.modResults.UIBackgroundModes ?? [];
+    plist.modResults.UIBackgroundModes = modes.filter((mode) => mode !== 'fetch');
+    return plist;
+  });
+}
+
 const LOCATION_USE =
   'Muster shows where you are on the map and warns you when you come near a hazard.';
 const BACKGROUND_LOCATION_USE =
@@ -24,6 +33,7 @@ const CAMERA_USE = 'Muster uses the camera for photos, the AR view, video calls 
 const MICROPHONE_USE = 'Muster uses the microphone for calls and broadcasts.';
 const PHOTOS_USE = 'Muster attaches the photos that you pick to objects, reports and messages.';
 const MOTION_USE = 'Muster uses the motion sensors to point the AR view’s labels the right way.';
+const LOCAL_NETWORK_USE = 'Muster connects calls directly to phones on the same network.';
 const RECORDING = { cameraPermission: CAMERA_USE, microphonePermission: MICROPHONE_USE };
 
 const config: ExpoConfig = {
@@ -38,8 +48,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    // A call goes on while the phone is locked.
-    infoPlist: { UIBackgroundModes: ['audio'] },
+    infoPlist: {
+      // A call goes on while the phone is locked.
+      UIBackgroundModes: ['audio'],
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription: LOCAL_NETWORK_USE,
+    },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
@@ -91,4 +105,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withLargerStorage(config);
+export default withoutBackgroundFetch(withLargerStorage(config));
