@@ -10,7 +10,7 @@ const press = (page, name, role = 'button') =>
   page.getByRole(role, { name, exact: true }).last().click();
 
 test('the incident list', async ({ world, openPhone }) => {
-  const page = await openPhone(world.worksDispatch, { route: '/incidents', position: null });
+  const page = await openPhone(world.worksDispatch, { route: '/incidents' });
   await expect(page.getByText('4 incidents')).toBeVisible();
   await capture(page, 'incidents');
 
@@ -29,7 +29,7 @@ test('the incident list', async ({ world, openPhone }) => {
 });
 
 test('an incident', async ({ world, openPhone }) => {
-  const page = await openPhone(world.fireDispatch, { route: GAS_STRIKE, position: null });
+  const page = await openPhone(world.fireDispatch, { route: GAS_STRIKE });
   await expect(page.getByText('Close valve V-17')).toBeVisible();
   await capture(page, 'incident');
 
@@ -53,12 +53,11 @@ test('a roll call', async ({ world, openPhone }) => {
 
   const commander = await openPhone(world.fireDispatch, {
     route: `${GAS_STRIKE}?tab=people`,
-    position: null,
   });
   await expect(commander.getByText(/^Roll call at/)).toBeVisible();
   await capture(commander, 'incident-people');
 
-  const crew = await openPhone(world.engine4, { route: '/tasks', position: null });
+  const crew = await openPhone(world.engine4, { route: '/tasks' });
   await expect(crew.getByRole('alertdialog')).toBeVisible();
   await capture(crew, 'roll-call');
   await press(crew, 'I’m OK');
@@ -66,7 +65,7 @@ test('a roll call', async ({ world, openPhone }) => {
 });
 
 test('a task', async ({ world, openPhone }) => {
-  const page = await openPhone(world.fireDispatch, { route: GAS_STRIKE, position: null });
+  const page = await openPhone(world.fireDispatch, { route: GAS_STRIKE });
   await page.getByText('Close valve V-17').click();
   await capture(page, 'task');
   await press(page, 'Reassign');

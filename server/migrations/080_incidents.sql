@@ -56,6 +56,8 @@ create table tasks (
   seq bigint generated always as identity unique,
   incident_id uuid references incidents,
   department_id uuid not null references departments,
+  -- Who sees it: its incident's departments or, without an incident, its own.
+  reader_ids uuid[] not null,
   title text not null,
   object_id uuid references objects,
   assignee_id uuid references users,
@@ -68,6 +70,7 @@ create table tasks (
   -- Finished so long ago that phones no longer keep it.
   archived boolean not null default false
 );
+create index on tasks using gin (reader_ids);
 create index on tasks (incident_id, seq);
 create index on tasks (assignee_id, seq);
 create index on tasks (assignee_id) where not archived;

@@ -7,9 +7,9 @@ const columns = sql`
   id, incident_id, department_id, title, object_id, assignee_id, assignee_name, state, due_at,
   created_by, created_at, updated_at`;
 
-/** A task is seen by its incident's departments or, without an incident, by its own. */
-const readerIds = sql`coalesce(
-  (select department_ids from incidents where incidents.id = incident_id), array[department_id])`;
+function visibleTo(departmentId: string | null): Sql {
+  return sql`reader_ids @> array[${departmentId}::uuid]`;
+}
 
 function asRow(task: Task): Sql {
   return sql`select ${columns} from json_populate_recordset(null::tasks, ${toJsonRows([task])})`;
@@ -21,7 +21,7 @@ export function findVisibleTask(
   id: string,
 ): Promise<Task | undefined> {
   return db.first(
-    sql`select ${columns} from tasks where id = ${id} and ${departmentId} = any(${readerIds})`,
+    sql`select ${columns} from tasks where id = ${id} and ${visibleTo(departmentId)}`,
   );
 }
 
@@ -31,7 +31,7 @@ export function listVisibleTasks(
   { incidentId, assigneeId, cursor, limit }: TaskQuery,
 ): Promise<Task[]> {
   return db.all(sql`
-    select ${columns} from tasks where ${departmentId} = any(${readerIds})
+    select ${columns} from tasks where ${visibleTo(departmentId)}
       ${incidentId ? sql`and incident_id = ${incidentId}` : empty}
       ${assigneeId ? sql`and assignee_id = ${assigneeId}` : empty}
       ${cursor ? sql`and seq < (select seq from tasks where id = ${cursor})` : empty}
@@ -39,7 +39,7 @@ export function listVisibleTasks(
 }
 
 export async function findReaderIds(db: Queryable, id: string): Promise<string[]> {
-  const query = sql`select ${readerIds} as ids from tasks where id = ${id}`;
+  const query = sql`select reader_ids as ids from tasks where id = ${id}`;
   return (await db.one<{ ids: string[] }>(query)).ids;
 }
 
@@ -66,11 +66,24 @@ export function lockTasksLinkedTo(tx: Transaction, objectIds: string[]): Promise
 }
 
 /** False when the id exists. */
-export async function insertTask(tx: Transaction, task: Task): Promise<boolean> {
-  const inserted = await tx.first(
-    sql`insert into tasks (${columns}) ${asRow(task)} on conflict (id) do nothing returning id`,
-  );
+export async function insertTask(
+  tx: Transaction,
+  task: Task,
+  readerIds: string[],
+): Promise<boolean> {
+  const inserted = await tx.first(sql`
+    insert into tasks (${columns}, reader_ids)
+    select *, ${readerIds}::uuid[] from (${asRow(task)}) as given
+    on conflict (id) do nothing returning id`);
   return inserted !== undefined;
+}
+
+export async function updateReaders(
+  tx: Transaction,
+  incidentId: string,
+  readerIds: string[],
+): Promise<void> {
+  await tx.run(sql`update tasks set reader_ids = ${readerIds} where incident_id = ${incidentId}`);
 }
 
 export async function updateTask(tx: Transaction, task: Task): Promise<void> {

@@ -10,7 +10,12 @@ import { changesReaders, incidentChanged, type IncidentRevision } from '../incid
 import { objectsChanged } from '../objects/store';
 import { returnToDispatch } from './assignment';
 import { tellAssignee } from './notices';
-import { lockTasksLinkedTo, lockTasksOfAssignee, lockTasksOfIncident } from './queries';
+import {
+  lockTasksLinkedTo,
+  lockTasksOfAssignee,
+  lockTasksOfIncident,
+  updateReaders,
+} from './queries';
 import { archiveTaskJob, archiveTasks, publishTask, recordOnTimeline, reviseTask } from './store';
 
 /** No task stays open on a closed incident, or with someone who is no longer on it. */
@@ -30,6 +35,7 @@ async function settleOpenTask(tx: Transaction, task: Task, incident: WholeIncide
 
 async function followIncident(tx: Transaction, revision: IncidentRevision): Promise<void> {
   const incident = revision.after;
+  if (changesReaders(revision)) await updateReaders(tx, incident.id, incident.departmentIds);
   const tasks = await lockTasksOfIncident(tx, incident.id);
   const ids = tasks.map(({ id }) => id);
   if (incident.archived) return archiveTasks(tx, ids);

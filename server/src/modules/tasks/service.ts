@@ -67,7 +67,8 @@ export async function createTask(tx: Transaction, user: User, input: NewTask): P
   }
 
   const task = buildTask({ ...input, id }, actor, tx.now);
-  if (!(await insertTask(tx, task))) throw idTaken();
+  const readerIds = incident?.departmentIds ?? [actor.departmentId];
+  if (!(await insertTask(tx, task, readerIds))) throw idTaken();
   await publishTask(tx, task);
   if (assignee) await assignTask(tx, task, { actor, assignee, incident, doneAt });
   else await recordOnTimeline(tx, task, { kind: 'task_created', actor, doneAt });
