@@ -21,7 +21,7 @@ const FAULTS: Record<FaultCode, string> = {
   no_records: 'The file is empty: it holds no records.',
   no_records_path: 'No single list of records was found. Name one in recordsPath.',
   no_location_fields:
-    'No latitude and longitude columns were found. Name lat and lng, or location.',
+    'No location was found. Name the latitude and longitude columns, or give a feed a place.',
   rival_location_fields: 'Several columns could hold the location. Name lat and lng, or location.',
   swapped_coordinates: 'Latitude and longitude seem to be swapped.',
   needs_projection: 'The coordinates are projected. Name their coordinate system in epsg.',

@@ -68,7 +68,7 @@ export function ConnectorActions({
         label={t('common.edit')}
         onPress={() => router.push(`/admin/connectors/${id}/edit`)}
       />
-      <ActionTile icon={TrashIcon} label={t('common.delete')} onPress={askToDelete} />
+      <ActionTile icon={TrashIcon} label={t('common.delete')} onPress={() => void askToDelete()} />
     </ActionTiles>
   );
 }

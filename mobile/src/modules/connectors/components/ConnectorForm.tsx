@@ -1,10 +1,10 @@
 import type { Connector } from '@muster/domain/connectors/connector';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { goBack } from '@/components/layouts/TopBar';
 import { t } from '@/configs/translations';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
+import { useServices } from '@/hooks/useServices';
 import { SharingStep } from '@/modules/sources/components/SharingStep';
 import { StepPage, type NextButton } from '@/modules/sources/components/StepPage';
 import { useDraft } from '@/modules/sources/hooks/useDraft';
@@ -45,7 +45,7 @@ function testOf(values: ConnectorValues, id?: string): object {
 export function ConnectorForm({ saved }: { saved?: Connector }): ReactElement {
   const draft = useDraft<ConnectorValues>(connectorFormSchema, initialValues(saved));
   const { values, change } = draft;
-  const [newId] = useState(randomUUID);
+  const [newId] = useState(useServices().device.randomId);
   const [index, setIndex] = useState(0);
   const steps = STEPS.filter(
     (each) => !(each === 'kind' && saved) && (each !== 'place' || values.kind === 'social'),

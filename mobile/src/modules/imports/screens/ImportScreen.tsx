@@ -63,7 +63,7 @@ function Actions({
         variant="outline"
         label={t('imports.undo')}
         busy={undo.isPending}
-        onPress={askToUndo}
+        onPress={() => void askToUndo()}
       />
       <Button
         grow

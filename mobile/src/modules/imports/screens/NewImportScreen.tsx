@@ -1,12 +1,12 @@
 import { rolesByKind } from '@muster/domain/connectors/kinds';
 import { newImportSchema, type Import, type ImportFile } from '@muster/domain/imports/import';
 import { objectTypeRecords } from '@muster/domain/objectTypes/objectType';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { t } from '@/configs/translations';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { useRecord } from '@/hooks/useRecords';
+import { useServices } from '@/hooks/useServices';
 import { MappingStep } from '@/modules/sources/components/MappingStep';
 import { SharingStep } from '@/modules/sources/components/SharingStep';
 import { StepPage, type NextButton } from '@/modules/sources/components/StepPage';
@@ -21,11 +21,12 @@ type Step = (typeof STEPS)[number];
 const formSchema = newImportSchema.required();
 
 export function NewImportScreen(): ReactElement {
+  const { device } = useServices();
   const [step, setStep] = useState<Step>('file');
   const [file, setFile] = useState<ImportFile>();
   const [hasTriedNext, setTriedNext] = useState(false);
   const { values, errors, change, check, markSaved } = useDraft(formSchema, {
-    id: randomUUID(),
+    id: device.randomId(),
     typeId: '',
     visibility: 'department',
     sharedWith: [],

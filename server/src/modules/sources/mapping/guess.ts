@@ -39,6 +39,15 @@ function usualNames(role: FieldRole, { kind, type }: Mapping): string[] {
   return [...names, ...(mayRepeatIds(kind) ? idNamesFor(kind, type.name) : EVENT_TITLE_NAMES)];
 }
 
+/** Most records have it, and no two share it. Reports may, unless they are of the same moment. */
+function identifies(name: string, { records }: Source, { kind, fieldMap }: Mapping): boolean {
+  const parts = mayRepeatIds(kind) ? [name, fieldMap.metric, fieldMap.time] : [name];
+  const ids = records
+    .filter(({ fields }) => fields.has(name))
+    .map(({ fields }) => parts.map((part) => fields.get(part ?? '')).join('\n'));
+  return ids.length > records.length / 2 && new Set(ids).size === ids.length;
+}
+
 function guessRole(
   role: FieldRole,
   source: Source,
@@ -49,11 +58,9 @@ function guessRole(
   const candidates = [plainName, leafName].flatMap((spell) =>
     usual.flatMap((wanted) => names.filter((name) => spell(name) === wanted)),
   );
-  if (role !== 'id' || mayRepeatIds(mapping.kind)) return candidates[0];
-  return candidates.find((name) => {
-    const ids = cellsOf(source, name).map(String);
-    return ids.length > source.records.length / 2 && new Set(ids).size === ids.length;
-  });
+  if (role !== 'id') return candidates[0];
+  const unique = candidates.find((name) => identifies(name, source, mapping));
+  return unique ?? (mayRepeatIds(mapping.kind) ? candidates[0] : undefined);
 }
 
 /** The admin's choices, spelled as this source spells them. */
@@ -82,8 +89,11 @@ export function locationCandidates({ epsg }: FieldMap, examples: Examples): Fiel
 export function completeFieldMap(source: Source, examples: Examples, mapping: Mapping): FieldMap {
   const names = [...examples.keys()];
   const fieldMap: FieldMap = { ...source.roles, ...respell(mapping.fieldMap, names) };
-  for (const role of rolesByKind[mapping.kind]) {
-    if (fieldMap[role] === undefined) fieldMap[role] = guessRole(role, source, names, mapping);
+  // The id comes last, as what must be unique about it depends on the time and the metric.
+  const otherRoles = rolesByKind[mapping.kind].filter((role) => role !== 'id');
+  for (const role of [...otherRoles, 'id'] as const) {
+    if (fieldMap[role] !== undefined) continue;
+    fieldMap[role] = guessRole(role, source, names, { ...mapping, fieldMap });
   }
   const times = [fieldMap.time, fieldMap.expires].flatMap((name) => cellsOf(source, name));
   fieldMap.dateOrder ??= findDateOrder(times);

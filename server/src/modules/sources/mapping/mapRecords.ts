@@ -29,7 +29,8 @@ function mergeReports(first: Item, second: Item): Item {
 
 function keep({ items }: Outcome, item: Item, record: SourceRecord, mapping: Mapping): void {
   const earlier = items.get(item.key);
-  if (earlier && !mayRepeatIds(mapping.kind)) {
+  const isFurtherReport = mayRepeatIds(mapping.kind) && item.time !== earlier?.time;
+  if (earlier && !isFurtherReport) {
     const field = mapping.fieldMap.id ?? '';
     const id = record.fields.get(field);
     if (mapping.kind === 'file') throw new SourceError('id_repeats', `${field}: ${id}`);

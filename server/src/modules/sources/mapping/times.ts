@@ -29,11 +29,11 @@ function withYearFirst(text: string, { dateOrder }: FieldMap): string {
   return `${year.padStart(4, '20')}/${month}/${day} ${clock}`;
 }
 
-function readLocalTime(text: string, { timeZone }: FieldMap): number {
+function readLocalTime(text: string, written: Cell, { timeZone }: FieldMap): number {
   const [, year, month, day, clock = '0:00'] = YEAR_FIRST.exec(text) ?? [];
   const [, hours, minutes, seconds = 0, half] = CLOCK.exec(clock) ?? [];
   if (!year || !hours) return NaN;
-  if (!timeZone) throw new SourceError('needs_time_zone', text);
+  if (!timeZone) throw new SourceError('needs_time_zone', written);
 
   const hour = half ? (Number(hours) % 12) + (/pm/i.test(half) ? 12 : 0) : Number(hours);
   const monthIndex = Number(month) - 1;
@@ -46,7 +46,7 @@ function toEpochMs(cell: Cell, fieldMap: FieldMap): number {
   const text = withYearFirst(String(cell), fieldMap);
   if (EPOCH_SECONDS.test(text)) return Number(text) * SECOND_MS;
   if (EPOCH_MS.test(text)) return Number(text);
-  return HAS_ZONE.test(text) ? Date.parse(text) : readLocalTime(text, fieldMap);
+  return HAS_ZONE.test(text) ? Date.parse(text) : readLocalTime(text, cell, fieldMap);
 }
 
 export function readTime(cell: Cell | undefined, fieldMap: FieldMap): string | undefined {
