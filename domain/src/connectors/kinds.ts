@@ -54,7 +54,7 @@ export const rolesByKind: Record<SourceKind, FieldRole[]> = {
   social: ['title', 'notes', 'id', 'time'],
   iot: ['title', 'id', 'value', 'metric', 'unit', 'time'],
   vehicle: ['title', 'id', 'heading', 'time'],
-  drone: ['title', 'id', 'heading', 'time', 'streamUrl', 'live'],
+  drone: ['title', 'id', 'heading', 'time', 'streamUrl', 'imageUrl', 'live'],
   camera: ['title', 'id', 'streamUrl', 'imageUrl', 'live'],
 };
 

@@ -2,7 +2,10 @@ import { describe, expect, test } from 'vitest';
 import { readerTasks } from '../../src/modules/sources/readerTasks';
 import { shpOfPoint, UTM_14N, workbookOf, zipOf } from './fixtures';
 
-const type = { name: 'Hydrant', fields: { properties: { flow: { type: 'number' } } } };
+const type = {
+  name: 'Hydrant',
+  fields: { properties: { flow: { type: 'number' }, flushed: { type: 'string', format: 'date' } } },
+};
 const MILL_STREET = { type: 'Point', coordinates: [-96.6998, 40.8112] };
 
 async function read(content, name = 'hydrants.csv', fieldMap = {}) {
@@ -49,9 +52,25 @@ describe('a CSV', () => {
   });
 
   test('keeps as text a number that could be read in two ways', async () => {
-    expect(await objectsIn('lat,lng,flow\n40.8,-96.7,"1,060"')).toMatchObject([
+    expect(await objectsIn('lat,lng,flow\n41,-97,"1,060"')).toMatchObject([
       { props: { flow: '1,060' } },
     ]);
+  });
+
+  test('reads thousands once its coordinates show the decimal mark', async () => {
+    expect(await objectsIn('lat,lng,flow\n40.8,-96.7,"1,060"')).toMatchObject([
+      { props: { flow: 1060 } },
+    ]);
+  });
+
+  test('reads dates in the order that their column shows', async () => {
+    const [{ props }] = await objectsIn('lat,lng,flushed\n41,-97,01/02/2026\n41,-97,25/02/2026');
+    expect(props.flushed).toBe('2026-02-01');
+  });
+
+  test('keeps as text a date that could be read in two ways', async () => {
+    const [{ props }] = await objectsIn('lat,lng,flushed\n41,-97,01/02/2026');
+    expect(props.flushed).toBe('01/02/2026');
   });
 
   test('keeps rows apart whose id column repeats', async () => {

@@ -29,6 +29,8 @@ export interface Source {
   records: SourceRecord[];
   /** A table's header, which also names the columns that are blank throughout. */
   columns?: string[];
+  /** Its numbers show that the point is their decimal mark, so "1,060" is over a thousand. */
+  hasDecimalPoints?: boolean;
   /** The coordinate system that the source itself names. */
   epsg?: number;
   /** The roles that the format defines. */

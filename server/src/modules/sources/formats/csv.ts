@@ -25,7 +25,8 @@ const SURE_DECIMAL_COMMA = /^[-+−]?[\d.]+,(\d{1,2}|\d{4,})$/;
 const SURE_DECIMAL_POINT = /^[-+−]?[\d,]+\.(\d{1,2}|\d{4,})$/;
 const COMMA_STYLE_NUMBER = /^[-+−]?(\d+|\d{1,3}(\.\d{3})+)(,\d+)?$/;
 
-function usesDecimalCommas({ records, columns = [] }: Source): boolean {
+/** Undefined when no number in the file tells. */
+function usesDecimalCommas({ records, columns = [] }: Source): boolean | undefined {
   const degreeColumns = columns.filter(isDegreesName);
   let balance = 0;
   for (const { fields } of records) {
@@ -36,7 +37,7 @@ function usesDecimalCommas({ records, columns = [] }: Source): boolean {
       if (SURE_DECIMAL_POINT.test(text)) balance -= 1;
     }
   }
-  return balance > 0;
+  return balance === 0 ? undefined : balance > 0;
 }
 
 function swapNumberMarks({ records }: Source): void {
@@ -58,6 +59,7 @@ export function readCsv(bytes: Uint8Array): Source {
   if (broken) throw new SourceError('bad_csv', (broken.row ?? 0) + 1);
 
   const source = readTable(data);
-  if (usesDecimalCommas(source)) swapNumberMarks(source);
-  return source;
+  const hasCommas = usesDecimalCommas(source);
+  if (hasCommas) swapNumberMarks(source);
+  return { ...source, hasDecimalPoints: hasCommas !== undefined };
 }

@@ -1,27 +1,30 @@
 import { limits } from '@muster/domain/limits';
-import type { Field } from '@muster/domain/objectTypes/fields';
 import { sensorPropKeys } from '@muster/domain/sensors/sensor';
 import type { FieldRole } from '@muster/domain/sources/fieldMap';
 import type { Item, Mapping } from '../item';
 import { RowError } from '../faults';
-import type { Cell, Fields } from '../source';
+import type { Cell, Fields, Source } from '../source';
 import { shorten } from '../text';
+import { fitterFor, type Fitter } from './fitting';
 import { isGeoJsonText } from './location';
 import { plainName } from './names';
-import { fitToField } from './values';
 
 /** Where one of the source's fields goes in an object's `props`. */
 export interface Column {
   name: string;
   key: string;
-  field?: Field;
+  fit?: Fitter;
 }
 
 // These have a place of their own, so they are not repeated among the fields.
 const PLACED_ROLES: FieldRole[] = ['lat', 'lng', 'location', 'streamUrl', 'imageUrl'];
 const SENSOR_ROLES: FieldRole[] = ['value', 'metric', 'unit', 'time'];
 
-export function planColumns(names: string[], { kind, fieldMap, type }: Mapping): Column[] {
+export function planColumns(
+  source: Source,
+  names: string[],
+  { kind, fieldMap, type }: Mapping,
+): Column[] {
   const roles = kind === 'iot' ? [...PLACED_ROLES, ...SENSOR_ROLES] : PLACED_ROLES;
   const columns: Column[] = names
     .filter((name) => roles.every((role) => fieldMap[role] !== name))
@@ -32,8 +35,8 @@ export function planColumns(names: string[], { kind, fieldMap, type }: Mapping):
     const spellings = [key, field.title ?? key].map(plainName);
     const column =
       columns.find(({ name }) => name === key) ??
-      columns.find((each) => !each.field && spellings.includes(plainName(each.name)));
-    if (column) Object.assign(column, { key, field });
+      columns.find((each) => !each.fit && spellings.includes(plainName(each.name)));
+    if (column) Object.assign(column, { key, fit: fitterFor(field, source, column.name) });
   }
   return columns;
 }
@@ -67,11 +70,11 @@ export function readContent(
   const title = shorten(wholeTitle, limits.titleLength);
   const notes = String(fitText(fields.get(notesField) ?? '', notesField, mapping));
 
-  const props = columns.flatMap(({ name, key, field }) => {
+  const props = columns.flatMap(({ name, key, fit }) => {
     const cell = fields.get(name);
     const isShown = name === notesField || (name === titleField && title === wholeTitle);
     if (cell === undefined || isShown || isGeoJsonText(cell)) return [];
-    return [[key, fitText(field ? fitToField(cell, field) : cell, name, mapping)]];
+    return [[key, fitText(fit?.(cell) ?? cell, name, mapping)]];
   });
   return { title, notes: notes === title ? '' : notes, props: Object.fromEntries(props) };
 }

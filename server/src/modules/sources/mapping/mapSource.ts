@@ -46,7 +46,7 @@ function toItems(
 ): Partial<Mapped> {
   const { fieldMap, isPublic } = mapping;
   const names = [...examples.keys()];
-  const columns = planColumns(names, mapping);
+  const columns = planColumns(source, names, mapping);
   const [firstLocation] = examples.get(fieldMap.location ?? '') ?? [];
   const ownSystem = fieldMap.lat || fieldMap.location ? systemNamedIn(firstLocation) : source.epsg;
   const epsg = ownSystem ?? fieldMap.epsg ?? WGS84;

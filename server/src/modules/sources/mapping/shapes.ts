@@ -2,9 +2,11 @@ import { geometrySchema, positionsOf, type Geometry } from '@muster/domain/geome
 import { limits } from '@muster/domain/limits';
 import { z } from 'zod';
 import { RowError } from '../faults';
+import { toNumber } from './values';
 
+const coordinate = z.number().or(z.string().transform(toNumber).pipe(z.number()));
 // Heights are dropped, and the range is checked later, as these may be metres or feet.
-const position = z.tuple([z.number(), z.number()], z.unknown()).transform(([x, y]) => [x, y]);
+const position = z.tuple([coordinate, coordinate], z.unknown()).transform(([x, y]) => [x, y]);
 const path = z.array(position).min(1);
 const paths = z.array(path).min(1);
 

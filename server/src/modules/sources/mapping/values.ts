@@ -1,4 +1,3 @@
-import type { Field } from '@muster/domain/objectTypes/fields';
 import type { Cell } from '../source';
 
 const PLAIN = /^[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]?\d{1,2})?$/i;
@@ -17,13 +16,4 @@ export function toNumber(cell: Cell | undefined): number | undefined {
 export function toBoolean(cell: Cell | undefined): boolean | undefined {
   if (/^(true|yes|y|sí|1|on|online)$/i.test(String(cell))) return true;
   return /^(false|no|n|0|off|offline)$/i.test(String(cell)) ? false : undefined;
-}
-
-/** A value that does not plainly fit its type's field is kept as it was written. */
-export function fitToField(cell: Cell, field: Field): Cell {
-  if (field.type === 'boolean') return toBoolean(cell) ?? cell;
-  if (field.type !== 'string') return toNumber(cell) ?? cell;
-  const text = String(cell);
-  if (field.format === 'date') return text.replace(/[T ]00:00(:00(\.0+)?)?Z?$/, '');
-  return field.enum?.find((choice) => choice.toLowerCase() === text.toLowerCase()) ?? text;
 }
