@@ -17,6 +17,9 @@ import { formatClock } from '@/utils/formatTime';
 import { useReach } from '../hooks/useReach';
 import { REACH_LOOKS } from '../reachLooks';
 
+// The theme's amber is made for text, and as a bar it is too near the red beside it.
+const BAR_AMBER = '#E0A100';
+
 function Tally({ people }: { people: PersonInRange[] }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
@@ -31,7 +34,7 @@ function Tally({ people }: { people: PersonInRange[] }): ReactElement {
         {groups
           .filter(({ count }) => count > 0)
           .map(({ status, tone, count }) => (
-            <View key={status} style={{ flex: count, backgroundColor: colors[tone] }} />
+            <View key={status} style={{ flex: count, backgroundColor: tone === 'pending' ? BAR_AMBER : colors[tone] }} />
           ))}
       </View>
       <View style={styles.counts}>
