@@ -21,7 +21,7 @@ import type { Queryable } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
 import { enqueue, type Job } from '../../jobs';
 import { publishTo, unpublish } from '../feed/publish';
-import { sendPush } from '../push/service';
+import { sendPush, type Push } from '../push/service';
 import {
   deleteAlertsBefore,
   deleteReadingsBefore,
@@ -84,16 +84,35 @@ export function raiseAlert(tx: Transaction, alert: NewAlert): Promise<void> {
   return raiseAlerts(tx, [alert]);
 }
 
+/** Alerts that read alike, as a hazard's do for all who are near it, leave as one push. */
+function pushesFor(alerts: AlertRow[]): Push[] {
+  const pushes = new Map<string, Push & { alertIds: string[] }>();
+  for (const alert of alerts) {
+    const { alertId, ...data } = pushDataOf(alert);
+    const content = { ...data, text: alert.text };
+    const key = JSON.stringify(content);
+    const alike = pushes.get(key);
+    pushes.set(key, {
+      ...content,
+      to: [...(alike?.to ?? []), ...alert.audiences],
+      alertIds: [...(alike?.alertIds ?? []), alert.id],
+      alertId: alike ? undefined : alertId,
+    });
+  }
+  return [...pushes.values()];
+}
+
 export async function announceAlerts(
   { db, realtime }: Context,
   { ids, push }: Announcement,
 ): Promise<void> {
+  const alerts = await findAlerts(db, ids);
   await db.transaction(async (tx) => {
-    for (const { audiences, ...alert } of await findAlerts(tx, ids)) {
-      realtime.emit(audiences, newAlertEvent, { ...alert, ...alert.text.en, readBy: [] });
-      if (push) await sendPush(tx, { to: audiences, text: alert.text, ...pushDataOf(alert) });
-    }
+    for (const each of push ? pushesFor(alerts) : []) await sendPush(tx, each);
   });
+  for (const { audiences, ...alert } of alerts) {
+    realtime.emit(audiences, newAlertEvent, { ...alert, ...alert.text.en, readBy: [] });
+  }
 }
 
 export async function listAlerts(

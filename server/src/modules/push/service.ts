@@ -16,10 +16,13 @@ export interface Push extends Partial<PushData> {
   exceptUserIds?: string[];
   text: Translated<AlertText>;
   link: string;
+  /** The alerts that it tells of. It is dropped for anyone from whom they are withdrawn. */
+  alertIds?: string[];
 }
 
 interface Batch extends AlertText {
   to: Audience[];
+  alertIds?: string[];
   userIds: string[];
   data: PushData;
 }
@@ -46,7 +49,15 @@ export async function sendPush(tx: Transaction, push: Push): Promise<void> {
 }
 
 export async function addressPush(tx: Transaction, push: Push): Promise<void> {
-  const { to, exceptUserIds, text, tag = randomUUID(), urgent = false, ...subject } = push;
+  const {
+    to,
+    alertIds,
+    exceptUserIds,
+    text,
+    tag = randomUUID(),
+    urgent = false,
+    ...subject
+  } = push;
   const excepted = new Set(exceptUserIds);
   const recipients = (await findRecipients(tx, to)).filter(({ id }) => !excepted.has(id));
 
@@ -54,6 +65,7 @@ export async function addressPush(tx: Transaction, push: Push): Promise<void> {
     const readerIds = recipients.filter((user) => user.language === language).map(({ id }) => id);
     return inBatches(readerIds, USERS_PER_BATCH).map((userIds) => ({
       to,
+      alertIds,
       userIds,
       title: shorten(text[language].title),
       body: shorten(text[language].body),
@@ -69,8 +81,8 @@ export async function addressPush(tx: Transaction, push: Push): Promise<void> {
 }
 
 /** Someone may have lost access while the push waited for the gateway. */
-async function stillEntitled(db: Database, { to, userIds, data }: Batch): Promise<string[]> {
-  const alerts = data.alertId ? await findAlerts(db, [data.alertId]) : undefined;
+async function stillEntitled(db: Database, { to, alertIds, userIds }: Batch): Promise<string[]> {
+  const alerts = alertIds && (await findAlerts(db, alertIds));
   const audiences = alerts?.flatMap((alert) => alert.audiences) ?? to;
   return (await findRecipients(db, audiences, userIds)).map(({ id }) => id);
 }

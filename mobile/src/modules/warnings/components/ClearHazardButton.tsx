@@ -43,7 +43,7 @@ export function ClearHazardButton({ object }: { object: MapObject }): ReactEleme
       variant="outline"
       icon={ShieldCheckIcon}
       label={t('warnings.clear.action')}
-      onPress={clear}
+      onPress={() => void clear()}
     />
   );
 }

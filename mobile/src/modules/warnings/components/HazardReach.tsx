@@ -34,7 +34,13 @@ function Tally({ people }: { people: PersonInRange[] }): ReactElement {
         {groups
           .filter(({ count }) => count > 0)
           .map(({ status, tone, count }) => (
-            <View key={status} style={{ flex: count, backgroundColor: tone === 'pending' ? BAR_AMBER : colors[tone] }} />
+            <View
+              key={status}
+              style={{
+                flex: count,
+                backgroundColor: tone === 'pending' ? BAR_AMBER : colors[tone],
+              }}
+            />
           ))}
       </View>
       <View style={styles.counts}>
