@@ -8,6 +8,7 @@ import { buildDevApp } from './server/devApp';
 import { createDatabaseIfMissing, databaseUrl } from './server/postgres';
 import { straightLineRouter } from './server/straightLineRouter';
 import { demoAccounts } from './town/accounts';
+import { keepUnitsReporting } from './town/positions';
 import { seedDemoTown } from './town/seed';
 
 const METRO_PORT = 8081;
@@ -55,6 +56,7 @@ await runProgram(async () => {
       logLevel: 'warn',
     },
   );
+  keepUnitsReporting(app, context);
   await app.listen({ host: context.settings.HOST, port: context.settings.PORT });
   await seedDemoTown(context);
 
