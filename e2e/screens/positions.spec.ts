@@ -9,9 +9,12 @@ const position = metresAway(-700, -1650);
 
 const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 
-async function captureMap(page, name) {
-  await page.waitForFunction(() => window.musterMap?.hasImage('muster-person'));
-  await page.waitForFunction(() => window.musterMap.loaded());
+async function captureMap(page, name, sourceId) {
+  await page.waitForFunction((wanted) => {
+    const drawn = window.musterMap?.queryRenderedFeatures() ?? [];
+    return drawn.some(({ layer, source }) => layer.type === 'symbol' && source.endsWith(wanted));
+  }, sourceId);
+  await page.waitForFunction(() => window.musterMap.hasImage('muster-person'));
   await capture(page, name);
 }
 
@@ -21,7 +24,7 @@ test('live positions', async ({ world, openPhone }) => {
   const { lat, lng } = items.find(({ label }) => label === 'Ladder 2');
   await page.waitForFunction(() => window.musterMap?.getZoom() > 5);
   await page.evaluate((center) => void window.musterMap.jumpTo({ center, zoom: 14.4 }), [lng, lat]);
-  await captureMap(page, 'positions');
+  await captureMap(page, 'positions', 'positions-text');
 
   await expect(async () => {
     const { x, y } = await page.evaluate((place) => window.musterMap.project(place), [lng, lat]);
@@ -61,10 +64,11 @@ test('hearing a call for help', async ({ world, openPhone }) => {
   await raiseEmergency(world.ladder2, fixAt(metresAway(118, -400)));
   const page = await openPhone(world.fireDispatch, { position });
   await expect(page.getByText('Ladder 2 needs help').first()).toBeVisible();
-  await captureMap(page, 'emergency-incoming');
+  await captureMap(page, 'emergency-incoming', 'emergencies-text');
 
   await press(page, 'See where');
-  await captureMap(page, 'emergency');
+  await expect(page.locator('canvas')).toHaveCount(2);
+  await captureMap(page, 'emergency', 'emergencies-text');
 });
 
 test('route', async ({ world, openPhone }) => {
@@ -72,5 +76,5 @@ test('route', async ({ world, openPhone }) => {
   const route = `/route?lat=${lat}&lng=${lng}&title=Valve V-17`;
   const page = await openPhone(world.fireDispatch, { route, position });
   await expect(page.getByText(/Enters a danger zone/)).toBeVisible();
-  await captureMap(page, 'route');
+  await captureMap(page, 'route', 'route-ends');
 });
