@@ -4,7 +4,12 @@ import { limits } from '../limits';
 // Ids are compared as text outside the database, so they have one spelling.
 export const idSchema = z.guid('This is not a valid id.').toLowerCase();
 
-export const instantSchema = z.iso.datetime({ offset: true, error: 'Enter a date and time.' });
+// PostgreSQL has no year zero, and no zone 16 hours or more from UTC.
+const UNSTORABLE_INSTANT = /^0000|[+-](1[6-9]|2\d):\d\d$/;
+
+export const instantSchema = z.iso
+  .datetime({ offset: true, error: 'Enter a date and time.' })
+  .refine((text) => !UNSTORABLE_INSTANT.test(text), 'Enter a date and time.');
 
 export function textUpTo(length: number): z.ZodString {
   return z

@@ -137,6 +137,16 @@ test.each([
   await expect(assignTask(world, { [field]: randomUUID() })).rejects.toMatchObject({ status });
 });
 
+test.each(['tomorrow', '0000-01-01T00:00:00Z', '2027-01-01T00:00:00+23:00'])(
+  'the due time %s is refused by name',
+  async (dueAt) => {
+    await expect(assignTask(world, { dueAt })).rejects.toMatchObject({
+      status: 400,
+      fields: { dueAt: 'Enter a date and time.' },
+    });
+  },
+);
+
 test('a leaver’s open tasks go back to dispatch, and their finished ones stay theirs', async () => {
   const [open, done] = [await taskThatIs('in_progress'), await taskThatIs('done')];
 

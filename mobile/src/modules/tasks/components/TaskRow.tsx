@@ -23,14 +23,15 @@ interface Props {
 }
 
 export function TaskRow({ task, namesIncident }: Props): ReactElement {
-  const move = nextMoveOf(useMe(), task);
+  const me = useMe();
+  const move = nextMoveOf(me, task);
   const nameOf = useDepartmentName();
   const { incident, object } = useTaskLinks(task);
   const marks = marksOf(task, useNow());
   // The button takes the state's place at the right.
   const pills = move ? [statePillOf(task), ...marks] : marks;
   const detail = namesIncident
-    ? joinParts(task.assigneeName, (incident ?? object)?.title)
+    ? joinParts(task.assigneeId !== me.id && task.assigneeName, (incident ?? object)?.title)
     : joinParts(nameOf(task.departmentId), task.assigneeName);
 
   return (
