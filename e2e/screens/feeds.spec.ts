@@ -55,6 +55,7 @@ test('picking a coordinate system', async ({ world, openPhone }) => {
   await previewFile(page, 'X,Y\n2553000,373000');
   await button(page, 'Next').click();
   await button(page, 'Coordinate system').click();
+  await page.getByLabel('Name or EPSG code').click();
   await page.getByLabel('Name or EPSG code').fill('nad83 nebraska feet');
   await capture(page, 'import-system');
 });

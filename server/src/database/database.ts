@@ -14,15 +14,22 @@ function toCamelCase(column: string): string {
   return column.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase());
 }
 
+// An import converts the same few keys for each of its thousands of rows.
+const columnNames = new Map<string, string>();
+
 function toSnakeCase(key: string): string {
-  return key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+  const name = columnNames.get(key) ?? key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+  columnNames.set(key, name);
+  return name;
 }
 
 /** Records as JSON with column names for keys, which `json_populate_recordset` turns into rows. */
 export function toJsonRows(records: object[]): string {
-  const rows = records.map((record) =>
-    Object.fromEntries(Object.entries(record).map(([key, value]) => [toSnakeCase(key), value])),
-  );
+  const rows = records.map((record) => {
+    const row: Record<string, unknown> = {};
+    for (const [key, value] of Object.entries(record)) row[toSnakeCase(key)] = value;
+    return row;
+  });
   return JSON.stringify(rows);
 }
 

@@ -73,11 +73,17 @@ async function saveItems(tx: Transaction, run: ImportRun, items: Item[]): Promis
   const partnerIds = await partnerIdsOf(tx, order.departmentId);
   const sharing = withinPartners({ ...order, ownerDeptId: order.departmentId }, partnerIds);
 
+  const [first] = items;
+  if (!first) return [];
+  const common = buildObject(
+    { typeId: type.id, title: first.title, geometry: first.geometry, ...sharing },
+    { id: order.id, type, author, now: tx.now },
+  );
+  const { publicProps } = mapped;
+
   function toObject({ item }: Match, before?: WholeObject): WholeObject {
     const { title, notes, geometry, props } = item;
-    const input = { typeId: type.id, title, notes, geometry, props, ...sharing };
-    const built = buildObject(input, { id: randomUUID(), type, author, now: tx.now });
-    const imported = { ...built, publicProps: mapped.publicProps };
+    const imported = { ...common, id: randomUUID(), title, notes, geometry, props, publicProps };
     return before ? overlay(before, imported, mapped) : imported;
   }
 

@@ -6,7 +6,7 @@ import type { Queryable } from '../../database/database';
 import { SourceError } from './faults';
 import { WGS84, type Item, type Mapped } from './item';
 
-export const MOST_MATCHES = 50;
+export const MOST_MATCHES = 25;
 const systemName = sql`split_part(srtext, '"', 2)`;
 
 export function findCoordinateSystems(db: Queryable, search: string): Promise<CoordinateSystem[]> {
@@ -16,7 +16,7 @@ export function findCoordinateSystems(db: Queryable, search: string): Promise<Co
   return db.all(sql`
     select srid as epsg, ${systemName} as name from spatial_ref_sys
     where srid || ' ' || ${systemName} ilike all(${patterns}::text[])
-    order by srid limit ${MOST_MATCHES}`);
+    order by ${systemName} like '%deprecated%', length(${systemName}), srid limit ${MOST_MATCHES}`);
 }
 
 /** Throws what keeps a source from being used, and otherwise names its coordinate system. */

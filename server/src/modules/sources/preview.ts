@@ -1,7 +1,7 @@
 import type { Preview } from '@muster/domain/sources/preview';
 import type { Queryable } from '../../database/database';
 import { SourceError } from './faults';
-import { nothingMapped, type Mapped } from './item';
+import { nothingMapped, type Item, type Mapped } from './item';
 import { checkMapped, placeChunk } from './placing';
 
 const SAMPLE_COUNT = 50;
@@ -20,6 +20,11 @@ function describe(mapped: Mapped): Preview {
     coordinateSystem: null,
     ...nothingUsable,
   };
+}
+
+function toSample({ row, title, geometry, props, measurement }: Item): Preview['samples'][number] {
+  const reading = measurement && { value: `${measurement.readings.at(-1)?.value} ${measurement.unit}`.trim() };
+  return { row, title, geometry, props: { ...reading, ...props } };
 }
 
 /** Goes the way of a real import or poll, as far as its first chunk, and saves nothing. */
@@ -41,8 +46,7 @@ export async function previewSource(
       refusedCount: refused.length,
       refused: refused.slice(0, REFUSAL_COUNT),
       samples: placed.items
-        .slice(0, SAMPLE_COUNT)
-        .map(({ row, title, geometry, props }) => ({ row, title, geometry, props })),
+        .slice(0, SAMPLE_COUNT).map(toSample),
     };
   } catch (error) {
     if (error instanceof SourceError) return { ...describe(mapped), fault: error.fault };

@@ -124,10 +124,12 @@ export async function saveMatches(
   const live = new Map((await lockObjects(tx, ids)).map((object) => [object.id, object]));
   const drafts = changed.map((match) => {
     const before = live.get(match.known?.objectId ?? '');
-    return { ...match, before, after: saving.toObject(match, before) };
+    return { item: match.item, known: match.known, before, after: saving.toObject(match, before) };
   });
   const saved = drafts.map((draft) => ({
-    ...draft,
+    item: draft.item,
+    before: draft.before,
+    after: draft.after,
     objectId: draft.after.id,
     outcome: outcomeOf(draft),
   }));

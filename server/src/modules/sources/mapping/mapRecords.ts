@@ -50,8 +50,11 @@ function mapRecord(outcome: Outcome, record: SourceRecord, row: number, plan: Pl
     outcome.extents[extentOf(geometry)] += 1;
     if (epsg === WGS84) checkInDegrees(geometry);
 
-    const said = { ...readContent(fields, columns, mapping), ...readDetails(record, mapping) };
-    keep(outcome, { row, ...identity, ...said, geometry, warning }, record, mapping);
+    const { key, content } = identity;
+    const { title, notes, props } = readContent(fields, columns, mapping);
+    const details = readDetails(record, mapping);
+    const item = { row, key, content, title, notes, props, geometry, warning, ...details };
+    keep(outcome, item, record, mapping);
   } catch (error) {
     if (!(error instanceof RowError)) throw error;
     if (warning && identity && error.code !== 'repeated_id') {
