@@ -18,7 +18,8 @@ function toCamelCase(column: string): string {
 const columnNames = new Map<string, string>();
 
 function toSnakeCase(key: string): string {
-  const name = columnNames.get(key) ?? key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+  const name =
+    columnNames.get(key) ?? key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
   columnNames.set(key, name);
   return name;
 }

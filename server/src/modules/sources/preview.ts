@@ -23,7 +23,9 @@ function describe(mapped: Mapped): Preview {
 }
 
 function toSample({ row, title, geometry, props, measurement }: Item): Preview['samples'][number] {
-  const reading = measurement && { value: `${measurement.readings.at(-1)?.value} ${measurement.unit}`.trim() };
+  const reading = measurement && {
+    value: `${measurement.readings.at(-1)?.value} ${measurement.unit}`.trim(),
+  };
   return { row, title, geometry, props: { ...reading, ...props } };
 }
 
@@ -45,8 +47,7 @@ export async function previewSource(
       usableCount: mapped.itemCount - placed.refused.length + mapped.notices.length,
       refusedCount: refused.length,
       refused: refused.slice(0, REFUSAL_COUNT),
-      samples: placed.items
-        .slice(0, SAMPLE_COUNT).map(toSample),
+      samples: placed.items.slice(0, SAMPLE_COUNT).map(toSample),
     };
   } catch (error) {
     if (error instanceof SourceError) return { ...describe(mapped), fault: error.fault };
