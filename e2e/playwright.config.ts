@@ -10,6 +10,7 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testDir: 'journeys' },
     { name: 'screens', testDir: 'screens' },
+    { name: 'deployment', testDir: 'deployment' },
   ],
   use: {
     viewport: { width: 390, height: 844 },

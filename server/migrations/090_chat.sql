@@ -26,6 +26,7 @@ create table messages (
   text text not null,
   attachment_url text,
   object_id uuid,
+  call jsonb,
   sent_at timestamptz not null,
   unique (channel_id, seq)
 );

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pastCallSchema } from '../calls/call';
 import { bylineSchema } from '../conversations/readership';
 import { seqSchema } from '../conversations/readMark';
 import { idSchema, instantSchema, textUpTo } from '../input/fields';
@@ -11,11 +12,12 @@ export const messageSchema = bylineSchema.extend({
   id: idSchema,
   channelId: idSchema,
   seq: seqSchema,
-  /** Empty for a photo. */
+  /** Empty for a photo or a call. */
   text: z.string(),
   attachmentUrl: z.string().nullable(),
   /** The object of a card. Null also for a reader who may not see that object. */
   objectId: idSchema.nullable(),
+  call: pastCallSchema.nullish(),
   sentAt: instantSchema,
 });
 export type Message = z.infer<typeof messageSchema>;

@@ -1,4 +1,5 @@
 import type { User } from '@muster/domain/accounts/user';
+import type { AlertKind } from '@muster/domain/alerts/alert';
 import type { WholeObject } from '@muster/domain/objects/mapObject';
 import { viewsOf } from '@muster/domain/objects/visibility';
 import { audience, audiencesOf, type Audience } from '@muster/domain/sync/audience';
@@ -32,8 +33,9 @@ export async function restrictAlerts(
   tx: Transaction,
   refId: string,
   viewers: Audience[],
+  onlyKind?: AlertKind,
 ): Promise<void> {
-  const alerts = await lockAlertsAbout(tx, [refId]);
+  const alerts = (await lockAlertsAbout(tx, [refId])).filter(({ kind }) => !onlyKind || kind === onlyKind);
   const memberships = (await findRecipients(tx, recipientsOf(alerts))).map(audiencesOf);
   const maySee = (held: Audience[]): boolean => held.some((name) => viewers.includes(name));
   const ofViewers = new Set([...viewers, ...memberships.filter(maySee).flat()]);

@@ -3,6 +3,7 @@ import { KEPT_MESSAGES, messageRecords } from '@muster/domain/chat/message';
 import { readersOf } from '@muster/domain/conversations/readership';
 import type { Department } from '@muster/domain/organizations/department';
 import type { Transaction } from '../../database/transaction';
+import type { Happening } from '../../reactions';
 import { dropReadMarks } from '../conversations/readMarks';
 import { publish, publishTo, unpublish } from '../feed/publish';
 import { insertChannel, updateChannel } from './channelQueries';
@@ -10,6 +11,8 @@ import { findMessages } from './messageQueries';
 import { viewsOfMessages } from './messageViews';
 
 // Every write to channels comes through this file. The caller has checked that it is allowed.
+
+export const channelChanged: Happening<Channel> = { name: 'channel changed' };
 
 /** False when the id is taken. */
 export async function addChannel(tx: Transaction, channel: Channel): Promise<boolean> {
@@ -54,4 +57,5 @@ async function takeOffPhones(tx: Transaction, channelId: string): Promise<void> 
 export async function reviseChannel(tx: Transaction, channel: Channel): Promise<void> {
   await updateChannel(tx, channel);
   await (channel.closed ? takeOffPhones(tx, channel.id) : publishChannel(tx, channel));
+  await tx.announce(channelChanged, channel);
 }

@@ -6,7 +6,7 @@ import type { Transaction } from '../../database/transaction';
 
 const columns = sql`
   id, channel_id, seq, author_id, author_name, author_dept_id, text, attachment_url, object_id,
-  sent_at`;
+  call, sent_at`;
 
 export function findMessage(db: Queryable, id: string): Promise<Message | undefined> {
   return db.first(sql`select ${columns} from messages where id = ${id}`);

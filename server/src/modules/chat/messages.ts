@@ -1,4 +1,5 @@
 import type { User } from '@muster/domain/accounts/user';
+import type { PastCall } from '@muster/domain/calls/call';
 import type { Channel } from '@muster/domain/chat/channel';
 import {
   KEPT_MESSAGES,
@@ -7,7 +8,7 @@ import {
   type MessageQuery,
   type NewMessage,
 } from '@muster/domain/chat/message';
-import { bylineOf } from '@muster/domain/conversations/readership';
+import { bylineOf, type Byline } from '@muster/domain/conversations/readership';
 import type { List } from '@muster/domain/input/list';
 import { objectAsSeenBy } from '@muster/domain/objects/visibility';
 import { audiencesOf, pickView, type View } from '@muster/domain/sync/audience';
@@ -51,7 +52,8 @@ async function addMessage(tx: Transaction, channel: Channel, built: Message): Pr
   await publish(tx, messageRecords, publications);
   const displaced = await findMessageAt(tx, channel.id, message.seq - KEPT_MESSAGES);
   if (displaced) await unpublish(tx, messageRecords, [displaced.id]);
-  await schedulePush(tx, message);
+  // Of calls, only a missed one is news.
+  if (!message.call || message.call.durationMs === null) await schedulePush(tx, message);
   return { message, views: publications.flatMap(({ views }) => views) };
 }
 
@@ -74,6 +76,22 @@ export async function sendMessage(tx: Transaction, user: User, draft: Draft): Pr
     text: draft.text,
     attachmentUrl: draft.attachmentUrl ?? null,
     objectId: await visibleCard(tx, user, draft),
+    sentAt: tx.now.toISOString(),
+  });
+}
+
+/** Leaves a call that is over in its channel, which the caller has locked. */
+export async function logCall(tx: Transaction, channel: Channel, caller: Byline, call: PastCall): Promise<void> {
+  if (channel.closed) return;
+  await addMessage(tx, channel, {
+    id: randomUUID(),
+    channelId: channel.id,
+    seq: (await findLastSeq(tx, channel.id)) + 1,
+    ...caller,
+    text: '',
+    attachmentUrl: null,
+    objectId: null,
+    call,
     sentAt: tx.now.toISOString(),
   });
 }

@@ -7,7 +7,7 @@ import type { Translated } from '@muster/domain/language';
 export function messagePush({ name, scope }: Channel, message: Message): Translated<AlertText> {
   const from = scope === 'public' ? '' : `${message.authorName}: `;
   return {
-    en: { title: name, body: from + (message.text || 'Photo') },
-    es: { title: name, body: from + (message.text || 'Foto') },
+    en: { title: name, body: from + (message.text || (message.call ? 'Missed call' : 'Photo')) },
+    es: { title: name, body: from + (message.text || (message.call ? 'Llamada perdida' : 'Foto')) },
   };
 }

@@ -43,6 +43,13 @@ export async function findWhoReadOrMuted(
   return marks.map(({ userId }) => userId);
 }
 
+export async function findWhoMuted(db: Queryable, subjectId: string): Promise<string[]> {
+  const marks = await db.all<{ userId: string }>(
+    sql`select user_id from read_marks where subject_id = ${subjectId} and muted`,
+  );
+  return marks.map(({ userId }) => userId);
+}
+
 export async function dropReadMarks(tx: Transaction, subjectId: string): Promise<void> {
   const marks = await tx.all<{ id: string }>(
     sql`delete from read_marks where subject_id = ${subjectId} returning id`,

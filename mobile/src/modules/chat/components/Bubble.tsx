@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useMe } from '@/hooks/useMe';
+import { PastCallCard } from '@/modules/calls/components/PastCallCard';
 import { useByline } from '@/modules/conversations/hooks/useWording';
 import { spacing, themed } from '@/styles/theme';
 import { formatClock, formatDay } from '@/utils/formatTime';
@@ -13,7 +14,7 @@ import { ObjectCard } from './ObjectCard';
 
 export const Bubble = memo(function Bubble(line: Line): ReactElement {
   const { message, entry, startsDay, startsTurn } = line;
-  const { text, attachmentUrl, objectId, sentAt } = message;
+  const { text, attachmentUrl, objectId, call, sentAt } = message;
   const styles = useStyles();
   const byline = useByline(message);
   const isMine = message.authorId === useMe().id;
@@ -31,9 +32,9 @@ export const Bubble = memo(function Bubble(line: Line): ReactElement {
           {joinParts(byline, formatClock(sentAt))}
         </Text>
       )}
-      {attachmentUrl ? (
-        <MessagePhoto message={message} />
-      ) : (
+      {call && <PastCallCard call={call} endedAt={sentAt} />}
+      {!!attachmentUrl && <MessagePhoto message={message} />}
+      {!!text && (
         <View
           style={[styles.bubble, isMine ? styles.mine : styles.theirs, isUnsent && styles.unsent]}
         >
@@ -43,7 +44,7 @@ export const Bubble = memo(function Bubble(line: Line): ReactElement {
           {!!objectId && <ObjectCard id={objectId} />}
         </View>
       )}
-      {isMine && <DeliveryMark message={message} entry={entry} />}
+      {isMine && !call && <DeliveryMark message={message} entry={entry} />}
     </View>
   );
 });

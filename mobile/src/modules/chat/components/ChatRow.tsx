@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useDepartmentName } from '@/hooks/useDepartments';
 import { useMe } from '@/hooks/useMe';
+import { describePastCall } from '@/modules/calls/wording';
 import { formatClock, formatDay } from '@/utils/formatTime';
 import { joinParts } from '@/utils/joinParts';
 import type { Chat } from '../hooks/useChats';
@@ -18,6 +19,7 @@ function usePreview({ latest }: Chat): string {
   const me = useMe();
   const nameOf = useDepartmentName();
   if (!latest) return t('chat.noMessages');
+  if (latest.call) return describePastCall(latest.call);
   const { authorId, authorName, authorDeptId, text } = latest;
   const author = authorId === me.id ? t('chat.you') : (authorName ?? nameOf(authorDeptId));
   return `${author}: ${text || t('chat.photo')}`;

@@ -9,6 +9,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { DotsThreeIcon, LockIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
+import { WatchBanner } from '@/modules/broadcast/components/WatchBanner';
+import { CallButtons } from '@/modules/calls/components/CallButtons';
+import { JoinBanner } from '@/modules/calls/components/JoinBanner';
 import { AboveKeyboard } from '@/modules/conversations/components/AboveKeyboard';
 import { useMarkRead } from '@/modules/conversations/hooks/useMarkRead';
 import { useChats } from '../hooks/useChats';
@@ -42,12 +45,13 @@ export function Room({ channel, objectId }: Props): ReactElement {
       title={name}
       body="fixed"
       banner={<ConnectionBanner offlineMessage={offlineMessage} />}
-      actions={
+      top={<><JoinBanner channelId={id} /><WatchBanner channelId={id} /></>}
+      actions={<><CallButtons channel={channel} />
         <IconButton
           icon={DotsThreeIcon}
           label={t('common.moreActions')}
           onPress={() => setMenuOpen(true)}
-        />
+        /></>
       }
     >
       <AboveKeyboard>

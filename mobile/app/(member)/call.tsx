@@ -1,0 +1,1 @@
+export { CallScreen as default } from '@/modules/calls/screens/CallScreen';
