@@ -34,7 +34,8 @@ export function createTestWebrtc(): TestWebrtc {
         .flatMap(({ received }) => received?.getTracks() ?? [])
         .filter(({ enabled }) => enabled)
         .map(kindOf),
-    openConnections: () => connections.filter(({ connectionState }) => connectionState !== 'closed'),
+    openConnections: () =>
+      connections.filter(({ connectionState }) => connectionState !== 'closed'),
 
     StreamView: () => <View testID="video" />,
     async capture(video) {

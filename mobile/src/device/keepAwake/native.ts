@@ -10,11 +10,11 @@ export function isScreenHeld(): boolean {
 // Android rejects both calls while the app has no window, and then there is no screen to keep on.
 export const nativeKeepAwake: KeepAwakeAdapter = {
   hold(tag) {
- heldTags.add(tag);
- return activateKeepAwakeAsync(tag).catch(() => {});
-},
+    heldTags.add(tag);
+    return activateKeepAwakeAsync(tag).catch(() => {});
+  },
   release(tag) {
- heldTags.delete(tag);
- return deactivateKeepAwake(tag).catch(() => {});
-},
+    heldTags.delete(tag);
+    return deactivateKeepAwake(tag).catch(() => {});
+  },
 };

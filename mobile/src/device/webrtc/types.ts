@@ -21,7 +21,8 @@ export interface Stream {
 }
 
 export interface Connection {
-  readonly connectionState: 'new' | 'connecting' | 'connected' | 'disconnected' | 'failed' | 'closed';
+  readonly connectionState:
+    'new' | 'connecting' | 'connected' | 'disconnected' | 'failed' | 'closed';
   onconnectionstatechange: (() => void) | null;
   onicecandidate: ((event: { candidate: Candidate | null }) => void) | null;
   ontrack: ((event: { streams: readonly Stream[] }) => void) | null;

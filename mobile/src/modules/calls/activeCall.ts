@@ -108,12 +108,18 @@ export class ActiveCall {
     if (this.state.ending) return release();
     const { channelId, kind, callId } = this.state.dialled;
     this.releases.push(release);
-    this.releases.push(this.services.device.webrtc.routeSound(kind === 'audio' ? 'audio' : 'video'));
+    this.releases.push(
+      this.services.device.webrtc.routeSound(kind === 'audio' ? 'audio' : 'video'),
+    );
     this.change({ myStream: stream });
     this.seat = new MySeat(
       this.services,
       { channelId, kind, callId },
-      { sends: stream, onChange: (company) => this.change(company), onEnd: (ending) => this.end(ending) },
+      {
+        sends: stream,
+        onChange: (company) => this.change(company),
+        onEnd: (ending) => this.end(ending),
+      },
     );
     this.send({});
   }

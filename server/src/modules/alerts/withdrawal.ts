@@ -35,7 +35,9 @@ export async function restrictAlerts(
   viewers: Audience[],
   onlyKind?: AlertKind,
 ): Promise<void> {
-  const alerts = (await lockAlertsAbout(tx, [refId])).filter(({ kind }) => !onlyKind || kind === onlyKind);
+  const alerts = (await lockAlertsAbout(tx, [refId])).filter(
+    ({ kind }) => !onlyKind || kind === onlyKind,
+  );
   const memberships = (await findRecipients(tx, recipientsOf(alerts))).map(audiencesOf);
   const maySee = (held: Audience[]): boolean => held.some((name) => viewers.includes(name));
   const ofViewers = new Set([...viewers, ...memberships.filter(maySee).flat()]);

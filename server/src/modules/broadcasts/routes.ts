@@ -7,7 +7,13 @@ import { restrictAlerts } from '../alerts/withdrawal';
 import { callStarted, seatsDropped } from '../calls/store';
 import { channelChanged } from '../chat/channelStore';
 import { closeSession } from './relay';
-import { announceBroadcast, closeRelaySessionJob, connectToRelay, cutOff, mayUseRelay } from './service';
+import {
+  announceBroadcast,
+  closeRelaySessionJob,
+  connectToRelay,
+  cutOff,
+  mayUseRelay,
+} from './service';
 
 const optionalText = z.string().default('');
 const questionSchema = z.object({ token: optionalText, action: z.string(), path: optionalText });
@@ -36,5 +42,7 @@ export function registerBroadcasts(app: App, context: Context): void {
   jobs.handle(closeRelaySessionJob, ({ url }) => closeSession(url));
   reactions.on(callStarted, announceBroadcast);
   reactions.on(seatsDropped, cutOff);
-  reactions.on(channelChanged, (tx, channel) => restrictAlerts(tx, channel.id, readersOf(channel), 'broadcast'));
+  reactions.on(channelChanged, (tx, channel) =>
+    restrictAlerts(tx, channel.id, readersOf(channel), 'broadcast'),
+  );
 }

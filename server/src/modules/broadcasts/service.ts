@@ -19,7 +19,10 @@ import { liveAlert } from './wording';
 export const closeRelaySessionJob: Job<{ url: string }> = { name: 'close_relay_session' };
 
 /** The alert refers to the channel, so that whoever loses the channel loses the alert. */
-export async function announceBroadcast(tx: Transaction, { channel, call }: LockedCall): Promise<void> {
+export async function announceBroadcast(
+  tx: Transaction,
+  { channel, call }: LockedCall,
+): Promise<void> {
   if (call.kind !== 'broadcast') return;
   const to = readersOf(channel);
   const text = liveAlert(call.authorName, channel.name);
@@ -32,7 +35,13 @@ export async function announceBroadcast(tx: Transaction, { channel, call }: Lock
     createdAt: call.startedAt,
   };
   await raiseAlerts(tx, [{ ...alert, to, text }], { push: false });
-  await sendPush(tx, { ...pushDataOf(alert), tag: call.id, to, text, exceptUserIds: [call.authorId] });
+  await sendPush(tx, {
+    ...pushDataOf(alert),
+    tag: call.id,
+    to,
+    text,
+    exceptUserIds: [call.authorId],
+  });
 }
 
 export async function connectToRelay(

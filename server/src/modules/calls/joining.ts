@@ -8,7 +8,14 @@ import type { Transaction } from '../../database/transaction';
 import { conflict, idTaken } from '../../refusals';
 import { requireDispatcher, requireStaff } from '../auth/permissions';
 import { lockAsMember } from '../chat/channels';
-import { findCallsIn, findSeats, insertSeat, saveCall, type CallRow, type SeatRow } from './queries';
+import {
+  findCallsIn,
+  findSeats,
+  insertSeat,
+  saveCall,
+  type CallRow,
+  type SeatRow,
+} from './queries';
 import type { Outcome } from './rooms';
 import { callStarted, settle } from './store';
 
@@ -105,8 +112,11 @@ export async function joinCall(tx: Transaction, joiner: Joiner): Promise<Outcome
   const call = await findOrStart(tx, channel, joiner);
   const seat = buildSeat(call, joiner, now);
   const seats = await findSeats(tx, call.id);
-  const replaced = seats.filter(({ userId, isHost }) => userId === user.id && isHost === seat.isHost);
-  if (seats.length - replaced.length >= seatLimitOf(call)) throw conflict('call_full', FULL[call.kind]);
+  const replaced = seats.filter(
+    ({ userId, isHost }) => userId === user.id && isHost === seat.isHost,
+  );
+  if (seats.length - replaced.length >= seatLimitOf(call))
+    throw conflict('call_full', FULL[call.kind]);
   if (!(await insertSeat(tx, seat))) throw idTaken();
 
   const answeredAt = call.answeredAt ?? (user.id === call.authorId ? null : now);

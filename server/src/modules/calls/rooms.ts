@@ -45,7 +45,13 @@ export function tellSeats(realtime: Realtime, { call, seats, leavers }: Outcome)
     revision: call.revision,
     answeredAt: call.answeredAt,
     isRelayed: call.isRelayed,
-    seats: peers.map(({ id, name, isHost, isMuted, isCameraOn }) => ({ id, name, isHost, isMuted, isCameraOn })),
+    seats: peers.map(({ id, name, isHost, isMuted, isCameraOn }) => ({
+      id,
+      name,
+      isHost,
+      isMuted,
+      isCameraOn,
+    })),
   };
   realtime.emit(peers.map(roomOf), rosterEvent, roster);
   return roster;

@@ -18,7 +18,14 @@ import { joinCall } from './joining';
 import { findCallsIn, findCallsWith } from './queries';
 import { keepMakingRounds, reviewAtOnce, reviewCall, reviewCallJob } from './review';
 import { roomOf, tellSeats, type Outcome } from './rooms';
-import { declineCall, getAddressee, getMySeat, leaveCall, pushRinging, updateSeat } from './service';
+import {
+  declineCall,
+  getAddressee,
+  getMySeat,
+  leaveCall,
+  pushRinging,
+  updateSeat,
+} from './service';
 import { callStarted } from './store';
 
 function myRoom({ data }: PhoneSocket, seatId: string): string {
@@ -76,5 +83,7 @@ export function registerCalls(app: App, context: Context): void {
   jobs.handle(reviewCallJob, ({ callId }) => reviewCall(context, callId));
   reactions.on(callStarted, pushRinging);
   reactions.on(channelChanged, async (tx, { id }) => reviewAtOnce(tx, await findCallsIn(tx, id)));
-  reactions.on(userChanged, async (tx, { after }) => reviewAtOnce(tx, await findCallsWith(tx, after.id)));
+  reactions.on(userChanged, async (tx, { after }) =>
+    reviewAtOnce(tx, await findCallsWith(tx, after.id)),
+  );
 }

@@ -38,14 +38,22 @@ async function lockAsMember(tx: Transaction, user: User, callId: string): Promis
   return locked;
 }
 
-export async function getAddressee(db: Queryable, sender: Sender, signal: Signal): Promise<SeatRow> {
+export async function getAddressee(
+  db: Queryable,
+  sender: Sender,
+  signal: Signal,
+): Promise<SeatRow> {
   const { call } = await getMySeat(db, sender, signal.seatId);
   const addressee = await findSeat(db, signal.toSeatId);
   if (addressee?.callId !== call.id) throw notFound('call');
   return addressee;
 }
 
-export async function updateSeat(tx: Transaction, sender: Sender, update: SeatUpdate): Promise<Outcome> {
+export async function updateSeat(
+  tx: Transaction,
+  sender: Sender,
+  update: SeatUpdate,
+): Promise<Outcome> {
   const { call } = await getMySeat(tx, sender, update.seatId);
   const locked = await lockAsMember(tx, sender.user, call.id);
   await saveSending(tx, update);

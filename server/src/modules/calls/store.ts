@@ -9,7 +9,15 @@ import { lockChannel } from '../chat/channelQueries';
 import { logCall } from '../chat/messages';
 import { publishTo, unpublish } from '../feed/publish';
 import { findRecipients } from '../push/queries';
-import { deleteCall, deleteSeats, findCall, findSeats, saveCall, type CallRow, type SeatRow } from './queries';
+import {
+  deleteCall,
+  deleteSeats,
+  findCall,
+  findSeats,
+  saveCall,
+  type CallRow,
+  type SeatRow,
+} from './queries';
 import type { Leaver, Outcome } from './rooms';
 
 // Every change to a call holds its channel's lock, which keeps the membership still, and ends in
@@ -34,13 +42,20 @@ function isRinging({ startedAt }: CallRow, now: Date): boolean {
   return now.getTime() - Date.parse(startedAt) < RING_MS;
 }
 
-async function hasEveryoneDeclined(tx: Transaction, { channel, call }: LockedCall): Promise<boolean> {
+async function hasEveryoneDeclined(
+  tx: Transaction,
+  { channel, call }: LockedCall,
+): Promise<boolean> {
   if (call.respondedIds.every((id) => id === call.authorId)) return false;
   const members = await findRecipients(tx, readersOf(channel));
   return members.every(({ id }) => call.respondedIds.includes(id));
 }
 
-async function reasonToEnd(tx: Transaction, locked: LockedCall, seats: SeatRow[]): Promise<EndReason | null> {
+async function reasonToEnd(
+  tx: Transaction,
+  locked: LockedCall,
+  seats: SeatRow[],
+): Promise<EndReason | null> {
   const { channel, call } = locked;
   if (seats.length === 0 || !carriesCalls(channel)) return 'ended';
   if (call.kind === 'broadcast') return seats.some(({ isHost }) => isHost) ? null : 'ended';
@@ -49,7 +64,11 @@ async function reasonToEnd(tx: Transaction, locked: LockedCall, seats: SeatRow[]
   return (await hasEveryoneDeclined(tx, locked)) ? 'declined' : null;
 }
 
-function publishCall(tx: Transaction, { channel, call }: LockedCall, seats: SeatRow[]): Promise<void> {
+function publishCall(
+  tx: Transaction,
+  { channel, call }: LockedCall,
+  seats: SeatRow[],
+): Promise<void> {
   const { id, kind, authorId, authorName, startedAt, respondedIds } = call;
   const place = { id, channelId: channel.id, channelName: channel.name };
   if (kind === 'broadcast') {
@@ -57,7 +76,11 @@ function publishCall(tx: Transaction, { channel, call }: LockedCall, seats: Seat
     const broadcast = { ...place, hostId: authorId, hostName: authorName, startedAt, viewerCount };
     return publishTo(tx, broadcastRecords, broadcast, readersOf(channel));
   }
-  const people = { callerName: authorName, memberIds: seats.map(({ userId }) => userId), respondedIds };
+  const people = {
+    callerName: authorName,
+    memberIds: seats.map(({ userId }) => userId),
+    respondedIds,
+  };
   const record = { ...place, ...people, kind, isRinging: isRinging(call, tx.now) };
   return publishTo(tx, callRecords, record, readersOf(channel));
 }
@@ -78,7 +101,11 @@ async function drop(tx: Transaction, leavers: Leaver[]): Promise<void> {
 }
 
 /** Drops the leavers. Then it saves and publishes the call, or ends it if it cannot go on. */
-export async function settle(tx: Transaction, locked: LockedCall, leavers: Leaver[] = []): Promise<Outcome> {
+export async function settle(
+  tx: Transaction,
+  locked: LockedCall,
+  leavers: Leaver[] = [],
+): Promise<Outcome> {
   const call = { ...locked.call, revision: locked.call.revision + 1 };
   await drop(tx, leavers);
   const seats = await findSeats(tx, call.id);

@@ -81,7 +81,12 @@ export async function sendMessage(tx: Transaction, user: User, draft: Draft): Pr
 }
 
 /** Leaves a call that is over in its channel, which the caller has locked. */
-export async function logCall(tx: Transaction, channel: Channel, caller: Byline, call: PastCall): Promise<void> {
+export async function logCall(
+  tx: Transaction,
+  channel: Channel,
+  caller: Byline,
+  call: PastCall,
+): Promise<void> {
   if (channel.closed) return;
   await addMessage(tx, channel, {
     id: randomUUID(),

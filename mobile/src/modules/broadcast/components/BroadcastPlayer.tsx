@@ -30,16 +30,26 @@ function Notice({ message, onRetry }: { message: string; onRetry?: () => void })
   );
 }
 
-function Viewer({ broadcast, isFullScreen = false, onRetry }: Props & { onRetry: () => void }): ReactElement {
+function Viewer({
+  broadcast,
+  isFullScreen = false,
+  onRetry,
+}: Props & { onRetry: () => void }): ReactElement {
   const { StreamView } = useServices().device.webrtc;
   const styles = useStyles();
   const { status, stream, ending } = useWatching(broadcast, isFullScreen);
 
-  if (ending) return <Notice message={describeEnding(ending)} onRetry={isFullScreen ? onRetry : undefined} />;
+  if (ending)
+    return <Notice message={describeEnding(ending)} onRetry={isFullScreen ? onRetry : undefined} />;
   if (status === 'reconnecting') return <Notice message={t('calls.reconnecting')} />;
   if (status === 'connecting' || !stream) return <Notice message={t('calls.connecting')} />;
   return (
-    <View accessible role="img" aria-label={t('calls.videoOf', { name: broadcast.hostName })} style={styles.picture}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('calls.videoOf', { name: broadcast.hostName })}
+      style={styles.picture}
+    >
       <StreamView stream={stream} fit={isFullScreen ? 'contain' : 'cover'} />
     </View>
   );
@@ -54,7 +64,8 @@ export function BroadcastPlayer(props: Props): ReactElement {
   const [tries, setTries] = useState(0);
 
   if (line?.roster?.callId === id && !line.ending) return <MyPicture line={line} />;
-  if (!hasSocket) return <Notice message={t(isOffline ? 'broadcast.offline' : 'calls.connecting')} />;
+  if (!hasSocket)
+    return <Notice message={t(isOffline ? 'broadcast.offline' : 'calls.connecting')} />;
   return <Viewer key={`${id} ${tries}`} {...props} onRetry={() => setTries(tries + 1)} />;
 }
 

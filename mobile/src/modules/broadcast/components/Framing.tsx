@@ -29,7 +29,8 @@ export function Framing({ onGoLive }: { onGoLive: (dialling: Dialling) => void }
 
   function goLive(): void {
     setTried(true);
-    if (group) onGoLive({ kind: 'broadcast', channelId: group.id, channelName: group.name, facing });
+    if (group)
+      onGoLive({ kind: 'broadcast', channelId: group.id, channelName: group.name, facing });
   }
 
   return (
@@ -53,8 +54,15 @@ export function Framing({ onGoLive }: { onGoLive: (dialling: Dialling) => void }
         value={groupId}
         onChange={setGroupId}
       />
-      {isInCall && <Banner tone="pending" icon={PhoneCallIcon} message={t('calls.switchMessage')} />}
-      <Button icon={BroadcastIcon} label={t('broadcast.goLive')} disabled={isOffline || isInCall} onPress={goLive} />
+      {isInCall && (
+        <Banner tone="pending" icon={PhoneCallIcon} message={t('calls.switchMessage')} />
+      )}
+      <Button
+        icon={BroadcastIcon}
+        label={t('broadcast.goLive')}
+        disabled={isOffline || isInCall}
+        onPress={goLive}
+      />
     </CameraGate>
   );
 }

@@ -5,7 +5,13 @@ import { Pill, PillRow } from '@/components/ui/Pill';
 import { t } from '@/configs/translations';
 import { Elapsed } from '@/modules/calls/components/Elapsed';
 
-export function LivePills({ broadcast, isFull }: { broadcast: Broadcast; isFull?: boolean }): ReactElement {
+export function LivePills({
+  broadcast,
+  isFull,
+}: {
+  broadcast: Broadcast;
+  isFull?: boolean;
+}): ReactElement {
   return (
     <PillRow>
       <Pill tone="danger" icon={BroadcastIcon} label={t('broadcast.live')} />
@@ -13,7 +19,9 @@ export function LivePills({ broadcast, isFull }: { broadcast: Broadcast; isFull?
       <Pill
         tone={isFull ? 'pending' : 'muted'}
         icon={EyeIcon}
-        label={t(isFull ? 'broadcast.full' : 'broadcast.watching', { count: broadcast.viewerCount })}
+        label={t(isFull ? 'broadcast.full' : 'broadcast.watching', {
+          count: broadcast.viewerCount,
+        })}
       />
     </PillRow>
   );

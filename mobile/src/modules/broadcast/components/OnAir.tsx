@@ -15,8 +15,14 @@ import { LivePills } from './LivePills';
 function Standing({ line: { roster, relay } }: { line: Line }): ReactElement {
   const broadcast = useRecord(broadcastRecords, roster?.callId);
   if (!broadcast) return <Pill tone="pending" label={t('calls.connecting')} />;
-  if (relay && relay.status !== 'connected') return <Pill tone="pending" label={t('broadcast.awaitingRelay')} />;
-  return <LivePills broadcast={broadcast} isFull={!relay && broadcast.viewerCount >= MOST_DIRECT_VIEWERS} />;
+  if (relay && relay.status !== 'connected')
+    return <Pill tone="pending" label={t('broadcast.awaitingRelay')} />;
+  return (
+    <LivePills
+      broadcast={broadcast}
+      isFull={!relay && broadcast.viewerCount >= MOST_DIRECT_VIEWERS}
+    />
+  );
 }
 
 export function OnAir({ line }: { line: Line }): ReactElement {

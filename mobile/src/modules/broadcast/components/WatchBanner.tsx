@@ -17,7 +17,10 @@ export function WatchBanner({ channelId }: { channelId: string }): ReactElement 
       tone="danger"
       icon={BroadcastIcon}
       message={t('broadcast.isLive', { name: broadcast.hostName })}
-      action={{ label: t('broadcast.watch'), onPress: () => router.push(`/broadcasts/${broadcast.id}`) }}
+      action={{
+        label: t('broadcast.watch'),
+        onPress: () => router.push(`/broadcasts/${broadcast.id}`),
+      }}
     />
   );
 }

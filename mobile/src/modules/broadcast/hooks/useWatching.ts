@@ -21,7 +21,10 @@ export function useWatching({ id, channelId }: Broadcast, hasSound: boolean): Wa
   const services = useServices();
   const [watching, setWatching] = useState<Watching>(WAITING);
 
-  useEffect(() => (hasSound ? services.device.webrtc.routeSound('video') : undefined), [services, hasSound]);
+  useEffect(
+    () => (hasSound ? services.device.webrtc.routeSound('video') : undefined),
+    [services, hasSound],
+  );
 
   useEffect(() => {
     const seat = new MySeat(

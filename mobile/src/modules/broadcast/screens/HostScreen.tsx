@@ -15,7 +15,13 @@ import { OnAir } from '../components/OnAir';
 import { describeEnding } from '../wording';
 
 /** Live for as long as it is mounted, which is only after the framing step let the camera go. */
-function Hosting({ dialling, onRestart }: { dialling: Dialling; onRestart: () => void }): ReactElement {
+function Hosting({
+  dialling,
+  onRestart,
+}: {
+  dialling: Dialling;
+  onRestart: () => void;
+}): ReactElement {
   const services = useServices();
   const line = useLine();
   useEffect(() => {
@@ -42,7 +48,11 @@ export function HostScreen(): ReactElement {
   if (!canDispatch(useMe())) return <NotFoundScreen />;
   return (
     <Stage title={dialling?.channelName ?? t('broadcast.title')}>
-      {dialling ? <Hosting dialling={dialling} onRestart={() => setDialling(null)} /> : <Framing onGoLive={setDialling} />}
+      {dialling ? (
+        <Hosting dialling={dialling} onRestart={() => setDialling(null)} />
+      ) : (
+        <Framing onGoLive={setDialling} />
+      )}
     </Stage>
   );
 }

@@ -34,7 +34,12 @@ export function Controls({ line, onEnd }: { line: Line; onEnd: () => void }): Re
         />
       )}
       {hasCamera && (
-        <RoundControl icon={CameraRotateIcon} label={t('calls.flip')} disabled={!isCameraOn} onPress={() => controls.flip()} />
+        <RoundControl
+          icon={CameraRotateIcon}
+          label={t('calls.flip')}
+          disabled={!isCameraOn}
+          onPress={() => controls.flip()}
+        />
       )}
       {isCall && (
         <RoundControl

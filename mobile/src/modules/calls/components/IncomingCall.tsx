@@ -44,10 +44,19 @@ function Ringing({ call, onRespond }: { call: Call; onRespond: () => void }): Re
       <View role="alert" aria-live="assertive" style={styles.card}>
         <View style={styles.row}>
           <InitialsTile name={call.callerName} />
-          <TitleAndDetail title={call.channelName} detail={t(`calls.incoming.${call.kind}`, { name: call.callerName })} />
+          <TitleAndDetail
+            title={call.channelName}
+            detail={t(`calls.incoming.${call.kind}`, { name: call.callerName })}
+          />
         </View>
         <View style={styles.row}>
-          <Button grow variant="danger" icon={PhoneDisconnectIcon} label={t('calls.decline')} onPress={decline} />
+          <Button
+            grow
+            variant="danger"
+            icon={PhoneDisconnectIcon}
+            label={t('calls.decline')}
+            onPress={decline}
+          />
           <Button grow icon={CALL_ICONS[call.kind]} label={t('calls.accept')} onPress={accept} />
         </View>
       </View>
@@ -70,7 +79,13 @@ export function IncomingCall(): ReactElement | null {
 }
 
 const useStyles = themed((colors) => ({
-  overlay: { position: 'absolute', width: '100%', alignItems: 'center', padding: spacing.sm, pointerEvents: 'box-none' },
+  overlay: {
+    position: 'absolute',
+    width: '100%',
+    alignItems: 'center',
+    padding: spacing.sm,
+    pointerEvents: 'box-none',
+  },
   card: {
     width: '100%',
     maxWidth: 520,

@@ -21,7 +21,10 @@ export function JoinBanner({ channelId }: { channelId: string }): ReactElement |
       shape="strip"
       tone="action"
       icon={CALL_ICONS[call.kind]}
-      message={joinParts(t(`calls.kinds.${call.kind}`), t('calls.inCall', { count: call.memberIds.length }))}
+      message={joinParts(
+        t(`calls.kinds.${call.kind}`),
+        t('calls.inCall', { count: call.memberIds.length }),
+      )}
       action={{ label: t('calls.join'), onPress: () => enter(call) }}
     />
   );

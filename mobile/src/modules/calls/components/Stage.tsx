@@ -13,7 +13,11 @@ export function Stage({ children, ...screen }: ComponentProps<typeof Screen>): R
   return (
     <IsDarkContext value>
       {useIsFocused() && <StatusBar style="light" />}
-      <Screen body="fixed" banner={<ConnectionBanner offlineMessage={t('calls.offlineStage')} />} {...screen}>
+      <Screen
+        body="fixed"
+        banner={<ConnectionBanner offlineMessage={t('calls.offlineStage')} />}
+        {...screen}
+      >
         <View style={styles.stage}>{children}</View>
       </Screen>
     </IsDarkContext>
@@ -31,6 +35,12 @@ export function StageRow({ children }: { children: ReactNode }): ReactElement {
 
 const useStyles = themed((colors) => ({
   stage: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
-  frame: { flex: 1, justifyContent: 'center', overflow: 'hidden', borderRadius: radius.sheet, backgroundColor: colors.raised },
+  frame: {
+    flex: 1,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.sheet,
+    backgroundColor: colors.raised,
+  },
   row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xs },
 }));

@@ -20,7 +20,9 @@ function routeOf({ kind }: Dialling): string {
 }
 
 function isRingingOut(line: Line | null): boolean {
-  return !!line && !line.ending && line.dialled.kind !== 'broadcast' && line.roster?.answeredAt === null;
+  return (
+    !!line && !line.ending && line.dialled.kind !== 'broadcast' && line.roster?.answeredAt === null
+  );
 }
 
 function CallBar({ dialled }: { dialled: Dialling }): ReactElement {
@@ -34,7 +36,11 @@ function CallBar({ dialled }: { dialled: Dialling }): ReactElement {
   return (
     <Tappable
       onPress={() => open(routeOf(dialled))}
-      style={[styles.bar, isBroadcast && styles.live, { paddingTop: top, minHeight: top + TOUCH_SIZE }]}
+      style={[
+        styles.bar,
+        isBroadcast && styles.live,
+        { paddingTop: top, minHeight: top + TOUCH_SIZE },
+      ]}
     >
       <StatusBar style="light" />
       <Glyph size={20} weight="fill" color={colors.onColor} />
@@ -56,7 +62,10 @@ export function UnderCallBar({ children }: { children: ReactNode }): ReactElemen
 
   useEffect(() => () => hangUp(services), [services]);
   useKeepAwake('video', dialled !== null && dialled.kind !== 'audio');
-  useTone('ringback', useStored(lineStore, ({ line }) => isRingingOut(line)));
+  useTone(
+    'ringback',
+    useStored(lineStore, ({ line }) => isRingingOut(line)),
+  );
 
   return (
     <>

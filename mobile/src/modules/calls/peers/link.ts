@@ -27,7 +27,10 @@ function describeMedia(connection: Connection, { sends, receives }: LinkSetup): 
     const track = sends?.getTracks().find((each) => each.kind === kind);
     const isWanted = receives.includes(kind);
     if (sends && track) {
-      connection.addTransceiver(track, { direction: isWanted ? 'sendrecv' : 'sendonly', streams: [sends] });
+      connection.addTransceiver(track, {
+        direction: isWanted ? 'sendrecv' : 'sendonly',
+        streams: [sends],
+      });
     } else if (isWanted) {
       connection.addTransceiver(kind, { direction: 'recvonly' });
     }

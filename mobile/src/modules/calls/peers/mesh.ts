@@ -14,7 +14,11 @@ export class Mesh {
   constructor(private readonly setup: LinkSetup) {}
 
   get peers(): Peer[] {
-    return this.others.map((seat) => ({ status: 'connecting', ...seat, ...this.links.get(seat.id)?.feed }));
+    return this.others.map((seat) => ({
+      status: 'connecting',
+      ...seat,
+      ...this.links.get(seat.id)?.feed,
+    }));
   }
 
   get relay(): Feed | undefined {

@@ -103,7 +103,9 @@ export class MySeat {
 
   private async join(destination: Destination): Promise<void> {
     try {
-      this.follow(await this.services.socket.ask(joinCallEvent, { ...destination, seatId: this.id }));
+      this.follow(
+        await this.services.socket.ask(joinCallEvent, { ...destination, seatId: this.id }),
+      );
     } catch (error) {
       return this.end({ reason: 'failed', message: describeFailure(error) });
     }
@@ -113,7 +115,9 @@ export class MySeat {
 
   private async update(): Promise<void> {
     try {
-      this.follow(await this.services.socket.ask(updateSeatEvent, { ...this.sending, seatId: this.id }));
+      this.follow(
+        await this.services.socket.ask(updateSeatEvent, { ...this.sending, seatId: this.id }),
+      );
       clearTimeout(this.grace);
       this.grace = undefined;
     } catch (error) {

@@ -50,7 +50,10 @@ function UnderWay({ line }: { line: Line }): ReactElement {
           <PeerGrid peers={peers} />
         ) : (
           <Frame>
-            <Portrait name={dialled.channelName} note={t(roster ? 'calls.ringing' : 'calls.connecting')} />
+            <Portrait
+              name={dialled.channelName}
+              note={t(roster ? 'calls.ringing' : 'calls.connecting')}
+            />
           </Frame>
         )}
         {isCameraOn && (

@@ -14,7 +14,13 @@ export function CameraGate({ children }: { children: ReactNode }): ReactNode {
   const isInUse = useStored(lineStore, ({ line }) => !!line?.myStream && line.isCameraOn);
 
   if (isInUse) {
-    return <Empty icon={VideoCameraIcon} title={t('calls.cameraInUse')} message={t('calls.cameraInUseMessage')} />;
+    return (
+      <Empty
+        icon={VideoCameraIcon}
+        title={t('calls.cameraInUse')}
+        message={t('calls.cameraInUseMessage')}
+      />
+    );
   }
   if (!permission) return <Loading />;
   if (permission === 'granted') return children;

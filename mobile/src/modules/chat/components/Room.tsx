@@ -45,13 +45,21 @@ export function Room({ channel, objectId }: Props): ReactElement {
       title={name}
       body="fixed"
       banner={<ConnectionBanner offlineMessage={offlineMessage} />}
-      top={<><JoinBanner channelId={id} /><WatchBanner channelId={id} /></>}
-      actions={<><CallButtons channel={channel} />
-        <IconButton
-          icon={DotsThreeIcon}
-          label={t('common.moreActions')}
-          onPress={() => setMenuOpen(true)}
-        /></>
+      top={
+        <>
+          <JoinBanner channelId={id} />
+          <WatchBanner channelId={id} />
+        </>
+      }
+      actions={
+        <>
+          <CallButtons channel={channel} />
+          <IconButton
+            icon={DotsThreeIcon}
+            label={t('common.moreActions')}
+            onPress={() => setMenuOpen(true)}
+          />
+        </>
       }
     >
       <AboveKeyboard>

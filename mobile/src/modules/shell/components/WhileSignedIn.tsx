@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useServices } from '@/hooks/useServices';
 import { useStored } from '@/hooks/useStored';
+import { IncomingCall } from '@/modules/calls/components/IncomingCall';
 import { Emergencies } from '@/modules/emergency/components/Emergencies';
 import { RollCallPrompt } from '@/modules/incidents/components/rollCall/RollCallPrompt';
 import { useAwakeDuringIncidents } from '@/modules/incidents/hooks/useAwakeDuringIncidents';
@@ -22,6 +23,7 @@ function SessionWork(): ReactElement {
   useAwakeDuringIncidents();
   return (
     <>
+      <IncomingCall />
       <RollCallPrompt />
       <Emergencies />
       <Warnings />

@@ -1,13 +1,16 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useMe } from '@/hooks/useMe';
+import { UnderCallBar } from '@/modules/calls/components/UnderCallBar';
 import { SetUpOffer } from '@/modules/warnings/components/SetUpOffer';
 
 export function MemberLayout(): ReactElement {
   // Another user may sign in over an expired session, and inherits none of its screens' state.
   return (
     <>
-      <Stack key={useMe().id} screenOptions={{ headerShown: false }} />
+      <UnderCallBar key={useMe().id}>
+        <Stack screenOptions={{ headerShown: false }} />
+      </UnderCallBar>
       <SetUpOffer />
     </>
   );
