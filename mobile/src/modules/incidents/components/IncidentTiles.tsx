@@ -8,6 +8,7 @@ import { ChatCircleIcon, HandWavingIcon, MapTrifoldIcon } from '@/components/ui/
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
 import { useServices } from '@/hooks/useServices';
+import { CallTile } from '@/modules/calls/components/CallTile';
 import { showOnMap } from '@/modules/map/showOnMap';
 import { useIncidentActions } from '../hooks/useIncidentActions';
 
@@ -49,6 +50,7 @@ export function IncidentTiles({ incident, onRollCalled }: Props): ReactElement {
         />
       )}
       <ActionTile icon={MapTrifoldIcon} label={t('common.map')} onPress={locate} />
+      <CallTile channelId={id} />
       {state !== 'closed' && mayCallRoll(me, incident) && (
         <ActionTile
           icon={HandWavingIcon}
