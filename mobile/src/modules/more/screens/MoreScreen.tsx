@@ -6,6 +6,7 @@ import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
 import { AdminRow } from '@/modules/admin/components/AdminRow';
 import { BoardsTile } from '@/modules/boards/components/BoardsTile';
+import { BroadcastTile } from '@/modules/broadcast/components/BroadcastTile';
 import { PublicChatRow } from '@/modules/chat/components/PublicChatRow';
 import { SettingsRow } from '@/modules/settings/components/SettingsRow';
 import { SyncRow } from '@/modules/sync/components/SyncRow';
@@ -21,6 +22,7 @@ export function MoreScreen(): ReactElement {
       {isStaff(me) && (
         <View style={styles.tiles}>
           <BoardsTile />
+          <BroadcastTile />
         </View>
       )}
       <PublicChatRow />
