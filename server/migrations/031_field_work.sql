@@ -3,11 +3,15 @@ create table field_notes (
   seq bigint generated always as identity,
   object_id uuid not null references objects on delete cascade,
   text text not null,
+  result text,
+  photo bytea,
+  has_photo boolean not null generated always as (photo is not null) stored,
   author_id uuid not null references users,
   author_name text not null,
   created_at timestamptz not null
 );
 create index on field_notes (object_id, seq);
+create index on field_notes (object_id, seq) where result is not null;
 
 create table attachments (
   id uuid primary key,

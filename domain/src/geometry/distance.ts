@@ -75,7 +75,7 @@ export function nearestTo(place: LatLng, geometry: Geometry): Nearest {
   return nearest;
 }
 
-const COMPASS_POINTS = [
+export const COMPASS_POINTS = [
   'north',
   'northeast',
   'east',

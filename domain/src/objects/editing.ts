@@ -28,6 +28,8 @@ export function applyChange(object: WholeObject, change: ObjectChange, now: Date
     ...change,
     ...sharingAfter(object, change),
     props: propsAfter(object.props, change.props),
+    // Staff who make a report a hazard vouch for it.
+    unverified: object.unverified && !change.isHazard,
     updatedAt: now.toISOString(),
   };
 }

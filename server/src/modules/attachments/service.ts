@@ -3,6 +3,7 @@ import { limits } from '@muster/domain/limits';
 import type { AttachmentKind } from '@muster/domain/objects/attachment';
 import type { WholeObject } from '@muster/domain/objects/mapObject';
 import { mayAttach, mayCurate } from '@muster/domain/objects/permissions';
+import { PHOTOS_PER_REPORT } from '@muster/domain/reports/report';
 import type { Queryable } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
 import { conflict, forbidden, idTaken, invalid, notFound } from '../../refusals';
@@ -71,6 +72,9 @@ export async function addAttachment(
   if (attached.some((each) => each.id === address.id && each.kind === kind)) return;
   if (attached.length >= limits.attachmentsPerObject) {
     throw conflict('too_many_attachments', 'An object holds at most 100 photos and documents.');
+  }
+  if (user.role === 'resident' && attached.length >= PHOTOS_PER_REPORT) {
+    throw conflict('too_many_attachments', 'A report holds at most 4 photos.');
   }
   if (!(await insertAttachment(tx, address, upload, user.id))) throw idTaken();
   await insertHistory(tx, user, [{ objectId, action: HISTORY_ACTIONS[kind].added }]);

@@ -3,9 +3,12 @@ import { listQuerySchema, listSchemaOf } from '@muster/domain/input/list';
 import { fieldNoteSchema, newFieldNoteSchema } from '@muster/domain/objects/fieldNote';
 import type { App, Context } from '../../context';
 import { writeOnce } from '../../http/writeOnce';
+import { registerNotePhotos } from './photos';
 import { addFieldNote, listFieldNotes, removeFieldNote } from './service';
 
 export function registerFieldNotes(app: App, { db }: Context): void {
+  registerNotePhotos(app, db);
+
   app.get(
     '/objects/:id/field-notes',
     {

@@ -27,13 +27,13 @@ export async function addFieldNote(
   tx: Transaction,
   user: User,
   objectId: string,
-  { id = randomUUID(), text }: NewFieldNote,
+  { id = randomUUID(), ...content }: NewFieldNote,
 ): Promise<FieldNote> {
   const object = await lockVisible(tx, user, objectId);
   requireInsider(user, object);
 
   const author = { authorId: user.id, authorName: user.displayName };
-  await insertNote(tx, objectId, { id, text, ...author, createdAt: tx.now.toISOString() });
+  await insertNote(tx, objectId, { id, ...content, ...author, createdAt: tx.now.toISOString() });
   const note = await findNote(tx, objectId, id);
   if (note?.authorId !== user.id) throw idTaken();
   await republishObjects(tx, [object]);

@@ -19,7 +19,14 @@ import { lockVisible } from './access';
 import { withAdditions } from './additions';
 import { findObjects, listVisibleObjects } from './queries';
 import { addObjects, removeObjects, reviseObjects } from './store';
-import { checkProps, checkShape, checkSharing, refuseArchived, requireOwnType } from './validation';
+import {
+  checkProps,
+  checkShape,
+  checkSharing,
+  refuseArchived,
+  requireOwnType,
+  requireTypeAfterEdit,
+} from './validation';
 
 export async function listObjects(
   db: Queryable,
@@ -80,8 +87,7 @@ export async function changeObject(
   // `updatedAt` tells versions apart, so it must grow even when this edit waited for another's lock.
   const editedAt = new Date(Math.max(tx.now.getTime(), Date.parse(before.updatedAt) + 1));
   const after = applyChange(before, change, editedAt);
-  const type = await requireOwnType(tx, after.ownerDeptId, after.typeId);
-  if (after.typeId !== before.typeId) refuseArchived(type);
+  const type = await requireTypeAfterEdit(tx, before, after.typeId);
   checkProps(type, after, Object.keys(change.props ?? {}));
   await checkShape(tx, change);
   if (change.visibility || change.sharedWith) await checkSharing(tx, after);

@@ -28,6 +28,19 @@ export function refuseArchived({ archived }: ObjectType): void {
   if (archived) throw invalid({ typeId: 'This type is archived. Choose another.' });
 }
 
+/** An object may keep a type that it could not take now: an archived one, or its former owner's. */
+export async function requireTypeAfterEdit(
+  tx: Transaction,
+  before: WholeObject,
+  typeId: string,
+): Promise<ObjectType> {
+  const kept = typeId === before.typeId && (await findObjectType(tx, typeId));
+  if (kept) return kept;
+  const type = await requireOwnType(tx, before.ownerDeptId, typeId);
+  refuseArchived(type);
+  return type;
+}
+
 export function checkProps(type: ObjectType, { props }: WholeObject, keys?: string[]): void {
   parseInput(mergedPropsSchema, { props });
   const problems = Object.entries(propProblems(type.fields, props, keys));

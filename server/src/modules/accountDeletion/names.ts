@@ -1,0 +1,150 @@
+import type { User } from '@muster/domain/accounts/user';
+import { postRecords, replyRecords } from '@muster/domain/boards/post';
+import { messageRecords } from '@muster/domain/chat/message';
+import { emergencyRecords } from '@muster/domain/emergencies/emergency';
+import { incidentRecords } from '@muster/domain/incidents/incident';
+import { rollCallRecords } from '@muster/domain/incidents/rollCall';
+import { timelineRecords } from '@muster/domain/incidents/timeline';
+import { editNoticeRecords } from '@muster/domain/objects/history';
+import { objectRecords } from '@muster/domain/objects/mapObject';
+import type { RecordKind, SyncedRecord } from '@muster/domain/sync/feed';
+import { taskRecords } from '@muster/domain/tasks/task';
+import sql, { raw, type Sql } from 'sql-template-tag';
+import type { Transaction } from '../../database/transaction';
+import { amendPublished } from '../feed/amend';
+
+// Records keep their author's name as it was. A table that does so must be listed in this file.
+
+export const NO_NAME = 'Deleted account';
+
+interface Copy {
+  table: string;
+  kind: RecordKind<SyncedRecord>;
+  field: string;
+  column: string;
+}
+
+const AUTHOR = { field: 'authorName', column: 'author_name', whose: 'author_id' };
+
+/** Fields that hold a name, each with the column that says whose it is. */
+const BYLINES: (Copy & { whose: string })[] = [
+  {
+    table: 'objects',
+    kind: objectRecords,
+    field: 'createdByName',
+    column: 'created_by_name',
+    whose: 'created_by',
+  },
+  {
+    table: 'timeline_entries',
+    kind: timelineRecords,
+    field: 'actorName',
+    column: 'actor_name',
+    whose: 'actor_id',
+  },
+  {
+    table: 'tasks',
+    kind: taskRecords,
+    field: 'assigneeName',
+    column: 'assignee_name',
+    whose: 'assignee_id',
+  },
+  {
+    table: 'roll_calls',
+    kind: rollCallRecords,
+    field: 'startedByName',
+    column: 'started_by_name',
+    whose: 'started_by',
+  },
+  { table: 'messages', kind: messageRecords, ...AUTHOR },
+  { table: 'posts', kind: postRecords, ...AUTHOR },
+  { table: 'replies', kind: replyRecords, ...AUTHOR },
+];
+
+/** Fields that hold a list of `{ id, displayName }`. */
+const ROSTERS: Copy[] = [
+  { table: 'incidents', kind: incidentRecords, field: 'participants', column: 'participants' },
+  { table: 'roll_calls', kind: rollCallRecords, field: 'asked', column: 'asked' },
+  {
+    table: 'emergencies',
+    kind: emergencyRecords,
+    field: 'acknowledgedBy',
+    column: 'acknowledged_by',
+  },
+];
+
+/** A view that lacks the field, as the public's does, goes on lacking it. */
+function replacing(field: string, value: unknown): (record: SyncedRecord) => SyncedRecord {
+  return (record) => (Reflect.get(record, field) ? { ...record, [field]: value } : record);
+}
+
+async function eraseField(tx: Transaction, copy: Copy, where: Sql): Promise<void> {
+  const { table, kind, field } = copy;
+  const column = raw(copy.column);
+  const rows = await tx.all<SyncedRecord>(sql`
+    update ${raw(table)} set ${column} = ${NO_NAME} where ${where} and ${column} is not null
+    returning id`);
+  await amendPublished(tx, kind, rows, replacing(field, NO_NAME));
+}
+
+async function eraseFromRoster(tx: Transaction, copy: Copy, userId: string): Promise<void> {
+  const column = raw(copy.column);
+  const unnamed = JSON.stringify({ displayName: NO_NAME });
+  const rows = await tx.all<{ id: string; people: object[] }>(sql`
+    update ${raw(copy.table)} set ${column} = (
+      select jsonb_agg(
+        case when person ->> 'id' = ${userId} then person || ${unnamed}::jsonb else person end)
+      from jsonb_array_elements(${column}) as person)
+    where ${column} @> ${JSON.stringify([{ id: userId }])}::jsonb
+    returning id, ${column} as people`);
+  for (const row of rows) {
+    await amendPublished(tx, copy.kind, [row], replacing(copy.field, row.people));
+  }
+}
+
+async function eraseFromFieldNotes(tx: Transaction, userId: string): Promise<void> {
+  const objects = await tx.all<SyncedRecord>(sql`
+    update field_notes set author_name = ${NO_NAME} where author_id = ${userId}
+    returning object_id as id`);
+  await amendPublished(tx, objectRecords, objects, (object) => ({
+    ...object,
+    fieldNotes: object.fieldNotes?.map((note) =>
+      note.authorId === userId ? { ...note, authorName: NO_NAME } : note,
+    ),
+  }));
+}
+
+/** These hold a name without an id, so it is matched within the member's department. */
+async function eraseMentions(tx: Transaction, { displayName, departmentId }: User): Promise<void> {
+  const timeline = { table: 'timeline_entries', kind: timelineRecords };
+  const isOurs = sql`
+    incident_id in (select id from incidents where ${departmentId} = any(department_ids))`;
+  const isSubject = sql`kind ~ '^(participant|commander|emergency)_' and subject = ${displayName}`;
+  const isAssignee = sql`kind ~ '^task_' and value = ${displayName}`;
+  await eraseField(
+    tx,
+    { ...timeline, field: 'subject', column: 'subject' },
+    sql`${isOurs} and ${isSubject}`,
+  );
+  await eraseField(
+    tx,
+    { ...timeline, field: 'value', column: 'value' },
+    sql`${isOurs} and ${isAssignee}`,
+  );
+
+  const notices = await tx.all<SyncedRecord>(sql`
+    select id from edit_notices
+    where user_id in (select id from users where department_id = ${departmentId})`);
+  await amendPublished(tx, editNoticeRecords, notices, (notice) =>
+    notice.editorName === displayName ? { ...notice, editorName: NO_NAME } : notice,
+  );
+}
+
+/** Takes a user's name off all that they did, in the database and on every phone. */
+export async function eraseName(tx: Transaction, user: User): Promise<void> {
+  for (const copy of BYLINES) await eraseField(tx, copy, sql`${raw(copy.whose)} = ${user.id}`);
+  for (const copy of ROSTERS) await eraseFromRoster(tx, copy, user.id);
+  await eraseFromFieldNotes(tx, user.id);
+  await eraseMentions(tx, user);
+  await tx.run(sql`update object_history set actor_name = ${NO_NAME} where actor_id = ${user.id}`);
+}

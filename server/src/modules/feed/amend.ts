@@ -1,0 +1,26 @@
+import type { RecordKind, SyncedRecord } from '@muster/domain/sync/feed';
+import sql from 'sql-template-tag';
+import type { Transaction } from '../../database/transaction';
+import { inBatches } from '../push/batches';
+import { publish, type Publication } from './publish';
+
+const BATCH_SIZE = 1000;
+
+/** Changes what phones hold of records, leaving who holds them, and skipping those that none do. */
+export async function amendPublished<Shape extends SyncedRecord>(
+  tx: Transaction,
+  kind: RecordKind<Shape>,
+  records: SyncedRecord[],
+  amend: (record: Shape) => Shape,
+): Promise<void> {
+  for (const batch of inBatches(records, BATCH_SIZE)) {
+    const publications = await tx.all<Publication<Shape>>(sql`
+      select id, views, urgent from published
+      where kind = ${kind.name} and id = any(${batch.map(({ id }) => id)}) for update`);
+    const amended = publications.map(({ views, ...publication }) => ({
+      ...publication,
+      views: views.map((view) => ({ ...view, record: amend(view.record) })),
+    }));
+    await publish(tx, kind, amended);
+  }
+}
