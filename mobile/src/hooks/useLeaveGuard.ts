@@ -1,8 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
-import { useConfirm } from '@/components/layouts/Confirmation';
-import { t } from '@/configs/translations';
+import { discardQuestion, useConfirm } from '@/components/layouts/question';
 
 /**
  * Asks before a changed form is left, by a button, Back or a swipe. Call the returned function once
@@ -15,13 +14,7 @@ export function useLeaveGuard(isChanged: boolean, onDiscard?: () => void): () =>
 
   usePreventRemove(isChanged, async ({ data }) => {
     if (!isSaved.current) {
-      const discards = await confirm({
-        title: t('common.discardTitle'),
-        message: t('common.discardMessage'),
-        action: t('common.discard'),
-        cancel: t('common.keepEditing'),
-      });
-      if (!discards) return;
+      if (!(await confirm(discardQuestion()))) return;
       onDiscard?.();
     }
     navigation.dispatch(data.action);

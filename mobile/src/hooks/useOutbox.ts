@@ -10,6 +10,12 @@ export function useOutboxEntries(): OutboxEntry[] {
   return useStore(useServices().outbox.store, (state) => state.entries);
 }
 
+export function useIsUploading(path: string): boolean {
+  return useOutboxEntries().some(
+    ({ request }) => request.via === 'upload' && request.path === path,
+  );
+}
+
 /** Queues what the user saved. On false they have been told why, and the form should stay open. */
 export function useSave(): (...writes: Write[]) => Promise<boolean> {
   const { outbox } = useServices();

@@ -8,6 +8,9 @@ const METRES_PER_FOOT = 0.3048;
 const FEET_PER_MILE = 5280;
 const SQUARE_FEET_PER_ACRE = 43_560;
 
+/** The unit that distances are typed in. */
+export const METRES_PER_UNIT = { metric: 1, imperial: METRES_PER_FOOT };
+
 function inLargeUnit(amount: number): string {
   return formatNumber(amount, amount < 10 ? 2 : 1);
 }

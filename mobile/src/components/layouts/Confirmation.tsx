@@ -1,33 +1,12 @@
 import type { ReactElement } from 'react';
 import { t } from '@/configs/translations';
 import { useSetStored, useStored } from '@/hooks/useStored';
-import type { StoreDefinition } from '@/store/stores';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { Drawer } from './Drawer';
+import { questionStore } from './question';
 
-interface Question {
-  /** Names the target: "Delete Hydrant H-12?" */
-  title: string;
-  message: string;
-  action: string;
-  cancel?: string;
-  /** For a weighty step that destroys nothing. */
-  harmless?: boolean;
-}
-
-type OpenQuestion = Question & { resolve: (isConfirmed: boolean) => void };
-
-const questionStore: StoreDefinition<{ question: OpenQuestion | null }> = {
-  name: 'question',
-  keep: 'memory',
-  initial: { question: null },
-};
-
-export function useConfirm(): (question: Question) => Promise<boolean> {
-  const setState = useSetStored(questionStore);
-  return (question) => new Promise((resolve) => setState({ question: { ...question, resolve } }));
-}
+export { useConfirm } from './question';
 
 /** Shows the question that `useConfirm` asks. Mounted once, above every screen. */
 export function Confirmation(): ReactElement | null {

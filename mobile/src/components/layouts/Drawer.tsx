@@ -4,7 +4,15 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/configs/translations';
@@ -14,28 +22,58 @@ import { IconButton } from '../ui/IconButton';
 import { XIcon } from '../ui/icons';
 import { InSheetContext } from '../ui/Input';
 import { Text } from '../ui/Text';
+import { OnTypedContext } from '../ui/TextField';
+import { discardQuestion, useConfirm } from './question';
 
 interface Props {
   title: string;
   onClose: () => void;
+  /** Whether closing asks first. By default it does once text has been typed. */
+  holdsWork?: boolean;
   /** Buttons at the end. Give each `grow`. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+/** A press leaves the sheet open, at index 0, as closing may have to be confirmed. */
+function Backdrop(props: ComponentProps<typeof BottomSheetBackdrop>): ReactElement {
   return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+    <BottomSheetBackdrop
+      {...props}
+      pressBehavior={0}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+    />
   );
 }
 
 /** A bottom drawer as tall as its content. It is open for as long as it is mounted. */
-export function Drawer({ title, onClose, footer, children }: Props): ReactElement {
+export function Drawer({ title, onClose, holdsWork, footer, children }: Props): ReactElement {
   const styles = useSheetStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
+  const confirm = useConfirm();
+  const [hasTyped, setTyped] = useState(false);
+  const asksFirst = holdsWork ?? hasTyped;
 
-  useBackButton(onClose);
+  async function close(): Promise<void> {
+    if (!asksFirst || (await confirm(discardQuestion()))) onClose();
+  }
+
+  // The sheet remounts its backdrop whenever it is given another, so this one must stay the same.
+  const latestClose = useRef(close);
+  useEffect(() => {
+    latestClose.current = close;
+  });
+  const backdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <Backdrop {...props} onPress={() => latestClose.current()} />
+    ),
+    [],
+  );
+
+  useBackButton(close);
   useEffect(() => {
     Keyboard.dismiss();
     sheet.current?.present();
@@ -51,7 +89,8 @@ export function Drawer({ title, onClose, footer, children }: Props): ReactElemen
       keyboardBlurBehavior="restore"
       // Otherwise a screen reader takes the whole sheet for one control.
       accessible={false}
-      backdropComponent={Backdrop}
+      enablePanDownToClose={!asksFirst}
+      backdropComponent={backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
     >
@@ -59,16 +98,18 @@ export function Drawer({ title, onClose, footer, children }: Props): ReactElemen
         <View
           role="dialog"
           aria-modal
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={close}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           <View style={styles.titleRow}>
             <Text variant="heading" role="heading" style={styles.title}>
               {title}
             </Text>
-            <IconButton icon={XIcon} color="muted" label={t('common.close')} onPress={onClose} />
+            <IconButton icon={XIcon} color="muted" label={t('common.close')} onPress={close} />
           </View>
-          <InSheetContext value>{children}</InSheetContext>
+          <InSheetContext value>
+            <OnTypedContext value={() => setTyped(true)}>{children}</OnTypedContext>
+          </InSheetContext>
           {!!footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </BottomSheetScrollView>

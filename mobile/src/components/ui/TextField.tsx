@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { createContext, use, useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { spacing } from '@/styles/theme';
@@ -7,21 +7,30 @@ import { Input, type InputProps } from './Input';
 
 export type TextFieldProps = FieldProps & InputProps;
 
+/** Tells the drawer around a field that it now holds typed text. */
+export const OnTypedContext = createContext<(() => void) | null>(null);
+
 export function TextField({
   label,
   hint,
   error,
   style,
   onBlur,
+  onChangeText,
   ...input
 }: TextFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
+  const onTyped = use(OnTypedContext);
   const [isFocused, setFocused] = useState(false);
   return (
     <Field label={label} hint={hint} error={error}>
       <Input
         aria-label={label}
         returnKeyType={input.multiline ? 'default' : 'done'}
+        onChangeText={(text) => {
+          onTyped?.();
+          onChangeText?.(text);
+        }}
         onFocus={() => setFocused(true)}
         onBlur={(event) => {
           setFocused(false);

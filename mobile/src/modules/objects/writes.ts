@@ -1,6 +1,6 @@
 import type { User } from '@muster/domain/accounts/user';
 import { applyChange, editableOf } from '@muster/domain/objects/editing';
-import type { FieldNote } from '@muster/domain/objects/fieldNote';
+import { notePhotoPath, type FieldNote } from '@muster/domain/objects/fieldNote';
 import { editNoticeRecords } from '@muster/domain/objects/history';
 import {
   objectRecords,
@@ -9,6 +9,7 @@ import {
   type WholeObject,
 } from '@muster/domain/objects/mapObject';
 import { t } from '@/configs/translations';
+import type { LocalFile } from '@/device/files/types';
 import { effect, type Write } from '@/store/outbox/write';
 
 function typedIn({ title, notes, props = {} }: ObjectChange): string {
@@ -60,7 +61,7 @@ export function restoreObject(object: MapObject): Write {
 
 export function addFieldNote(
   { id, title }: MapObject,
-  body: Pick<FieldNote, 'id' | 'text'>,
+  body: Pick<FieldNote, 'id' | 'text' | 'result'>,
   author: User,
 ): Write {
   const note: FieldNote = {
@@ -75,6 +76,15 @@ export function addFieldNote(
     subjectId: id,
     request: { via: 'http', method: 'POST', path: `/objects/${id}/field-notes`, body },
     effects: [effect.append(objectRecords, id, 'fieldNotes', note)],
+  };
+}
+
+export function addNotePhoto({ id, title }: MapObject, noteId: string, file: LocalFile): Write {
+  return {
+    label: t('attachments.write.photos', { title }),
+    subjectId: id,
+    request: { via: 'upload', path: notePhotoPath(id, noteId), file },
+    effects: [],
   };
 }
 

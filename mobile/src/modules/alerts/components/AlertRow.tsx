@@ -19,6 +19,7 @@ import { t } from '@/configs/translations';
 import { useWayTo } from '@/hooks/useMyFix';
 import { useServices } from '@/hooks/useServices';
 import { pointAt } from '@/modules/map/drawing/geoJson';
+import { useHowFarIsAlert } from '@/modules/publicAlerts/hooks/usePublicAlerts';
 import type { Tone } from '@/styles/theme';
 import { formatAge } from '@/utils/formatTime';
 import { joinParts } from '@/utils/joinParts';
@@ -41,6 +42,7 @@ export function AlertRow({ alert, now }: { alert: ShownAlert; now: number }): Re
   const services = useServices();
   const { kind, title, body, place, createdAt, isRead } = alert;
   const way = useWayTo(place ? pointAt(place) : undefined);
+  const wayToArea = useHowFarIsAlert(alert.id);
   return (
     <Row
       {...LOOKS[kind]}
@@ -51,7 +53,7 @@ export function AlertRow({ alert, now }: { alert: ShownAlert; now: number }): Re
       onPress={() => openAlert(services, alert)}
     >
       <Text variant="caption" color="muted">
-        {joinParts(formatAge(createdAt, now), way)}
+        {joinParts(formatAge(createdAt, now), way ?? wayToArea)}
       </Text>
     </Row>
   );

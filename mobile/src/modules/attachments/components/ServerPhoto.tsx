@@ -6,7 +6,7 @@ import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } f
 import { CloudSlashIcon } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
-import { useOutboxEntries } from '@/hooks/useOutbox';
+import { useIsUploading } from '@/hooks/useOutbox';
 import { useServices } from '@/hooks/useServices';
 import type { FileOwner } from '@/services/keptFiles';
 import { radius, spacing, themed, useColors } from '@/styles/theme';
@@ -31,9 +31,7 @@ export function ServerPhoto({ path, owner, label, style, fit = 'cover' }: Props)
   const services = useServices();
   const styles = useStyles();
   const colors = useColors();
-  const isInOutbox = useOutboxEntries().some(
-    ({ request }) => request.via === 'upload' && request.path === path,
-  );
+  const isInOutbox = useIsUploading(path);
   const { data: file, isPending } = useQuery({
     queryKey: ['photo', path, isInOutbox],
     queryFn: () => findFile(services, { path, name: 'photo.jpg', type: PHOTO_TYPE }, owner),

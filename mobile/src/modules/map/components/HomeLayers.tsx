@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { EmergenciesLayer } from '@/modules/emergency/components/EmergenciesLayer';
 import { IncidentsLayer } from '@/modules/incidents/components/IncidentsLayer';
 import { PositionsLayer } from '@/modules/positions/components/PositionsLayer';
+import { PublicAlertsLayer } from '@/modules/publicAlerts/components/AlertAreas';
 import { DroppedPin } from './DroppedPin';
 import { MyPosition } from './MyPosition';
 import { ObjectsLayer } from './ObjectsLayer';
@@ -10,6 +11,7 @@ import { ObjectsLayer } from './ObjectsLayer';
 export const HomeLayers = memo(function HomeLayers(): ReactElement {
   return (
     <>
+      <PublicAlertsLayer />
       <ObjectsLayer />
       <PositionsLayer />
       <IncidentsLayer />

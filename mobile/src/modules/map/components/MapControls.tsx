@@ -8,6 +8,7 @@ import { ADD_BUTTON_SIZE, AddButton } from '@/components/ui/AddButton';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
 import { useServices } from '@/hooks/useServices';
+import { PublicAlertNotice } from '@/modules/publicAlerts/components/PublicAlertNotice';
 import { spacing } from '@/styles/theme';
 import { EmergencyButton } from '@/modules/emergency/components/EmergencyButton';
 import { ReadinessChip } from '@/modules/warnings/components/ReadinessChip';
@@ -43,6 +44,7 @@ export function MapControls({ map, onMeasure }: Props): ReactElement {
         <UnsentChip />
       </View>
       <View style={[floating.column, styles.notices]}>
+        <PublicAlertNotice />
         <MapNotices />
       </View>
       <View style={styles.side} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
@@ -57,8 +59,10 @@ export function MapControls({ map, onMeasure }: Props): ReactElement {
       <NoObjectsNote />
       <View style={[floating.spread, styles.bottom]}>
         <NearbyButton />
-        {isStaff(me) && (
+        {isStaff(me) ? (
           <AddButton label={t('map.addObject')} onPress={() => router.push('/objects/new')} />
+        ) : (
+          <AddButton label={t('reports.new')} onPress={() => router.push('/reports/new')} />
         )}
       </View>
     </>

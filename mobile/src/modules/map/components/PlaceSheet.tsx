@@ -47,13 +47,11 @@ export function PlaceSheet({ place }: { place: LatLng }): ReactElement {
       </View>
       <ActionTiles>
         <RouteToPlaceTile place={place} />
-        {isStaff(me) && (
-          <ActionTile
-            icon={MapPinPlusIcon}
-            label={t('map.place.addObject')}
-            onPress={() => startHere('/objects/new')}
-          />
-        )}
+        <ActionTile
+          icon={MapPinPlusIcon}
+          label={t(isStaff(me) ? 'map.place.addObject' : 'reports.here')}
+          onPress={() => startHere(isStaff(me) ? '/objects/new' : '/reports/new')}
+        />
         {canDispatch(me) && (
           <ActionTile
             icon={SirenIcon}

@@ -10,9 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useUnits } from '@/hooks/useUnits';
 import { formatHazard, type HazardSettings } from '@/modules/objects/formatHazard';
+import { METRES_PER_UNIT } from '@/utils/formatDistance';
 import type { Problems } from '../problems';
-
-const METRES_PER_UNIT = { metric: 1, imperial: 0.3048 };
 
 interface Props {
   value: HazardSettings;

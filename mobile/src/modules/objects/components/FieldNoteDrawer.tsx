@@ -47,6 +47,7 @@ export function FieldNoteDrawer({ object, onClose }: Props): ReactElement {
   return (
     <Drawer
       title={t('objects.notes.addTitle')}
+      holdsWork={false}
       onClose={() => closeKeeping(getValues('text'))}
       footer={
         <Button grow label={t('common.save')} busy={formState.isSubmitting} onPress={submit} />

@@ -16,6 +16,8 @@ import { fonts, spacing } from '@/styles/theme';
 import { formatAge } from '@/utils/formatTime';
 import { joinParts } from '@/utils/joinParts';
 import { removeFieldNote } from '../writes';
+import { NotePhoto } from './NotePhoto';
+import { ResultPill } from './ResultPill';
 
 interface Props {
   object: MapObject;
@@ -23,7 +25,7 @@ interface Props {
 }
 
 export function FieldNoteItem({ object, note }: Props): ReactElement {
-  const { id, text, authorName, createdAt, pendingLocal } = note;
+  const { id, text, result, authorName, createdAt, pendingLocal } = note;
   const me = useMe();
   const now = useNow();
   const confirm = useConfirm();
@@ -38,9 +40,13 @@ export function FieldNoteItem({ object, note }: Props): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.words}>
-        <Text variant="label" selectable style={styles.note}>
-          {text}
-        </Text>
+        {result && <ResultPill result={result} />}
+        {text !== '' && (
+          <Text variant="label" selectable style={styles.note}>
+            {text}
+          </Text>
+        )}
+        <NotePhoto objectId={object.id} note={note} />
         <Text variant="detail" color={pendingLocal ? 'pending' : 'muted'}>
           {joinParts(authorName, pendingLocal ? t('common.pending') : formatAge(createdAt, now))}
         </Text>
@@ -59,6 +65,6 @@ export function FieldNoteItem({ object, note }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginRight: -spacing.md },
-  words: { flex: 1, paddingRight: spacing.md },
+  words: { flex: 1, gap: 2, paddingRight: spacing.md },
   note: { fontFamily: fonts.regular },
 });

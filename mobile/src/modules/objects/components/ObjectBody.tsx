@@ -6,10 +6,12 @@ import { Group } from '@/components/layouts/Group';
 import { FactRow } from '@/components/ui/FactRow';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
+import { AppletSections } from '@/modules/applets/components/AppletSections';
 import { ObjectDocuments } from '@/modules/attachments/components/ObjectDocuments';
 import { ObjectPhotos } from '@/modules/attachments/components/ObjectPhotos';
 import { FeedSection } from '@/modules/connectors/components/FeedSection';
 import { ObjectWork } from '@/modules/incidents/components/ObjectWork';
+import { ReportSection } from '@/modules/reports/components/ReportSection';
 import { ClearHazardButton } from '@/modules/warnings/components/ClearHazardButton';
 import { HazardReach } from '@/modules/warnings/components/HazardReach';
 import type { Local } from '@/store/records';
@@ -41,12 +43,14 @@ export function ObjectBody({ object, menu, moreFacts }: Props): ReactElement {
       <HazardReach objectId={object.id} />
       <ClearHazardButton object={object} />
       <ObjectPhotos object={object} />
+      <ReportSection object={object} />
       <ObjectDocuments object={object} />
       <View>
         <FieldFacts object={object} />
         {moreFacts}
         <FactRow label={t('objects.fact.updated')} value={formatMoment(object.updatedAt)} />
       </View>
+      {isWhole(object) && <AppletSections object={object} />}
       {isWhole(object) && <FieldNotes object={object} />}
       <View style={styles.edgeToEdge}>
         <ObjectWork object={object} />

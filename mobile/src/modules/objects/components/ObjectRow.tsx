@@ -1,7 +1,7 @@
 import type { MapObject } from '@muster/domain/objects/mapObject';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { ClockIcon, WarningIcon } from '@/components/ui/icons';
+import { ClockIcon, SealQuestionIcon, WarningIcon } from '@/components/ui/icons';
 import { Pill, PillRow } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { t } from '@/configs/translations';
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function ObjectRow({ object, trailing, onPress }: Props): ReactElement {
-  const { id, title, isHazard, pendingLocal } = object;
+  const { id, title, isHazard, unverified, pendingLocal } = object;
   return (
     <Row
       leading={<ObjectTile object={object} />}
@@ -26,9 +26,12 @@ export function ObjectRow({ object, trailing, onPress }: Props): ReactElement {
       trailing={trailing}
       onPress={onPress ?? (() => router.push(`/objects/${id}`))}
     >
-      {(isHazard || pendingLocal) && (
+      {(isHazard || unverified || pendingLocal) && (
         <PillRow>
           {isHazard && <Pill tone="danger" icon={WarningIcon} label={t('objects.hazard')} />}
+          {unverified && (
+            <Pill tone="pending" icon={SealQuestionIcon} label={t('objects.unverified')} />
+          )}
           {pendingLocal && <Pill tone="pending" icon={ClockIcon} label={t('common.pending')} />}
         </PillRow>
       )}

@@ -16,6 +16,7 @@ import { useUnits } from '@/hooks/useUnits';
 import { LocationDrawer } from '@/modules/map/components/LocationDrawer';
 import { myLocationStore } from '@/store/myLocation';
 import { formatDistance } from '@/utils/formatDistance';
+import { DeleteAccountRow } from '../components/DeleteAccountRow';
 import { DisplaySettings } from '../components/DisplaySettings';
 import { NameDrawer } from '../components/NameDrawer';
 import { RadiusDrawer } from '../components/RadiusDrawer';
@@ -85,6 +86,7 @@ export function SettingsScreen(): ReactElement {
       />
       {!isStaff(me) && <ResidentRows />}
       <SignOutRow />
+      <DeleteAccountRow />
 
       {open === 'name' && <NameDrawer onClose={close} />}
       {open === 'radius' && <RadiusDrawer onClose={close} />}

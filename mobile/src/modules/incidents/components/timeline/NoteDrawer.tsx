@@ -46,6 +46,7 @@ export function NoteDrawer({ incident, onClose }: Props): ReactElement {
   return (
     <Drawer
       title={t('incidents.timeline.addNote')}
+      holdsWork={false}
       onClose={() => closeKeeping(form.getValues('text'))}
       footer={
         <Button

@@ -1,0 +1,1 @@
+export { AppletsScreen as default } from '@/modules/applets/screens/AppletsScreen';

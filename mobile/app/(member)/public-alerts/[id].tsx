@@ -1,0 +1,1 @@
+export { PublicAlertScreen as default } from '@/modules/publicAlerts/screens/PublicAlertScreen';

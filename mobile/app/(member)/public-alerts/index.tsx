@@ -1,0 +1,1 @@
+export { PublicAlertsScreen as default } from '@/modules/publicAlerts/screens/PublicAlertsScreen';

@@ -1,0 +1,1 @@
+export { NewPublicAlertScreen as default } from '@/modules/publicAlerts/screens/NewPublicAlertScreen';

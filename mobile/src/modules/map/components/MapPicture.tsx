@@ -1,0 +1,33 @@
+import type { Geometry } from '@muster/domain/geometry/schema';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius } from '@/styles/theme';
+import { MapCanvas, type MapHandle } from './MapCanvas';
+
+/** A small, still map inside a page, which keeps a shape in view. */
+export function MapPicture({
+  fit,
+  children,
+}: {
+  fit: Geometry;
+  children: ReactNode;
+}): ReactElement {
+  const map = useRef<MapHandle>(null);
+  const shown = useRef(fit);
+  useEffect(() => {
+    if (fit !== shown.current) map.current?.show(fit);
+    shown.current = fit;
+  }, [fit]);
+
+  return (
+    <View style={styles.frame}>
+      <MapCanvas ref={map} fit={fit} interactive={false}>
+        {children}
+      </MapCanvas>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { height: 200, overflow: 'hidden', borderRadius: radius.sheet },
+});

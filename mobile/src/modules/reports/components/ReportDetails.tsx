@@ -1,0 +1,41 @@
+import { limits } from '@muster/domain/limits';
+import { PHOTOS_PER_REPORT } from '@muster/domain/reports/report';
+import type { ReactElement } from 'react';
+import { TextField } from '@/components/ui/TextField';
+import { showToast } from '@/components/ui/Toasts';
+import { t } from '@/configs/translations';
+import type { LocalFile } from '@/device/files/types';
+import { useServices } from '@/hooks/useServices';
+import { PhotoStep } from '@/modules/objectForm/components/PhotoStep';
+import { keptFiles } from '@/services/keptFiles';
+import type { ReportDrafting } from '../hooks/useReportDraft';
+
+export function ReportDetails({ draft, update, isResumed }: ReportDrafting): ReactElement {
+  const { notes, photos } = draft;
+  const services = useServices();
+
+  function add(photo: LocalFile): void {
+    if (photos.length < PHOTOS_PER_REPORT) return update({ photos: [...photos, photo] });
+    keptFiles(services).discard(photo);
+    showToast(t('reports.form.photoLimit', { count: PHOTOS_PER_REPORT }), { tone: 'info' });
+  }
+
+  return (
+    <>
+      <TextField
+        multiline
+        label={t('reports.form.notes')}
+        hint={t('reports.form.notesHint')}
+        maxLength={limits.notesLength}
+        value={notes}
+        onChangeText={(text) => update({ notes: text })}
+      />
+      <PhotoStep
+        photos={photos}
+        isResumed={isResumed}
+        onAdd={add}
+        onRemove={(photo) => update({ photos: photos.filter((each) => each !== photo) })}
+      />
+    </>
+  );
+}
