@@ -11,7 +11,7 @@ import type { RecordKind, SyncedRecord } from '@muster/domain/sync/feed';
 import { taskRecords } from '@muster/domain/tasks/task';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Transaction } from '../../database/transaction';
-import { amendPublished } from '../feed/amend';
+import { amendPublished } from './amendPublished';
 
 // Records keep their author's name as it was. A table that does so must be listed in this file.
 

@@ -1,8 +1,8 @@
 import type { RecordKind, SyncedRecord } from '@muster/domain/sync/feed';
 import sql from 'sql-template-tag';
 import type { Transaction } from '../../database/transaction';
+import { publish, type Publication } from '../feed/publish';
 import { inBatches } from '../push/batches';
-import { publish, type Publication } from './publish';
 
 const BATCH_SIZE = 1000;
 
