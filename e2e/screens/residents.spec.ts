@@ -6,10 +6,22 @@ test.use({ demo: true });
 const CLEAR_OF_HAZARDS = metresAway(2400, -400);
 const press = (page, name) => page.getByRole('button', { name }).last().click();
 
+async function captureMap(page, name, sourceId) {
+  await page.waitForFunction(
+    (wanted) =>
+      window.musterMap?.queryRenderedFeatures().some(({ source }) => source.includes(wanted)),
+    sourceId,
+  );
+  await capture(page, name);
+}
+
 test('a resident’s map, report form and reports', async ({ world, openPhone }) => {
   await world.resident.patch('/me', { alertRadiusM: 100 });
   const page = await openPhone(world.resident, { position: metresAway(230, -380) });
   await expect(page.getByText(/Boil tap water/)).toBeVisible();
+  await press(page, 'Read');
+  await captureMap(page, 'public-alert', 'public-alerts');
+  await press(page, /^Show on/);
   await capture(page, 'resident-map');
   await press(page, 'Report an issue');
   await capture(page, 'report-type');
@@ -28,7 +40,7 @@ test('a resident’s map, report form and reports', async ({ world, openPhone })
   await expect(page.getByText('Fixed')).toBeVisible();
   await capture(page, 'my-reports');
   await page.getByText('Fixed').click();
-  await capture(page, 'my-report');
+  await captureMap(page, 'my-report', 'report');
   await page.goto('/settings');
   await press(page, 'Delete account');
   await capture(page, 'delete-account');
@@ -52,7 +64,7 @@ test('a dispatcher’s reports, and a new public alert', async ({ world, openPho
   ]) {
     await page.mouse.click(x, y, { delay: 100 });
   }
-  await capture(page, 'public-alert-area');
+  await captureMap(page, 'public-alert-area', 'sketch');
   await press(page, 'Next');
   await page.getByLabel('Headline').fill('Move cars for plowing');
   await page
@@ -60,5 +72,5 @@ test('a dispatcher’s reports, and a new public alert', async ({ world, openPho
     .fill('Park off the street until the plows have passed.');
   await capture(page, 'public-alert-message');
   await press(page, 'Next');
-  await capture(page, 'public-alert-preview');
+  await captureMap(page, 'public-alert-preview', 'public-alerts');
 });

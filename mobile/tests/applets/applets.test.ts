@@ -1,5 +1,6 @@
 import { isInside } from '@muster/domain/geometry/distance';
 import { screen } from '@testing-library/react-native';
+import { draftsStore, newDraft } from '@/modules/objectForm/draft';
 import { expectText, objectsOnServer, openDetail } from '../objects/support';
 import { fillIn, tap } from '../support/gestures';
 import { openApp } from '../support/phone';
@@ -87,4 +88,16 @@ test('a downwind distance needs a wind', async () => {
   await tap('Next');
 
   await expectText('Choose where the wind blows from.');
+});
+
+test('an object that was left unsaved does not take a cordon’s place', async () => {
+  const phone = await placeCordon();
+  const left = { ...newDraft('left', undefined), typeId: world.types.hydrant.id, title: 'H-9' };
+  phone.services.stores.get(draftsStore).setState({ '/objects/new': left });
+  await fillIn('Downwind distance (m)', '');
+
+  await tap('Next');
+  await tap('Discard');
+
+  expect(await screen.findByDisplayValue('Cordon: Gas leak')).toBeOnTheScreen();
 });

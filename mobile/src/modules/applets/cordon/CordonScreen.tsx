@@ -13,6 +13,7 @@ import { palette } from '@/modules/map/drawing/palette';
 import { ObjectForm } from '@/modules/objectForm/components/ObjectForm';
 import { PlaceStep } from '@/modules/objectForm/components/PlaceStep';
 import { withHazard, type Draft } from '@/modules/objectForm/draft';
+import { useClearLeftDraft } from '@/modules/objectForm/hooks/useClearLeftDraft';
 import { draftOfCordon, NO_ENTRIES, readEntries } from './entries';
 import { ZoneFields } from './ZoneFields';
 import { ZonePicture } from './ZonePicture';
@@ -75,5 +76,11 @@ function ZoneSteps({ onDrawn }: { onDrawn: (hazard: Draft) => void }): ReactElem
 /** Draws the zone, and hands it to the object form to be named, shared and saved. */
 export function CordonScreen(): ReactElement {
   const [hazard, setHazard] = useState<Draft | null>(null);
-  return hazard ? <ObjectForm fresh={hazard} /> : <ZoneSteps onDrawn={setHazard} />;
+  const clearLeftDraft = useClearLeftDraft();
+
+  async function handOn(drawn: Draft): Promise<void> {
+    if (await clearLeftDraft(drawn)) setHazard(drawn);
+  }
+
+  return hazard ? <ObjectForm fresh={hazard} /> : <ZoneSteps onDrawn={handOn} />;
 }

@@ -2,14 +2,17 @@ import { sketchCordon, type Cordon } from '@muster/domain/geometry/cordon';
 import type { LatLng } from '@muster/domain/geometry/schema';
 import { geometryOf } from '@muster/domain/geometry/sketch';
 import { useMemo, type ReactElement } from 'react';
-import { MapMarkers } from '@/modules/map/components/MapMarkers';
+import type { MapLayer } from '@/device/map/types';
 import { MapPicture } from '@/modules/map/components/MapPicture';
 import { MapSource } from '@/modules/map/components/MapSource';
 import { pointAt } from '@/modules/map/drawing/geoJson';
 import { zoneLayers } from '@/modules/map/drawing/objects';
 import { palette } from '@/modules/map/drawing/palette';
 
-const SOURCE = { id: 'source', title: '', icon: 'hazard', color: palette.hazard };
+// A marker would hide a small isolation circle.
+const DOT: MapLayer[] = [
+  { type: 'circle', paint: { 'circle-color': palette.hazard, 'circle-radius': 4 } },
+];
 
 export function ZonePicture({
   source,
@@ -19,11 +22,11 @@ export function ZonePicture({
   cordon: Cordon | null;
 }): ReactElement {
   const zone = useMemo(() => cordon && geometryOf(sketchCordon(cordon)), [cordon]);
-  const markers = useMemo(() => [{ ...source, ...SOURCE }], [source]);
+  const point = useMemo(() => pointAt(source), [source]);
   return (
-    <MapPicture fit={zone ?? pointAt(source)}>
+    <MapPicture fit={zone ?? point}>
       {zone && <MapSource id="cordon" level="zones" data={zone} layers={zoneLayers} />}
-      <MapMarkers id="cordon-source" level="tools" markers={markers} />
+      <MapSource id="cordon-source" level="tools" data={point} layers={DOT} />
     </MapPicture>
   );
 }

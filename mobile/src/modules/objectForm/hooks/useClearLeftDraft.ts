@@ -1,0 +1,28 @@
+import { useConfirm } from '@/components/layouts/Confirmation';
+import { t } from '@/configs/translations';
+import { useServices } from '@/hooks/useServices';
+import { keptFiles } from '@/services/keptFiles';
+import { draftsStore, routeOf, type Draft } from '../draft';
+
+/** The form would resume a left draft in place of a prepared one. False if the user keeps theirs. */
+export function useClearLeftDraft(): (prepared: Draft) => Promise<boolean> {
+  const services = useServices();
+  const confirm = useConfirm();
+  const store = services.stores.get(draftsStore);
+
+  return async (prepared) => {
+    const route = routeOf(prepared);
+    const left = store.getState()[route];
+    if (!left) return true;
+
+    const isConfirmed = await confirm({
+      title: t('common.discardTitle'),
+      message: t('objects.form.unsaved', { title: left.title }),
+      action: t('common.discard'),
+    });
+    if (!isConfirmed) return false;
+    for (const photo of left.newPhotos) keptFiles(services).discard(photo);
+    store.setState({ [route]: undefined });
+    return true;
+  };
+}
