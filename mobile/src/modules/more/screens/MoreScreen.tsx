@@ -8,6 +8,8 @@ import { AdminRow } from '@/modules/admin/components/AdminRow';
 import { BoardsTile } from '@/modules/boards/components/BoardsTile';
 import { BroadcastTile } from '@/modules/broadcast/components/BroadcastTile';
 import { PublicChatRow } from '@/modules/chat/components/PublicChatRow';
+import { PublicAlertTile } from '@/modules/publicAlerts/components/PublicAlertTile';
+import { ReportsRow } from '@/modules/reports/components/ReportsRow';
 import { SettingsRow } from '@/modules/settings/components/SettingsRow';
 import { SyncRow } from '@/modules/sync/components/SyncRow';
 import { WarningsRow } from '@/modules/warnings/components/WarningsRow';
@@ -23,8 +25,10 @@ export function MoreScreen(): ReactElement {
         <View style={styles.tiles}>
           <BoardsTile />
           <BroadcastTile />
+          <PublicAlertTile />
         </View>
       )}
+      <ReportsRow />
       <PublicChatRow />
       <AdminRow />
       <SyncRow />
