@@ -1,12 +1,9 @@
 import { hasAcknowledged } from '@muster/domain/emergencies/emergency';
 import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
 import { useServices } from '@/hooks/useServices';
-import { spacing } from '@/styles/theme';
 import { emergencyCaller } from '../caller';
 import { useMyEmergency, useOthersEmergencies } from '../hooks/useEmergencies';
 import { AlarmPill } from './AlarmPill';
@@ -32,28 +29,13 @@ function OthersEmergencies(): ReactElement | null {
 /** Keeps my emergency going, and shows every live one above all screens. */
 export function Emergencies(): ReactElement {
   const services = useServices();
-  const { top } = useSafeAreaInsets();
   const mine = useMyEmergency();
   useEffect(() => emergencyCaller(services).start(), [services]);
 
   return (
-    <View style={[styles.overlay, { top }]}>
+    <>
       {mine && <MyEmergencyCard key={mine.id} emergency={mine} />}
       <OthersEmergencies />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  // The foot of the screen is left to hazard warnings and confirmations.
-  overlay: {
-    position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
-    maxHeight: '55%',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingTop: spacing.xs,
-    pointerEvents: 'box-none',
-  },
-});

@@ -8,7 +8,6 @@ import {
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { CheckIcon, CloudSlashIcon, HandWavingIcon, LifebuoyIcon } from '@/components/ui/icons';
@@ -65,10 +64,9 @@ function Question({
   );
 }
 
-/** Lies over every screen until it is answered. It takes the top, as a hazard warning has the bottom. */
+/** Lies over every screen until it is answered. */
 export function RollCallPrompt(): ReactElement | null {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
   const me = useMe();
   const incidents = useRecords(incidentRecords);
   const rollCalls = useRecords(rollCallRecords);
@@ -79,13 +77,7 @@ export function RollCallPrompt(): ReactElement | null {
       const incident = incidents.find(({ id }) => id === rollCall.incidentId);
       return incident && incident.state !== 'closed' ? { rollCall, incident } : [];
     });
-  if (unanswered) {
-    return (
-      <View style={[styles.overlay, { top }]}>
-        <Question key={unanswered.rollCall.id} {...unanswered} />
-      </View>
-    );
-  }
+  if (unanswered) return <Question key={unanswered.rollCall.id} {...unanswered} />;
 
   const answers: Local<RollCallAnswer>[] = rollCalls.flatMap((rollCall) => rollCall.answers);
   const isHelpUnsent = answers.some(
@@ -93,7 +85,7 @@ export function RollCallPrompt(): ReactElement | null {
   );
   if (!isHelpUnsent) return null;
   return (
-    <View style={[styles.overlay, styles.untouchable, { top: top + TOUCH_SIZE }]}>
+    <View style={styles.notSent}>
       <Banner
         shape="floating"
         tone="danger"
@@ -104,16 +96,13 @@ export function RollCallPrompt(): ReactElement | null {
   );
 }
 
+const CARD_WIDTH = { width: '100%', maxWidth: 520 } as const;
+
 const useStyles = themed((colors) => ({
-  overlay: {
-    position: 'absolute',
-    width: '100%',
-    maxWidth: 560,
-    alignSelf: 'center',
-    padding: spacing.sm,
-  },
-  untouchable: { pointerEvents: 'none' },
+  // Clear of the header, and no obstacle to what lies under it.
+  notSent: { ...CARD_WIDTH, marginTop: TOUCH_SIZE, pointerEvents: 'none' },
   card: {
+    ...CARD_WIDTH,
     gap: spacing.md,
     padding: spacing.md,
     borderWidth: 2,
