@@ -10,7 +10,7 @@ import { useSelect, useSelectedId } from '@/modules/map/hooks/useSelection';
 export function incidentMarker(incident: Incident): Marker {
   const { id, lat, lng, title } = incident;
   const isFaded = !isUnderWay(incident);
-  return { id, lat, lng, title, label: title, icon: 'incident', color: palette.ink, isFaded };
+  return { id, lat, lng, title, icon: 'incident', color: palette.ink, isFaded };
 }
 
 /** Has a source of its own, so that an incident never joins a cluster. */
