@@ -1,3 +1,4 @@
+import { raiseEmergency } from '../../dev/testing/positions';
 import { GAS_STRIKE_INCIDENT_ID } from '../../dev/town/incidents';
 import { capture } from '../support/capture';
 import { expect, test } from '../support/test';
@@ -62,6 +63,16 @@ test('a roll call', async ({ world, openPhone }) => {
   await capture(crew, 'roll-call');
   await press(crew, 'I’m OK');
   await capture(crew, 'tasks');
+});
+
+test('a roll call during an emergency', async ({ world, openPhone }) => {
+  await raiseEmergency(world.gasCrew2);
+  await world.fireDispatch.post(`${GAS_STRIKE}/roll-calls`);
+
+  const page = await openPhone(world.engine4, { route: '/tasks' });
+  await expect(page.getByText('Roll call: are you OK?').first()).toBeVisible();
+  await capture(page, 'roll-call-emergency');
+  await press(page, 'I’m OK');
 });
 
 test('a task', async ({ world, openPhone }) => {

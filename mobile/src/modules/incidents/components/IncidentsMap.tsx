@@ -12,7 +12,10 @@ function open(id: string): void {
 }
 
 export function IncidentsMap({ incidents }: { incidents: Incident[] }): ReactElement {
-  const markers = useMemo(() => incidents.map((incident) => ({ ...incidentMarker(incident), label: incident.title })), [incidents]);
+  const markers = useMemo(
+    () => incidents.map((incident) => ({ ...incidentMarker(incident), label: incident.title })),
+    [incidents],
+  );
   const coordinates = incidents.map(toPosition);
   return (
     <MapCanvas fit={coordinates.length > 0 ? { type: 'MultiPoint', coordinates } : null}>
