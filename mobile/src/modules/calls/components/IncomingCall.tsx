@@ -2,7 +2,6 @@ import { callRecords, ringsFor, type Call } from '@muster/domain/calls/call';
 import { declineCallEvent } from '@muster/domain/calls/signalling';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { PhoneDisconnectIcon } from '@/components/ui/icons';
 import { InitialsTile } from '@/components/ui/IconTile';
@@ -23,7 +22,6 @@ import { CALL_ICONS } from '../wording';
 function Ringing({ call, onRespond }: { call: Call; onRespond: () => void }): ReactElement {
   const { socket } = useServices();
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
   const enter = useEnterCall();
   // A ringtone would take the sound away from a call that is under way.
   useTone('ringtone', useDialled() === null);
@@ -40,25 +38,23 @@ function Ringing({ call, onRespond }: { call: Call; onRespond: () => void }): Re
   }
 
   return (
-    <View style={[styles.overlay, { top }]}>
-      <View role="alert" aria-live="assertive" style={styles.card}>
-        <View style={styles.row}>
-          <InitialsTile name={call.callerName} />
-          <TitleAndDetail
-            title={call.channelName}
-            detail={t(`calls.incoming.${call.kind}`, { name: call.callerName })}
-          />
-        </View>
-        <View style={styles.row}>
-          <Button
-            grow
-            variant="danger"
-            icon={PhoneDisconnectIcon}
-            label={t('calls.decline')}
-            onPress={decline}
-          />
-          <Button grow icon={CALL_ICONS[call.kind]} label={t('calls.accept')} onPress={accept} />
-        </View>
+    <View role="alert" aria-live="assertive" style={styles.card}>
+      <View style={styles.row}>
+        <InitialsTile name={call.callerName} />
+        <TitleAndDetail
+          title={call.channelName}
+          detail={t(`calls.incoming.${call.kind}`, { name: call.callerName })}
+        />
+      </View>
+      <View style={styles.row}>
+        <Button
+          grow
+          variant="danger"
+          icon={PhoneDisconnectIcon}
+          label={t('calls.decline')}
+          onPress={decline}
+        />
+        <Button grow icon={CALL_ICONS[call.kind]} label={t('calls.accept')} onPress={accept} />
       </View>
     </View>
   );
@@ -79,13 +75,6 @@ export function IncomingCall(): ReactElement | null {
 }
 
 const useStyles = themed((colors) => ({
-  overlay: {
-    position: 'absolute',
-    width: '100%',
-    alignItems: 'center',
-    padding: spacing.sm,
-    pointerEvents: 'box-none',
-  },
   card: {
     width: '100%',
     maxWidth: 520,

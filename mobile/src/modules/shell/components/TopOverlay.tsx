@@ -15,7 +15,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.sm,
     right: spacing.sm,
-    maxHeight: '55%',
+    maxHeight: '65%',
     alignItems: 'center',
     gap: spacing.sm,
     paddingTop: spacing.xs,

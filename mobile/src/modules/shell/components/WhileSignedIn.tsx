@@ -12,6 +12,7 @@ import { useRefusalToasts } from '@/modules/sync/hooks/useRefusalToasts';
 import { Warnings } from '@/modules/warnings/components/Warnings';
 import { followMyLocation } from '@/services/myLocation';
 import { sessionStore } from '@/store/session';
+import { TopOverlay } from './TopOverlay';
 
 function SessionWork(): ReactElement {
   const services = useServices();
@@ -23,9 +24,11 @@ function SessionWork(): ReactElement {
   useAwakeDuringIncidents();
   return (
     <>
-      <IncomingCall />
-      <RollCallPrompt />
-      <Emergencies />
+      <TopOverlay>
+        <Emergencies />
+        <RollCallPrompt />
+        <IncomingCall />
+      </TopOverlay>
       <Warnings />
     </>
   );
