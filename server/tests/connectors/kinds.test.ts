@@ -191,6 +191,12 @@ describe('a sensor', () => {
     ]);
   });
 
+  test('is kept apart from another that measures the same thing at its station', async () => {
+    const same = { station: 'Dam', time: ago(0) };
+    await connect([gauge(7, same), gauge(9, { ...same, id: 'G-2' })], settings);
+    expect(await objectsOf(world.engine4)).toHaveLength(2);
+  });
+
   test('lists its readings of the last 24 hours, oldest first', async () => {
     await connect(
       [1, 30, 5].map((hours) => gauge(hours, { time: ago(hours * HOUR_MS) })),

@@ -1,33 +1,55 @@
 import { limits } from '@muster/domain/limits';
 import { fileURLToPath } from 'node:url';
-import { pool as createPool } from 'workerpool';
+import { pool as createPool, type Pool } from 'workerpool';
 import type { App, Context } from '../../context';
 import { faultIn, SourceError } from './faults';
 import type { ReaderTasks } from './readerTasks';
 
 const PROCESS_COUNT = 2;
 const HEAP_MB = 1536;
+const LARGE_SOURCE_CHUNKS = 20;
 
-export type Reader = <Task extends keyof ReaderTasks>(
-  task: Task,
-  ...input: Parameters<ReaderTasks[Task]>
-) => Promise<Awaited<ReturnType<ReaderTasks[Task]>>>;
+type Task = keyof ReaderTasks;
+type Result<Name extends Task> = Awaited<ReturnType<ReaderTasks[Name]>>;
+
+export type Reader = <Name extends Task>(
+  task: Name,
+  ...input: Parameters<ReaderTasks[Name]>
+) => Promise<Result<Name>>;
+
+function isLarge(result: Result<Task>): boolean {
+  return typeof result === 'object' && 'chunks' in result && result.chunks.length > LARGE_SOURCE_CHUNKS;
+}
 
 /**
  * Reads in other processes, started on first use. So a large source stalls no request, and one that
  * exhausts memory or time takes only its reader down.
  */
 export function startReader(app: App, { readerScript, log }: Context): Reader {
-  const pool = createPool(fileURLToPath(readerScript), {
-    workerType: 'process',
-    maxWorkers: PROCESS_COUNT,
-    forkOpts: { serialization: 'advanced', execArgv: [`--max-old-space-size=${HEAP_MB}`] },
-  });
+  const newPool = (minWorkers: number): Pool =>
+    createPool(fileURLToPath(readerScript), {
+      workerType: 'process',
+      minWorkers,
+      maxWorkers: PROCESS_COUNT,
+      forkOpts: { serialization: 'advanced', execArgv: [`--max-old-space-size=${HEAP_MB}`] },
+    });
+  let pool = newPool(0);
   app.addHook('onClose', async () => void (await pool.terminate(true)));
+
+  /** An idle process keeps the memory that a large source made it take. */
+  async function renewIfIdle(): Promise<void> {
+    const used = pool;
+    const { activeTasks, pendingTasks } = used.stats();
+    if (activeTasks + pendingTasks > 0) return;
+    pool = newPool(1);
+    await used.terminate();
+  }
 
   return async (task, ...input) => {
     try {
-      return await pool.exec(task, input).timeout(limits.readTimeMs);
+      const result = await pool.exec(task, input).timeout(limits.readTimeMs);
+      if (isLarge(result)) await renewIfIdle();
+      return result;
     } catch (error) {
       const fault = faultIn(error);
       if (!fault) log.error(error);

@@ -1,13 +1,13 @@
 import { limits } from '@muster/domain/limits';
 import { unzipSync, zipSync, type Unzipped } from 'fflate';
-import readWorkbookSheets from 'read-excel-file/node';
-import { parseZip } from 'shpjs';
 import { orFault, SourceError } from '../faults';
 import { isLocationName } from '../mapping/names';
 import type { Source } from '../source';
 import { readFeatures } from './geojson';
 import { readKml } from './kml';
 import { readTable } from './table';
+
+// The workbook and shapefile libraries are slow to load, so they wait until a file needs them.
 
 /** No entry unpacks to more than the size it declares, so their sum bounds the memory. */
 function unzip(bytes: Uint8Array, wanted: RegExp): Unzipped {
@@ -30,6 +30,7 @@ function repack(files: Unzipped): Buffer {
 }
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Source> {
+  const { default: readWorkbookSheets } = await import('read-excel-file/node');
   const sheets = await readWorkbookSheets(repack(unzip(bytes, /\.(xml|rels)$/))).catch(() => {
     throw new SourceError('bad_workbook');
   });
@@ -47,6 +48,7 @@ export async function readShapefile(bytes: Uint8Array): Promise<Source> {
   const files = unzip(bytes, /\.(shp|dbf|prj|cpg)$/i);
   const layers = Object.keys(files).filter((name) => /\.shp$/i.test(name));
   if (layers.length > 1) throw new SourceError('several_layers', layers.join(', '));
+  const { parseZip } = await import('shpjs');
   const collection = await parseZip(repack(files)).catch(() => {
     throw new SourceError('bad_shapefile');
   });
