@@ -6,7 +6,7 @@ import { faultIn, SourceError } from './faults';
 import type { ReaderTasks } from './readerTasks';
 
 const PROCESS_COUNT = 2;
-const HEAP_MB = 1536;
+const NODE_OPTIONS = ['--max-old-space-size=1024', '--max-semi-space-size=4'];
 const LARGE_SOURCE_CHUNKS = 20;
 
 type Task = keyof ReaderTasks;
@@ -31,7 +31,7 @@ export function startReader(app: App, { readerScript, log }: Context): Reader {
       workerType: 'process',
       minWorkers,
       maxWorkers: PROCESS_COUNT,
-      forkOpts: { serialization: 'advanced', execArgv: [`--max-old-space-size=${HEAP_MB}`] },
+      forkOpts: { serialization: 'advanced', execArgv: NODE_OPTIONS },
     });
   let pool = newPool(0);
   app.addHook('onClose', async () => void (await pool.terminate(true)));
