@@ -18,7 +18,9 @@ export type Reader = <Name extends Task>(
 ) => Promise<Result<Name>>;
 
 function isLarge(result: Result<Task>): boolean {
-  return typeof result === 'object' && 'chunks' in result && result.chunks.length > LARGE_SOURCE_CHUNKS;
+  return (
+    typeof result === 'object' && 'chunks' in result && result.chunks.length > LARGE_SOURCE_CHUNKS
+  );
 }
 
 /**
