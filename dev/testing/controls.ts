@@ -26,6 +26,8 @@ async function emptyTables(tx: Transaction): Promise<void> {
   const tables = await tx.all<{ name: string }>(sql`
     select tablename as name from pg_tables
     where schemaname = 'public' and tablename <> all(${KEPT_TABLES})`);
+  // Waits for a call that is still ending, which would otherwise deadlock with the deletes.
+  await tx.run(sql`lock table channels in exclusive mode`);
   // Skips foreign keys and triggers, so the order does not matter.
   await tx.run(sql`set local session_replication_role = replica`);
   for (const { name } of tables) await tx.run(sql`delete from ${raw(name)}`);
