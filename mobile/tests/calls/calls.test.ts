@@ -1,5 +1,6 @@
 import { SEAT_GRACE_MS } from '@muster/domain/calls/signalling';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { disconnectedEvent } from '@/services/socket';
 import { openGroup } from '../../../dev/testing/conversations';
 import { tap } from '../support/gestures';
 import { openApp } from '../support/phone';
@@ -155,10 +156,12 @@ describe('the camera and the microphone are released', () => {
 
   test('when the network stays away', async () => {
     const { phone, webrtc } = await inVideoCall(world);
-    jest.useFakeTimers();
-    await phone.goOffline();
+    const disconnected = new Promise((resolve) => phone.services.socket.on(disconnectedEvent, resolve));
+    jest.useFakeTimers({ advanceTimers: true });
+    phone.link.cut();
+    await disconnected;
 
-    await act(() => jest.advanceTimersByTimeAsync(SEAT_GRACE_MS));
+    act(() => jest.advanceTimersByTime(SEAT_GRACE_MS));
     jest.useRealTimers();
 
     expect(await screen.findByText('Connection lost')).toBeOnTheScreen();

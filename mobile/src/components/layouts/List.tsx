@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import type { FetchedList } from '@/hooks/useFetchedList';
 import { useServices } from '@/hooks/useServices';
@@ -12,10 +12,11 @@ interface Props<Item> extends Partial<Omit<FetchedList<Item>, 'items'>> {
   renderItem: (item: Item) => ReactElement | null;
   empty: EmptyProps;
   header?: ReactElement;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** Virtualised, with pull to refresh. Give it records from the copy, or spread a `FetchedList`. */
-export function List<Item extends { id: string }>(props: Props<Item>): ReactElement {
+export function List<Item extends { id: string }>({ ref, ...props }: Props<Item>): ReactElement {
   const { sync } = useServices();
   const { items, renderItem, empty, header, isLoading, error, loadMore } = props;
   const { refresh = () => sync.catchUp() } = props;
@@ -33,6 +34,7 @@ export function List<Item extends { id: string }>(props: Props<Item>): ReactElem
 
   return (
     <FlashList
+      ref={ref}
       data={items}
       renderItem={({ item }) => renderItem(item)}
       keyExtractor={({ id }) => id}

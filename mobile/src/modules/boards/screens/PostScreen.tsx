@@ -1,7 +1,8 @@
 import { isStaff } from '@muster/domain/accounts/roles';
 import { newReplySchema, type Post, type Reply } from '@muster/domain/boards/post';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { List } from '@/components/layouts/List';
 import { Screen } from '@/components/layouts/Screen';
 import { ChatCircleIcon, NewspaperIcon } from '@/components/ui/icons';
@@ -14,6 +15,7 @@ import { Composer } from '@/modules/conversations/components/Composer';
 import { Unavailable } from '@/modules/conversations/components/Unavailable';
 import { WhoReads } from '@/modules/conversations/components/WhoReads';
 import { useMarkRead } from '@/modules/conversations/hooks/useMarkRead';
+import type { Local } from '@/store/records';
 import { PostBody } from '../components/PostBody';
 import { PostMenu } from '../components/PostMenu';
 import { ReplyRow } from '../components/ReplyRow';
@@ -23,7 +25,7 @@ import { addReply } from '../writes';
 
 interface Props {
   post: Post;
-  replies: Reply[];
+  replies: Local<Reply>[];
   refresh: () => Promise<unknown>;
 }
 
@@ -50,10 +52,17 @@ function Thread({ post, replies, refresh }: Props): ReactElement {
   const isUnread = useUnreadPart()(post) !== null;
   useMarkRead({ id, path: `/posts/${id}`, name: title, lastSeq, isUnread });
 
+  const list = useRef<FlashListRef<Local<Reply>>>(null);
+  const myNewReplyId = replies.findLast(({ pendingLocal }) => pendingLocal)?.id;
+  useEffect(() => {
+    if (myNewReplyId) list.current?.scrollToEnd({ animated: true });
+  }, [myNewReplyId]);
+
   return (
     <Screen title={t('boards.postHeader')} body="fixed" actions={<PostMenu post={post} />}>
       <AboveKeyboard>
         <List
+          ref={list}
           items={replies}
           header={<PostBody post={post} />}
           refresh={refresh}
