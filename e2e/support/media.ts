@@ -59,9 +59,8 @@ export async function openChat(openPhone, caller, channelId) {
 }
 
 export async function goLive(openPhone, host, groupName) {
-  const page = await openPhone(host, { route: '/more' });
+  const page = await openPhone(host, { route: '/broadcasts/new' });
   await observeMedia(page);
-  await press(page, /^Broadcast/);
   await press(page, /^Group/);
   await page.getByRole('radio', { name: groupName }).click();
   await press(page, 'Go live');
