@@ -1,7 +1,28 @@
-import type { CompassAdapter } from '@/device/compass/types';
+import type { CompassAdapter, CompassReading } from '@/device/compass/types';
 
-export type TestCompass = CompassAdapter;
+export interface TestCompass extends CompassAdapter {
+  isFitted: boolean;
+  isWatched: () => boolean;
+  face: (bearing: number, details?: { pitch?: number; isReliable?: boolean }) => void;
+}
 
 export function createTestCompass(): TestCompass {
-  return {};
+  const listeners = new Set<(reading: CompassReading) => void>();
+  let latest: CompassReading = { pose: { bearing: 0, pitch: 0 }, isReliable: true };
+
+  const compass: TestCompass = {
+    isFitted: true,
+    isAvailable: async () => compass.isFitted,
+    isWatched: () => listeners.size > 0,
+    watch(listener) {
+      listeners.add(listener);
+      listener(latest);
+      return () => void listeners.delete(listener);
+    },
+    face(bearing, { pitch = 0, isReliable = true } = {}) {
+      latest = { pose: { bearing, pitch }, isReliable };
+      listeners.forEach((listener) => listener(latest));
+    },
+  };
+  return compass;
 }
