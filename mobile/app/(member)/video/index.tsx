@@ -1,0 +1,1 @@
+export { VideoWallScreen as default } from '@/modules/video/screens/VideoWallScreen';
