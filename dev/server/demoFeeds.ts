@@ -1,6 +1,6 @@
 import type { App, Context } from '@muster/server/context';
 import type { AddressInfo } from 'node:net';
-import sharp from 'sharp';
+import { FOOTAGE_PATH, registerFootage } from '../footage/routes';
 import {
   cameras,
   dispatchCalls,
@@ -12,26 +12,23 @@ import {
 } from '../town/feedData';
 
 const OPEN = { config: { anonymous: true }, schema: { hide: true } };
-const STILL_PATH = '/demo-feeds/still.png';
 
 // A test server learns its port only once it listens.
 const servers = new WeakMap<Context, App>();
 
-export function demoFeedUrl(context: Context, name: string): string {
-  const { port } = servers.get(context)?.server.address() as AddressInfo;
-  return `http://127.0.0.1:${port}/demo-feeds/${name}`;
+function portOf(context: Context): number {
+  return (servers.get(context)?.server.address() as AddressInfo).port;
 }
 
-function drawStill(now: number): Promise<Buffer> {
-  const carX = (now / 100) % 640;
-  const crossroads = `
-    <svg xmlns="http://www.w3.org/2000/svg" width="640" height="360">
-      <rect width="640" height="360" fill="#77806F"/>
-      <path d="M0 180H640M320 0V360" stroke="#3C4043" stroke-width="120"/>
-      <path d="M0 180H250M390 180H640M320 0V110M320 250V360" stroke="#E8DFA0" stroke-width="3" stroke-dasharray="18"/>
-      <rect x="${carX}" y="196" width="62" height="28" rx="8" fill="#D9DEE2"/>
-    </svg>`;
-  return sharp(Buffer.from(crossroads)).png().toBuffer();
+export function demoFeedUrl(context: Context, name: string): string {
+  return `http://127.0.0.1:${portOf(context)}/demo-feeds/${name}`;
+}
+
+/** Phones fetch footage themselves, so it has the public address, which a test server lacks. */
+function footageUrl(context: Context): string {
+  const { hostname, origin } = new URL(context.settings.PUBLIC_URL);
+  const server = hostname === 'localhost' ? `http://127.0.0.1:${portOf(context)}` : origin;
+  return server + FOOTAGE_PATH;
 }
 
 /** Stands in for the town's other systems, which the demo connectors poll. */
@@ -41,16 +38,14 @@ export function registerDemoFeeds(app: App, context: Context): void {
     calls: dispatchCalls,
     gauges: gaugeReadings,
     fleet: fleetVehicles,
-    drones,
+    drones: (time: number) => drones(time, footageUrl(context)),
     gunshots,
     posts,
-    cameras: () => cameras(context.settings.PUBLIC_URL + STILL_PATH),
+    cameras: () => cameras(footageUrl(context)),
   };
   for (const [name, answer] of Object.entries(feeds)) {
     app.get(`/demo-feeds/${name}`, OPEN, () => answer(now()));
   }
-  app.get(STILL_PATH, OPEN, async (_request, reply) =>
-    reply.type('image/png').send(await drawStill(now())),
-  );
+  registerFootage(app);
   servers.set(context, app);
 }

@@ -72,22 +72,23 @@ export function fleetVehicles(now: number): object[] {
   ];
 }
 
-export function drones(now: number): object[] {
-  return [{ id: 'D-1', name: 'Drone 1', ...onRound(now * 2, [-3.5, -2.5], 7) }];
+export function drones(now: number, footageUrl: string): object[] {
+  return [{ id: 'D-1', name: 'Drone 1', stream_url: `${footageUrl}/drone/live.m3u8`, ...onRound(now * 2, [-3.5, -2.5], 7) }];
 }
 
-export function cameras(stillUrl: string): object[] {
+export function cameras(footageUrl: string): object[] {
   const corners: [number, number][] = [
     [3, 0],
     [-5, 2],
     [7, 6],
     [-2, -7],
+    [9, -3],
   ];
   return corners.map(([east, north], index) => ({
     id: `C-${index + 1}`,
     name: cornerName(east, north),
-    image_url: `${stillUrl}?camera=${index + 1}`,
-    in_service: index < 3,
+    image_url: `${footageUrl}/cameras/${index + 1}/still.jpg`,
+    in_service: index < 4,
     ...placeAt(east, north),
   }));
 }

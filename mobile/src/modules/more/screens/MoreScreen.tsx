@@ -12,6 +12,7 @@ import { PublicAlertTile } from '@/modules/publicAlerts/components/PublicAlertTi
 import { ReportsRow } from '@/modules/reports/components/ReportsRow';
 import { SettingsRow } from '@/modules/settings/components/SettingsRow';
 import { SyncRow } from '@/modules/sync/components/SyncRow';
+import { VideoWallTile } from '@/modules/video/components/VideoWallTile';
 import { WarningsRow } from '@/modules/warnings/components/WarningsRow';
 import { spacing } from '@/styles/theme';
 import { WhoAmI } from '../components/WhoAmI';
@@ -24,6 +25,7 @@ export function MoreScreen(): ReactElement {
       {isStaff(me) && (
         <View style={styles.tiles}>
           <BoardsTile />
+          <VideoWallTile />
           <BroadcastTile />
           <PublicAlertTile />
         </View>

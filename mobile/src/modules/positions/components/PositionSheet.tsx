@@ -15,6 +15,7 @@ import { useStored } from '@/hooks/useStored';
 import { TypeTile } from '@/modules/map/components/TypeIcon';
 import { pointAt } from '@/modules/map/drawing/geoJson';
 import { RouteToPlaceTile } from '@/modules/route/components/RouteTile';
+import { SheetVideo } from '@/modules/video/components/SheetVideo';
 import { spacing } from '@/styles/theme';
 import { joinParts } from '@/utils/joinParts';
 import { useLookOf } from '../hooks/useLookOf';
@@ -48,6 +49,7 @@ function Details({ position }: { position: LivePosition }): ReactElement {
       {isStale(recordedAt, now) && (
         <Banner tone="pending" icon={ClockIcon} message={t('positions.stale')} />
       )}
+      <SheetVideo id={position.id} />
       <ActionTiles>
         <RouteToPlaceTile place={position} title={label} />
       </ActionTiles>

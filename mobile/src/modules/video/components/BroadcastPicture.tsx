@@ -10,5 +10,5 @@ export function BroadcastPicture({ broadcast }: { broadcast: Broadcast }): React
   const isOffline = useIsOffline();
   if (!isOnScreen) return null;
   if (isOffline) return <NoPicture fault="offline" />;
-  return <BroadcastPlayer broadcast={broadcast} isMuted />;
+  return <BroadcastPlayer broadcast={broadcast} />;
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { Fit } from '@/device/video/types';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useIsOnScreen } from '@/hooks/useIsOnScreen';
-import { useIsOnAir } from '@/modules/calls/hooks/useIsOnAir';
+import { useDialled } from '@/modules/calls/line';
 import { useSignal } from '../hooks/useSignal';
 import { NoPicture } from './NoPicture';
 import { Stills } from './Stills';
@@ -20,7 +20,7 @@ export function SourcePicture({ source, fit = 'cover' }: Props): ReactElement | 
   const isOnScreen = useIsOnScreen();
   const isOffline = useIsOffline();
   // On iOS a player takes over the audio session, which would cut off a call's microphone.
-  const isOnAir = useIsOnAir();
+  const isOnAir = useDialled() !== null;
   const stream = useSignal();
   const stills = useSignal();
   const hasStream = streamUrl !== null && /^https?:/i.test(streamUrl);
