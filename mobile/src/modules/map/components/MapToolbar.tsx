@@ -5,11 +5,12 @@ import { RulerIcon, StackIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
 import { useStored } from '@/hooks/useStored';
 import { FLOATING_SHADOW, radius, themed, TOUCH_SIZE } from '@/styles/theme';
+import { ArButton } from '@/modules/ar/components/ArButton';
 import { RouteButton } from '@/modules/route/components/RouteButton';
 import { layersStore } from '../stores';
 import { LayersDrawer } from './LayersDrawer';
 
-const TOOL_COUNT = 3;
+const TOOL_COUNT = 4;
 
 interface Props {
   /** With too little height to stand in, the toolbar lies down. */
@@ -33,6 +34,7 @@ export function MapToolbar({ room, onMeasure }: Props): ReactElement {
       {hidesSome && <View style={styles.dot} />}
       <IconButton icon={RulerIcon} label={t('map.measure.title')} onPress={onMeasure} />
       <RouteButton />
+      <ArButton />
       {showsLayers && <LayersDrawer onClose={() => setShowsLayers(false)} />}
     </View>
   );

@@ -8,15 +8,15 @@ import { useFirstCamera, WHOLE_WORLD } from './useFirstCamera';
 const STEP_M = 20;
 
 /** My position, which moves only in steps, so that a list is not reshuffled by GPS jitter. */
-export function useSteadyPosition(): LatLng | null {
+export function useSteadyPosition(stepM: number = STEP_M): LatLng | null {
   const location = useServices().stores.get(myLocationStore);
   const [position, setPosition] = useState(() => location.getState().fix);
   useEffect(
     () =>
       location.subscribe(({ fix }) =>
-        setPosition((last) => (last && fix && metresBetween(last, fix) < STEP_M ? last : fix)),
+        setPosition((last) => (last && fix && metresBetween(last, fix) < stepM ? last : fix)),
       ),
-    [location],
+    [location, stepM],
   );
   return position;
 }
