@@ -6,7 +6,8 @@ import { DRONE_CLIP, droneShot, LOOP_SECONDS, photograph } from '../footage/shot
 // Run this after changing the drawing. It needs ffmpeg, which is why its result is committed.
 
 const FRAME_RATE = 20;
-const ENCODING = '-c:v libx264 -profile:v baseline -vf scale=out_range=tv -pix_fmt yuv420p -crf 30 -f mpegts';
+const ENCODING =
+  '-c:v libx264 -profile:v baseline -vf scale=out_range=tv -pix_fmt yuv420p -crf 30 -f mpegts';
 
 const frames = await Promise.all(
   Array.from({ length: LOOP_SECONDS * FRAME_RATE }, (_, frame) =>

@@ -24,7 +24,8 @@ const pick = (colors: string[], chance: number): string =>
 
 function drawGround(lens: Lens): string {
   const onBothStreets = ([along, across, length, width]: Plot, fill: string): string =>
-    flat(lens, [along, across, length, width], fill) + flat(lens, [across, along, width, length], fill);
+    flat(lens, [along, across, length, width], fill) +
+    flat(lens, [across, along, width, length], fill);
   const markings = [-1, 1].flatMap((side) => [
     ...steps(-4.8, 9, 1.2).map((across) => onBothStreets([side * 8, across, 2.8, 0.6], '#E9EAE6')),
     ...steps(14, 11, 6).map((along) => onBothStreets([side * along, 0, 3.5, 0.22], '#E6C85A')),
@@ -46,7 +47,12 @@ function buildings(lens: Lens, seed: number): Solid[] {
       .map((north) => {
         const tallest = east > 0 && north > 0 ? 4 : 2;
         const storeys = tallest - Math.round(chanceAt(east + seed, north));
-        return building(lens, [east, north, 12.4, 12.4], storeys, pick(WALLS, chanceAt(north, east - seed)));
+        return building(
+          lens,
+          [east, north, 12.4, 12.4],
+          storeys,
+          pick(WALLS, chanceAt(north, east - seed)),
+        );
       }),
   );
 }
@@ -60,7 +66,11 @@ function traffic(lens: Lens, { seed, phase }: Shot): Solid[] {
     [0, 17, 38].flatMap((gap) =>
       steps(-1.5 * LOOP_M, 3, LOOP_M).map((start) => {
         const travelled = start + ((gap + seed * 7 + phase * LOOP_M) % LOOP_M);
-        return car(lens, [way * 3, way * travelled + 6, 1.9, 4.5], pick(PAINTS, chanceAt(gap + way, seed)));
+        return car(
+          lens,
+          [way * 3, way * travelled + 6, 1.9, 4.5],
+          pick(PAINTS, chanceAt(gap + way, seed)),
+        );
       }),
     ),
   );
@@ -69,7 +79,9 @@ function traffic(lens: Lens, { seed, phase }: Shot): Solid[] {
 function queue(lens: Lens, seed: number): Solid[] {
   return [13.5, 19.5, -13.5, -20, -26]
     .slice(0, 3 + (seed % 3))
-    .map((east) => car(lens, [east, Math.sign(east) * 3, 4.5, 1.9], pick(PAINTS, chanceAt(east, seed))));
+    .map((east) =>
+      car(lens, [east, Math.sign(east) * 3, 4.5, 1.9], pick(PAINTS, chanceAt(east, seed))),
+    );
 }
 
 function incident(lens: Lens, phase: number): Solid[] {

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@muster/domain/time';
 import type { App } from '@muster/server/context';
 import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
-import { cameraShot, DRONE_CLIP, droneShot, LOOP_SECONDS, photograph } from './shots';
+import { cameraShot, DRONE_CLIP, LOOP_SECONDS, photograph } from './shots';
 
 export const FOOTAGE_PATH = '/demo-footage';
 

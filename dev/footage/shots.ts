@@ -20,7 +20,11 @@ export function cameraShot(camera: number, ms: number): Shot {
 export function droneShot(ms: number): Shot {
   const phase = phaseAt(ms);
   const drift = 2 * Math.PI * phase;
-  const viewpoint = { bearing: 205 + 3 * Math.sin(drift), elevation: 60 + Math.cos(drift), zoom: 10 };
+  const viewpoint = {
+    bearing: 205 + 3 * Math.sin(drift),
+    elevation: 60 + Math.cos(drift),
+    zoom: 10,
+  };
   return { viewpoint, seed: 0, phase, hasIncident: true };
 }
 

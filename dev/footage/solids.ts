@@ -20,8 +20,15 @@ function polygon(lens: Lens, spots: Spot[], fill: string): string {
   return `<polygon points="${points.join(' ')}" fill="${fill}"/>`;
 }
 
-function cornersOf([east, north, eastLength, northLength]: Plot, up: number): [Spot, Spot, Spot, Spot] {
-  const at = (x: number, y: number): Spot => [east + (x * eastLength) / 2, north + (y * northLength) / 2, up];
+function cornersOf(
+  [east, north, eastLength, northLength]: Plot,
+  up: number,
+): [Spot, Spot, Spot, Spot] {
+  const at = (x: number, y: number): Spot => [
+    east + (x * eastLength) / 2,
+    north + (y * northLength) / 2,
+    up,
+  ];
   return [at(-1, -1), at(1, -1), at(1, 1), at(-1, 1)];
 }
 
@@ -31,12 +38,22 @@ export function flat(lens: Lens, plot: Plot, fill: string, up: number = 0): stri
 
 function wallsInSight(lens: Lens, plot: Plot): Wall[] {
   const [a, b, c, d] = cornersOf(plot, 0);
-  const walls: Wall[] = [[a, b], [b, c], [c, d], [d, a]];
+  const walls: Wall[] = [
+    [a, b],
+    [b, c],
+    [c, d],
+    [d, a],
+  ];
   return walls.filter(([from, to]) => lens(from).x < lens(to).x);
 }
 
 /** The part of a wall between two shares of its length and two heights. */
-function panel([from, to]: Wall, [start, end]: [number, number], bottom: number, top: number): Spot[] {
+function panel(
+  [from, to]: Wall,
+  [start, end]: [number, number],
+  bottom: number,
+  top: number,
+): Spot[] {
   const at = (share: number, up: number): Spot => [
     from[0] + (to[0] - from[0]) * share,
     from[1] + (to[1] - from[1]) * share,
@@ -66,7 +83,12 @@ function windowsOf(lens: Lens, wall: Wall, storeys: number): string[] {
   return Array.from({ length: storeys * bays }, (_, index) => {
     const [floor, bay] = [Math.floor(index / bays) * STOREY_M, index % bays];
     const [pier, sill] = floor === 0 ? [0.1, 0.4] : [0.28, 1];
-    const pane = panel(wall, [(bay + pier) / bays, (bay + 1 - pier) / bays], floor + sill, floor + 2.6);
+    const pane = panel(
+      wall,
+      [(bay + pier) / bays, (bay + 1 - pier) / bays],
+      floor + sill,
+      floor + 2.6,
+    );
     return polygon(lens, pane, index % 3 === 0 ? '#5F7F96' : GLASS);
   });
 }
@@ -85,7 +107,12 @@ export function building(lens: Lens, plot: Plot, storeys: number, fill: string):
 
 export function car(lens: Lens, plot: Plot, fill: string): Solid {
   const [east, north, eastLength, northLength] = plot;
-  const cabin: Plot = [east, north, Math.min(2.4, eastLength - 0.2), Math.min(2.4, northLength - 0.2)];
+  const cabin: Plot = [
+    east,
+    north,
+    Math.min(2.4, eastLength - 0.2),
+    Math.min(2.4, northLength - 0.2),
+  ];
   const parts = [
     box(lens, [east, north, eastLength - 0.3, northLength - 0.3], 0, 0.3, '#1B1D20'),
     box(lens, plot, 0.3, 0.95, fill),

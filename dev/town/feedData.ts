@@ -73,7 +73,14 @@ export function fleetVehicles(now: number): object[] {
 }
 
 export function drones(now: number, footageUrl: string): object[] {
-  return [{ id: 'D-1', name: 'Drone 1', stream_url: `${footageUrl}/drone/live.m3u8`, ...onRound(now * 2, [-3.5, -2.5], 7) }];
+  return [
+    {
+      id: 'D-1',
+      name: 'Drone 1',
+      stream_url: `${footageUrl}/drone/live.m3u8`,
+      ...onRound(now * 2, [-3.5, -2.5], 7),
+    },
+  ];
 }
 
 export function cameras(footageUrl: string): object[] {

@@ -79,7 +79,12 @@ export function assignRows(sightings: readonly Sighting[], frame: Frame, earlier
   return rows;
 }
 
-export function layOut(sightings: readonly Sighting[], rows: Rows, frame: Frame, pose: Pose): Layout {
+export function layOut(
+  sightings: readonly Sighting[],
+  rows: Rows,
+  frame: Frame,
+  pose: Pose,
+): Layout {
   const { width, labelWidth, labelHeight } = frame;
   const focalLength = focalLengthOf(frame);
   const baseline = baselineOf(frame, pose.pitch);

@@ -2,7 +2,14 @@ import { describe, expect, test } from 'vitest';
 import { assignRows, layOut } from '../../src/ar/layout';
 import { isUnderfoot, sightingsFrom } from '../../src/ar/sightings';
 
-const PHONE = { width: 390, height: 700, clearTop: 60, clearBottom: 130, labelWidth: 170, labelHeight: 50 };
+const PHONE = {
+  width: 390,
+  height: 700,
+  clearTop: 60,
+  clearBottom: 130,
+  labelWidth: 170,
+  labelHeight: 50,
+};
 const ON_ITS_SIDE = { ...PHONE, width: 720, height: 320 };
 const LARGE_TEXT = { ...PHONE, width: 320, labelWidth: 280, labelHeight: 90 };
 
@@ -29,7 +36,11 @@ describe('what is sighted', () => {
   });
 
   test('has hazards first, then the nearest', () => {
-    const sightings = sight(north('far', 90), north('near', 20), north('leak', 400, { isHazard: true }));
+    const sightings = sight(
+      north('far', 90),
+      north('near', 20),
+      north('leak', 400, { isHazard: true }),
+    );
     expect(idsOf(sightings)).toEqual(['leak', 'near', 'far']);
   });
 
@@ -82,7 +93,10 @@ describe('labels', () => {
   });
 
   test('go to the first in a crowd, and the rest are counted', () => {
-    const { labels, crowdedOut } = look([...'abcdefg'].map((id) => at(id, 0)), 0);
+    const { labels, crowdedOut } = look(
+      [...'abcdefg'].map((id) => at(id, 0)),
+      0,
+    );
     expect(labels.map(({ sighting }) => sighting.id)).toEqual([...'abcde']);
     expect(crowdedOut).toBe(2);
   });
@@ -94,6 +108,9 @@ describe('labels', () => {
 });
 
 test('only hazards out of view get an arrow, on the side of the shorter turn', () => {
-  const layout = look([at('ahead', 10, true), at('east', 170, true), at('west', 200, true), at('valve', 90)], 0);
+  const layout = look(
+    [at('ahead', 10, true), at('east', 170, true), at('west', 200, true), at('valve', 90)],
+    0,
+  );
   expect([idsOf(layout.hazardsLeft), idsOf(layout.hazardsRight)]).toEqual([['west'], ['east']]);
 });

@@ -86,7 +86,11 @@ test.each([
   ['a missing compass', ({ compass }) => (compass.isFitted = false), 'This phone has no compass'],
   ['a poor compass', ({ compass }) => compass.face(0, { isReliable: false }), /compass is unsure/],
   ['a phone held flat', ({ compass }) => compass.face(0, { pitch: -85 }), /Hold the phone upright/],
-  ['an approximate location', ({ location }) => (location.access.isPrecise = false), 'Precise location is off'],
+  [
+    'an approximate location',
+    ({ location }) => (location.access.isPrecise = false),
+    'Precise location is off',
+  ],
 ])('%s has a message of its own', async (_name, prepare, message) => {
   await openAr(prepare);
   expect(await screen.findByText(message)).toBeOnTheScreen();

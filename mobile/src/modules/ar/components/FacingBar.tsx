@@ -41,6 +41,11 @@ export const FacingBar = memo(function FacingBar({ direction, crowdedOut }: Prop
 });
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   shrinking: { flexShrink: 1 },
 });

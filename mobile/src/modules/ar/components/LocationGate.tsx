@@ -13,7 +13,11 @@ import { myLocationStore } from '@/store/myLocation';
 /** Labels follow a walk, but not the jitter of a phone that stands still. */
 const STEP_M = 3;
 
-export function LocationGate({ children }: { children: (position: LatLng) => ReactNode }): ReactNode {
+export function LocationGate({
+  children,
+}: {
+  children: (position: LatLng) => ReactNode;
+}): ReactNode {
   const services = useServices();
   const access = useStored(myLocationStore, (location) => location.access);
   const position = useSteadyPosition(STEP_M);

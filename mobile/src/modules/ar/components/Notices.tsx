@@ -2,7 +2,14 @@ import { isUpright } from '@muster/domain/ar/pose';
 import { AR_REACH_M, type Sighting } from '@muster/domain/ar/sightings';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
-import { CompassIcon, DeviceMobileIcon, GpsIcon, MapPinIcon, WarningIcon, type Icon } from '@/components/ui/icons';
+import {
+  CompassIcon,
+  DeviceMobileIcon,
+  GpsIcon,
+  MapPinIcon,
+  WarningIcon,
+  type Icon,
+} from '@/components/ui/icons';
 import { t } from '@/configs/translations';
 import { useStored } from '@/hooks/useStored';
 import { useUnits } from '@/hooks/useUnits';
@@ -19,7 +26,13 @@ function notice(tone: Tone, icon: Icon, message: string): ReactElement {
 }
 
 /** The most pressing reason why labels are missing, or should not be trusted. */
-export function Advice({ compass, isEmpty }: { compass: Compass; isEmpty: boolean }): ReactElement | null {
+export function Advice({
+  compass,
+  isEmpty,
+}: {
+  compass: Compass;
+  isEmpty: boolean;
+}): ReactElement | null {
   const isFixRough = useStored(myLocationStore, ({ fix }) => !!fix && fix.accuracyM > ROUGH_FIX_M);
   const distance = formatDistance(AR_REACH_M, useUnits());
 

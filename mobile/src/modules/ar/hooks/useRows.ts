@@ -4,7 +4,11 @@ import { useState } from 'react';
 
 /** Each arrangement starts from the one before it. */
 export function useRows(sightings: Sighting[], frame: Frame): Rows {
-  const [last, setLast] = useState(() => ({ sightings, frame, rows: assignRows(sightings, frame) }));
+  const [last, setLast] = useState(() => ({
+    sightings,
+    frame,
+    rows: assignRows(sightings, frame),
+  }));
   if (last.sightings !== sightings || last.frame !== frame) {
     setLast({ sightings, frame, rows: assignRows(sightings, frame, last.rows) });
   }

@@ -28,7 +28,14 @@ export function FullScreenVideo({ source }: { source: VideoSource }): ReactEleme
         </Zoomable>
         <View style={styles.bar}>
           <IconButton icon={XIcon} color="onColor" label={t('common.close')} onPress={goBack} />
-          <Text variant="rowTitle" role="heading" color="onColor" centered numberOfLines={2} style={styles.name}>
+          <Text
+            variant="rowTitle"
+            role="heading"
+            color="onColor"
+            centered
+            numberOfLines={2}
+            style={styles.name}
+          >
             {source.name}
           </Text>
           <ShowOnMapButton source={source} color="onColor" />

@@ -22,5 +22,10 @@ export function Paused({ imageUrl }: { imageUrl: string | null }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: videoColors.scrim },
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: videoColors.scrim,
+  },
 });

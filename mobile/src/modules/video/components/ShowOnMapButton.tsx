@@ -7,7 +7,13 @@ import { useServices } from '@/hooks/useServices';
 import { showOnMap } from '@/modules/map/showOnMap';
 import type { ColorName } from '@/styles/theme';
 
-export function ShowOnMapButton({ source, color }: { source: VideoSource; color: ColorName }): ReactElement {
+export function ShowOnMapButton({
+  source,
+  color,
+}: {
+  source: VideoSource;
+  color: ColorName;
+}): ReactElement {
   const services = useServices();
   const { id, name, lat, lng } = source;
   const kind = source.kind === 'drone' ? 'position' : 'object';

@@ -14,6 +14,12 @@ export function Still({ url, askedAt, ...image }: Props): ReactElement {
     [url, askedAt],
   );
   return (
-    <Image testID="still" source={source} cachePolicy="none" style={StyleSheet.absoluteFill} {...image} />
+    <Image
+      testID="still"
+      source={source}
+      cachePolicy="none"
+      style={StyleSheet.absoluteFill}
+      {...image}
+    />
   );
 }

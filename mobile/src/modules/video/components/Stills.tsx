@@ -18,7 +18,13 @@ export function Stills({ url, fit, onLost }: PictureProps): ReactElement {
 
   return (
     <>
-      <Still url={url} askedAt={askedAt} contentFit={fit} onLoad={() => setShownAt(askedAt)} onError={onLost} />
+      <Still
+        url={url}
+        askedAt={askedAt}
+        contentFit={fit}
+        onLoad={() => setShownAt(askedAt)}
+        onError={onLost}
+      />
       <StateBadge state={shownAt === null ? 'connecting' : 'stills'} />
     </>
   );

@@ -22,7 +22,11 @@ export function WallGrid({ items }: { items: WallItem[] }): ReactElement {
       numColumns={Math.max(1, fitting)}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
-        <WallTile item={item} isPlaying={playingIds.includes(item.id)} onPlay={() => play(item.id)} />
+        <WallTile
+          item={item}
+          isPlaying={playingIds.includes(item.id)}
+          onPlay={() => play(item.id)}
+        />
       )}
       viewabilityConfig={IN_VIEW}
       onViewableItemsChanged={onViewableItemsChanged}

@@ -41,7 +41,11 @@ export function WallTile({ item, isPlaying, onPlay }: Props): ReactElement {
           aspectRatio={SHAPE}
           onPress={() => router.push(isBroadcast ? `/broadcasts/${id}` : `/video/${id}`)}
         >
-          {isBroadcast ? <BroadcastPicture broadcast={item.broadcast} /> : <SourcePicture source={item} />}
+          {isBroadcast ? (
+            <BroadcastPicture broadcast={item.broadcast} />
+          ) : (
+            <SourcePicture source={item} />
+          )}
         </PictureButton>
       )}
       <View style={styles.caption}>

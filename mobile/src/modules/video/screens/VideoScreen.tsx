@@ -16,7 +16,15 @@ export function VideoScreen(): ReactElement {
   if (source) return <FullScreenVideo source={source} />;
   return (
     <Screen title={t('video.title')}>
-      {isFirstSync ? <Loading /> : <Empty icon={VideoCameraSlashIcon} title={t('video.gone')} message={t('video.goneMessage')} />}
+      {isFirstSync ? (
+        <Loading />
+      ) : (
+        <Empty
+          icon={VideoCameraSlashIcon}
+          title={t('video.gone')}
+          message={t('video.goneMessage')}
+        />
+      )}
     </Screen>
   );
 }

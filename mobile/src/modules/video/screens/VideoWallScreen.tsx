@@ -18,7 +18,10 @@ function NoVideo(): ReactElement {
   const { role } = useMe();
   const isFirstSync = useIsFirstSync();
   if (isFirstSync) return <Loading />;
-  const connect = { label: t('video.connect'), onPress: () => router.push('/admin/connectors/new') };
+  const connect = {
+    label: t('video.connect'),
+    onPress: () => router.push('/admin/connectors/new'),
+  };
   return (
     <Empty
       icon={SecurityCameraIcon}
@@ -40,7 +43,11 @@ function Wall(): ReactElement {
       <Group inset>
         <SearchField label={t('video.search')} value={search} onChange={setSearch} />
       </Group>
-      {found.length > 0 ? <WallGrid items={found} /> : <Empty icon={MagnifyingGlassIcon} title={t('video.noMatch')} />}
+      {found.length > 0 ? (
+        <WallGrid items={found} />
+      ) : (
+        <Empty icon={MagnifyingGlassIcon} title={t('video.noMatch')} />
+      )}
     </>
   );
 }
