@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { startFeedServer } from '../../../dev/testing/feedServer';
+import { dialFrom, inVideoCall } from '../calls/support';
 import { setUpAppState } from '../support/appState';
 import { fillIn, tap } from '../support/gestures';
 import { openApp } from '../support/phone';
@@ -140,4 +142,23 @@ describe('stills', () => {
 
     await waitFor(() => expect(address()).not.toBe(first));
   });
+});
+
+test('a broadcast joins the wall as one of the four', async () => {
+  const phone = await openWall(SIX);
+
+  await dialFrom(world, world.fireDispatch, { kind: 'broadcast' });
+
+  expect(await screen.findByLabelText('Video of Fire dispatch')).toBeOnTheScreen();
+  await expectPlaying(phone, [2, 3, 4]);
+});
+
+test('no player starts during a call', async () => {
+  await connect([aCamera(1)]);
+  const { phone } = await inVideoCall(world);
+
+  act(() => router.push('/video'));
+
+  expect(await screen.findByText('Plays after your call')).toBeOnTheScreen();
+  await expectPlaying(phone, []);
 });

@@ -5,6 +5,8 @@ import { RulerIcon, StackIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
 import { useStored } from '@/hooks/useStored';
 import { FLOATING_SHADOW, radius, themed, TOUCH_SIZE } from '@/styles/theme';
+import { AppletButtons } from '@/modules/applets/components/AppletButtons';
+import { useToolbarApplets } from '@/modules/applets/hooks/useApplets';
 import { ArButton } from '@/modules/ar/components/ArButton';
 import { RouteButton } from '@/modules/route/components/RouteButton';
 import { layersStore } from '../stores';
@@ -20,7 +22,7 @@ interface Props {
 
 export function MapToolbar({ room, onMeasure }: Props): ReactElement {
   const styles = useStyles();
-  const isUpright = room >= TOOL_COUNT * TOUCH_SIZE;
+  const isUpright = room >= (TOOL_COUNT + useToolbarApplets().length) * TOUCH_SIZE;
   const hidesSome = useStored(layersStore, ({ hidden }) => hidden.length > 0);
   const [showsLayers, setShowsLayers] = useState(false);
 
@@ -35,6 +37,7 @@ export function MapToolbar({ room, onMeasure }: Props): ReactElement {
       <IconButton icon={RulerIcon} label={t('map.measure.title')} onPress={onMeasure} />
       <RouteButton />
       <ArButton />
+      <AppletButtons />
       {showsLayers && <LayersDrawer onClose={() => setShowsLayers(false)} />}
     </View>
   );
