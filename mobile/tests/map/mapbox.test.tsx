@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { NativeModules } from 'react-native';
+import { NativeModules, PixelRatio, Platform } from 'react-native';
 import '@rnmapbox/maps/setup-jest';
 import { nativeMap } from '@/device/map/native';
 import { plainStyle } from '@/modules/map/drawing/baseStyles';
@@ -176,4 +176,11 @@ test('a missing tile is not a failed style', async () => {
   emit('RNMBXMapView', 'onMapChange', { type: 'MapLoadingError', payload: {} });
 
   expect(onStyleFailed).not.toHaveBeenCalled();
+});
+
+test('a tap reaches as far as a finger, in the unit that each platform measures in', async () => {
+  await showMap({ children: source({ onPress: jest.fn() }) });
+
+  const size = Platform.select({ ios: 44, android: PixelRatio.getPixelSizeForLayoutSize(44) });
+  expect(native('RNMBXShapeSource')[0].props.hitbox).toEqual({ width: size, height: size });
 });

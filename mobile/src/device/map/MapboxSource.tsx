@@ -1,5 +1,6 @@
 import { CircleLayer, FillLayer, LineLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { PixelRatio, Platform } from 'react-native';
 import type { MapLayer, MapLevel, MapSourceProps } from './types';
 
 interface LayerProps {
@@ -12,6 +13,10 @@ interface LayerProps {
 }
 
 const LAYERS = { circle: CircleLayer, fill: FillLayer, line: LineLayer, symbol: SymbolLayer };
+
+// The library measures a finger in points on iOS, but in pixels on Android.
+const FINGER_SIZE = 44 * (Platform.OS === 'android' ? PixelRatio.get() : 1);
+const HITBOX = { width: FINGER_SIZE, height: FINGER_SIZE };
 
 /** The invisible layer that marks the top of a level. */
 export function ceilingOf(level: MapLevel): string {
@@ -52,6 +57,7 @@ export function MapboxSource({ id, level, data, layers, onPress }: MapSourceProp
     <ShapeSource
       id={id}
       shape={data}
+      hitbox={HITBOX}
       onPress={
         onPress &&
         (({ features, coordinates }) =>
