@@ -12,6 +12,8 @@ export interface Link {
   loseAnswerTo: (request: string) => void;
   /** Requests that start like this get a 500 and never reach the server. Null ends that. */
   failRequests: (request: string | null) => void;
+  /** From now on the server gets nothing, and the phone is left waiting. */
+  stall: () => void;
   close: () => void;
 }
 
@@ -23,6 +25,7 @@ export async function openLink(serverUrl: string): Promise<Link> {
   const connections = new Set<Socket>();
   const requests: string[] = [];
   let isCut = false;
+  let isStalled = false;
   let losing: string | null = null;
   let failing: string | null = null;
 
@@ -44,7 +47,7 @@ export async function openLink(serverUrl: string): Promise<Link> {
           .once('data', () => phone.destroy())
           .resume();
       }
-      if (!phone.writableEnded) server.write(data);
+      if (!phone.writableEnded && !isStalled) server.write(data);
     });
   });
   await once(relay.listen(0, '127.0.0.1'), 'listening');
@@ -61,6 +64,7 @@ export async function openLink(serverUrl: string): Promise<Link> {
     restore: () => void (isCut = false),
     loseAnswerTo: (request) => void (losing = request),
     failRequests: (request) => void (failing = request),
+    stall: () => void (isStalled = true),
     close() {
       cut();
       relay.close();

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@muster/domain/time';
+import { DAY_MS, SECOND_MS } from '@muster/domain/time';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { fillIn, tap } from '../support/gestures';
 import { newPhone, openApp } from '../support/phone';
@@ -74,6 +74,19 @@ test('an unreachable server asks to try again and keeps the typed email', async 
   await tap('Email me a code');
 
   expect(await screen.findByText(/try again/)).toBeVisible();
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(NEWCOMER);
+});
+
+test('a server that is silent for 10 seconds asks to try again and keeps the typed email', async () => {
+  const phone = await newPhone(world);
+  await phone.launch();
+  phone.link.stall();
+
+  await fillIn('Email', NEWCOMER);
+  await tap('Email me a code');
+
+  expect(phone.services.api.defaults.timeout).toBe(10 * SECOND_MS);
+  expect(await screen.findByText(/try again/, {}, { timeout: 30 * SECOND_MS })).toBeVisible();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(NEWCOMER);
 });
 
