@@ -39,6 +39,11 @@ function searchableOf(object: MapObject): Searchable {
   return searchable;
 }
 
+/** Does ahead of time the work that would make a first search slower than the rest. */
+export function prepareForSearch(objects: readonly MapObject[]): void {
+  objects.forEach(searchableOf);
+}
+
 interface Match<Found> {
   object: Found;
   /** 0 for the very title, 1 for words of the title, 2 for words elsewhere. */
@@ -51,17 +56,8 @@ function byMerit(a: Match<unknown>, b: Match<unknown>): number {
   return a.rank - b.rank || a.remoteness - b.remoteness;
 }
 
-function matchOf<Found extends MapObject>(
-  object: Found,
-  words: string[],
-  from: LatLng,
-): Match<Found> {
-  const { title } = searchableOf(object);
-  const [lng = 0, lat = 0] = positionsOf(object.geometry)[0] ?? [];
-  const east = (lng - from.lng) * Math.cos((from.lat * Math.PI) / 180);
-  const rankByWords = words.every((word) => title.includes(word)) ? 1 : 2;
-  const rank = title === words.join(' ') ? 0 : rankByWords;
-  return { object, rank, remoteness: east ** 2 + (lat - from.lat) ** 2 };
+function hasAll(text: string, words: string[]): boolean {
+  return words.every((word) => text.includes(word));
 }
 
 export interface Search {
@@ -81,15 +77,28 @@ export function searchObjects<Found extends MapObject>(
     types.map(({ id, name }) => [id, words.filter((word) => !folded(name).includes(word))]),
   );
 
+  const phrase = words.join(' ');
+  const eastScale = Math.cos((from.lat * Math.PI) / 180);
+
+  function rankOf(title: string): number {
+    if (title === phrase) return 0;
+    return hasAll(title, words) ? 1 : 2;
+  }
+
+  function remotenessOf({ geometry }: Found): number {
+    const corner = positionsOf(geometry)[0] ?? [0, 0];
+    return Math.hypot((corner[0] - from.lng) * eastScale, corner[1] - from.lat);
+  }
+
   // One letter can match every object, and sorting them all would stall the keyboard.
   let best: Match<Found>[] = [];
   let worstKept: Match<Found> | undefined;
   for (const object of objects) {
-    const { everything } = searchableOf(object);
+    const { title, everything } = searchableOf(object);
     const wanted = wordsBeyondType.get(object.typeId) ?? words;
-    if (!wanted.every((word) => everything.includes(word))) continue;
+    if (!hasAll(everything, wanted)) continue;
 
-    const match = matchOf(object, words, from);
+    const match = { object, rank: rankOf(title), remoteness: remotenessOf(object) };
     if (!worstKept || byMerit(match, worstKept) < 0) best.push(match);
     if (best.length === 2 * MOST_RESULTS) {
       best = best.sort(byMerit).slice(0, MOST_RESULTS);

@@ -11,6 +11,8 @@ import { oncePerApp, type Services } from './services';
 export interface FileOwner {
   kind: RecordKind<SyncedRecord>;
   id: string;
+  /** Its entry in one of the record's lists. The file also leaves when that entry does. */
+  listedAs?: { field: string; id: string };
 }
 
 export interface ServerFile extends Pick<LocalFile, 'name' | 'type'> {
@@ -45,11 +47,11 @@ class KeptFiles {
   private readonly fetching = new Map<string, Promise<LocalFile>>();
 
   constructor(private readonly services: Services) {
-    const { account, outbox, stores } = services;
+    const { account, copy, outbox, stores } = services;
     account.beforeWipe(({ keepsOutbox }) => this.wipe(keepsOutbox));
     outbox.store.subscribe((now, before) => this.discardFinished(now.entries, before.entries));
-    // A record that is missing from an incomplete copy may only be on its way.
-    stores.get(freshnessStore).subscribe(({ isCaughtUp }) => isCaughtUp && this.removeOrphans());
+    stores.get(freshnessStore).subscribe(() => this.removeOrphans());
+    copy.progress.subscribe(() => this.removeOrphans());
   }
 
   /** Saves a picked file from being purged. It is deleted when its upload leaves the outbox. */
@@ -113,11 +115,22 @@ class KeptFiles {
     }
   }
 
+  private isHeld({ kind, id, listedAs }: FileOwner): boolean {
+    const record = this.services.records.get(kind, id);
+    if (!record || !listedAs) return !!record;
+    const items: SyncedRecord[] = Reflect.get(record, listedAs.field) ?? [];
+    return items.some((item) => item.id === listedAs.id);
+  }
+
   private removeOrphans(): void {
-    const { records, stores } = this.services;
+    const { copy, stores } = this.services;
+    // A record that is missing from an incomplete copy may only be on its way.
+    const { isCaughtUp } = stores.get(freshnessStore).getState();
+    if (!isCaughtUp || !copy.cursor || !copy.progress.getState().isLoaded) return;
+
     const store = stores.get(downloadsStore);
     const all = Object.entries(store.getState().ownerByPath);
-    const owned = Object.fromEntries(all.filter(([, { kind, id }]) => records.get(kind, id)));
+    const owned = Object.fromEntries(all.filter(([, owner]) => this.isHeld(owner)));
     const orphans = all.filter(([path]) => !owned[path]);
     for (const [path] of orphans) this.remove(folderFor(path));
     if (orphans.length > 0) store.setState({ ownerByPath: owned });

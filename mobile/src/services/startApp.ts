@@ -1,4 +1,5 @@
-import { connectionStore } from '@/store/connection';
+import { cameraStore } from '@/store/camera';
+import { connectionStore, freshnessStore } from '@/store/connection';
 import { sessionStore } from '@/store/session';
 import { onForeground } from './foreground';
 import { keptFiles } from './keptFiles';
@@ -21,9 +22,14 @@ export const loadFirstScreen = oncePerApp(async (services) => {
   await (services.account.user ? services.copy.loadFirstShelf() : services.copy.wipe());
 });
 
-const loadEverything = oncePerApp(async (services) => {
-  await loadFirstScreen(services);
-  await services.copy.loadOtherShelves();
+const loadOtherObjects = oncePerApp(async ({ copy, stores, sync }) => {
+  const isIntact = await copy.loadOtherShelves(stores.get(cameraStore).getState().camera);
+  if (!isIntact && sync.isRunning) {
+    sync.stop();
+    sync.start();
+  }
+  if (copy.shedSurplus()) stores.get(freshnessStore).setState({ hasOverflowed: true });
+  await copy.save();
 });
 
 function keepInTouch({ stores, sync, account, device, queries }: Services): () => void {
@@ -51,13 +57,16 @@ function keepInTouch({ stores, sync, account, device, queries }: Services): () =
   };
 }
 
-/** Loads the rest of the copy, then syncs whenever a session is live, until told to stop. */
+/** Syncs whenever a session is live, until told to stop. The rest of the copy loads meanwhile. */
 export function startApp(services: Services): () => void {
   let isStopped = false;
   let stop: (() => void) | undefined;
-  loadEverything(services).then(() => {
-    if (!isStopped) stop = keepInTouch(services);
-  }, services.device.reportError);
+  loadFirstScreen(services)
+    .then(() => {
+      if (!isStopped) stop = keepInTouch(services);
+      return loadOtherObjects(services);
+    })
+    .catch(services.device.reportError);
 
   return () => {
     isStopped = true;

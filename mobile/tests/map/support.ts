@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { cameraStore } from '@/modules/map/stores';
+import { cameraStore } from '@/store/camera';
 import { openApp } from '../support/phone';
 import { addHydrant, metresAway, pointAt } from '../support/world';
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { formWith, tinyJpeg } from '../../../dev/testing/uploads';
 import { fillIn, tap } from '../support/gestures';
 import { addHydrant, setUpWorld, sharedWith } from '../support/world';
-import { signInOn } from '../sync/support';
+import { restartSlowly, signInOn } from '../sync/support';
 import { chooseFromMenu, expectText, objectsOnServer, openDetail } from './support';
 
 const world = setUpWorld();
@@ -93,6 +93,39 @@ test('an object’s files leave the phone when it is unshared', async () => {
   await phone.launchWithoutScreens();
 
   await waitFor(() => expect(phone.device.files.contents.size).toBe(0));
+});
+
+test('a preplan leaves the phone when only the public view of its object is left', async () => {
+  const hydrant = await sharedHydrantWithFiles();
+  const phone = await openFilesAsPolice(hydrant);
+
+  await world.fireDispatch.patch(`/objects/${hydrant.id}`, {
+    visibility: 'public',
+    sharedWith: [],
+  });
+
+  await waitFor(() =>
+    expect([...phone.device.files.contents.keys()]).toEqual([expect.stringContaining('photo.jpg')]),
+  );
+});
+
+test('files stay while their object is still being read from disk', async () => {
+  const phone = await openFilesAsPolice(await sharedHydrantWithFiles());
+
+  await restartSlowly(phone);
+
+  expect(phone.device.files.contents.size).toBe(2);
+});
+
+test('a photo opens on the whole screen, where it can be removed', async () => {
+  const phone = await openDetail(world, world.fireDispatch, await sharedHydrantWithFiles());
+
+  await tap(/^Photo 1/);
+  await tap('Remove photo');
+  await tap('Remove');
+
+  await phone.synced();
+  expect((await objectsOnServer(world))[0].photos).toBeUndefined();
 });
 
 test('signing out removes every file', async () => {

@@ -4,8 +4,8 @@ import { assert, asyncProperty, array, constantFrom, nat, record } from 'fast-ch
 import { effect } from '@/store/outbox/write';
 import { tap } from '../support/gestures';
 import { openApp, putPhonesAway, runApp } from '../support/phone';
-import { addHydrant, setUpWorld, sharedWith } from '../support/world';
-import { queueHydrant, queueRename, titlesOn } from './support';
+import { addGasLeak, addHydrant, setUpWorld, sharedWith } from '../support/world';
+import { queueHydrant, queueRename, restartSlowly, titlesOn } from './support';
 
 const world = setUpWorld();
 
@@ -41,6 +41,30 @@ test('an app started with no network shows the cached objects and their age', as
 
   expect(await screen.findByText('Offline. Last updated just now.')).toBeVisible();
   expect(titlesOn(phone)).toEqual(['H-1']);
+});
+
+test('a new hazard does not wait for the saved objects to load', async () => {
+  await addHydrant(world);
+  const phone = await runApp(world, world.engine4);
+  await phone.goOffline();
+  await addGasLeak(world, { title: 'Leak' });
+
+  await restartSlowly(phone);
+
+  expect(titlesOn(phone)).toEqual(['Leak']);
+});
+
+test('a copy that proves damaged is fetched afresh', async () => {
+  const { id } = await addHydrant(world, { title: 'H-1' });
+  const phone = await runApp(world, world.engine4);
+  await phone.kill();
+  const { rows } = phone.device.storage;
+  const [key] = [...rows].find(([, json]) => json.includes(id));
+  rows.set(key, '[{"id":');
+
+  await phone.launchWithoutScreens();
+
+  await waitFor(() => expect(titlesOn(phone)).toEqual(['H-1']));
 });
 
 test('signing out wipes the copy', async () => {

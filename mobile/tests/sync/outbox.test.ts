@@ -4,7 +4,7 @@ import { waitFor } from '@testing-library/react-native';
 import { sessionStore } from '@/store/session';
 import { runApp } from '../support/phone';
 import { addHydrant, setUpWorld } from '../support/world';
-import { queueHydrant, queueRename, signInOn, titlesOn } from './support';
+import { queueHydrant, queueRename, restartSlowly, signInOn, titlesOn } from './support';
 
 const world = setUpWorld();
 
@@ -162,4 +162,14 @@ test('a full disk never costs the outbox', async () => {
   await reconnect(phone);
 
   expect(titlesOn(phone)).toEqual(['H-1', 'H-2']);
+});
+
+test('unsent work does not wait for the saved objects to load', async () => {
+  await addHydrant(world, { title: 'H-1' });
+  const phone = await offlinePhone(world.engine4);
+  await queueHydrant(world, phone, 'H-2');
+
+  await restartSlowly(phone);
+
+  expect(await titlesOnServer()).toEqual(['H-1', 'H-2']);
 });

@@ -1,5 +1,6 @@
 import { buildObject } from '@muster/domain/objects/editing';
 import { objectRecords } from '@muster/domain/objects/mapObject';
+import { CHUNK_PREFIX, isOnFirstShelf } from '@/store/copy/keys';
 import { effect } from '@/store/outbox/write';
 import { aHydrant } from '../support/world';
 
@@ -38,5 +39,17 @@ export function titlesOn({ services }) {
 export async function signInOn(world, phone, { email }) {
   await world.anonymous.post('/auth/request', { email });
   await phone.services.account.signIn(email, await world.mailedCode(email));
+  await phone.synced();
+}
+
+/** Starts the app again on a disk that never gets round to reading its everyday objects. */
+export async function restartSlowly(phone) {
+  const { storage } = phone.device;
+  const { multiGet } = storage;
+  const isEveryday = (key) => key.startsWith(CHUNK_PREFIX) && !isOnFirstShelf(key);
+  await phone.kill();
+  storage.multiGet = (keys) => (keys.some(isEveryday) ? new Promise(() => {}) : multiGet(keys));
+  await phone.goOnline();
+  await phone.launchWithoutScreens();
   await phone.synced();
 }

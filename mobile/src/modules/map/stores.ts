@@ -1,5 +1,5 @@
 import type { Geometry, LatLng } from '@muster/domain/geometry/schema';
-import type { Camera, Viewport } from '@muster/domain/map/viewport';
+import type { Viewport } from '@muster/domain/map/viewport';
 import type { ProviderStyle } from '@/device/map/types';
 import type { StoreDefinition } from '@/store/stores';
 
@@ -25,13 +25,6 @@ export const baseMapStore: StoreDefinition<{ hasFailed: boolean }> = {
   name: 'baseMap',
   keep: 'memory',
   initial: { hasFailed: false },
-};
-
-/** Where the home map last came to rest. */
-export const cameraStore: StoreDefinition<{ camera: Camera | null }> = {
-  name: 'mapCamera',
-  keep: 'user',
-  initial: { camera: null },
 };
 
 /** What the home map shows, as of its last rest. */

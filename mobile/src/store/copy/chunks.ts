@@ -16,6 +16,7 @@ const CHUNK_LENGTH = 200_000;
 export class Chunks {
   private readonly chunkById = new Map<string, Chunk>();
   private readonly chunksByShelf = new Map<string, Chunk[]>();
+  private readonly outdatedIds = new Set<string>();
 
   constructor(private readonly onChanged: (chunk: Chunk) => void) {}
 
@@ -29,6 +30,10 @@ export class Chunks {
 
   get(id: string): SyncedRecord | undefined {
     return this.chunkById.get(id)?.records.get(id);
+  }
+
+  shelfOf(id: string): string | undefined {
+    return this.chunkById.get(id)?.shelf;
   }
 
   put(shelf: string, record: SyncedRecord): void {
@@ -57,20 +62,28 @@ export class Chunks {
     this.onChanged(chunk);
   }
 
+  /** The record has changed or gone, so a chunk that is restored later must not bring it back. */
+  outdate(id: string): void {
+    this.outdatedIds.add(id);
+  }
+
   /** Takes back a saved chunk, and returns the ids in it. */
   restore(shelf: string, number: number, json: string): string[] {
     const chunk = this.chunkAt(shelf, number);
     const records = JSON.parse(json) as SyncedRecord[];
+    const newcomers = [...chunk.records.values()];
     for (const record of records) {
       // A moved record can be left in two chunks. The first shelf loads first, and its version stands.
-      if (this.chunkById.has(record.id)) {
+      if (this.chunkById.has(record.id) || this.outdatedIds.has(record.id)) {
         this.onChanged(chunk);
         continue;
       }
       chunk.records.set(record.id, record);
       this.chunkById.set(record.id, chunk);
     }
-    chunk.length = json.length;
+    chunk.length += json.length;
+    // They were put here while the chunk seemed empty, and may not fit after all.
+    for (const record of newcomers) this.put(shelf, record);
     return records.map(({ id }) => id);
   }
 

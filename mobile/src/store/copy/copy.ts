@@ -1,25 +1,33 @@
+import type { LatLng } from '@muster/domain/geometry/schema';
 import { limits } from '@muster/domain/limits';
+import { objectRecords } from '@muster/domain/objects/mapObject';
 import type { Change, FeedPage, SyncedRecord } from '@muster/domain/sync/feed';
+import { createStore } from 'zustand';
 import type { Device } from '@/device/device';
 import { coalesce } from '@/utils/coalesce';
 import { keysUnder } from '../storageKeys';
 import { Chunks, type Chunk } from './chunks';
+import {
+  CHUNK_PREFIX,
+  CURSOR_KEY,
+  inGrowingBatches,
+  isOnFirstShelf,
+  nearestFirst,
+  partsOf,
+} from './keys';
 import { FIRST_SHELF, shelfOf } from './shelves';
-
-const CURSOR_KEY = 'copy/1/cursor';
-/** Followed by `kind/shelf/number`. */
-const CHUNK_PREFIX = 'copy/1/chunks/';
-const CHUNKS_PER_READ = 8;
 
 type Listener = (kind: string, ids: string[]) => void;
 
-const isOnFirstShelf = (key: string): boolean => key.includes(`/${FIRST_SHELF}/`);
-
-/** The records that the server has confirmed, in memory and on disk. */
+/** The records that the server has confirmed, in memory and on disk. It takes changes while loading. */
 export class Copy {
   cursor: string | undefined;
+  /** Until it is loaded, an object that is missing may only be unread. */
+  readonly progress = createStore(() => ({ isLoaded: false }));
   private kinds = new Map<string, Chunks>();
   private readonly unsaved = new Map<string, Chunk>();
+  /** Writing to one of these would erase what it holds. */
+  private unreadKeys = new Set<string>();
   private diskHoldsOldCopy = false;
   private isDiskFull = false;
   private readonly listeners = new Set<Listener>();
@@ -39,12 +47,32 @@ export class Copy {
   }
 
   async loadFirstShelf(): Promise<void> {
-    this.cursor = (await this.device.storage.getItem(CURSOR_KEY)) ?? undefined;
-    await this.load(isOnFirstShelf);
+    const { storage } = this.device;
+    this.cursor = (await storage.getItem(CURSOR_KEY)) ?? undefined;
+    this.unreadKeys = new Set(await keysUnder(storage, CHUNK_PREFIX));
+    await this.load([...this.unreadKeys].filter(isOnFirstShelf));
   }
 
-  loadOtherShelves(): Promise<void> {
-    return this.load((key) => !isOnFirstShelf(key));
+  /** Works outwards from a place. Returns false if the copy proved damaged, and so lost its cursor. */
+  async loadOtherShelves(from: LatLng | null = null): Promise<boolean> {
+    const keys = [...this.unreadKeys].filter((key) => !isOnFirstShelf(key));
+    const isIntact = await this.load(from ? nearestFirst(keys, from) : keys);
+    this.progress.setState({ isLoaded: true });
+    return isIntact;
+  }
+
+  /** Objects that arrive during loading can overfill the copy. Returns whether any had to go. */
+  shedSurplus(): boolean {
+    const kind = objectRecords.name;
+    const chunks = this.chunksOf(kind);
+    const surplus = chunks
+      .ids()
+      .slice(limits.cachedObjects)
+      .filter((id) => chunks.shelfOf(id) !== FIRST_SHELF);
+    if (surplus.length === 0) return false;
+    for (const id of surplus) chunks.remove(id);
+    this.notify(kind, surplus);
+    return true;
   }
 
   /** Returns false if some objects were left out, as the phone holds as many as it keeps. */
@@ -81,9 +109,9 @@ export class Copy {
     const { storage } = this.device;
     if (this.diskHoldsOldCopy) await this.removeOldCopy();
 
-    const { cursor } = this;
+    const cursor = this.unreadKeys.size === 0 ? this.cursor : undefined;
     for (const [key, chunk] of this.unsaved) {
-      if (this.isDiskFull && !isOnFirstShelf(key)) continue;
+      if (this.unreadKeys.has(key) || (this.isDiskFull && !isOnFirstShelf(key))) continue;
       await this.saveChunk(key, chunk);
       if (this.diskHoldsOldCopy) return;
     }
@@ -109,29 +137,36 @@ export class Copy {
     this.diskHoldsOldCopy = this.kinds !== kinds;
   }
 
-  private async load(isWanted: (key: string) => boolean): Promise<void> {
-    const { storage, reportError } = this.device;
-    const { kinds } = this;
-    try {
-      const keys = (await keysUnder(storage, CHUNK_PREFIX)).filter(isWanted);
-      while (keys.length > 0) {
-        const saved = await storage.multiGet(keys.splice(0, CHUNKS_PER_READ));
-        const wasWiped = this.kinds !== kinds;
-        if (wasWiped) return;
-        for (const [key, json] of saved) {
-          const [kind = '', shelf = '', number] = key.slice(CHUNK_PREFIX.length).split('/');
-          this.notify(kind, this.chunksOf(kind).restore(shelf, Number(number), json ?? '[]'));
-        }
-      }
-    } catch (error) {
-      // Without a cursor, the next sync replaces the damaged copy.
-      this.cursor = undefined;
-      reportError(error);
+  /** A damaged chunk costs only its own records. Without a cursor, the next sync replaces the copy. */
+  private async load(keys: string[]): Promise<boolean> {
+    for (const batch of inGrowingBatches(keys)) {
+      if (this.unreadKeys.size > 0) await this.loadBatch(batch).catch(this.device.reportError);
     }
+    const isIntact = !keys.some((key) => this.unreadKeys.has(key));
+    if (!isIntact) this.cursor = undefined;
+    return isIntact;
+  }
+
+  private async loadBatch(keys: string[]): Promise<void> {
+    const loadedIds = new Map<string, string[]>();
+    for (const [key, json] of await this.device.storage.multiGet(keys)) {
+      const wasDropped = !this.unreadKeys.has(key);
+      if (json === null || wasDropped) continue;
+      try {
+        const { kind, shelf, number } = partsOf(key);
+        const ids = this.chunksOf(kind).restore(shelf, number, json);
+        loadedIds.set(kind, ids.concat(loadedIds.get(kind) ?? []));
+        this.unreadKeys.delete(key);
+      } catch (error) {
+        this.device.reportError(error);
+      }
+    }
+    loadedIds.forEach((ids, kind) => this.notify(kind, ids));
   }
 
   private file({ kind, id, record }: Change): boolean {
     const chunks = this.chunksOf(kind);
+    if (this.unreadKeys.size > 0) chunks.outdate(id);
     if (!record) {
       chunks.remove(id);
       return true;
@@ -146,6 +181,7 @@ export class Copy {
     const droppedIds = new Map([...this.kinds].map(([kind, chunks]) => [kind, chunks.ids()]));
     this.kinds = new Map();
     this.unsaved.clear();
+    this.unreadKeys.clear();
     this.cursor = undefined;
     this.diskHoldsOldCopy = true;
     this.isDiskFull = false;

@@ -37,7 +37,7 @@ function DocumentCard({ object, document }: Props): ReactElement {
   const opening = useMutation({
     async mutationFn() {
       const file = { path: attachmentPath(object.id, 'documents', id), name, type: DOCUMENT_TYPE };
-      const owner = { kind: objectRecords, id: object.id };
+      const owner = { kind: objectRecords, id: object.id, listedAs: { field: 'documents', id } };
       await services.device.files.view(await findFile(services, file, owner));
     },
     onError(error) {

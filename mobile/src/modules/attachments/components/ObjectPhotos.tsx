@@ -24,7 +24,7 @@ function Thumbnail({ object, photo, number }: ThumbnailProps): ReactElement {
   const remove = useRemoveAttachment(object, 'photos', photo);
   const shown = {
     path: attachmentPath(id, 'photos', photo.id),
-    owner: { kind: objectRecords, id },
+    owner: { kind: objectRecords, id, listedAs: { field: 'photos', id: photo.id } },
     label: t('attachments.photoOf', { number, title }),
   };
 

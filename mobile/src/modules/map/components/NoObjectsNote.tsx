@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
+import { useIsCopyLoaded } from '@/hooks/useIsCopyLoaded';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useMe } from '@/hooks/useMe';
 import { useServices } from '@/hooks/useServices';
@@ -20,6 +21,7 @@ export function NoObjectsNote(): ReactElement | null {
   const isEmpty = useStore(objectIndex(useServices()), (indexed) => indexed.isEmpty);
   const isCaughtUp = useStored(freshnessStore, (freshness) => freshness.isCaughtUp);
   const isStarting = useStored(connectionStore, ({ status }) => status === 'connecting');
+  const isLoaded = useIsCopyLoaded();
   const isOffline = useIsOffline();
   if (!isEmpty || (isOffline && !isCaughtUp)) return null;
 
@@ -27,7 +29,7 @@ export function NoObjectsNote(): ReactElement | null {
   return (
     <View style={[floating.capsule, styles.note]}>
       <Text variant="label" centered aria-live="polite" style={styles.text}>
-        {isCaughtUp && !isStarting ? emptyText : t('map.loading')}
+        {isLoaded && isCaughtUp && !isStarting ? emptyText : t('map.loading')}
       </Text>
     </View>
   );

@@ -7,9 +7,9 @@ import { useEffect, useState } from 'react';
 import { Dimensions } from 'react-native';
 import { useServices } from '@/hooks/useServices';
 import type { Services } from '@/services/services';
+import { cameraStore } from '@/store/camera';
 import { freshnessStore } from '@/store/connection';
 import { myLocationStore } from '@/store/myLocation';
-import { cameraStore } from '../stores';
 
 export const WHOLE_WORLD: Camera = { lat: 30, lng: -40, zoom: 1 };
 

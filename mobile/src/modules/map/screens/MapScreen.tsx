@@ -7,6 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { ADD_BUTTON_SIZE } from '@/components/ui/AddButton';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useServices } from '@/hooks/useServices';
+import { EmergencyButton } from '@/modules/emergency/components/EmergencyButton';
+import { cameraStore } from '@/store/camera';
 import { spacing, TOUCH_SIZE } from '@/styles/theme';
 import { HomeLayers } from '../components/HomeLayers';
 import { MapCanvas, type MapHandle } from '../components/MapCanvas';
@@ -24,7 +26,7 @@ import { useHomeLayout } from '../hooks/useHomeLayout';
 import { useMeasuring } from '../hooks/useMeasuring';
 import { useOpenSelection } from '../hooks/useOpenSelection';
 import { useSelect } from '../hooks/useSelection';
-import { cameraStore, viewportStore } from '../stores';
+import { viewportStore } from '../stores';
 import { keepViewFilled } from '../viewFiller';
 
 const BESIDE_EMERGENCY_BUTTON = TOUCH_SIZE + spacing.sm;
@@ -67,6 +69,7 @@ export function MapScreen(): ReactElement {
     left: (hiddenBySheet.left ?? spacing.lg) + BESIDE_EMERGENCY_BUTTON,
     bottom: hiddenBySheet.bottom ?? (isMeasuring ? ABOVE_MEASURE_CARD : ABOVE_BUTTONS),
   };
+  const hasRoomForControls = !isMeasuring && (isWide || !selection);
   const Host = isWide ? SidePanel : MapSheet;
 
   return (
@@ -84,11 +87,14 @@ export function MapScreen(): ReactElement {
         {measuring.isOn && <SketchSource sketching={measuring.sketching} />}
       </MapCanvas>
       <MapOverlay left={hiddenBySheet.left}>
-        {isMeasuring ? (
-          <MeasureCard sketching={measuring.sketching} onClose={measuring.stop} />
+        {hasRoomForControls ? (
+          <MapControls map={map} onMeasure={measuring.start} />
         ) : (
-          (isWide || !selection) && <MapControls map={map} onMeasure={measuring.start} />
+          <View style={[styles.emergency, { marginBottom: hiddenBySheet.bottom }]}>
+            <EmergencyButton />
+          </View>
         )}
+        {isMeasuring && <MeasureCard sketching={measuring.sketching} onClose={measuring.stop} />}
       </MapOverlay>
       {selection && (
         <Host>
@@ -99,4 +105,7 @@ export function MapScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  emergency: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+});

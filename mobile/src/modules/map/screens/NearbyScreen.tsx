@@ -14,6 +14,7 @@ import { GpsSlashIcon, MapPinIcon } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useDepartmentName } from '@/hooks/useDepartments';
+import { useIsCopyLoaded } from '@/hooks/useIsCopyLoaded';
 import { useServices } from '@/hooks/useServices';
 import { useStored } from '@/hooks/useStored';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -65,6 +66,7 @@ export function NearbyScreen(): ReactElement {
   const unit = LARGE_UNITS[units];
   const { origin, isMe } = useOrigin();
   const isCaughtUp = useStored(freshnessStore, (freshness) => freshness.isCaughtUp);
+  const isLoaded = useIsCopyLoaded();
   const isOffline = useIsOffline();
   const [reach, setReach] = useState(1);
   const [sort, setSort] = useState<NearbySort>('hazardsFirst');
@@ -118,7 +120,7 @@ export function NearbyScreen(): ReactElement {
       />
       <List
         items={items}
-        isLoading={!isCaughtUp && !isOffline}
+        isLoading={!isLoaded || (!isCaughtUp && !isOffline)}
         renderItem={renderItem}
         empty={{
           icon: MapPinIcon,

@@ -13,10 +13,12 @@ import { Row } from '@/components/ui/Row';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
+import { useIsCopyLoaded } from '@/hooks/useIsCopyLoaded';
 import { useRecords } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 import { ObjectRow } from '@/modules/objects/components/ObjectRow';
 import { useOrigin } from '../hooks/useOrigin';
+import { useSearchWarmUp } from '../hooks/useSearchWarmUp';
 import { showOnMap } from '../showOnMap';
 
 type Result = { id: string } & (
@@ -30,6 +32,7 @@ function useResults(text: string): Result[] {
   const types = useRecords(objectTypeRecords);
   const incidents = useRecords(incidentRecords);
   const { origin } = useOrigin();
+  useSearchWarmUp(objects);
 
   return useMemo(() => {
     const place = parseCoordinates(text);
@@ -86,6 +89,7 @@ export function SearchScreen(): ReactElement {
   const [typed, setTyped] = useState('');
   const text = useDeferredValue(typed.trim());
   const results = useResults(text);
+  const isLoaded = useIsCopyLoaded();
   const empty = text
     ? { title: t('map.search.noMatchTitle'), message: t('map.search.noMatch') }
     : { title: t('map.search.promptTitle'), message: t('map.search.prompt') };
@@ -102,6 +106,7 @@ export function SearchScreen(): ReactElement {
       </Group>
       <List
         items={results}
+        isLoading={!isLoaded && text !== ''}
         empty={{ icon: MagnifyingGlassIcon, ...empty }}
         renderItem={(result) => <ResultRow result={result} />}
       />

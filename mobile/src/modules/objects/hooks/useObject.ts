@@ -1,5 +1,6 @@
 import { objectRecords, type MapObject } from '@muster/domain/objects/mapObject';
 import { useQuery } from '@tanstack/react-query';
+import { useIsCopyLoaded } from '@/hooks/useIsCopyLoaded';
 import { useRecord } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 import { useStored } from '@/hooks/useStored';
@@ -15,6 +16,7 @@ interface FoundObject {
 export function useObject(id: string): FoundObject {
   const { api } = useServices();
   const held = useRecord(objectRecords, id);
+  const isLoaded = useIsCopyLoaded();
   const isConnecting = useStored(connectionStore, ({ status }) => status === 'connecting');
   const isCopyWhole = useStored(freshnessStore, (copy) => copy.isCaughtUp && !copy.hasOverflowed);
   const needsServer = !held && !isCopyWhole;
@@ -26,6 +28,6 @@ export function useObject(id: string): FoundObject {
     gcTime: 0,
   });
 
-  if (needsServer) return { object: isError ? undefined : data, isLoading: isPending };
-  return { object: held, isLoading: !held && isConnecting };
+  if (needsServer) return { object: isError ? undefined : data, isLoading: isPending || !isLoaded };
+  return { object: held, isLoading: !held && (isConnecting || !isLoaded) };
 }

@@ -3,9 +3,9 @@ import { MINUTE_MS } from '@muster/domain/time';
 import { isLiveHazard } from '@muster/domain/warnings/hazard';
 import { QUIET_MS, type Warning } from '@muster/domain/warnings/warning';
 import { useNow } from '@/hooks/useNow';
-import { useRecords } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 import { useStored } from '@/hooks/useStored';
+import { useHazards } from '@/modules/map/hooks/useHazards';
 import type { HazardWarning } from '../myWarnings';
 import { warningsStore } from '../stores';
 
@@ -27,7 +27,7 @@ export function useWithHazards(warnings: Warning[]): HazardWarning[] {
   const { records } = useServices();
   const now = useNow();
   // Renders again when a hazard's title or advice changes.
-  useRecords(objectRecords);
+  useHazards();
   return warnings.flatMap((warning) => {
     const hazard = records.get(objectRecords, warning.hazardId);
     return hazard && isLiveHazard(hazard, now) ? { hazard, warning } : [];
