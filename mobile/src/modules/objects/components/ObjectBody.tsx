@@ -12,6 +12,7 @@ import { ObjectPhotos } from '@/modules/attachments/components/ObjectPhotos';
 import { FeedSection } from '@/modules/connectors/components/FeedSection';
 import { ObjectWork } from '@/modules/incidents/components/ObjectWork';
 import { ReportSection } from '@/modules/reports/components/ReportSection';
+import { SheetVideo } from '@/modules/video/components/SheetVideo';
 import { ClearHazardButton } from '@/modules/warnings/components/ClearHazardButton';
 import { HazardReach } from '@/modules/warnings/components/HazardReach';
 import type { Local } from '@/store/records';
@@ -35,6 +36,7 @@ export function ObjectBody({ object, menu, moreFacts }: Props): ReactElement {
   return (
     <Group gap="md">
       <ObjectHeading object={object}>{menu}</ObjectHeading>
+      <SheetVideo id={object.id} />
       <ObjectPills object={object} />
       <EditNotices object={object} />
       <ObjectActions object={object} />
