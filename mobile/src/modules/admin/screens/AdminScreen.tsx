@@ -4,6 +4,7 @@ import {
   BuildingsIcon,
   ClipboardTextIcon,
   FileArrowUpIcon,
+  PuzzlePieceIcon,
   ShapesIcon,
   TicketIcon,
   UsersIcon,
@@ -51,6 +52,12 @@ export function AdminScreen(): ReactElement {
         onPress={() => router.push('/admin/imports')}
       />
       <ConnectorsRow />
+      <Row
+        icon={PuzzlePieceIcon}
+        title={t('applets.title')}
+        detail={t('applets.summary')}
+        onPress={() => router.push('/admin/applets')}
+      />
       <Row
         icon={BuildingsIcon}
         title={t('admin.organization.title')}
