@@ -22,9 +22,7 @@ create table connectors (
   last_sync_at timestamptz,
   record_count integer not null,
   refused_count integer not null,
-  cursor text,
-  -- Held by the running poll. It lapses if that poll's process dies.
-  polling_until timestamptz
+  cursor text
 );
 create index on connectors (department_id);
 

@@ -26,7 +26,7 @@ export function createContext(app: App, dependencies: Dependencies): Context {
   const reactions = new Reactions();
   const db = createDatabase(pool, clock, reactions);
 
-  const jobs = new JobRunner();
+  const jobs = new JobRunner(db);
   whileRunning(app, () => jobs.start(settings.DATABASE_URL, log));
 
   const realtime = createRealtime(app.server, settings.DATABASE_URL, log);

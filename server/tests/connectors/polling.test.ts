@@ -1,6 +1,5 @@
 import { connectorRecords } from '@muster/domain/connectors/connector';
 import { describe, expect, test } from 'vitest';
-import sql from 'sql-template-tag';
 import { copyOf } from '../support/feed';
 import { aCall, alertsOf, objectsOf, setUpFeed, titlesOf } from './support';
 
@@ -79,10 +78,25 @@ describe('a poll', () => {
     await expect.poll(() => feed.requests).toHaveLength(2);
 
     await world.fireAdmin.post(`/connectors/${id}/sync`);
-    const putOff = sql`select id from graphile_worker.jobs where key = ${`poll ${id}`} and run_at > now()`;
-    await expect.poll(() => world.server.context.db.first(putOff)).toBeDefined();
-    expect(feed.requests).toHaveLength(2);
+    // A poll that was asked for later passes the one that has to wait.
+    const other = { name: 'Fleet', kind: 'vehicle', format: 'json', endpoint: `${feed.url}/fleet` };
+    feed.serve([]);
+    await world.fireAdmin.post('/connectors', other);
+
+    await expect
+      .poll(() => feed.requests.map(({ url }) => url.pathname))
+      .toEqual(['/', '/', '/fleet']);
     release([]);
+  });
+
+  test('that is asked for during another follows it', async () => {
+    const { id } = await connect([]);
+    feed.serve(async () => {
+      feed.serve([aCall(1)]);
+      await world.fireAdmin.post(`/connectors/${id}/sync`);
+      return [];
+    });
+    expect(await poll()).toMatchObject({ recordCount: 1 });
   });
 
   test('does not happen while the connector is paused', async () => {

@@ -1,7 +1,5 @@
-import { limits } from '@muster/domain/limits';
 import type { Fault } from '@muster/domain/sources/faults';
-import { SECOND_MS } from '@muster/domain/time';
-import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { addSeconds } from 'date-fns/addSeconds';
 import type { Context } from '../../context';
 import type { Database, Transaction } from '../../database/transaction';
 import { cancelJob, enqueue, type Job } from '../../jobs';
@@ -9,48 +7,37 @@ import { findObjectType } from '../objectTypes/queries';
 import { SourceError } from '../sources/faults';
 import { checkMapped, placeChunk } from '../sources/placing';
 import type { Reader } from '../sources/reader';
-import { isBeingPolled, lockConnector, setPollingUntil, type StoredConnector } from './queries';
+import { findConnector, lockConnector, type StoredConnector } from './queries';
 import { readFeed } from './readFeed';
 import { applyItems, removeMissing, type Poll, type Seen } from './results/apply';
 import { recordFailure, recordSuccess } from './status';
 
 const pollJob: Job<{ id: string }> = { name: 'poll_connector' };
 
-// Half of the job queue's workers, so that feeds that hang never hold up an alert.
-const POLLS_AT_ONCE = 12;
-const TURN_CHECK_MS = 2 * SECOND_MS;
-const LEASE_MS = limits.pollTimeMs + limits.readTimeMs;
 // A quiet feed's one record may lack a location. When this many all fail, the feed itself is broken.
 const ENOUGH_TO_JUDGE = 10;
 
 const jobKeyOf = (id: string): string => `poll ${id}`;
 
-export function schedulePoll(tx: Transaction, id: string, delayMs: number = 0): Promise<void> {
-  return enqueue(
-    tx,
-    pollJob,
-    { id },
-    { runAt: addMilliseconds(tx.now, delayMs), key: jobKeyOf(id) },
-  );
+/** A connector has one waiting poll at most, and its polls never overlap. */
+function oneAtATime(id: string): { key: string; queue: string } {
+  return { key: jobKeyOf(id), queue: jobKeyOf(id) };
+}
+
+export function schedulePoll(tx: Transaction, id: string): Promise<void> {
+  return enqueue(tx, pollJob, { id }, oneAtATime(id));
 }
 
 export function cancelPoll(tx: Transaction, id: string): Promise<void> {
   return cancelJob(tx, jobKeyOf(id));
 }
 
-/** Schedules the next poll first, so that polling goes on even if this process dies. */
-async function claimPoll(
-  tx: Transaction,
-  id: string,
-  isBusy: boolean,
-): Promise<StoredConnector | undefined> {
+/** A poll that an admin asked for meanwhile is not put off. */
+async function scheduleNextPoll(tx: Transaction, id: string, startedAt: Date): Promise<void> {
   const connector = await lockConnector(tx, id);
-  if (!connector || connector.paused) return undefined;
-  const mustWait = isBusy || (await isBeingPolled(tx, id));
-  await schedulePoll(tx, id, mustWait ? TURN_CHECK_MS : connector.pollSec * SECOND_MS);
-  if (mustWait) return undefined;
-  await setPollingUntil(tx, id, addMilliseconds(tx.now, LEASE_MS));
-  return connector;
+  if (!connector || connector.paused) return;
+  const runAt = addSeconds(startedAt, connector.pollSec);
+  await enqueue(tx, pollJob, { id }, { ...oneAtATime(id), runAt, keepsWaitingTime: true });
 }
 
 /** Does nothing, and returns false, once the connector has been changed, paused or deleted. */
@@ -61,7 +48,6 @@ function whileUnchanged(
 ): Promise<boolean> {
   return db.transaction(async (tx) => {
     if ((await lockConnector(tx, id))?.revision !== revision) return false;
-    await setPollingUntil(tx, id, addMilliseconds(tx.now, LEASE_MS));
     await work(tx);
     return true;
   });
@@ -112,21 +98,16 @@ async function pollConnector(
     if (!(error instanceof SourceError)) log.error(error);
     const fault: Fault = error instanceof SourceError ? error.fault : { code: 'server_error' };
     await whileUnchanged(db, connector, (tx) => recordFailure(tx, connector, fault));
-  } finally {
-    await setPollingUntil(db, connector.id, null);
   }
 }
 
 export function handlePolls(context: Context, reader: Reader): void {
-  let running = 0;
-  context.jobs.handle(pollJob, async ({ id }) => {
-    running += 1;
-    const isBusy = running > POLLS_AT_ONCE;
-    try {
-      const connector = await context.db.transaction((tx) => claimPoll(tx, id, isBusy));
-      if (connector) await pollConnector(context, reader, connector);
-    } finally {
-      running -= 1;
-    }
+  const { db, clock, jobs } = context;
+  jobs.handleApart(pollJob, async ({ id }) => {
+    const connector = await findConnector(db, id);
+    if (!connector || connector.paused) return;
+    const startedAt = clock.now();
+    await pollConnector(context, reader, connector);
+    await db.transaction((tx) => scheduleNextPoll(tx, id, startedAt));
   });
 }

@@ -83,18 +83,3 @@ export async function updateConnector(tx: Transaction, connector: StoredConnecto
 export async function deleteConnectorRow(tx: Transaction, id: string): Promise<void> {
   await tx.run(sql`delete from connectors where id = ${id}`);
 }
-
-export async function isBeingPolled(tx: Transaction, id: string): Promise<boolean> {
-  const held = await tx.first(
-    sql`select id from connectors where id = ${id} and polling_until > ${tx.now}`,
-  );
-  return held !== undefined;
-}
-
-export async function setPollingUntil(
-  db: Queryable,
-  id: string,
-  until: Date | null,
-): Promise<void> {
-  await db.run(sql`update connectors set polling_until = ${until} where id = ${id}`);
-}

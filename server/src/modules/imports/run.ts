@@ -1,10 +1,10 @@
 import type { NewImport } from '@muster/domain/imports/import';
 import type { ObjectType } from '@muster/domain/objectTypes/objectType';
 import type { Fault } from '@muster/domain/sources/faults';
-import { MINUTE_MS, SECOND_MS } from '@muster/domain/time';
+import { SECOND_MS } from '@muster/domain/time';
 import type { Context } from '../../context';
 import type { Database, Transaction } from '../../database/transaction';
-import { cancelJob, enqueue, type Job } from '../../jobs';
+import { enqueue, type Job } from '../../jobs';
 import { toRefusal } from '../../refusals';
 import { findUser } from '../accounts/queries';
 import { findObjectType } from '../objectTypes/queries';
@@ -19,7 +19,6 @@ import { endImport, findRunningImport, setTotal, type ImportOrder } from './quer
 export const importJob: Job<{ id: string }> = { name: 'import_file' };
 
 const TURN_CHECK_MS = SECOND_MS;
-const RESUME_AFTER_MS = 3 * MINUTE_MS;
 // While PostgreSQL writes one chunk, the server prepares the next.
 const CHUNKS_AT_ONCE = 3;
 
@@ -78,25 +77,19 @@ async function importFile(db: Database, reader: Reader, order: ImportOrder): Pro
   await saveChunks(db, { order, type, author, mapped });
 }
 
-/** Schedules itself again before it starts, so that an import outlives its process. */
+/** Run again after a crash or an outage, it goes on from the chunks that are not yet saved. */
 export async function runImport({ db, log }: Context, reader: Reader, id: string): Promise<void> {
   const order = await findRunningImport(db, id);
   if (!order) return;
-  await db.transaction((tx) =>
-    scheduleImport(tx, id, order.mustWait ? TURN_CHECK_MS : RESUME_AFTER_MS),
-  );
-  if (order.mustWait) return;
+  if (order.mustWait) return db.transaction((tx) => scheduleImport(tx, id, TURN_CHECK_MS));
 
   let fault: Fault | null = null;
   try {
     await importFile(db, reader, order);
   } catch (error) {
     const isPassing = !(error instanceof SourceError) && toRefusal(error, log).status === 503;
-    if (isPassing) return;
+    if (isPassing) throw error;
     fault = error instanceof SourceError ? error.fault : { code: 'server_error' };
   }
-  await db.transaction(async (tx) => {
-    await endImport(tx, id, fault);
-    await cancelJob(tx, jobKeyOf(id));
-  });
+  await db.transaction((tx) => endImport(tx, id, fault));
 }

@@ -25,7 +25,7 @@ export function registerPush(app: App, { db, jobs, settings, createPushSender }:
   jobs.handle(addressPushJob, async (push) => {
     if (sender) await db.transaction((tx) => addressPush(tx, push));
   });
-  jobs.handle(deliverPushJob, async (batch) => {
+  jobs.handleApart(deliverPushJob, async (batch) => {
     if (sender) await deliverPush(db, sender, batch);
   });
 }
