@@ -3,6 +3,7 @@ import { migrate } from './database/migrate';
 import { createSmtpMailer } from './mail';
 import { createGorushSender } from './modules/push/gorush';
 import { roadRouter } from './modules/routing/roads/roadRouter';
+import { handleProcessEvents } from './processEvents';
 import { runProgram } from './runProgram';
 import { readSettings } from './settings';
 
@@ -19,7 +20,6 @@ await runProgram(async () => {
     readerScript: new URL('reader.js', import.meta.url),
     logLevel: 'info',
   });
+  handleProcessEvents(app);
   await app.listen({ host: settings.HOST, port: settings.PORT });
-
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
 });

@@ -43,8 +43,9 @@ export function unavailable(message: string): Refusal {
   return new Refusal(503, { code: 'unavailable', message });
 }
 
-// SQLSTATE classes for a lost connection, a deadlock, exhausted resources and a shutdown.
-const PASSING_FAULT_CODE = /^(08|40|53|57P|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH)/;
+// SQLSTATE classes for a lost connection, a deadlock, exhausted resources and a shutdown. Then the
+// network's: a container's name does not resolve while it restarts.
+const PASSING_FAULT_CODE = /^(08|40|53|57P|ECONN|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN)/;
 // The driver gives these no code.
 const PASSING_FAULT_MESSAGE = /Connection terminated|not queryable|trying to connect/;
 

@@ -9,8 +9,15 @@ export const rowTypes = new pg.TypeOverrides();
 rowTypes.setTypeParser(INT8, Number);
 rowTypes.setTypeParser(TIMESTAMPTZ, (text) => parseInstant(text).toISOString());
 
+/** Without the probes, nothing would notice a connection whose other end has vanished. */
+export const CONNECTION_OPTIONS: pg.ClientConfig = {
+  connectionTimeoutMillis: 10 * SECOND_MS,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10 * SECOND_MS,
+};
+
 export function createPool(config: pg.PoolConfig, log: FastifyBaseLogger): pg.Pool {
-  const pool = new pg.Pool({ connectionTimeoutMillis: 10 * SECOND_MS, ...config });
+  const pool = new pg.Pool({ ...CONNECTION_OPTIONS, ...config });
   const report = (error: Error): void => log.warn(`Lost a database connection: ${error.message}`);
   // An error event that nobody listens to ends the process, for idle and busy clients alike.
   pool.on('error', report);

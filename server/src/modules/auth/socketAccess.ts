@@ -43,12 +43,15 @@ export async function watchSocketAccess(context: Context): Promise<() => Promise
     void recheck(openSockets().filter((socket) => socket.data.user.id === userId));
   }
 
+  const recheckAll = (): void => void recheck(openSockets());
+
   const stopListening = await listenToDatabase(
     settings.DATABASE_URL,
     { access_changed: recheckUser },
     log,
+    recheckAll,
   );
-  const timer = setInterval(() => void recheck(openSockets()), RECHECK_ALL_MS);
+  const timer = setInterval(recheckAll, RECHECK_ALL_MS);
   return () => {
     clearInterval(timer);
     return stopListening();
