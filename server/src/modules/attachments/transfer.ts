@@ -1,3 +1,4 @@
+import type { MultipartFile } from '@fastify/multipart';
 import { limits } from '@muster/domain/limits';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { unescape } from 'node:querystring';
@@ -14,10 +15,18 @@ export function readableName(filename: string = ''): string {
   return printable.slice(-limits.titleLength).toWellFormed();
 }
 
+/** Gives up as the file passes its limit, where the parser alone would wait for the rest. */
+export function readContent({ server }: FastifyRequest, part: MultipartFile): Promise<Buffer> {
+  return new Promise((resolve, reject) => {
+    part.file.once('limit', () => reject(new server.multipartErrors.RequestFileTooLargeError()));
+    part.toBuffer().then(resolve, reject);
+  });
+}
+
 async function readPart(request: FastifyRequest): Promise<Upload | undefined> {
   try {
     const part = await request.file();
-    return part && { name: readableName(part.filename), content: await part.toBuffer() };
+    return part && { name: readableName(part.filename), content: await readContent(request, part) };
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
       throw new Refusal(413, { code: 'too_large', message: 'A file has at most 25 MB.' });

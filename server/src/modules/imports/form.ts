@@ -2,7 +2,7 @@ import type { Multipart } from '@fastify/multipart';
 import { limits } from '@muster/domain/limits';
 import type { FastifyRequest } from 'fastify';
 import { invalid, Refusal } from '../../refusals';
-import { readableName } from '../attachments/transfer';
+import { readableName, readContent } from '../attachments/transfer';
 import type { NamedFile } from '../sources/formats/file';
 
 const JSON_FIELDS = ['mapping', 'sharedWith'];
@@ -29,7 +29,7 @@ export async function readForm(
   try {
     for await (const part of request.parts({ limits: FORM_LIMITS })) {
       if (part.type === 'field') parts.push(part);
-      else file = { name: readableName(part.filename), bytes: await part.toBuffer() };
+      else file = { name: readableName(part.filename), bytes: await readContent(request, part) };
     }
   } catch (error) {
     if (!(error instanceof request.server.multipartErrors.RequestFileTooLargeError)) throw noFile();
