@@ -6,7 +6,8 @@ import { faultIn, SourceError } from './faults';
 import type { ReaderTasks } from './readerTasks';
 
 const PROCESS_COUNT = 2;
-const NODE_OPTIONS = ['--max-old-space-size=1024', '--max-semi-space-size=4'];
+// A table of many short cells needs over 1 GB as it nears the size limit.
+const NODE_OPTIONS = ['--max-old-space-size=3072', '--max-semi-space-size=4'];
 const LARGE_SOURCE_CHUNKS = 20;
 
 type Task = keyof ReaderTasks;
