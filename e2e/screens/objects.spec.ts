@@ -1,4 +1,5 @@
 import { drawTrenchPhoto } from '../../dev/town/attachments';
+import { area } from '../../dev/town/shapes';
 import { capture } from '../support/capture';
 import { expect, test } from '../support/test';
 
@@ -33,6 +34,9 @@ test('adding a hazard', async ({ world, openPhone }) => {
   await press(page, 'Save');
   await expect.poll(async () => (await findObject(world, 'Gas leak'))?.photos?.length).toBe(1);
   await capture(page, 'object-saved');
+
+  await page.getByRole('button', { name: /^Photo 1/ }).dispatchEvent('click');
+  await capture(page, 'object-photo-viewer');
 });
 
 test('an object’s sheet and sharing', async ({ world, openPhone }) => {
@@ -71,4 +75,23 @@ test('a lost edit, the history and the form', async ({ world, openPhone }) => {
   await press(page, 'More actions');
   await press(page, 'Edit');
   await capture(page, 'object-edit');
+});
+
+test('a lost move', async ({ world, openPhone }) => {
+  const { id, updatedAt: basedOn } = await findObject(world, 'Cedar Bend Elementary');
+  await world.fireDispatch.patch(`/objects/${id}`, { geometry: area(0, 0, 2, 1), basedOn });
+  await world.fireAdmin.patch(`/objects/${id}`, { geometry: area(0, 0, 1, 1), basedOn });
+  const page = await openPhone(world.fireDispatch, { route: `/objects/${id}` });
+  await expect(page.getByText(/This was yours/)).toBeVisible();
+  await capture(page, 'object-lost-move');
+});
+
+test('a hazard that is still unsent', async ({ world, openPhone }) => {
+  const page = await openPhone(world.engine4, { route: '/objects/new' });
+  await page.route('**/objects', (route) => route.abort());
+  await choose(page, 'Gas leak');
+  await press(page, 'Next');
+  await press(page, 'Save');
+  await expect(page.getByText(/nobody has been warned/)).toBeVisible();
+  await capture(page, 'object-unsent-hazard');
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Geometry } from '../geometry/schema';
 import { idSchema, instantSchema } from '../input/fields';
 import type { Props } from '../objectTypes/fields';
 import type { RecordKind } from '../sync/feed';
@@ -43,6 +44,8 @@ export interface EditNotice {
   objectId: string;
   editorName: string;
   changes: FieldChange[];
+  /** Their shape, if that is among the changes. */
+  lostGeometry?: Geometry;
   createdAt: string;
 }
 

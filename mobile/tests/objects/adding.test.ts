@@ -61,6 +61,71 @@ test('four taps put a hazard at my position, for all of the city’s departments
   expect(new Set(hazard.sharedWith)).toEqual(new Set(others.map((user) => user.departmentId)));
 });
 
+test('a hazard can be given an expiry', async () => {
+  const hazardExpiresAt = '2099-03-09T18:30:00.000Z';
+  const phone = await openMap(world, world.engine4);
+  await startAdding('Gas leak');
+
+  await tap(/^Change/);
+  await tap(/^Expir/);
+  await fillIn('Date picker', hazardExpiresAt);
+  await tap('Save');
+
+  expect(await sentBy(phone)).toMatchObject([{ hazardExpiresAt }]);
+});
+
+describe('a hazard saved offline', () => {
+  async function addHazardOffline() {
+    const phone = await openMap(world, world.engine4);
+    await phone.goOffline();
+    await startAdding('Gas leak');
+    await tap('Save');
+    return phone;
+  }
+
+  test('says in its sheet that nobody has been warned', async () => {
+    await addHazardOffline();
+
+    await expectText(/^Not sent yet, so nobody has been warned/);
+  });
+
+  test('says so on the map once its sheet is closed', async () => {
+    const phone = await addHazardOffline();
+
+    await phone.device.map.tap(metresAway(900));
+
+    await expectText('Your hazard is not sent yet. Nobody has been warned.');
+  });
+
+  test('stays narrowed when an edit that was begun before is saved', async () => {
+    const phone = await addHazardOffline();
+    await chooseFromMenu('Edit');
+    await fillIn('Title', 'Leak at the school');
+    await restart(phone);
+    await phone.device.map.tapMarker('Gas leak');
+    for (const control of ['Share', 'My department', 'Save']) await tap(control);
+
+    await chooseFromMenu('Edit');
+    await tap('Save');
+
+    expect(await sentBy(phone)).toMatchObject([{ title: 'Leak at the school', sharedWith: [] }]);
+  });
+
+  test('stops saying so once it is sent', async () => {
+    await sentBy(await addHazardOffline());
+
+    expect(screen.queryByText(/has been warned/)).toBeNull();
+  });
+});
+
+test('the emergency button stays in reach while a sheet is open', async () => {
+  await addHydrantOffline();
+
+  await screen.findByRole('button', { name: 'More actions' });
+
+  expect(screen.getByText('SOS')).toBeVisible();
+});
+
 test('the author can narrow a hazard to their own department', async () => {
   const phone = await openMap(world, world.engine4);
   await startAdding('Gas leak');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { area } from '../../../dev/town/shapes';
 import { fillIn, tap } from '../support/gestures';
-import { addHydrant, setUpWorld, sharedWith } from '../support/world';
+import { addHydrant, metresAway, pointAt, setUpWorld, sharedWith } from '../support/world';
 import { chooseFromMenu, expectText, objectsOnServer, openDetail } from './support';
 
 const world = setUpWorld();
@@ -42,6 +42,63 @@ test('of two editors of one field the later wins, and the earlier sees the notic
   await earlier.launch();
   await tap('Review');
   await expectText('Flow: yours was “900 gpm”, and theirs is “950 gpm”.');
+});
+
+describe('an editor whose move was replaced', () => {
+  const mine = metresAway(100);
+
+  async function loseMove() {
+    const hydrant = await addHydrant(world);
+    const path = `/objects/${hydrant.id}`;
+    const basedOn = hydrant.updatedAt;
+    await world.fireDispatch.patch(path, { geometry: pointAt(mine), basedOn });
+    await world.fireAdmin.patch(path, { geometry: pointAt(metresAway(200)), basedOn });
+    return openDetail(world, world.fireDispatch, hydrant);
+  }
+
+  test('sees where they had put the object', async () => {
+    const phone = await loseMove();
+
+    await expectText(/This was yours/);
+
+    expect(phone.device.map.markers()).toMatchObject([mine]);
+  });
+
+  test('can put it back', async () => {
+    const phone = await loseMove();
+
+    await tap('Put mine back');
+
+    await phone.synced();
+    expect(await objectsOnServer(world)).toMatchObject([{ geometry: pointAt(mine) }]);
+  });
+});
+
+test('an object opened by a link can be shown on the map', async () => {
+  const geometry = pointAt(metresAway(5000));
+  const phone = await openDetail(world, world.engine4, await addHydrant(world, { geometry }));
+
+  await tap('Show on the map');
+
+  expect(await screen.findByRole('tab', { name: 'Map' })).toBeSelected();
+  expect(phone.device.map.camera().lng).toBeCloseTo(metresAway(5000).lng, 2);
+});
+
+test('a date field keeps the day that was picked, however late in that day', async () => {
+  const { id, fields } = world.types.hydrant;
+  const flushed = { type: 'string', format: 'date', title: 'Flushed' };
+  await world.fireAdmin.patch(`/object-types/${id}`, {
+    fields: { ...fields, properties: { ...fields.properties, flushed } },
+  });
+  const phone = await openDetail(world, world.fireDispatch, await addHydrant(world));
+  await chooseFromMenu('Edit');
+
+  await tap(/^Flushed/);
+  await fillIn('Date picker', '2031-03-09T23:30');
+  await tap('Save');
+
+  await phone.synced();
+  expect(await objectsOnServer(world)).toMatchObject([{ props: { flushed: '2031-03-09' } }]);
 });
 
 test('edits to different fields both stay', async () => {
@@ -107,6 +164,19 @@ test('the share drawer says who will lose the object', async () => {
   await tap('My department');
 
   await expectText('Police will no longer see it.');
+});
+
+test('the share drawer does what it said, though someone shared the object meanwhile', async () => {
+  const hydrant = await addHydrant(world);
+  const phone = await openDetail(world, world.fireDispatch, hydrant);
+  await tap('Share');
+  await world.fireAdmin.patch(`/objects/${hydrant.id}`, sharedWith(world.patrol12));
+  await expectText('Police will no longer see it.');
+
+  await tap('Save');
+
+  await phone.synced();
+  expect(await objectsOnServer(world)).toMatchObject([{ sharedWith: [] }]);
 });
 
 test('the history words a change', async () => {

@@ -41,11 +41,13 @@ async function findLosses(
 export async function noticeLostEdits(tx: Transaction, editor: User, edit: Edit): Promise<void> {
   if (edit.basedOn === edit.before.updatedAt) return;
   for (const [userId, changes] of await findLosses(tx, editor, edit)) {
+    const lostShape = changes.some(({ field }) => field === 'geometry');
     const notice = {
       id: randomUUID(),
       objectId: edit.after.id,
       editorName: editor.displayName,
       changes,
+      lostGeometry: lostShape ? edit.before.geometry : undefined,
       createdAt: edit.after.updatedAt,
     };
     if (await insertNotice(tx, notice, userId)) {

@@ -1,9 +1,16 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
-import { EyeSlashIcon, GpsSlashIcon, MapTrifoldIcon } from '@/components/ui/icons';
+import {
+  CloudWarningIcon,
+  EyeSlashIcon,
+  GpsSlashIcon,
+  MapTrifoldIcon,
+} from '@/components/ui/icons';
 import { t } from '@/configs/translations';
+import { useOutboxEntries } from '@/hooks/useOutbox';
 import { useServices } from '@/hooks/useServices';
 import { useSetStored, useStored } from '@/hooks/useStored';
+import { unsentHazardIds } from '@/modules/objects/unsent';
 import { connectionStore } from '@/store/connection';
 import { myLocationStore } from '@/store/myLocation';
 import { useHazards } from '../hooks/useHazards';
@@ -76,9 +83,17 @@ function HiddenHazardsNotice(): ReactElement | null {
   );
 }
 
+function UnsentHazardsNotice(): ReactElement | null {
+  const { length: count } = unsentHazardIds(useOutboxEntries());
+  if (count === 0) return null;
+  const message = t('map.unsentHazards', { count });
+  return <Banner shape="floating" tone="danger" icon={CloudWarningIcon} message={message} />;
+}
+
 export function MapNotices(): ReactElement {
   return (
     <>
+      <UnsentHazardsNotice />
       <LocationNotice />
       <BaseMapNotice />
       <HiddenHazardsNotice />

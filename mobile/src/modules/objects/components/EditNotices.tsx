@@ -10,6 +10,7 @@ import { useRecords } from '@/hooks/useRecords';
 import { radius, spacing, themed, tint } from '@/styles/theme';
 import { useDescribeChange } from '../hooks/useDescribeChange';
 import { dismissNotice } from '../writes';
+import { LostShape } from './LostShape';
 
 function NoticeCard({ object, notice }: { object: MapObject; notice: EditNotice }): ReactElement {
   const styles = useStyles();
@@ -31,6 +32,9 @@ function NoticeCard({ object, notice }: { object: MapObject; notice: EditNotice 
             : t('objects.notice.lost', describe(change))}
         </Text>
       ))}
+      {notice.lostGeometry && (
+        <LostShape object={object} noticeId={notice.id} geometry={notice.lostGeometry} />
+      )}
     </View>
   );
 }

@@ -11,7 +11,11 @@ import type { Write } from '@/store/outbox/write';
 import { findUnsentCreation } from '../unsent';
 import { addObject, editObject } from '../writes';
 
-type ChangeObject = (seen: WholeObject, wanted: Editable, ...uploads: Write[]) => Promise<boolean>;
+type ChangeObject = (
+  seen: WholeObject,
+  wanted: Editable,
+  ...followUps: Write[]
+) => Promise<boolean>;
 
 function fail(message: string): false {
   showToast(message, { tone: 'danger' });
@@ -24,23 +28,22 @@ export function useChangeObject(): ChangeObject {
   const me = useMe();
   const save = useSave();
 
-  return async (seen, wanted, ...uploads) => {
+  return async (seen, wanted, ...followUps) => {
     const change = changeBetween(seen, wanted);
-    if (Object.keys(change).length === 0) return save(...uploads);
+    if (Object.keys(change).length === 0) return save(...followUps);
 
+    const shown = records.get(objectRecords, seen.id);
+    const latest = shown && isWhole(shown) ? shown : seen;
     const creation = findUnsentCreation(outbox.entries, seen.id);
     if (creation) {
       // Its files and notes have entries of their own.
-      const bare = { ...seen, photos: undefined, documents: undefined, fieldNotes: undefined };
+      const bare = { ...latest, photos: undefined, documents: undefined, fieldNotes: undefined };
       return outbox.update(creation.id, addObject(applyChange(bare, change, new Date()))).then(
-        () => save(...uploads),
+        () => save(...followUps),
         () => fail(t('common.diskFull')),
       );
     }
     if (!mayChangeObject(me, seen)) return fail(t('objects.alreadySent'));
-
-    const shown = records.get(objectRecords, seen.id);
-    const latest = shown && isWhole(shown) ? shown : seen;
-    return save(editObject(latest, change, seen.updatedAt), ...uploads);
+    return save(editObject(latest, change, seen.updatedAt), ...followUps);
   };
 }

@@ -17,7 +17,7 @@ interface Props {
 
 export function ShareDrawer({ object, onClose }: Props): ReactElement {
   const changeObject = useChangeObject();
-  const [seen] = useState(object);
+  const [openedVersion] = useState(object.updatedAt);
   const [choice, setChoice] = useState<SharingChoice>(object);
   const [isPreviewing, setPreviewing] = useState(false);
   const [error, setError] = useState<string>();
@@ -26,6 +26,8 @@ export function ShareDrawer({ object, onClose }: Props): ReactElement {
   const goesPublic = choice.visibility === 'public' && object.visibility !== 'public';
 
   async function save(): Promise<void> {
+    // The outcome was worded against the latest sharing, so that is what the choice must replace.
+    const seen = { ...object, updatedAt: openedVersion };
     if (!(await changeObject(seen, { ...seen, ...sharing }))) return;
     showToast(t('sharing.saved'));
     onClose();
