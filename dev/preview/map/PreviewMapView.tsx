@@ -68,7 +68,7 @@ export function PreviewMapView({ ref, ...props }: MapViewProps): ReactElement {
 
   return (
     <>
-      <div ref={container} style={{ position: 'absolute', inset: 0 }} />
+      <div ref={container} aria-busy={!hasImages} style={{ position: 'absolute', inset: 0 }} />
       <StageContext value={hasImages ? stage : null}>{children}</StageContext>
     </>
   );

@@ -58,6 +58,9 @@ export class Stage {
     this.sizeWatcher = new ResizeObserver(() => container.clientWidth > 0 && this.map.resize());
     this.sizeWatcher.observe(container);
     this.map.on('move', () => onMove({ ...this.map.getCenter(), zoom: this.map.getZoom() }));
+    // Screenshots wait for this mark to go.
+    this.map.on('dataloading', () => container.toggleAttribute('data-drawing', true));
+    this.map.on('idle', () => container.toggleAttribute('data-drawing', false));
     this.listenForPresses();
   }
 
