@@ -5,8 +5,21 @@ import { onForeground } from './foreground';
 import { keptFiles } from './keptFiles';
 import { oncePerApp, type Services } from './services';
 
+type Load = (services: Services) => Promise<void>;
+
+/** A load that failed is tried again: an iPhone's storage is unreadable until its first unlock. */
+function onceItSucceeds(load: Load): Load {
+  const attempts = new WeakMap<Services, Promise<void>>();
+  return (services) => {
+    const attempt = attempts.get(services) ?? load(services);
+    attempts.set(services, attempt);
+    attempt.catch(() => attempts.delete(services));
+    return attempt;
+  };
+}
+
 /** Reads the saved stores and the outbox: all that a background task needs. */
-export const loadSession = oncePerApp(async (services) => {
+export const loadSession = onceItSucceeds(async (services) => {
   const { stores, account, outbox, tokens, device } = services;
   await stores.load();
   // Made now, so that it clears files away even if no screen asks for one.
@@ -17,7 +30,7 @@ export const loadSession = oncePerApp(async (services) => {
 });
 
 /** Reads all that the first screen needs. */
-export const loadFirstScreen = oncePerApp(async (services) => {
+export const loadFirstScreen = onceItSucceeds(async (services) => {
   await loadSession(services);
   await (services.account.user ? services.copy.loadFirstShelf() : services.copy.wipe());
 });

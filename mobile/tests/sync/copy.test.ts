@@ -1,6 +1,7 @@
 import { objectRecords } from '@muster/domain/objects/mapObject';
 import { screen, waitFor } from '@testing-library/react-native';
 import { assert, asyncProperty, array, constantFrom, nat, record } from 'fast-check';
+import { loadFirstScreen } from '@/services/startApp';
 import { effect } from '@/store/outbox/write';
 import { tap } from '../support/gestures';
 import { openApp, putPhonesAway, runApp } from '../support/phone';
@@ -65,6 +66,18 @@ test('a copy that proves damaged is fetched afresh', async () => {
   await phone.launchWithoutScreens();
 
   await waitFor(() => expect(titlesOn(phone)).toEqual(['H-1']));
+});
+
+test('hazards load at the next try after the storage could not be read', async () => {
+  await addGasLeak(world, { title: 'Leak' });
+  const phone = await runApp(world, world.engine4);
+  await phone.kill();
+  jest.spyOn(phone.device.storage, 'getAllKeys').mockRejectedValueOnce(new Error('Locked'));
+  await expect(loadFirstScreen(phone.services)).rejects.toThrow('Locked');
+
+  await loadFirstScreen(phone.services);
+
+  expect(titlesOn(phone)).toEqual(['Leak']);
 });
 
 test('signing out wipes the copy', async () => {
