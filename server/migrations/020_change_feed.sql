@@ -4,7 +4,9 @@ create table published (
   id uuid not null,
   audiences text[] not null,
   former_audiences text[] not null default '{}',
-  views json not null,
+  -- Its views, fullest first. Kept apart, a record can be sent as it is stored, without parsing it.
+  view_audiences json not null,
+  view_records json[] not null,
   urgent boolean not null,
   primary key (kind, id)
 );

@@ -5,6 +5,10 @@ import { JobRunner } from './jobs';
 import { Reactions } from './reactions';
 import { createRealtime } from './realtime/realtime';
 
+// PostGIS rates its functions as so costly that PostgreSQL would compile a 5 ms query, or start
+// workers for it. Either takes longer than the query.
+const PLAIN_PLANS = '-c jit=off -c max_parallel_workers_per_gather=0';
+
 type Stop = () => Promise<void> | void;
 
 /** Starts background work once the server is ready, and stops it before the database closes. */
@@ -20,7 +24,10 @@ export function createContext(app: App, dependencies: Dependencies): Context {
   const { settings, clock } = dependencies;
   const { log } = app;
 
-  const pool = createPool({ connectionString: settings.DATABASE_URL, types: rowTypes }, log);
+  const pool = createPool(
+    { connectionString: settings.DATABASE_URL, types: rowTypes, options: PLAIN_PLANS },
+    log,
+  );
   app.addHook('onClose', () => pool.end());
 
   const reactions = new Reactions();

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Fix } from '../geometry/fix';
-import { latitudeSchema, longitudeSchema } from '../geometry/schema';
+import { latitudeSchema, longitudeSchema, type LatLng } from '../geometry/schema';
 import type { ClientEvent, ServerEvent } from '../socket';
 import { SECOND_MS } from '../time';
 import type { LivePosition } from './position';
@@ -8,11 +8,14 @@ import type { LivePosition } from './position';
 /** Who or what moves. Later frames name it by its short `key` alone. */
 export type Subject = Omit<LivePosition, keyof Fix | 'id'> & { key: number };
 
-/** It carries an age rather than a time, so a phone with a wrong clock still fades it when due. */
+/**
+ * Steps count from the subject's last move, or from 0°, 0° when the frame lists it in `subjects`.
+ * It carries an age rather than a time, so a phone with a wrong clock still fades it when due.
+ */
 export type Move = [
   key: number,
-  lat: number,
-  lng: number,
+  stepsNorth: number,
+  stepsEast: number,
   accuracyM: number,
   heading: number | null,
   ageS: number,
@@ -41,15 +44,19 @@ export const watchPositionsEvent: ClientEvent<typeof watchSchema, void> = {
   schema: watchSchema,
 };
 
-function toMetre(degrees: number): number {
-  return Math.round(degrees * 1e5) / 1e5;
+// A step is about a metre.
+const STEPS_PER_DEGREE = 100_000;
+const ORIGIN: LatLng = { lat: 0, lng: 0 };
+
+function toSteps(degrees: number): number {
+  return Math.round(degrees * STEPS_PER_DEGREE);
 }
 
-export function toMove(key: number, fix: Omit<Fix, 'recordedAt'>, ageMs: number): Move {
+export function toMove(key: number, fix: Fix, ageMs: number, from: LatLng = ORIGIN): Move {
   return [
     key,
-    toMetre(fix.lat),
-    toMetre(fix.lng),
+    toSteps(fix.lat) - toSteps(from.lat),
+    toSteps(fix.lng) - toSteps(from.lng),
     Math.round(fix.accuracyM),
     fix.heading === null ? null : Math.round(fix.heading),
     Math.max(0, Math.round(ageMs / SECOND_MS)),
@@ -62,9 +69,12 @@ export function applyFrame(held: HeldPositions, frame: PositionFrame, now: numbe
   const next = new Map(frame.fresh ? [] : held);
   const introduced = new Map(frame.subjects.map(({ key, ...subject }) => [key, subject]));
   for (const key of frame.gone) next.delete(key);
-  for (const [key, lat, lng, accuracyM, heading, ageS] of frame.moves) {
+  for (const [key, stepsNorth, stepsEast, accuracyM, heading, ageS] of frame.moves) {
     const subject = introduced.get(key) ?? next.get(key);
     if (!subject) continue;
+    const from = introduced.has(key) ? ORIGIN : (next.get(key) ?? ORIGIN);
+    const lat = (toSteps(from.lat) + stepsNorth) / STEPS_PER_DEGREE;
+    const lng = (toSteps(from.lng) + stepsEast) / STEPS_PER_DEGREE;
     const recordedAt = new Date(now - ageS * SECOND_MS).toISOString();
     next.set(key, { ...subject, id: subject.subjectId, lat, lng, accuracyM, heading, recordedAt });
   }

@@ -1,13 +1,20 @@
 import type pg from 'pg';
 import type { Sql } from 'sql-template-tag';
 
+export type Query = Pick<Sql, 'text' | 'values'> & { name?: string };
+
+/** Has each connection plan a query once. For one whose best plan never depends on its values. */
+export function prepared(name: string, { text, values }: Sql): Query {
+  return { name, text, values };
+}
+
 /** Rows come back with camelCase keys, instants as ISO text and counts as numbers. */
 export interface Queryable {
-  all: <Row>(query: Sql) => Promise<Row[]>;
-  first: <Row>(query: Sql) => Promise<Row | undefined>;
+  all: <Row>(query: Query) => Promise<Row[]>;
+  first: <Row>(query: Query) => Promise<Row | undefined>;
   /** For a query that always returns a row. */
-  one: <Row>(query: Sql) => Promise<Row>;
-  run: (query: Sql) => Promise<void>;
+  one: <Row>(query: Query) => Promise<Row>;
+  run: (query: Query) => Promise<void>;
 }
 
 function toCamelCase(column: string): string {
@@ -35,8 +42,13 @@ export function toJsonRows(records: object[]): string {
 }
 
 export function queryableOn(connection: pg.Pool | pg.PoolClient): Queryable {
-  async function all<Row>({ text, values }: Sql): Promise<Row[]> {
-    const { fields, rows } = await connection.query<unknown[]>({ text, values, rowMode: 'array' });
+  async function all<Row>({ name, text, values }: Query): Promise<Row[]> {
+    const { fields, rows } = await connection.query<unknown[]>({
+      name,
+      text,
+      values,
+      rowMode: 'array',
+    });
     const keys = fields.map((field) => toCamelCase(field.name));
     return rows.map((cells) => {
       const row: Record<string, unknown> = {};
@@ -45,17 +57,17 @@ export function queryableOn(connection: pg.Pool | pg.PoolClient): Queryable {
     });
   }
 
-  async function first<Row>(query: Sql): Promise<Row | undefined> {
+  async function first<Row>(query: Query): Promise<Row | undefined> {
     return (await all<Row>(query))[0];
   }
 
-  async function one<Row>(query: Sql): Promise<Row> {
+  async function one<Row>(query: Query): Promise<Row> {
     const row = await first<Row>(query);
     if (!row) throw new Error(`Expected a row from: ${query.text}`);
     return row;
   }
 
-  async function run(query: Sql): Promise<void> {
+  async function run(query: Query): Promise<void> {
     await all(query);
   }
 

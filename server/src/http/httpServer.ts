@@ -42,7 +42,12 @@ export async function createHttpServer({ settings, logLevel }: Dependencies): Pr
   });
 
   await app.register(helmet);
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    // Higher levels take twice as long, for a page of objects that is barely smaller.
+    zlibOptions: { level: 3 },
+  });
   await app.register(multipart, { limits: { files: 1, fileSize: limits.attachmentBytes } });
   await app.register(rateLimit, {
     max: limits.callsPerSessionMinute,

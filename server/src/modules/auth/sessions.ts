@@ -3,8 +3,8 @@ import type { User } from '@muster/domain/accounts/user';
 import { limits } from '@muster/domain/limits';
 import { HOUR_MS } from '@muster/domain/time';
 import { createHash, randomBytes } from 'node:crypto';
-import sql, { type Sql } from 'sql-template-tag';
-import type { Queryable } from '../../database/database';
+import sql from 'sql-template-tag';
+import { prepared, type Query, type Queryable } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
 import { Refusal } from '../../refusals';
 import { userColumns } from '../accounts/queries';
@@ -25,12 +25,15 @@ function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('hex');
 }
 
-async function findSessions(db: Queryable, condition: Sql, now: Date): Promise<Session[]> {
-  const rows = await db.all<User & { sessionId: string; isEnded: boolean; lastSeenAt: string }>(sql`
-    select ${userColumns}, sessions.id as session_id, last_seen_at,
-      ended_at is not null or not users.active as is_ended
-    from sessions join users on users.id = sessions.user_id
-    where ${condition}`);
+const allSessions = sql`
+  select ${userColumns}, sessions.id as session_id, last_seen_at,
+    ended_at is not null or not users.active as is_ended
+  from sessions join users on users.id = sessions.user_id`;
+
+type SessionRow = User & { sessionId: string; isEnded: boolean; lastSeenAt: string };
+
+async function findSessions(db: Queryable, query: Query, now: Date): Promise<Session[]> {
+  const rows = await db.all<SessionRow>(query);
   return rows.map(({ sessionId, isEnded, lastSeenAt, ...user }) => ({
     sessionId,
     user,
@@ -40,7 +43,7 @@ async function findSessions(db: Queryable, condition: Sql, now: Date): Promise<S
 }
 
 export function findSessionsById(db: Queryable, ids: string[], now: Date): Promise<Session[]> {
-  return findSessions(db, sql`sessions.id = any(${ids})`, now);
+  return findSessions(db, sql`${allSessions} where sessions.id = any(${ids})`, now);
 }
 
 export function isLive(session: Session): boolean {
@@ -59,7 +62,8 @@ export async function keepAlive(db: Queryable, sessions: Session[], now: Date): 
 }
 
 export async function authenticate(db: Queryable, token: string, now: Date): Promise<Session> {
-  const [session] = await findSessions(db, sql`token_hash = ${hashToken(token)}`, now);
+  const query = sql`${allSessions} where token_hash = ${hashToken(token)}`;
+  const [session] = await findSessions(db, prepared('session by token', query), now);
   if (!session || !isLive(session)) {
     const code = lossOf(session);
     throw new Refusal(401, { code, message: LOSS_MESSAGES[code] });

@@ -1,6 +1,7 @@
 import type { Audience, View } from '@muster/domain/sync/audience';
 import type { RecordKind, SyncedRecord } from '@muster/domain/sync/feed';
 import sql, { type Sql } from 'sql-template-tag';
+import { toJsonRows } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
 
 export interface Publication<Shape> {
@@ -29,22 +30,25 @@ export async function publish<Shape extends SyncedRecord>(
   if (publications.length === 0) return;
   const rows = publications.map(({ id, views, urgent = false }) => ({
     id,
-    views,
     urgent,
     audiences: views.flatMap((view) => view.audiences),
+    viewAudiences: views.map((view) => view.audiences),
+    viewRecords: views.map((view) => view.record),
   }));
   await logChanges(
     tx,
     kind.name,
     sql`
-      insert into published (kind, id, audiences, views, urgent)
-      select ${kind.name}, id, audiences, views, urgent
-      from json_to_recordset(${JSON.stringify(rows)})
-        as given (id uuid, audiences text[], views json, urgent boolean)
+      insert into published (kind, id, audiences, view_audiences, view_records, urgent)
+      select ${kind.name}, id, audiences, view_audiences, view_records, urgent
+      from json_to_recordset(${toJsonRows(rows)})
+        as given (id uuid, audiences text[], view_audiences json, view_records json[], urgent boolean)
       on conflict (kind, id) do update set
         former_audiences = published.audiences, audiences = excluded.audiences,
-        views = excluded.views, urgent = excluded.urgent
-      where published.views::text <> excluded.views::text
+        view_audiences = excluded.view_audiences, view_records = excluded.view_records,
+        urgent = excluded.urgent
+      where published.view_audiences::text <> excluded.view_audiences::text
+        or published.view_records::text[] <> excluded.view_records::text[]
       returning id, audiences || former_audiences as audiences`,
   );
 }

@@ -3,6 +3,7 @@ import type { Audience, View } from '@muster/domain/sync/audience';
 import type { SyncedRecord } from '@muster/domain/sync/feed';
 import sql, { empty } from 'sql-template-tag';
 import type { Queryable } from '../../database/database';
+import { selectWithViews, viewColumns } from './storedViews';
 
 export interface Mark {
   seq: number;
@@ -12,8 +13,8 @@ export interface Mark {
 export interface PublishedRow {
   kind: string;
   id: string;
-  /** As the record is now. Null once it is deleted. */
-  views: View<SyncedRecord>[] | null;
+  /** As the record is now. None once it is deleted. */
+  views: View<SyncedRecord>[];
 }
 
 export interface ChangeRow extends Mark, PublishedRow {
@@ -47,19 +48,23 @@ export async function readStretch(
   const newest = await findNewestMark(db);
   if (newest.seq === after) return { rows: [], end: newest, more: false };
 
-  const rows = await db.all<ChangeRow>(sql`
-    select seq, stamp, changes.kind, record_id as id, changes.audiences, views
+  const rows = await selectWithViews<ChangeRow>(
+    db,
+    sql`
+    select seq, stamp, changes.kind, record_id as id, changes.audiences, ${viewColumns}
     from changes left join published on (published.kind, published.id) = (changes.kind, record_id)
     where seq > ${after} and seq <= ${newest.seq}
       ${only ? sql`and changes.audiences && ${only}` : empty}
-    order by seq limit ${PAGE_SIZE}`);
+    order by seq limit ${PAGE_SIZE}`,
+  );
   const cutAt = rows[PAGE_SIZE - 1];
   return { rows, end: cutAt ?? newest, more: cutAt !== undefined };
 }
 
 export function findUrgentRecords(db: Queryable, audiences: Audience[]): Promise<PublishedRow[]> {
-  return db.all(
-    sql`select kind, id, views from published where urgent and audiences && ${audiences}`,
+  return selectWithViews(
+    db,
+    sql`select kind, id, ${viewColumns} from published where urgent and audiences && ${audiences}`,
   );
 }
 
@@ -68,10 +73,13 @@ export function findRecordsAfter(
   audiences: Audience[],
   after: { kind: string; id: string },
 ): Promise<PublishedRow[]> {
-  return db.all(sql`
-    select kind, id, views from published
+  return selectWithViews(
+    db,
+    sql`
+    select kind, id, ${viewColumns} from published
     where not urgent and audiences && ${audiences} and (kind, id) > (${after.kind}, ${after.id})
-    order by kind, id limit ${PAGE_SIZE}`);
+    order by kind, id limit ${PAGE_SIZE}`,
+  );
 }
 
 /** Cuts the log at one number, so that a cursor it still knows has missed nothing. */

@@ -13,7 +13,7 @@ const POLL_MS = 2 * SECOND_MS;
 
 export function registerFeed(app: App, context: Context): void {
   const { db, clock, jobs, realtime, settings, log } = context;
-  const liveFeed = new LiveFeed(db, log);
+  const liveFeed = new LiveFeed(context);
 
   app.get(
     '/changes',

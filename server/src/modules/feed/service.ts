@@ -25,25 +25,19 @@ export function toPage(reading: Reading): FeedPage {
 }
 
 function toChanges(rows: PublishedRow[], audiences: Audience[]): Change[] {
-  return rows.map(({ kind, id, views }) => ({
-    kind,
-    id,
-    record: pickView(views ?? [], audiences),
-  }));
+  return rows.map(({ kind, id, views }) => ({ kind, id, record: pickView(views, audiences) }));
 }
 
-/** One viewer's part of a stretch of the feed. Catching up and live updates both come through here. */
+/** Takes a stretch that holds only this viewer's rows, whether they are catching up or live. */
 export function advance(
   cursor: Cursor,
   audiences: Audience[],
   { rows, end, more }: Stretch,
 ): Reading {
-  const theirs = rows.filter(
-    (row) => row.seq > cursor.seq && row.audiences.some((name) => audiences.includes(name)),
-  );
+  const unseen = rows.filter((row) => row.seq > cursor.seq);
   return {
     fresh: false,
-    changes: toChanges(theirs, audiences),
+    changes: toChanges(unseen, audiences),
     cursor: { ...cursor, seq: end.seq, stamp: end.stamp },
     more,
   };

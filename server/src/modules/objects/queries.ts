@@ -1,7 +1,11 @@
 import type { Viewer } from '@muster/domain/accounts/roles';
 import { splitAtAntimeridian, type Bounds } from '@muster/domain/geometry/bounds';
 import type { Geometry } from '@muster/domain/geometry/schema';
-import type { ObjectQuery, WholeObject } from '@muster/domain/objects/mapObject';
+import {
+  objectRecords,
+  type ObjectQuery,
+  type WholeObject,
+} from '@muster/domain/objects/mapObject';
 import sql, { join, type Sql } from 'sql-template-tag';
 import { toJsonRows, type Queryable } from '../../database/database';
 import { pageById } from '../../database/paging';
@@ -12,12 +16,14 @@ export const objectColumns = sql`
   hazard_radius_m, hazard_expires_at, source, connector_id, unverified, public_props, created_by,
   created_by_name, created_at, updated_at`;
 
+function isInside(departmentId: string | null | Sql): Sql {
+  return sql`(objects.owner_dept_id = ${departmentId} or ${departmentId} = any(objects.shared_with))`;
+}
+
 /** The visibility rule, for a department's id, a column that holds one, or a resident's null. */
 export function visibleTo(departmentId: string | null | Sql): Sql {
-  return sql`(objects.deleted_at is null and (
-    objects.visibility = 'public'
-    or objects.owner_dept_id = ${departmentId}
-    or ${departmentId} = any(objects.shared_with)))`;
+  return sql`(
+    objects.deleted_at is null and (objects.visibility = 'public' or ${isInside(departmentId)}))`;
 }
 
 function within(bounds: Bounds): Sql {
@@ -27,13 +33,18 @@ function within(bounds: Bounds): Sql {
   return sql`(${join(boxes, ' or ')})`;
 }
 
+/** Each as the JSON that `viewsOf` published: first the whole object, then its public view. */
 export function listVisibleObjects(
   db: Queryable,
   viewer: Viewer,
   query: ObjectQuery,
-): Promise<WholeObject[]> {
+): Promise<{ id: string; json: string }[]> {
+  const viewNumber = sql`case when ${isInside(viewer.departmentId)} then 1 else 2 end`;
   return db.all(sql`
-    select ${objectColumns} from objects
+    select id, (
+      select view_records[${viewNumber}]::text from published
+      where kind = ${objectRecords.name} and published.id = objects.id) as json
+    from objects
     where ${visibleTo(viewer.departmentId)} and ${query.bbox ? within(query.bbox) : sql`true`}
       and ${pageById(query)}`);
 }

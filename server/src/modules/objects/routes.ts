@@ -5,14 +5,15 @@ import {
   newObjectSchema,
   objectEditSchema,
   objectQuerySchema,
+  type ObjectQuery,
 } from '@muster/domain/objects/mapObject';
 import type { App, Context } from '../../context';
 import { writeOnce } from '../../http/writeOnce';
 import { restoreObject } from './restoring';
-import { changeObject, createObject, deleteObject, getObject, listObjects } from './service';
+import { changeObject, createObject, deleteObject, getObject, listObjectsAsJson } from './service';
 
 export function registerObjects(app: App, { db }: Context): void {
-  app.get(
+  app.get<{ Querystring: ObjectQuery; Reply: string }>(
     '/objects',
     {
       schema: {
@@ -21,7 +22,10 @@ export function registerObjects(app: App, { db }: Context): void {
         response: { 200: listSchemaOf(mapObjectSchema) },
       },
     },
-    ({ user, query }) => listObjects(db, user, query),
+    async ({ user, query }, reply) => {
+      const json = await listObjectsAsJson(db, user, query);
+      return reply.type('application/json').send(json);
+    },
   );
 
   app.get(

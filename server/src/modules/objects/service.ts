@@ -1,5 +1,5 @@
 import type { User } from '@muster/domain/accounts/user';
-import { toList, type List } from '@muster/domain/input/list';
+import { toList } from '@muster/domain/input/list';
 import { applyChange, buildObject } from '@muster/domain/objects/editing';
 import type {
   MapObject,
@@ -28,14 +28,15 @@ import {
   requireTypeAfterEdit,
 } from './validation';
 
-export async function listObjects(
+/** A `List` as JSON. Parsing thousands of objects only to write them out again takes far longer. */
+export async function listObjectsAsJson(
   db: Queryable,
   user: User,
   query: ObjectQuery,
-): Promise<List<MapObject>> {
-  const objects = await withAdditions(db, await listVisibleObjects(db, user, query));
-  const seen = objects.flatMap((object) => objectAsSeenBy(user, object) ?? []);
-  return toList(seen, query.limit);
+): Promise<string> {
+  const { items, nextCursor } = toList(await listVisibleObjects(db, user, query), query.limit);
+  const objects = items.map(({ json }) => json).join(',');
+  return `{"items":[${objects}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }
 
 export async function getObject(db: Queryable, user: User, id: string): Promise<MapObject> {

@@ -64,8 +64,9 @@ export class Watcher {
       this.shown.delete(id);
     }
     if (!after) return;
-    if (before?.subject !== after.subject) frame.subjects.push(after.subject);
-    frame.moves.push(toMove(after.subject.key, after.fix, now - after.recordedAtMs));
+    const from = before?.subject === after.subject ? before.fix : undefined;
+    if (!from) frame.subjects.push(after.subject);
+    frame.moves.push(toMove(after.subject.key, after.fix, now - after.recordedAtMs, from));
     this.shown.set(id, after);
   }
 

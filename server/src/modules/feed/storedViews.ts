@@ -1,0 +1,23 @@
+import type { Audience, View } from '@muster/domain/sync/audience';
+import sql, { type Sql } from 'sql-template-tag';
+import type { Queryable } from '../../database/database';
+
+interface StoredViews {
+  viewAudiences: Audience[][] | null;
+  viewRecords: unknown[] | null;
+}
+
+// The driver reads one JSON value far faster than an array of them.
+export const viewColumns = sql`view_audiences, to_json(view_records) as view_records`;
+
+/** Runs a query that selects `viewColumns`, and puts each row's `views` together from them. */
+export async function selectWithViews<Row extends { views: View<unknown>[] }>(
+  db: Queryable,
+  query: Sql,
+): Promise<Row[]> {
+  const rows = await db.all<StoredViews>(query);
+  return rows.map(({ viewAudiences, viewRecords, ...row }) => {
+    const views = viewAudiences?.map((audiences, at) => ({ audiences, record: viewRecords?.[at] }));
+    return { ...row, views: views ?? [] } as Row;
+  });
+}
