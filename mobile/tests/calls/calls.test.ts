@@ -157,12 +157,14 @@ describe('the camera and the microphone are released', () => {
   test('when the network stays away', async () => {
     const { phone, webrtc } = await inVideoCall(world);
     const disconnected = new Promise((resolve) => phone.services.socket.on(disconnectedEvent, resolve));
-    jest.useFakeTimers({ advanceTimers: true });
+    // Fake timers would stall the real sockets, so the grace period's timer is run by hand.
+    const setTimer = jest.spyOn(globalThis, 'setTimeout');
     phone.link.cut();
     await disconnected;
+    const [giveUp] = setTimer.mock.calls.findLast(([, ms]) => ms === SEAT_GRACE_MS);
+    setTimer.mockRestore();
 
-    act(() => jest.advanceTimersByTime(SEAT_GRACE_MS));
-    jest.useRealTimers();
+    await act(async () => giveUp());
 
     expect(await screen.findByText('Connection lost')).toBeOnTheScreen();
     await expectReleased(webrtc);
