@@ -46,7 +46,7 @@ test('offline, going live is unavailable and says so', async () => {
 
   await phone.goOffline();
 
-  expect(await screen.findByText('Calls and broadcasts are unavailable offline.')).toBeOnTheScreen();
+  expect(await screen.findByText('Broadcasts are unavailable offline.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Go live' })).toBeDisabled();
 });
 

@@ -35,7 +35,7 @@ export function Framing({ onGoLive }: { onGoLive: (dialling: Dialling) => void }
 
   return (
     <CameraGate>
-      <Frame>
+      <Frame style={styles.picture}>
         <CameraFeed facing={facing} />
         <View style={styles.flip}>
           <IconButton
@@ -68,5 +68,6 @@ export function Framing({ onGoLive }: { onGoLive: (dialling: Dialling) => void }
 }
 
 const styles = StyleSheet.create({
+  picture: { minHeight: 280 },
   flip: { position: 'absolute', right: spacing.md, bottom: spacing.md },
 });

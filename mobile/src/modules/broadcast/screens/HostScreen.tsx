@@ -1,6 +1,8 @@
 import { canDispatch } from '@muster/domain/accounts/roles';
 import { useEffect, useState, type ReactElement } from 'react';
+import { ConnectionBanner } from '@/components/layouts/ConnectionBanner';
 import { NotFoundScreen } from '@/components/layouts/NotFoundScreen';
+import { Screen } from '@/components/layouts/Screen';
 import { BroadcastIcon } from '@/components/ui/icons';
 import { Empty, Loading } from '@/components/ui/Placeholders';
 import { t } from '@/configs/translations';
@@ -46,13 +48,16 @@ function Hosting({
 export function HostScreen(): ReactElement {
   const [dialling, setDialling] = useState<Dialling | null>(null);
   if (!canDispatch(useMe())) return <NotFoundScreen />;
-  return (
-    <Stage title={dialling?.channelName ?? t('broadcast.title')}>
-      {dialling ? (
-        <Hosting dialling={dialling} onRestart={() => setDialling(null)} />
-      ) : (
+  if (!dialling) {
+    return (
+      <Screen title={t('broadcast.title')} banner={<ConnectionBanner offlineMessage={t('broadcast.offline')} />}>
         <Framing onGoLive={setDialling} />
-      )}
+      </Screen>
+    );
+  }
+  return (
+    <Stage title={dialling.channelName}>
+      <Hosting dialling={dialling} onRestart={() => setDialling(null)} />
     </Stage>
   );
 }
