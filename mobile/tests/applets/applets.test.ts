@@ -13,7 +13,8 @@ const switchOn = (key, placement) =>
 
 async function placeCordon() {
   await switchOn('cordon', 'toolbar');
-  const phone = await openApp(world, world.engine4, '/applets/cordon');
+  const phone = await openApp(world, world.engine4);
+  await tap('Cordon');
   await expectText('Source');
   await phone.device.map.tap(metresAway(0));
   await tap('Next');

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { alertResidents, reportWire } from '../../../dev/testing/residents';
 import { expectText, MY_PLACE, objectsOnServer, openDetail, openMap } from '../objects/support';
@@ -78,8 +78,10 @@ describe('reports', () => {
 
 describe('public alerts', () => {
   test('a dispatcher draws, writes, previews and confirms one', async () => {
-    const phone = await openApp(world, world.fireDispatch, '/public-alerts/new');
-    await expectText('New public alert');
+    const phone = await openApp(world, world.fireDispatch, '/more');
+    await tap(/^Public alert/);
+    await tap('New public alert');
+    await expectText('Area');
     await phone.device.map.moveCamera({ ...metresAway(0), zoom: 14 });
     for (const corner of [metresAway(0), metresAway(900), metresAway(900, 900)]) {
       await phone.device.map.tap(corner);
@@ -106,6 +108,15 @@ describe('public alerts', () => {
 
     await expectText(/Boil tap water · \d+ m east of you/);
     expect(phone.device.map.features('public-alert-areas')).toMatchObject([{ geometry: area }]);
+  });
+
+  test('its row in Alerts says when the resident is inside the area', async () => {
+    await alertResidents(world);
+    const phone = await openApp(world, world.resident, '/alerts');
+
+    await act(async () => phone.device.location.moveTo(metresAway(400)));
+
+    await expectText(/just now · You are inside this area/);
   });
 
   test('a withdrawn alert says that it has ended', async () => {

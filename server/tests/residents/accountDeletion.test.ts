@@ -3,6 +3,7 @@ import sql, { raw } from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { addPost, say } from '../../../dev/testing/conversations';
 import { assignTask, openIncident } from '../../../dev/testing/incidents';
+import { raiseEmergency } from '../../../dev/testing/positions';
 import { reportWire } from '../../../dev/testing/residents';
 import { copyOf } from '../support/feed';
 import { aHydrant, setUpWorld } from '../support/world';
@@ -29,6 +30,8 @@ async function doADaysWork(member) {
   const task = await assignTask(world, { incidentId, assigneeId: member.id });
   await member.patch(`/tasks/${task.id}`, { state: 'in_progress' });
   await member.patch(`/tasks/${task.id}`, { state: 'done' });
+  await member.post(`${(await raiseEmergency(world.fireDispatch)).path}/acknowledgements`);
+  await world.fireDispatch.post(`/incidents/${incidentId}/roll-calls`, {});
 }
 
 test('a member’s name and address are left in no table', async () => {
@@ -67,4 +70,10 @@ test('the same address starts anew, with no reports', async () => {
 
 test('the last admin is refused', async () => {
   await expect(world.fireAdmin.delete('/me')).rejects.toMatchObject({ code: 'last_admin' });
+});
+
+test('a member whose call for help is open is refused', async () => {
+  await raiseEmergency(world.engine4);
+
+  await expect(world.engine4.delete('/me')).rejects.toMatchObject({ code: 'in_emergency' });
 });
