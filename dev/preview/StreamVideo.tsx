@@ -19,7 +19,14 @@ export function StreamVideo({ stream, fit, isMirrored }: Props): ReactElement {
       autoPlay
       muted
       playsInline
-      style={{ position: 'absolute', width: '100%', height: '100%', inset: 0, objectFit: fit, transform }}
+      style={{
+        position: 'absolute',
+        width: '100%',
+        height: '100%',
+        inset: 0,
+        objectFit: fit,
+        transform,
+      }}
     />
   );
 }

@@ -21,7 +21,8 @@ function Viewfinder({ facing, onError }: ViewfinderProps): ReactElement {
   useEffect(() => {
     const opening = navigator.mediaDevices.getUserMedia({ video: true }).catch(() => null);
     void opening.then((opened) => (opened ? setStream(opened) : fail()));
-    return () => void opening.then((opened) => opened?.getTracks().forEach((track) => track.stop()));
+    return () =>
+      void opening.then((opened) => opened?.getTracks().forEach((track) => track.stop()));
   }, []);
   return <StreamVideo stream={stream} fit="cover" isMirrored={facing === 'front'} />;
 }

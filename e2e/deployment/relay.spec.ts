@@ -18,7 +18,10 @@ const test = base.extend({
   ],
 });
 
-test('the host sends one stream, and MediaMTX serves three viewers', async ({ world, openPhone }) => {
+test('the host sends one stream, and MediaMTX serves three viewers', async ({
+  world,
+  openPhone,
+}) => {
   const group = await openGroup(world);
   const host = await goLive(openPhone, world.fireDispatch, group.name);
 
@@ -30,7 +33,11 @@ test('the host sends one stream, and MediaMTX serves three viewers', async ({ wo
   expect(await connectionsOf(host)).toHaveLength(1);
 });
 
-test('a non-member is refused by the server and by MediaMTX', async ({ server, world, openPhone }) => {
+test('a non-member is refused by the server and by MediaMTX', async ({
+  server,
+  world,
+  openPhone,
+}) => {
   const group = await openGroup(world);
   const host = await goLive(openPhone, world.fireDispatch, group.name);
   const [{ id: callId }] = (await world.engine4.get('/alerts')).items;
@@ -43,17 +50,26 @@ test('a non-member is refused by the server and by MediaMTX', async ({ server, w
   const socket = await world.connect(world.gasCrew2);
   const joining = { seatId: crypto.randomUUID(), channelId: group.id, kind: 'broadcast', callId };
   const fromServer = await socket.emitWithAck('call:join', joining);
-  const fromRelay = await fetch(`${server.context.settings.MEDIA_RELAY_URL}/broadcasts/${callId}/whep`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/sdp', Authorization: `Bearer ${world.gasCrew2.token}` },
-    body: sdp,
-  });
+  const fromRelay = await fetch(
+    `${server.context.settings.MEDIA_RELAY_URL}/broadcasts/${callId}/whep`,
+    {
+      method: 'POST',
+      headers: {
+        'Content-Type': 'application/sdp',
+        Authorization: `Bearer ${world.gasCrew2.token}`,
+      },
+      body: sdp,
+    },
+  );
 
   expect(fromServer.error.status).toBe(404);
   expect(fromRelay.status).toBe(401);
 });
 
-test('a viewer who loses access is cut off, even if their phone holds on', async ({ world, openPhone }) => {
+test('a viewer who loses access is cut off, even if their phone holds on', async ({
+  world,
+  openPhone,
+}) => {
   const channelId = await openIncidentChat(world);
   await goLive(openPhone, world.fireDispatch, 'Gas main strike on Mill Street');
   const patrol = await watch(openPhone, world.patrol12, channelId);

@@ -1,8 +1,19 @@
 import { openGroup, openIncidentChat } from '../../dev/testing/conversations';
-import { connectionsOf, expectCameraAndMicrophoneReleased, expectToSeeAndHear, goLive, openChat, press, watch } from '../support/media';
+import {
+  connectionsOf,
+  expectCameraAndMicrophoneReleased,
+  expectToSeeAndHear,
+  goLive,
+  openChat,
+  press,
+  watch,
+} from '../support/media';
 import { expect, test } from '../support/test';
 
-test('two people on an incident see and hear each other until one hangs up', async ({ world, openPhone }) => {
+test('two people on an incident see and hear each other until one hangs up', async ({
+  world,
+  openPhone,
+}) => {
   const channelId = await openIncidentChat(world);
   const dispatch = await openChat(openPhone, world.fireDispatch, channelId);
   const patrol = await openChat(openPhone, world.patrol12, channelId);
@@ -18,7 +29,10 @@ test('two people on an incident see and hear each other until one hangs up', asy
   await expectCameraAndMicrophoneReleased(patrol);
 });
 
-test('a third joins late, and the call outlives the caller’s phone', async ({ world, openPhone }) => {
+test('a third joins late, and the call outlives the caller’s phone', async ({
+  world,
+  openPhone,
+}) => {
   const { id } = await openGroup(world);
   const dispatch = await openChat(openPhone, world.fireDispatch, id);
   const patrol = await openChat(openPhone, world.patrol12, id);

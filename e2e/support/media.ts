@@ -25,10 +25,14 @@ export function observeMedia(page) {
 /** What each working connection has decoded so far. */
 export function connectionsOf(page) {
   return page.evaluate(() => {
-    const connected = window.observed.connections.filter(({ connectionState }) => connectionState === 'connected');
+    const connected = window.observed.connections.filter(
+      ({ connectionState }) => connectionState === 'connected',
+    );
     return Promise.all(
       connected.map(async (connection) => {
-        const inbound = [...(await connection.getStats()).values()].filter(({ type }) => type === 'inbound-rtp');
+        const inbound = [...(await connection.getStats()).values()].filter(
+          ({ type }) => type === 'inbound-rtp',
+        );
         return {
           frames: inbound.find(({ kind }) => kind === 'video')?.framesDecoded ?? 0,
           soundEnergy: inbound.find(({ kind }) => kind === 'audio')?.totalAudioEnergy ?? 0,
@@ -44,11 +48,14 @@ export async function expectToSeeAndHear(page, ...names) {
     await expect.poll(() => video.evaluate(({ videoWidth }) => videoWidth)).toBeGreaterThan(0);
   }
   const isPlaying = ({ frames, soundEnergy }) => frames > 10 && soundEnergy > 0.001;
-  await expect.poll(async () => (await connectionsOf(page)).filter(isPlaying)).toHaveLength(names.length);
+  await expect
+    .poll(async () => (await connectionsOf(page)).filter(isPlaying))
+    .toHaveLength(names.length);
 }
 
 export async function expectCameraAndMicrophoneReleased(page) {
-  const states = () => page.evaluate(() => [...new Set(window.observed.tracks.map(({ readyState }) => readyState))]);
+  const states = () =>
+    page.evaluate(() => [...new Set(window.observed.tracks.map(({ readyState }) => readyState))]);
   await expect.poll(states).toEqual(['ended']);
 }
 

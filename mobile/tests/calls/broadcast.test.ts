@@ -66,16 +66,19 @@ test('going live hands the camera to WebRTC and keeps the screen awake', async (
   expect(keepAwake.isAwake()).toBe(true);
 });
 
-test.each(['End', 'Back'])('"%s" asks, then releases the camera, microphone and screen', async (way) => {
-  const { camera, webrtc, keepAwake } = await goLive();
+test.each(['End', 'Back'])(
+  '"%s" asks, then releases the camera, microphone and screen',
+  async (way) => {
+    const { camera, webrtc, keepAwake } = await goLive();
 
-  await tap(way);
-  await tap('End broadcast');
+    await tap(way);
+    await tap('End broadcast');
 
-  await waitFor(() => expect(webrtc.capturing()).toEqual([]));
-  expect(camera.isOpen()).toBe(false);
-  expect(keepAwake.isAwake()).toBe(false);
-});
+    await waitFor(() => expect(webrtc.capturing()).toEqual([]));
+    expect(camera.isOpen()).toBe(false);
+    expect(keepAwake.isAwake()).toBe(false);
+  },
+);
 
 test('on another screen, a bar says that I am live and leads back', async () => {
   await goLive();

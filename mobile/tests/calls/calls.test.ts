@@ -142,7 +142,10 @@ describe('the camera and the microphone are released', () => {
     ['I hang up', () => tap('Hang up')],
     ['the other hangs up', ({ ladder }) => act(async () => ladder.call.end())],
     ['I sign out', ({ phone }) => act(() => phone.services.account.signOut())],
-    ['I am deactivated', () => world.fireAdmin.patch(`/members/${world.engine4.id}`, { active: false })],
+    [
+      'I am deactivated',
+      () => world.fireAdmin.patch(`/members/${world.engine4.id}`, { active: false }),
+    ],
     ['I join on another phone', () => dialFrom(world, world.engine4)],
     ['the app closes', ({ phone }) => phone.kill()],
   ])('when %s', async (_way, leave) => {
@@ -156,7 +159,9 @@ describe('the camera and the microphone are released', () => {
 
   test('when the network stays away', async () => {
     const { phone, webrtc } = await inVideoCall(world);
-    const disconnected = new Promise((resolve) => phone.services.socket.on(disconnectedEvent, resolve));
+    const disconnected = new Promise((resolve) =>
+      phone.services.socket.on(disconnectedEvent, resolve),
+    );
     // Fake timers would stall the real sockets, so the grace period's timer is run by hand.
     const setTimer = jest.spyOn(globalThis, 'setTimeout');
     phone.link.cut();
@@ -180,7 +185,9 @@ describe('the camera and the microphone are released', () => {
 
     await tap('Join');
 
-    expect(await screen.findByText('This call is full. A video call holds 4 people.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('This call is full. A video call holds 4 people.'),
+    ).toBeOnTheScreen();
     await expectReleased(device.webrtc);
   });
 

@@ -6,7 +6,12 @@ import { openApp, runApp } from '../support/phone';
 /** Another phone, with no screens, calls or goes live in Fire's channel unless told otherwise. */
 export async function dialFrom(world, caller, changes = {}) {
   const phone = await runApp(world, caller);
-  const dialling = { kind: 'video', channelId: world.engine4.departmentId, channelName: 'Fire', ...changes };
+  const dialling = {
+    kind: 'video',
+    channelId: world.engine4.departmentId,
+    channelName: 'Fire',
+    ...changes,
+  };
   const call = await act(async () => dial(phone.services, dialling));
   calls.push(call);
   return { phone, call, webrtc: phone.device.webrtc };

@@ -1,7 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
 import { NativeModules, PermissionsAndroid } from 'react-native';
 
-jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: async () => {}, deactivateKeepAwake: async () => {} }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: async () => {},
+  deactivateKeepAwake: async () => {},
+}));
 
 // The libraries' own JavaScript runs, over mocks of their native halves.
 function mockModule(name, methods) {
@@ -9,7 +12,13 @@ function mockModule(name, methods) {
   return NativeModules[name];
 }
 
-const inCall = mockModule('InCallManager', ['start', 'stop', 'setKeepScreenOn', 'startRingtone', 'stopRingtone']);
+const inCall = mockModule('InCallManager', [
+  'start',
+  'stop',
+  'setKeepScreenOn',
+  'startRingtone',
+  'stopRingtone',
+]);
 const rtc = mockModule('WebRTCModule', [
   'addListener',
   'removeListeners',
@@ -24,7 +33,10 @@ const { nativeWebrtc } = jest.requireActual('@/device/webrtc/native');
 const { nativeKeepAwake } = jest.requireActual('@/device/keepAwake/native');
 
 function capture() {
-  const tracks = [{ id: 'microphone', kind: 'audio' }, { id: 'camera', kind: 'video' }];
+  const tracks = [
+    { id: 'microphone', kind: 'audio' },
+    { id: 'camera', kind: 'video' },
+  ];
   jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('granted');
   rtc.requestPermission.mockResolvedValue(true);
   rtc.getUserMedia.mockImplementation((_constraints, succeed) => succeed('my stream', tracks));

@@ -8,7 +8,11 @@ const world = setUpWorld();
 async function goLive(channelId, viewers = []) {
   const [host] = await seatAll(world, [world.fireDispatch], { channelId, kind: 'broadcast' });
   const { callId } = host.reply;
-  return { host, callId, viewers: await seatAll(world, viewers, { channelId, kind: 'broadcast', callId }) };
+  return {
+    host,
+    callId,
+    viewers: await seatAll(world, viewers, { channelId, kind: 'broadcast', callId }),
+  };
 }
 
 async function broadcastAlertsOf(caller) {
@@ -18,11 +22,17 @@ async function broadcastAlertsOf(caller) {
 async function relayAllows({ seatId }, action, callId) {
   const { relayToken } = await findSeat(world.server.context.db, seatId);
   const question = { token: relayToken, action, path: `broadcasts/${callId}` };
-  return world.anonymous.post('/relay/authorize', question).then(() => true, () => false);
+  return world.anonymous.post('/relay/authorize', question).then(
+    () => true,
+    () => false,
+  );
 }
 
 test('a responder cannot go live', async () => {
-  const [seat] = await seatAll(world, [world.engine4], { channelId: world.engine4.departmentId, kind: 'broadcast' });
+  const [seat] = await seatAll(world, [world.engine4], {
+    channelId: world.engine4.departmentId,
+    kind: 'broadcast',
+  });
 
   expect(seat.reply.error.status).toBe(403);
 });
@@ -49,7 +59,9 @@ test('six viewers connect directly, and a seventh is told why not', async () => 
   const { viewers } = await goLive((await openGroup(world)).id, fireAndPolice(world).slice(1));
 
   expect(await recordsOf(world.engine4, 'broadcast')).toMatchObject([{ viewerCount: 6 }]);
-  expect(viewers[6].reply.error.message).toBe('This broadcast is full. It reaches 6 viewers at a time.');
+  expect(viewers[6].reply.error.message).toBe(
+    'This broadcast is full. It reaches 6 viewers at a time.',
+  );
 });
 
 test('a broadcast goes on when its last viewer leaves', async () => {

@@ -22,7 +22,9 @@ test('a call is pushed to the other members, except one who muted the chat', asy
   await callFire(world.engine4);
 
   const { pushes } = await world.recordings();
-  expect(pushes.map(({ userId }) => userId).sort()).toEqual([world.fireDispatch.id, world.ladder2.id].sort());
+  expect(pushes.map(({ userId }) => userId).sort()).toEqual(
+    [world.fireDispatch.id, world.ladder2.id].sort(),
+  );
   expect(pushes[0]).toMatchObject({ title: 'Fire', body: 'Video call from Engine 4' });
 });
 
@@ -67,7 +69,11 @@ test('accepting a call that has ended does not start another', async () => {
   const [caller] = await callFire(world.engine4);
   await caller.ask('call:leave');
 
-  const [late] = await seatAll(world, [world.ladder2], { channelId: fire(), kind: 'video', callId: caller.reply.callId });
+  const [late] = await seatAll(world, [world.ladder2], {
+    channelId: fire(),
+    kind: 'video',
+    callId: caller.reply.callId,
+  });
 
   expect(late.reply.error).toMatchObject({ status: 409, message: 'This call has ended.' });
 });
@@ -78,7 +84,10 @@ test.each([
 ])('%s holds %i people', async (kind, most, message) => {
   const departmentIds = [world.patrol12.departmentId, world.gasCrew2.departmentId];
   const { id } = await openGroup(world, { departmentIds });
-  const admitted = await seatAll(world, fireAndPolice(world).slice(0, most), { channelId: id, kind });
+  const admitted = await seatAll(world, fireAndPolice(world).slice(0, most), {
+    channelId: id,
+    kind,
+  });
 
   const [extra] = await seatAll(world, [world.gasCrew2], { channelId: id, kind });
 
@@ -101,7 +110,11 @@ test('a phone that reconnects in time keeps its seat', async () => {
   ladder.socket.close();
 
   const socket = await world.connect(world.ladder2);
-  await socket.emitWithAck('call:update', { seatId: ladder.seatId, isMuted: false, isCameraOn: true });
+  await socket.emitWithAck('call:update', {
+    seatId: ladder.seatId,
+    isMuted: false,
+    isCameraOn: true,
+  });
   await wait(SEAT_GRACE_MS + 1);
 
   const [call] = await recordsOf(world.engine4, 'call');

@@ -14,7 +14,11 @@ export async function takeSeat(socket, request) {
     reply: undefined,
     ask: (event, input = {}) => socket.emitWithAck(event, { seatId, ...input }),
     offerTo: (other) =>
-      seat.ask('call:signal', { toSeatId: other.seatId, attempt: 1, description: { type: 'offer', sdp: 'v=0' } }),
+      seat.ask('call:signal', {
+        toSeatId: other.seatId,
+        attempt: 1,
+        description: { type: 'offer', sdp: 'v=0' },
+      }),
   };
   socket.on('call:signal', (signal) => seat.signals.push(signal));
   socket.on('call:roster', ({ seats }) => (seat.names = seats.map(({ name }) => name)));
@@ -31,16 +35,38 @@ export async function seatAll(world, callers, request) {
 }
 
 export function fireAndPolice(world) {
-  const { fireDispatch, engine4, ladder2, fireAdmin, policeAdmin, policeDispatch, patrol12, patrol7 } = world;
-  return [fireDispatch, engine4, ladder2, fireAdmin, policeAdmin, policeDispatch, patrol12, patrol7];
+  const {
+    fireDispatch,
+    engine4,
+    ladder2,
+    fireAdmin,
+    policeAdmin,
+    policeDispatch,
+    patrol12,
+    patrol7,
+  } = world;
+  return [
+    fireDispatch,
+    engine4,
+    ladder2,
+    fireAdmin,
+    policeAdmin,
+    policeDispatch,
+    patrol12,
+    patrol7,
+  ];
 }
 
 export async function recordsOf(caller, kind) {
   const records = [];
   let page = { more: true, cursor: '', changes: [] };
   while (page.more) {
-    page = await caller.get(page.cursor ? `/changes?cursor=${encodeURIComponent(page.cursor)}` : '/changes');
-    records.push(...page.changes.filter((change) => change.kind === kind).map(({ record }) => record));
+    page = await caller.get(
+      page.cursor ? `/changes?cursor=${encodeURIComponent(page.cursor)}` : '/changes',
+    );
+    records.push(
+      ...page.changes.filter((change) => change.kind === kind).map(({ record }) => record),
+    );
   }
   return records;
 }

@@ -5,7 +5,10 @@ import { toPermission } from '../permission';
 import type { CameraAdapter, ViewfinderProps } from './types';
 
 const PERMISSIONS = {
-  camera: { check: Camera.getCameraPermissionsAsync, request: Camera.requestCameraPermissionsAsync },
+  camera: {
+    check: Camera.getCameraPermissionsAsync,
+    request: Camera.requestCameraPermissionsAsync,
+  },
   microphone: {
     check: Camera.getMicrophonePermissionsAsync,
     request: Camera.requestMicrophonePermissionsAsync,

@@ -50,7 +50,10 @@ export function HostScreen(): ReactElement {
   if (!canDispatch(useMe())) return <NotFoundScreen />;
   if (!dialling) {
     return (
-      <Screen title={t('broadcast.title')} banner={<ConnectionBanner offlineMessage={t('broadcast.offline')} />}>
+      <Screen
+        title={t('broadcast.title')}
+        banner={<ConnectionBanner offlineMessage={t('broadcast.offline')} />}
+      >
         <Framing onGoLive={setDialling} />
       </Screen>
     );
