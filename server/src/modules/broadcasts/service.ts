@@ -61,8 +61,10 @@ export async function connectToRelay(
 }
 
 export async function cutOff(tx: Transaction, seats: SeatRow[]): Promise<void> {
-  for (const { relaySessionUrl: url } of seats) {
-    if (url) await enqueue(tx, closeRelaySessionJob, { url }, { attempts: 10 });
+  for (const { callId, relaySessionUrl: url } of seats) {
+    // One at a time, so that a silent relay holds up only one worker for each broadcast.
+    const queue = `media relay ${callId}`;
+    if (url) await enqueue(tx, closeRelaySessionJob, { url }, { attempts: 10, queue });
   }
 }
 

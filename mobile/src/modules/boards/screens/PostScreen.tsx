@@ -53,7 +53,7 @@ function Thread({ post, replies, refresh }: Props): ReactElement {
   useMarkRead({ id, path: `/posts/${id}`, name: title, lastSeq, isUnread });
 
   const list = useRef<FlashListRef<Local<Reply>>>(null);
-  const myNewReplyId = replies.findLast(({ pendingLocal }) => pendingLocal)?.id;
+  const myNewReplyId = replies.filter(({ pendingLocal }) => pendingLocal).at(-1)?.id;
   useEffect(() => {
     if (myNewReplyId) list.current?.scrollToEnd({ animated: true });
   }, [myNewReplyId]);
