@@ -5,7 +5,7 @@ const DEPLOYMENT_TESTS = 'server/tests/deployment/**/*.test.ts';
 
 export default defineConfig({
   test: {
-    // Each test server holds up to 17 of PostgreSQL's default 100 connections.
+    // Each test server holds up to 19 of PostgreSQL's default 100 connections.
     maxWorkers: 4,
     testTimeout: 60_000,
     hookTimeout: 120_000,
@@ -17,6 +17,7 @@ export default defineConfig({
           name: 'product',
           include: ['{domain,server}/tests/**/*.test.ts'],
           exclude: [DEPLOYMENT_TESTS],
+          globalSetup: 'server/tests/faults/support/build.ts',
         },
       },
       { extends: true, test: { name: 'deployment', include: [DEPLOYMENT_TESTS] } },

@@ -1,7 +1,6 @@
 import type { App, Context } from '@muster/server/context';
 import type { Transaction } from '@muster/server/database/transaction';
 import type { Mail } from '@muster/server/mail';
-import { startSession } from '@muster/server/modules/auth/sessions';
 import { addDepartment, type NewDepartment } from '@muster/server/modules/organizations/service';
 import sql, { raw } from 'sql-template-tag';
 import { z } from 'zod';
@@ -9,6 +8,7 @@ import type { SentPush } from '../server/recordingPushSender';
 import { fillDemoTown } from '../town/seed';
 import { seedEmptyTown } from '../town/town';
 import { dropJobs, finishDueJobs, hastenJobs } from './jobQueue';
+import { signInEveryone } from './signedInTown';
 
 export interface Recordings {
   clockOffsetMs: number;
@@ -56,10 +56,7 @@ export function registerControls(app: App, context: Context, recordings: Recordi
     return db.transaction(async (tx) => {
       const town = await seedEmptyTown(tx);
       if (demo) await fillDemoTown(tx, town, context);
-      const tokens: Record<string, string> = {};
-      for (const { id } of Object.values(town.people))
-        tokens[id] = await startSession(tx, id, 'Pixel 9');
-      return { ...town, tokens };
+      return signInEveryone(tx, town);
     });
   });
 

@@ -30,14 +30,30 @@ async function ensureTemplate(client: pg.Client): Promise<string> {
   return template;
 }
 
-export async function createTestDatabase(): Promise<{ url: string; drop: () => Promise<unknown> }> {
+interface TestDatabase {
+  url: string;
+  drop: () => Promise<unknown>;
+}
+
+async function copyDatabase(
+  findTemplate: (client: pg.Client) => Promise<string> | string,
+): Promise<TestDatabase> {
   const name = `muster_test_${randomBytes(6).toString('hex')}`;
   await withPostgres(async (client) => {
-    await client.query(`create database ${name} template ${await ensureTemplate(client)}`);
+    await client.query(`create database ${name} template ${await findTemplate(client)}`);
     await client.query(`alter database ${name} set synchronous_commit = off`);
   });
   return {
     url: databaseUrl(name),
     drop: () => withPostgres((client) => client.query(`drop database ${name} with (force)`)),
   };
+}
+
+export function createTestDatabase(): Promise<TestDatabase> {
+  return copyDatabase(ensureTemplate);
+}
+
+/** As an operator first hands it to the server: with no migration run. */
+export function createEmptyDatabase(): Promise<TestDatabase> {
+  return copyDatabase(() => 'template0');
 }

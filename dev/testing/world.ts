@@ -2,36 +2,64 @@ import type { SignedIn } from '@muster/domain/accounts/signIn';
 import { io, type Socket } from 'socket.io-client';
 import type { AccountKey } from '../town/accounts';
 import type { Types } from '../town/objectTypes';
-import type { Town } from '../town/town';
 import { createCaller, createClient, type Caller, type Client } from './caller';
 import type { Recordings } from './controls';
+import type { SignedInTown } from './signedInTown';
 
-/** A test server with the town's members signed in: `world.engine4.get('/me')`. */
-export interface World extends Record<AccountKey, Caller> {
+/** The town's members, signed in on one server: `world.engine4.get('/me')`. */
+export interface Members extends Record<AccountKey, Caller> {
   url: string;
   types: Types;
   anonymous: Client;
+  connect: (caller: Pick<Caller, 'token'>) => Promise<Socket>;
+  closeSockets: () => void;
+}
+
+/** The members, and the controls of their test server. */
+export interface World extends Members {
   /** Moves the server's clock, and runs the jobs that fall due. */
   passTime: (ms: number) => Promise<void>;
   /** What the server has sent out, once its due jobs have run. */
   recordings: () => Promise<Recordings>;
   mailedCode: (email: string) => Promise<string | undefined>;
   signIn: (email: string, joinCode?: string) => Promise<Caller>;
-  connect: (caller: Pick<Caller, 'token'>) => Promise<Socket>;
-  closeSockets: () => void;
+}
+
+export function membersOf(url: string, { people, tokens, types }: SignedInTown): Members {
+  const callers = Object.entries(people).map(([key, user]) => [
+    key,
+    createCaller(url, user, tokens[user.id] ?? ''),
+  ]);
+  const sockets: Socket[] = [];
+
+  function connect({ token }: Pick<Caller, 'token'>): Promise<Socket> {
+    const socket = io(url, {
+      transports: ['websocket'],
+      auth: { token },
+      forceNew: true,
+      reconnection: false,
+    });
+    sockets.push(socket);
+    return new Promise((resolve, reject) => {
+      socket.once('connect', () => resolve(socket));
+      socket.once('connect_error', reject);
+    });
+  }
+
+  return {
+    ...(Object.fromEntries(callers) as Record<AccountKey, Caller>),
+    url,
+    types,
+    anonymous: createClient(url),
+    connect,
+    closeSockets: () => sockets.forEach((socket) => socket.close()),
+  };
 }
 
 /** Empties a test server and seeds it anew: with nothing on the map, or as the whole demo town. */
 export async function resetWorld(url: string, { demo = false } = {}): Promise<World> {
   const anonymous = createClient(url);
-  const seeded: Town & { tokens: Record<string, string> } = await anonymous.post('/test/reset', {
-    demo,
-  });
-  const callers = Object.entries(seeded.people).map(([key, user]) => [
-    key,
-    createCaller(url, user, seeded.tokens[user.id] ?? ''),
-  ]);
-  const sockets: Socket[] = [];
+  const town: SignedInTown = await anonymous.post('/test/reset', { demo });
 
   const recordings = (): Promise<Recordings> => anonymous.post('/test/recordings', {});
 
@@ -51,30 +79,11 @@ export async function resetWorld(url: string, { demo = false } = {}): Promise<Wo
     return createCaller(url, user, token);
   }
 
-  function connect({ token }: Pick<Caller, 'token'>): Promise<Socket> {
-    const socket = io(url, {
-      transports: ['websocket'],
-      auth: { token },
-      forceNew: true,
-      reconnection: false,
-    });
-    sockets.push(socket);
-    return new Promise((resolve, reject) => {
-      socket.once('connect', () => resolve(socket));
-      socket.once('connect_error', reject);
-    });
-  }
-
   return {
-    ...(Object.fromEntries(callers) as Record<AccountKey, Caller>),
-    url,
-    types: seeded.types,
-    anonymous,
+    ...membersOf(url, town),
     passTime: (ms) => anonymous.post('/test/pass-time', { ms }),
     recordings,
     mailedCode,
     signIn,
-    connect,
-    closeSockets: () => sockets.forEach((socket) => socket.close()),
   };
 }

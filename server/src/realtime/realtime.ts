@@ -21,6 +21,7 @@ type Events = DefaultEventsMap;
 export type PhoneSocket = Socket<Events, Events, Events, SocketData>;
 export type SocketServer = Server<Events, Events, Events, SocketData>;
 
+type AnyEvent = ClientEvent<z.ZodType, unknown>;
 type Handler<Input, Reply> = (input: Input, socket: PhoneSocket) => Promise<Reply> | Reply;
 
 export interface Realtime {
@@ -33,7 +34,8 @@ export interface Realtime {
   ) => void;
   /** Reaches the sockets of every server process, at most once. */
   emit: <Payload>(audiences: Audience[], event: ServerEvent<Payload>, payload: Payload) => void;
-  eventNames: () => string[];
+  /** Every event that a phone may send. */
+  events: readonly AnyEvent[];
   close: () => Promise<void>;
 }
 
@@ -49,6 +51,7 @@ export function createRealtime(
     maxHttpBufferSize: limits.bodyBytes,
     adapter: createAdapter(adapterPool, { errorHandler: (error) => log.warn(error) }),
   });
+  const events: AnyEvent[] = [];
   const handlers = new Map<string, Handler<unknown, unknown>>();
 
   io.on('connection', (socket) => {
@@ -77,13 +80,14 @@ export function createRealtime(
   return {
     io,
     on({ name, schema }, handler) {
+      events.push({ name, schema });
       handlers.set(name, (input, socket) => handler(parseInput(schema, input), socket));
     },
     emit(audiences, { name }, payload) {
       // Socket.IO takes an empty list of rooms to mean everyone.
       if (audiences.length > 0) io.to(audiences).emit(name, payload);
     },
-    eventNames: () => [...handlers.keys()],
+    events,
     async close() {
       await io.close();
       await adapterPool.end();
