@@ -7,9 +7,15 @@ export const idSchema = z.guid('This is not a valid id.').toLowerCase();
 // PostgreSQL has no year zero, and no zone 16 hours or more from UTC.
 const UNSTORABLE_INSTANT = /^0000|[+-](1[6-9]|2\d):\d\d$/;
 
+/** As it is written, and once it is turned to UTC. */
+function isStorableInstant(text: string): boolean {
+  const year = new Date(text).getUTCFullYear();
+  return !UNSTORABLE_INSTANT.test(text) && year >= 1 && year <= 9999;
+}
+
 export const instantSchema = z.iso
   .datetime({ offset: true, error: 'Enter a date and time.' })
-  .refine((text) => !UNSTORABLE_INSTANT.test(text), 'Enter a date and time.');
+  .refine(isStorableInstant, 'Enter a date and time.');
 
 export function textUpTo(length: number): z.ZodString {
   return z

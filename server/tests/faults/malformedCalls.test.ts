@@ -34,10 +34,10 @@ function createFire() {
   });
 }
 
-/** Real ids, most of them of the wrong kind for any one field. */
+/** Real ids, most of them of the wrong kind for any one field. No other example needs these records. */
 function idsKnownTo({ secrets }) {
   const { engine4, patrol12, resident, types } = server;
-  const ofTown = [engine4.departmentId, patrol12.departmentId, resident.id, types.gasLeak.id];
+  const ofTown = [engine4.departmentId, patrol12.departmentId, resident.id, types.preplan.id];
   return [...secrets, ...ofTown];
 }
 

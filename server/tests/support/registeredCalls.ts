@@ -1,7 +1,7 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { startTestServer } from '../../../dev/testing/testServer';
 
-const OF_DEV_TOOLING = /^(\/test\/|\/demo-feeds\/|\*)/;
+const OF_DEV_TOOLING = /^(\/test\/|\/demo-|\*)/;
 
 /** Each route ("GET /objects/:id") and socket event ("EMIT join") that the server has, with its schemas. */
 export async function findRegisteredCalls() {

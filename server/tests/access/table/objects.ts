@@ -34,6 +34,16 @@ async function aFieldNote(fire) {
   return { params: { id, noteId: await fire.add(`/objects/${id}/field-notes`, { text: SECRET }) } };
 }
 
+async function illustratingANote(fire) {
+  return { ...(await aFieldNote(fire)), body: FILES.photos };
+}
+
+async function anIllustratedNote(fire) {
+  const { params, body } = await illustratingANote(fire);
+  await fire.admin.post(`/objects/${params.id}/field-notes/${params.noteId}/photo`, body);
+  return { params };
+}
+
 const attaching = (kind) => async (fire) => ({
   params: { id: await anObject(fire), fileId: randomUUID() },
   body: FILES[kind],
@@ -59,6 +69,8 @@ export const objectRows = [
   ['GET /objects/:id/field-notes', 401, 404, 404, aFieldNote],
   ['POST /objects/:id/field-notes', 401, 404, 404, about(anObject, { text: 'Stiff cap.' })],
   ['DELETE /objects/:id/field-notes/:noteId', 401, 404, 404, aFieldNote],
+  ['POST /objects/:id/field-notes/:noteId/photo', 401, 404, 404, illustratingANote],
+  ['GET /objects/:id/field-notes/:noteId/photo', 401, 404, 404, anIllustratedNote],
   ['POST /objects/:id/photos/:fileId', 401, 404, 404, attaching('photos')],
   ['GET /objects/:id/photos/:fileId', 401, 404, 404, attached('photos')],
   ['DELETE /objects/:id/photos/:fileId', 401, 404, 404, attached('photos')],

@@ -63,11 +63,11 @@ export const sourceRows = [
   ['POST /imports', 401, 403, 400, importing],
 
   ['GET /connectors', 401, 403, OK, about(aConnector)],
-  ['POST /connectors', 401, 403, 400, connecting],
   ['POST /connectors/test', 401, 403, 404, testingWithSavedCredentials],
   ['GET /connectors/:id', 401, 404, 404, about(aConnector)],
   ['PATCH /connectors/:id', 401, 404, 404, about(aConnector, { paused: true })],
   ['POST /connectors/:id/sync', 401, 404, 404, about(aConnector)],
   ['DELETE /connectors/:id', 401, 404, 404, about(aConnector)],
   ['GET /objects/:id/readings', 401, 404, 404, about(aSensor)],
+  ['POST /connectors', 401, 403, 400, connecting],
 ];
