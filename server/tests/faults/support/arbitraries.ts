@@ -64,7 +64,7 @@ function edgesOf(schema, known) {
 
 function edgesOfSimple({ type, format, minimum = 0, maximum = 0, maxLength = 1 }, known) {
   if (format === 'uuid') return fc.oneof(fc.uuid(), fc.constantFrom(...known.ids));
-  if (format === 'uri') return text.map((path) => `${known.feedUrl}/${path}`);
+  if (format === 'uri') return text.map((path) => `${known.feedUrl}/calls/${path}`);
   if (format === 'date-time') return fc.constantFrom(...INSTANTS);
   if (type === 'string') return fc.oneof(text, fc.constant('é'.repeat(maxLength)));
   if (type === 'number' || type === 'integer') {
