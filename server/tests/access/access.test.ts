@@ -18,7 +18,10 @@ let feed, relay, testServer, world, stage;
 beforeAll(async () => {
   feed = await startFeedServer(FEED_RECORDS);
   relay = await startMediaRelay();
-  testServer = await startTestServer({ MEDIA_RELAY_URL: relay.url, CONNECTOR_ALLOWED_HOSTS: new URL(feed.url).host });
+  testServer = await startTestServer({
+    MEDIA_RELAY_URL: relay.url,
+    CONNECTOR_ALLOWED_HOSTS: new URL(feed.url).host,
+  });
   world = await resetWorld(testServer.url);
   const { db } = testServer.context;
   stage = { server: world, db, secrets, feedUrl: feed.url, mailedCode: world.mailedCode };
