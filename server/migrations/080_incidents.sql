@@ -19,6 +19,7 @@ create table incidents (
   department_ids uuid[] not null,
   participant_ids uuid[] not null,
   participants jsonb not null,
+  removed_ids uuid[] not null default '{}',
   commander_id uuid references users,
   -- A deleted object keeps its place here, unseen, as a feed's record may return.
   object_ids uuid[] not null,

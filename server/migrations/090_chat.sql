@@ -6,6 +6,7 @@ create table channels (
   owner_dept_id uuid not null references departments,
   department_ids uuid[] not null,
   member_ids uuid[] not null,
+  dispatcher_ids uuid[],
   -- The audiences that the columns above amount to.
   readers text[] not null,
   created_by uuid references users,

@@ -8,6 +8,7 @@ import {
   readershipSchema,
   type Readership,
 } from '../conversations/readership';
+import { isSeenBy } from '../incidents/access';
 import { idSchema, instantSchema, textUpTo } from '../input/fields';
 import { listQuerySchema } from '../input/list';
 import { limits } from '../limits';
@@ -22,6 +23,8 @@ export const channelSchema = readershipSchema.extend({
   scope: z.enum(['incident', 'department', 'cross_agency', 'public']),
   /** An incident's participants. In other scopes, whole departments are members. */
   memberIds: z.array(idSchema),
+  /** The dispatchers who read along, once someone has been taken off the incident. Until then, all do. */
+  dispatcherIds: z.array(idSchema).nullish(),
   /** Set only for a group. */
   createdBy: idSchema.nullable(),
   createdAt: instantSchema,
@@ -81,12 +84,7 @@ export function mayCloseChannel(viewer: Viewer, channel: Channel): boolean {
 
 type Sharing = Pick<MapObject, 'ownerDeptId' | 'visibility' | 'sharedWith'>;
 
-export function departmentSees(departmentId: string, object: Sharing): boolean {
-  const { visibility, ownerDeptId, sharedWith = [] } = object;
-  return visibility === 'public' || [ownerDeptId, ...sharedWith].includes(departmentId);
-}
-
 export function everyReaderSees({ scope, departmentIds }: Readership, object: Sharing): boolean {
   if (scope === 'public') return object.visibility === 'public';
-  return departmentIds.every((id) => departmentSees(id, object));
+  return departmentIds.every((id) => isSeenBy(id, object));
 }

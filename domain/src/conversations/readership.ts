@@ -16,6 +16,7 @@ export const readershipSchema = z.object({
 export interface Readership extends z.infer<typeof readershipSchema> {
   scope: 'incident' | 'department' | 'internal' | 'cross_agency' | 'public';
   memberIds?: string[];
+  dispatcherIds?: string[] | null;
 }
 
 /** What an author picks. */
@@ -41,10 +42,12 @@ export function buildReadership(
   };
 }
 
-export function readersOf({ scope, orgId, departmentIds, memberIds = [] }: Readership): Audience[] {
+export function readersOf(readership: Readership): Audience[] {
+  const { scope, orgId, departmentIds, memberIds = [], dispatcherIds } = readership;
   if (scope === 'public') return [audience.community(orgId)];
   if (scope !== 'incident') return departmentIds.map(audience.department);
-  return [...departmentIds.map(audience.dispatchers), ...memberIds.map(audience.user)];
+  const dispatchers = dispatcherIds?.map(audience.user) ?? departmentIds.map(audience.dispatchers);
+  return [...new Set([...dispatchers, ...memberIds.map(audience.user)])];
 }
 
 export function mayRead(viewer: Viewer, readership: Readership): boolean {

@@ -43,6 +43,8 @@ const insideSchema = z.object({
   departmentIds: z.array(idSchema),
   participantIds: z.array(idSchema),
   participants: z.array(participantSchema),
+  /** Those whom a dispatcher took off. They return only when someone else adds them. */
+  removedIds: z.array(idSchema),
   commanderId: idSchema.nullable(),
   objectIds: z.array(idSchema),
   dismissReason: dismissReasonSchema.nullable(),

@@ -79,6 +79,46 @@ describe('an incident’s channel', () => {
     expect(await copyOf(world.patrol12, messageRecords)).toEqual([]);
   });
 
+  describe('after a dispatcher is taken off', () => {
+    async function takeOffPoliceDispatch() {
+      const id = await openIncidentChat(world);
+      const place = `/incidents/${id}/participants/${world.policeDispatch.id}`;
+      await world.fireDispatch.put(place);
+      await world.fireDispatch.delete(place);
+      return id;
+    }
+
+    test('is lost to them', async () => {
+      const id = await takeOffPoliceDispatch();
+
+      expect(await join(world.policeDispatch, id)).toMatchObject(NOT_FOUND);
+    });
+
+    test('still admits their fellow dispatchers', async () => {
+      const id = await takeOffPoliceDispatch();
+
+      expect(await join(world.policeAdmin, id)).toMatchObject({ id });
+    });
+
+    test('admits a dispatcher who signs up later', async () => {
+      const id = await takeOffPoliceDispatch();
+      const { code } = await world.policeAdmin.post('/join-codes', { role: 'dispatcher' });
+
+      const newcomer = await world.signIn('night.desk@police.test', code);
+
+      expect(await join(newcomer, id)).toMatchObject({ id });
+    });
+
+    test('is lost to a dispatcher who becomes a responder', async () => {
+      await world.policeAdmin.patch(`/members/${world.patrol7.id}`, { role: 'dispatcher' });
+      const id = await takeOffPoliceDispatch();
+
+      await world.policeAdmin.patch(`/members/${world.patrol7.id}`, { role: 'responder' });
+
+      expect(await join(world.patrol7, id)).toMatchObject(NOT_FOUND);
+    });
+  });
+
   test('takes the incident’s new title', async () => {
     const id = await openIncidentChat(world);
 

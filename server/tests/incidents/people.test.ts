@@ -1,7 +1,8 @@
 import { rollCallRecords } from '@muster/domain/incidents/rollCall';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { activeIncident } from '../../../dev/testing/incidents';
 import { copyOf } from '../support/feed';
+import { whoWasPushed } from '../support/pushes';
 import { setUpWorld } from '../support/world';
 
 const world = setUpWorld();
@@ -9,11 +10,6 @@ const world = setUpWorld();
 const callRoll = ({ path }) => world.fireDispatch.post(`${path}/roll-calls`);
 const answer = (caller, { incidentId, id }, status) =>
   caller.put(`/incidents/${incidentId}/roll-calls/${id}/answer`, { status });
-
-async function whoWasPushed(title) {
-  const { pushes } = await world.recordings();
-  return pushes.filter((push) => push.title === title).map(({ userId }) => userId);
-}
 
 test('a responder of a participating department joins by themselves', async () => {
   const { path } = await activeIncident(world);
@@ -29,6 +25,45 @@ test('a responder of another department cannot join', async () => {
   await expect(
     world.gasCrew2.put(`${path}/participants/${world.gasCrew2.id}`),
   ).rejects.toMatchObject({ status: 403 });
+});
+
+test('someone who left by themselves can join again', async () => {
+  const { path } = await activeIncident(world);
+  await world.patrol12.delete(`${path}/participants/${world.patrol12.id}`);
+
+  await world.patrol12.put(`${path}/participants/${world.patrol12.id}`);
+
+  expect((await world.patrol12.get(path)).participantIds).toContain(world.patrol12.id);
+});
+
+describe('someone whom a dispatcher took off', () => {
+  async function takeOffPatrol12() {
+    const incident = await activeIncident(world);
+    const place = `${incident.path}/participants/${world.patrol12.id}`;
+    await world.fireDispatch.delete(place);
+    return { ...incident, place };
+  }
+
+  test('cannot join again by themselves', async () => {
+    const { place } = await takeOffPatrol12();
+
+    await expect(world.patrol12.put(place)).rejects.toMatchObject({ status: 403 });
+  });
+
+  test('cannot return by giving themselves a task', async () => {
+    const { id } = await takeOffPatrol12();
+    const task = { title: 'Look around', incidentId: id, assigneeId: world.patrol12.id };
+
+    await expect(world.patrol12.post('/tasks', task)).rejects.toMatchObject({ status: 403 });
+  });
+
+  test('returns when a dispatcher adds them', async () => {
+    const { path, place } = await takeOffPatrol12();
+
+    await world.policeDispatch.put(place);
+
+    expect((await world.patrol12.get(path)).participantIds).toContain(world.patrol12.id);
+  });
 });
 
 test('the commander must be a participant', async () => {
@@ -72,7 +107,7 @@ test('a responder calls the roll only when in command', async () => {
 test('a roll call is pushed to the other participants', async () => {
   await callRoll(await activeIncident(world));
 
-  expect(await whoWasPushed('Roll call: are you OK?')).toEqual([world.patrol12.id]);
+  expect(await whoWasPushed(world, 'Roll call: are you OK?')).toEqual([world.patrol12.id]);
 });
 
 test('answers given at once are all kept', async () => {
@@ -94,7 +129,7 @@ test('a call for help reaches the commander and the dispatchers', async () => {
 
   await answer(world.patrol12, rollCall, 'help');
 
-  expect(await whoWasPushed('Patrol 12 needs help')).toEqual(
+  expect(await whoWasPushed(world, 'Patrol 12 needs help')).toEqual(
     expect.arrayContaining([world.fireDispatch.id, world.policeDispatch.id]),
   );
 });

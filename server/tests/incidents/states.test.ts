@@ -100,6 +100,15 @@ test('a resolved incident closes after 24 hours, and no sooner', async () => {
   expect(await stateOf(path)).toBe('closed');
 });
 
+test('the 24-hour close survives a restart of the server', async () => {
+  const path = await pathOfIncidentThatIs('resolved');
+  await world.server.restart();
+
+  await world.passTime(24 * HOUR_MS);
+
+  expect(await stateOf(path)).toBe('closed');
+});
+
 test('an incident that is reopened and resolved again gets a fresh 24 hours', async () => {
   const path = await pathOfIncidentThatIs('resolved');
   await world.passTime(20 * HOUR_MS);

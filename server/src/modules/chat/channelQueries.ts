@@ -9,7 +9,8 @@ import type { Parting } from '../agreements/partners';
 import { sharedUnder } from '../conversations/partners';
 
 const columns = sql`
-  id, name, scope, org_id, owner_dept_id, department_ids, member_ids, created_by, created_at, closed`;
+  id, name, scope, org_id, owner_dept_id, department_ids, member_ids, dispatcher_ids, created_by,
+  created_at, closed`;
 
 function rowOf(channel: Channel): Sql {
   const json = toJsonRows([{ ...channel, readers: readersOf(channel) }]);

@@ -1,4 +1,5 @@
-import { departmentSees, everyReaderSees, type Channel } from '@muster/domain/chat/channel';
+import { everyReaderSees, type Channel } from '@muster/domain/chat/channel';
+import { isSeenBy } from '@muster/domain/incidents/access';
 import type { Message } from '@muster/domain/chat/message';
 import { viewsWithin } from '@muster/domain/conversations/readership';
 import type { WholeObject } from '@muster/domain/objects/mapObject';
@@ -15,7 +16,7 @@ async function narrowTo(
 ): Promise<Channel | null> {
   if (everyReaderSees(channel, object)) return channel;
   if (channel.scope === 'public') return null;
-  const departmentIds = channel.departmentIds.filter((id) => departmentSees(id, object));
+  const departmentIds = channel.departmentIds.filter((id) => isSeenBy(id, object));
   return { ...channel, departmentIds, memberIds: await findMembersIn(db, channel, departmentIds) };
 }
 

@@ -1,13 +1,18 @@
+import { canDispatch } from '@muster/domain/accounts/roles';
 import type { User } from '@muster/domain/accounts/user';
 import type { Channel } from '@muster/domain/chat/channel';
 import type { WholeIncident } from '@muster/domain/incidents/incident';
+import { audience } from '@muster/domain/sync/audience';
 import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from '../../database/transaction';
 import { idTaken } from '../../refusals';
 import type { Parting } from '../agreements/partners';
 import { withdrawn } from '../conversations/partners';
+import { lockIncidentsWithRemovals } from '../incidents/queries';
 import type { Revision } from '../objects/store';
+import { findRecipients } from '../push/queries';
 import {
+  lockChannel,
   lockChannelsWithCards,
   lockClosedChannelsOf,
   lockGroupsSharedUnder,
@@ -29,6 +34,16 @@ function channelOf(incident: WholeIncident): Channel {
   };
 }
 
+/** An audience cannot leave one person out, so after a removal the dispatchers are named. */
+async function nameDispatchers(
+  tx: Transaction,
+  { departmentIds, removedIds }: WholeIncident,
+): Promise<string[] | null> {
+  if (removedIds.length === 0) return null;
+  const dispatchers = await findRecipients(tx, departmentIds.map(audience.dispatchers));
+  return dispatchers.map(({ id }) => id).filter((id) => !removedIds.includes(id));
+}
+
 export async function followIncident(
   tx: Transaction,
   { before, after }: { before: WholeIncident | null; after: WholeIncident },
@@ -38,7 +53,23 @@ export async function followIncident(
     // A client chooses an incident's id, and must not take over a channel with it.
     if (!(await addChannel(tx, channel))) throw idTaken();
   } else if (!isDeepStrictEqual(channelOf(before), channel)) {
-    await reviseChannel(tx, channel);
+    await reviseChannel(tx, { ...channel, dispatcherIds: await nameDispatchers(tx, after) });
+  }
+}
+
+export async function followDispatchers(
+  tx: Transaction,
+  { before, after }: { before: User; after: User },
+): Promise<void> {
+  const deskOf = (user: User): string | null =>
+    user.active && canDispatch(user) ? user.departmentId : null;
+  if (deskOf(before) === deskOf(after)) return;
+
+  const departmentIds = [deskOf(before), deskOf(after)].filter((id) => id !== null);
+  for (const incident of await lockIncidentsWithRemovals(tx, departmentIds)) {
+    const channel = await lockChannel(tx, incident.id);
+    const dispatcherIds = await nameDispatchers(tx, incident);
+    if (channel) await reviseChannel(tx, { ...channel, dispatcherIds });
   }
 }
 

@@ -6,7 +6,13 @@ import { objectsChanged } from '../objects/store';
 import { registerChannelRoutes } from './channelRoutes';
 import { registerMessageRoutes } from './messageRoutes';
 import { pushMessage, pushMessageJob } from './push';
-import { dropLeaver, followCards, followIncident, withdrawGroups } from './reactions';
+import {
+  dropLeaver,
+  followCards,
+  followDispatchers,
+  followIncident,
+  withdrawGroups,
+} from './reactions';
 
 export function registerChat(app: App, context: Context): void {
   const { db, jobs, reactions } = context;
@@ -17,6 +23,7 @@ export function registerChat(app: App, context: Context): void {
     db.transaction((tx) => pushMessage(tx, messageId)),
   );
   reactions.on(incidentChanged, followIncident);
+  reactions.on(userChanged, followDispatchers);
   reactions.on(userChanged, dropLeaver);
   reactions.on(objectsChanged, (tx, { revisions }) => followCards(tx, revisions));
   reactions.on(agreementEnded, withdrawGroups);

@@ -2,7 +2,7 @@ import type { StaffUser, User } from '@muster/domain/accounts/user';
 import { participantSchema, type WholeIncident } from '@muster/domain/incidents/incident';
 import { limits } from '@muster/domain/limits';
 import type { Transaction } from '../../database/transaction';
-import { conflict, invalid, notFound } from '../../refusals';
+import { conflict, forbidden, invalid, notFound } from '../../refusals';
 import { addTimelineEntry } from '../timeline/store';
 import { lockForWork, lockToRun } from './access';
 import { bringIn } from './departments';
@@ -23,6 +23,9 @@ export async function admit(
   member: StaffUser,
 ): Promise<WholeIncident> {
   if (incident.participantIds.includes(member.id)) return incident;
+  if (member.id === actor.id && incident.removedIds.includes(member.id)) {
+    throw forbidden('You were taken off this incident. Ask a dispatcher to add you again.');
+  }
   if (incident.participants.length >= limits.incidentParticipants) {
     throw conflict('incident_full', 'This incident has as many people as it can hold.');
   }
@@ -30,7 +33,8 @@ export async function admit(
   const subject = member.displayName;
   await addTimelineEntry(tx, before.id, { kind: 'participant_added', actor, subject });
   const participants = [...before.participants, participantSchema.parse(member)];
-  return reviseIncident(tx, before, { participants });
+  const removedIds = before.removedIds.filter((id) => id !== member.id);
+  return reviseIncident(tx, before, { participants, removedIds });
 }
 
 async function release(
@@ -43,7 +47,9 @@ async function release(
   if (subject === undefined) return;
   await addTimelineEntry(tx, before.id, { kind: 'participant_removed', actor, subject });
   const participants = before.participants.filter(({ id }) => id !== userId);
-  await reviseIncident(tx, before, { participants });
+  const isTakenOff = actor !== null && actor.id !== userId;
+  const removedIds = isTakenOff ? [...before.removedIds, userId] : before.removedIds;
+  await reviseIncident(tx, before, { participants, removedIds });
 }
 
 /** Staff join and leave by themselves. Only a dispatcher does it for others. */

@@ -8,8 +8,8 @@ import { userColumns } from '../accounts/queries';
 
 const columns = sql`
   id, org_id, number, title, severity, state, lat, lng, lead_dept_id, department_ids,
-  participant_ids, participants, commander_id, object_ids, dismiss_reason, created_by, created_at,
-  resolved_at, closed_at, archived`;
+  participant_ids, participants, removed_ids, commander_id, object_ids, dismiss_reason, created_by,
+  created_at, resolved_at, closed_at, archived`;
 
 function asRow(incident: WholeIncident): Sql {
   return sql`
@@ -85,6 +85,13 @@ export function lockIncidentsBeyond(
   partnerIds: string[],
 ): Promise<WholeIncident[]> {
   return lockWhere(tx, sql`lead_dept_id = ${leadDeptId} and not department_ids <@ ${partnerIds}`);
+}
+
+export function lockIncidentsWithRemovals(
+  tx: Transaction,
+  departmentIds: string[],
+): Promise<WholeIncident[]> {
+  return lockWhere(tx, sql`department_ids && ${departmentIds} and removed_ids <> '{}'`);
 }
 
 /** Keeps the member from leaving until the transaction ends. */

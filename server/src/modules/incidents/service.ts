@@ -61,6 +61,7 @@ async function buildIncident(
     departmentIds: [author.departmentId],
     participantIds: [author.id],
     participants: [participantSchema.parse(author)],
+    removedIds: [],
     commanderId: author.id,
     objectIds: [],
     dismissReason: null,

@@ -1,4 +1,5 @@
-import { departmentSees, everyReaderSees, type Channel } from '@muster/domain/chat/channel';
+import { everyReaderSees, type Channel } from '@muster/domain/chat/channel';
+import { isSeenBy } from '@muster/domain/incidents/access';
 import type { MapObject } from '@muster/domain/objects/mapObject';
 import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
@@ -51,9 +52,7 @@ interface CardProps extends Removable {
 
 /** Tells the author who will not get the card. */
 export function AttachedCard({ object, channel, onRemove }: CardProps): ReactElement {
-  const leftOut = useDepartmentList(
-    channel.departmentIds.filter((id) => !departmentSees(id, object)),
-  );
+  const leftOut = useDepartmentList(channel.departmentIds.filter((id) => !isSeenBy(id, object)));
 
   function reach(): string {
     if (everyReaderSees(channel, object)) return t('chat.cardForAll');

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { canDispatch, isStaff } from '@muster/domain/accounts/roles';
 import type { StaffUser } from '@muster/domain/accounts/user';
-import { departmentSees, newChannelSchema, type NewChannel } from '@muster/domain/chat/channel';
+import { newChannelSchema, type NewChannel } from '@muster/domain/chat/channel';
+import { isSeenBy } from '@muster/domain/incidents/access';
 import { objectRecords, type MapObject } from '@muster/domain/objects/mapObject';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -34,9 +35,7 @@ function scopesFor({ author, object }: Props): NewChannel['scope'][] {
 function NewChatForm({ author, object }: Props): ReactElement {
   const { device } = useServices();
   const save = useSave();
-  const partners = usePartnerDepartments().filter(
-    ({ id }) => !object || departmentSees(id, object),
-  );
+  const partners = usePartnerDepartments().filter(({ id }) => !object || isSeenBy(id, object));
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(newChannelSchema),
     defaultValues: {

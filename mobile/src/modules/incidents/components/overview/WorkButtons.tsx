@@ -21,7 +21,7 @@ export function WorkButtons({ incident }: Props): ReactElement {
   const actions = useIncidentActions(incident.id);
   const [open, setOpen] = useState<'resolve' | 'dismiss' | null>(null);
   const ending = incident.state === 'open' ? 'dismiss' : 'resolve';
-  const mayJoin = !mayRun && !incident.participantIds.includes(me.id);
+  const mayJoin = !mayRun && ![...incident.participantIds, ...incident.removedIds].includes(me.id);
 
   return (
     <>
