@@ -4,15 +4,11 @@ import { expect, test } from 'vitest';
 import { activeIncident, timelineOf } from '../../../dev/testing/incidents';
 import { fixAt, raiseEmergency } from '../../../dev/testing/positions';
 import { copyOf } from '../support/feed';
+import { whoWasPushed } from '../support/pushes';
 import { metresAway, setUpWorld } from '../support/world';
 
 const world = setUpWorld();
 const emergenciesOn = (caller) => copyOf(caller, emergencyRecords);
-
-async function whoWasPushed(title) {
-  const { pushes } = await world.recordings();
-  return pushes.flatMap((push) => (push.title === title ? push.userId : [])).sort();
-}
 
 test('an emergency is pushed to my dispatchers and fellow participants, and nobody else', async () => {
   await activeIncident(world);
@@ -20,7 +16,13 @@ test('an emergency is pushed to my dispatchers and fellow participants, and nobo
   await raiseEmergency(world.patrol12);
 
   const helpers = [world.policeAdmin.id, world.policeDispatch.id, world.fireDispatch.id];
-  expect(await whoWasPushed('Emergency: Patrol 12')).toEqual(helpers.sort());
+  expect(await whoWasPushed(world, 'Emergency: Patrol 12')).toEqual(helpers.sort());
+});
+
+test('a dispatcher’s own emergency alerts the others, and not them', async () => {
+  await raiseEmergency(world.policeDispatch);
+
+  expect(await whoWasPushed(world, 'Emergency: Police dispatch')).toEqual([world.policeAdmin.id]);
 });
 
 test('it shows my position with sharing off, and stores no Position', async () => {
@@ -52,7 +54,7 @@ test('cancelling takes it off phones and tells those who were alerted', async ()
   await world.patrol12.put(path, { ...call, isCancelled: true });
 
   expect(await emergenciesOn(world.policeDispatch)).toEqual([]);
-  expect(await whoWasPushed('Emergency over: Patrol 12')).toContain(world.policeDispatch.id);
+  expect(await whoWasPushed(world, 'Emergency over: Patrol 12')).toContain(world.policeDispatch.id);
 });
 
 test('a call that arrives after its own cancellation alerts nobody', async () => {

@@ -5,16 +5,19 @@ import type { Transaction } from '../../database/transaction';
 import { raiseAlert } from '../alerts/service';
 import { publish, unpublish } from '../feed/publish';
 import { fellowParticipantIds, findIncidentsUnderWay } from '../incidents/queries';
+import { findRecipients } from '../push/queries';
 import { addTimelineEntry, type TimelineEvent } from '../timeline/store';
 import { endedText, raisedText } from './wording';
 
-async function findHelpers(tx: Transaction, emergency: Emergency): Promise<Audience[]> {
-  const fellowIds = await fellowParticipantIds(tx, emergency.userId);
-  return [audience.dispatchers(emergency.departmentId), ...fellowIds.map(audience.user)];
+export async function findViewers(tx: Transaction, emergency: Emergency): Promise<Audience[]> {
+  const userIds = [emergency.userId, ...(await fellowParticipantIds(tx, emergency.userId))];
+  return [audience.dispatchers(emergency.departmentId), ...userIds.map(audience.user)];
 }
 
-export async function findViewers(tx: Transaction, emergency: Emergency): Promise<Audience[]> {
-  return [audience.user(emergency.userId), ...(await findHelpers(tx, emergency))];
+/** Named one by one, as the caller may be a dispatcher too. */
+async function findHelpers(tx: Transaction, emergency: Emergency): Promise<Audience[]> {
+  const viewers = await findRecipients(tx, await findViewers(tx, emergency));
+  return viewers.flatMap(({ id }) => (id === emergency.userId ? [] : audience.user(id)));
 }
 
 export async function publishEmergency(tx: Transaction, record: Emergency): Promise<void> {
