@@ -1,4 +1,7 @@
+import { SECOND_MS } from '@muster/domain/time';
 import { metresAway } from '../support/world';
+
+export const IN_RANGE = { level: 'range', whereabouts: 'range' };
 
 /** Shares a position so many metres east of the town's centre. A date in the future counts as now. */
 export async function beAt(caller, east: number, changes = {}) {
@@ -15,7 +18,9 @@ export async function alertTitlesOf(caller) {
   return (await alertsOf(caller)).map(({ title }) => title);
 }
 
+/** Includes the pushes that were waiting for the phone to confirm its warning. */
 export async function pushTitlesOf(world, caller) {
+  await world.passTime(2 * SECOND_MS);
   const { pushes } = await world.recordings();
   return pushes.filter(({ userId }) => userId === caller.id).map(({ title }) => title);
 }

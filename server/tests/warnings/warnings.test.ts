@@ -2,15 +2,25 @@ import { HOUR_MS, MINUTE_MS } from '@muster/domain/time';
 import { arrivalRecords } from '@muster/domain/warnings/arrival';
 import { warningRecords } from '@muster/domain/warnings/warning';
 import { describe, expect, test } from 'vitest';
+import { fixAt } from '../../../dev/testing/positions';
+import { reportPositions } from '../../src/modules/positions/service';
+import { findWarningsOf } from '../../src/modules/warnings/queries';
+import { reportWarning as takeReport } from '../../src/modules/warnings/service';
 import { copyOf } from '../support/feed';
-import { addGasLeak, addHydrant, pointAt, setUpWorld, sharedWith } from '../support/world';
+import {
+  addGasLeak,
+  addHydrant,
+  metresAway,
+  pointAt,
+  setUpWorld,
+  sharedWith,
+} from '../support/world';
 import { acknowledge, alertsOf, alertTitlesOf, beAt, pushTitlesOf, reportWarning } from './support';
 
 const world = setUpWorld();
 const NEARBY = 'Hazard nearby: Gas main strike';
 const DANGER = 'Danger zone: Gas main strike';
 const ALL_CLEAR = 'All clear: Gas main strike';
-const IN_RANGE = { level: 'range', whereabouts: 'range' };
 
 describe('a shared position', () => {
   test('in range gives one proximity alert that points at the hazard', async () => {
@@ -121,6 +131,20 @@ describe('phone and server together', () => {
     expect(await alertTitlesOf(world.patrol12)).toEqual([DANGER]);
   });
 
+  test('sound once, with no push, when the phone confirms the server’s warning', async () => {
+    const hazard = await addGasLeak(world);
+    await world.patrol12.patch('/me', { shareLocation: true });
+
+    // In one transaction, so that the confirmation is in time on however slow a machine.
+    await world.server.context.db.transaction(async (tx) => {
+      await reportPositions(tx, [{ userId: world.patrol12.id, fix: fixAt(metresAway(200)) }]);
+      const [warning] = await findWarningsOf(tx, [world.patrol12.id]);
+      await takeReport(tx, world.patrol12.id, hazard.id, warning);
+    });
+
+    expect(await pushTitlesOf(world, world.patrol12)).toEqual([]);
+  });
+
   test('give one alert, and no push, when the phone notices first', async () => {
     const hazard = await addGasLeak(world);
     await world.patrol12.patch('/me', { shareLocation: true });
@@ -223,63 +247,6 @@ describe('the end of a hazard', () => {
     expect(await alertsOf(world.patrol12)).toEqual([]);
     expect(await copyOf(world.patrol12, warningRecords)).toEqual([]);
     expect(await alertTitlesOf(world.engine4)).toEqual([DANGER]);
-  });
-});
-
-describe('a hazard’s reach', () => {
-  async function reachOf(hazard, dispatcher = world.fireDispatch) {
-    const { items } = await dispatcher.get(`/objects/${hazard.id}/reach`);
-    return Object.fromEntries(items.map(({ displayName, status }) => [displayName, status]));
-  }
-
-  test('tells who in range acknowledged, has the warning, or was not reached', async () => {
-    const hazard = await addGasLeak(world);
-    for (const crew of [world.engine4, world.patrol12, world.gasCrew2]) await beAt(crew, 200);
-    await beAt(world.ladder2, 1100);
-
-    await acknowledge(world.engine4, hazard);
-    await reportWarning(world.patrol12, hazard);
-
-    expect(await reachOf(hazard)).toEqual({
-      'Engine 4': 'acknowledged',
-      'Patrol 12': 'delivered',
-      'Gas crew 2': 'not_reached',
-    });
-  });
-
-  test('counts someone with whom it is not shared as not reached', async () => {
-    const hazard = await addGasLeak(world);
-    await beAt(world.streetCrew1, 200);
-
-    expect(await reachOf(hazard)).toEqual({ 'Street crew 1': 'not_reached' });
-  });
-
-  test('does not let an acknowledgement from afar answer for the danger zone', async () => {
-    const hazard = await addGasLeak(world);
-    await beAt(world.patrol12, 200);
-
-    await acknowledge(world.patrol12, hazard, IN_RANGE);
-
-    expect(await reachOf(hazard)).toEqual({ 'Patrol 12': 'not_reached' });
-  });
-
-  test('leaves out people whose position the dispatcher may not see', async () => {
-    const hazard = await addGasLeak(world, { visibility: 'public' });
-    await beAt(world.deputy3, 200);
-
-    expect(await reachOf(hazard)).toEqual({});
-  });
-
-  test('is for dispatchers only', async () => {
-    const hazard = await addGasLeak(world);
-
-    await expect(reachOf(hazard, world.engine4)).rejects.toMatchObject({ status: 403 });
-  });
-
-  test('does not exist for a dispatcher who may not see the hazard', async () => {
-    const hazard = await addGasLeak(world);
-
-    await expect(reachOf(hazard, world.worksDispatch)).rejects.toMatchObject({ status: 404 });
   });
 });
 

@@ -102,14 +102,16 @@ function pushesFor(alerts: AlertRow[]): Push[] {
   return [...pushes.values()];
 }
 
+export async function pushAlerts(tx: Transaction, alerts: AlertRow[]): Promise<void> {
+  for (const push of pushesFor(alerts)) await sendPush(tx, push);
+}
+
 export async function announceAlerts(
   { db, realtime }: Context,
   { ids, push }: Announcement,
 ): Promise<void> {
   const alerts = await findAlerts(db, ids);
-  await db.transaction(async (tx) => {
-    for (const each of push ? pushesFor(alerts) : []) await sendPush(tx, each);
-  });
+  if (push) await db.transaction((tx) => pushAlerts(tx, alerts));
   for (const { audiences, ...alert } of alerts) {
     realtime.emit(audiences, newAlertEvent, { ...alert, ...alert.text.en, readBy: [] });
   }

@@ -10,6 +10,7 @@ import type { Transaction } from '../../database/transaction';
 import { raiseAlerts } from '../alerts/service';
 import type { PositionReport } from '../positions/service';
 import { findHazardsIn, holdSettledHazards } from './hazardQueries';
+import { schedulePush } from './push';
 import {
   findOpenWarnings,
   findWarningsAbout,
@@ -41,7 +42,8 @@ async function sound(tx: Transaction, due: (Sounding & { user: User })[]): Promi
   });
   const warnings = soundings.map(({ warning }) => warning);
   await storeWarnings(tx, warnings);
-  await raiseAlerts(tx, await alertsFor(tx, soundings));
+  await raiseAlerts(tx, await alertsFor(tx, soundings), { push: false });
+  await schedulePush(tx, warnings);
 }
 
 async function warn(

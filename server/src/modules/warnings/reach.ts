@@ -9,9 +9,11 @@ import { requireDispatcher } from '../auth/permissions';
 import { getObject } from '../objects/service';
 import { findSeenPeopleNear, findWarningsAbout } from './queries';
 
-function statusOf(warning: ServerWarning | undefined): ReachStatus {
-  if (warning?.acknowledgedAt) return 'acknowledged';
-  return warning?.isDelivered ? 'delivered' : 'not_reached';
+function statusOf(warning: ServerWarning | undefined, isInZone: boolean): ReachStatus {
+  // A zone can grow over someone whose position is too old to warn them by.
+  if (!warning || (isInZone && warning.level !== 'zone')) return 'not_reached';
+  if (warning.acknowledgedAt) return 'acknowledged';
+  return warning.isDelivered ? 'delivered' : 'not_reached';
 }
 
 /** Someone in range who may not see the hazard is never warned, so they count as not reached. */
@@ -31,8 +33,8 @@ export async function listReach(
     const { id, displayName, departmentId, lat, lng, recordedAt } = person;
     const { distanceM } = nearestTo(person, hazard.geometry);
     if (id <= cursor || distanceM > rangeOf(hazard, person.alertRadiusM)) return [];
-    const status = statusOf(warningOf.get(id));
     const isInZone = distanceM <= hazard.hazardRadiusM;
+    const status = statusOf(warningOf.get(id), isInZone);
     return { id, displayName, departmentId, lat, lng, recordedAt, distanceM, isInZone, status };
   });
   return toList(people, limit);

@@ -12,6 +12,7 @@ import { positionsReported } from '../positions/service';
 import { followNewObjects, forgetArrivalsJob } from './followedTypes';
 import { expireHazards, expireHazardsJob, followHazards } from './hazardChanges';
 import { warnMovers } from './lookout';
+import { pushUnconfirmed, pushWarningsJob } from './push';
 import { listReach } from './reach';
 import { forgetLeaversWarnings, pruneWarnings, reportWarning } from './service';
 
@@ -52,6 +53,9 @@ export function registerWarnings(app: App, context: Context): void {
   reactions.on(objectsChanged, followNewObjects);
   reactions.on(userChanged, forgetLeaversWarnings);
 
+  jobs.handle(pushWarningsJob, ({ sounded }) =>
+    db.transaction((tx) => pushUnconfirmed(tx, sounded)),
+  );
   jobs.handle(expireHazardsJob, () => db.transaction(expireHazards));
   jobs.handle(forgetArrivalsJob, ({ ids }) =>
     db.transaction((tx) => unpublish(tx, arrivalRecords, ids)),
