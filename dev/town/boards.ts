@@ -1,8 +1,8 @@
 import type { Transaction } from '@muster/server/database/transaction';
 import { createPost, pinPost } from '@muster/server/modules/boards/posts';
 import { createReply } from '@muster/server/modules/boards/replies';
-import { departmentIdsOf, minutesAgo } from './chat';
-import type { Scene } from './scene';
+import { departmentIdsOf } from './chat';
+import { minutesAgo, type Scene } from './scene';
 
 async function seedStaffBoards(tx: Transaction, { people }: Scene): Promise<void> {
   const { fireAdmin, policeAdmin, worksAdmin, utilitiesDispatch } = people;

@@ -1,19 +1,14 @@
 import type { User } from '@muster/domain/accounts/user';
-import { MINUTE_MS } from '@muster/domain/time';
 import type { Transaction } from '@muster/server/database/transaction';
 import { createChannel } from '@muster/server/modules/chat/channels';
 import { sendMessage } from '@muster/server/modules/chat/messages';
 import { GAS_STRIKE_INCIDENT_ID } from './incidents';
-import type { Scene } from './scene';
+import { minutesAgo, type Scene } from './scene';
 
 type Remark = [minutesAgo: number, author: User, text: string, objectId?: string];
 
 export function departmentIdsOf(...people: User[]): string[] {
   return people.flatMap(({ departmentId }) => departmentId ?? []);
-}
-
-export function minutesAgo(tx: Transaction, minutes: number): Transaction {
-  return { ...tx, now: new Date(tx.now.getTime() - minutes * MINUTE_MS) };
 }
 
 async function talk(tx: Transaction, channelId: string, remarks: Remark[]): Promise<void> {

@@ -9,7 +9,7 @@ import { changeTask, createTask } from '@muster/server/modules/tasks/service';
 import { addNote } from '@muster/server/modules/timeline/service';
 import type { AccountKey } from './accounts';
 import { atBlock } from './grid';
-import type { Scene } from './scene';
+import { minutesAgo, type Scene } from './scene';
 
 export const GAS_STRIKE_INCIDENT_ID = '5f0c1d52-7a43-4e0b-9a55-0d2f6f1c0142';
 
@@ -27,10 +27,6 @@ interface IncidentStory extends NewIncident {
 
 const STARTED: TaskState[] = ['in_progress'];
 const FINISHED: TaskState[] = ['in_progress', 'done'];
-
-function minutesAgo(tx: Transaction, minutes: number): Transaction {
-  return { ...tx, now: new Date(tx.now.getTime() - minutes * MINUTE_MS) };
-}
 
 function dueIn(tx: Transaction, ms: number): string {
   return new Date(tx.now.getTime() + ms).toISOString();

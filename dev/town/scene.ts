@@ -1,4 +1,6 @@
+import { MINUTE_MS } from '@muster/domain/time';
 import type { Context } from '@muster/server/context';
+import type { Transaction } from '@muster/server/database/transaction';
 import type { Landmarks } from './landmarks';
 import type { Town } from './town';
 
@@ -6,4 +8,8 @@ import type { Town } from './town';
 export interface Scene extends Town {
   landmarks: Landmarks;
   context: Context;
+}
+
+export function minutesAgo(tx: Transaction, minutes: number): Transaction {
+  return { ...tx, now: new Date(tx.now.getTime() - minutes * MINUTE_MS) };
 }
