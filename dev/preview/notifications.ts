@@ -6,6 +6,8 @@ export const previewNotifications: NotificationsAdapter = {
   requestPermission: async () => 'granted',
   getPushDevice: async () => null,
   show: async ({ title, body }) => console.info(`Notification: ${title}. ${body}`),
+  async schedule() {},
+  async unschedule() {},
   async dismiss() {},
   async dismissAll() {},
   onTap: () => () => {},

@@ -9,6 +9,8 @@ export interface TestNotifications extends NotificationsAdapter {
   shown: LocalNotification[];
   /** Those that are still in the system's tray, by tag. */
   tray: Map<string, LocalNotification>;
+  /** Those that the system holds for later, by tag. */
+  scheduled: Map<string, LocalNotification & { dueAt: number }>;
   /** Taps a notification. If the app is not running, it learns of the tap as it starts. */
   tap: (data: PushData) => void;
 }
@@ -22,6 +24,7 @@ export function createTestNotifications(): TestNotifications {
     permission: 'granted',
     shown: [],
     tray: new Map(),
+    scheduled: new Map(),
     async createChannels() {},
     checkPermission: async () => notifications.permission,
     requestPermission: async () => (notifications.permission = 'granted'),
@@ -30,6 +33,11 @@ export function createTestNotifications(): TestNotifications {
       notifications.shown.push(notification);
       notifications.tray.set(notification.data.tag, notification);
     },
+    async schedule(notification, afterMs) {
+      const dueAt = Date.now() + afterMs;
+      notifications.scheduled.set(notification.data.tag, { ...notification, dueAt });
+    },
+    unschedule: async (tag) => void notifications.scheduled.delete(tag),
     dismiss: async (tag) => void notifications.tray.delete(tag),
     dismissAll: async () => notifications.tray.clear(),
     onTap(given) {

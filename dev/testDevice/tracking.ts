@@ -7,8 +7,8 @@ import type { TestLocation } from './location';
 export interface TestTracking extends TrackingAdapter {
   isRunning: boolean;
   permission: Permission;
-  /** Runs the background task with one fix, as the system would, and waits for it to end. */
-  deliver: (place: LatLng & Partial<Fix>) => Promise<void>;
+  /** Runs the background task with one fix or none, as the system would, and waits for it to end. */
+  deliver: (place?: LatLng & Partial<Fix>) => Promise<void>;
 }
 
 export function createTestTracking(location: TestLocation): TestTracking {
@@ -27,7 +27,8 @@ export function createTestTracking(location: TestLocation): TestTracking {
     requestPermission: async () => (tracking.permission = 'granted'),
     async deliver(place) {
       if (!task) throw new Error('The background task is not defined.');
-      await task([{ accuracyM: 5, heading: null, recordedAt: new Date().toISOString(), ...place }]);
+      const recordedAt = new Date().toISOString();
+      await task(place ? [{ accuracyM: 5, heading: null, recordedAt, ...place }] : []);
     },
   };
   return tracking;

@@ -18,18 +18,44 @@ jest.mock('expo-location', () => ({
 }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { LOW: 4, DEFAULT: 5 },
+  AndroidAudioUsage: { ALARM: 4 },
+  SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
+  setNotificationChannelAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(async () => []),
   setNotificationHandler: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
-  getPermissionsAsync: async () => ({ granted: true, canAskAgain: true }),
-  getNotificationChannelAsync: async () => ({ importance: 4 }),
+  getPermissionsAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
 }));
 
 const WARNING = { link: '/objects/leak', tag: 'leak', urgent: true, alertKind: 'proximity' };
-const notificationOf = (data, trigger = null) => ({ request: { content: { data }, trigger } });
+const notificationOf = (data, trigger = null) => ({
+  request: { identifier: data.tag, content: { data }, trigger },
+});
+
+function pushInTray(title, secondsAgo) {
+  const pushedAt = Date.now() - secondsAgo * 1000;
+  const content = { title };
+  const foreignId = 'expo-notifications://foreign_notifications?tag=leak&id=0';
+  return Platform.select({
+    ios: {
+      date: pushedAt / 1000,
+      request: { identifier: 'leak', content, trigger: { type: 'push' } },
+    },
+    android: { date: pushedAt, request: { identifier: foreignId, content, trigger: null } },
+  });
+}
+
+function allowNotifications({ allowsSound = true, importance = 5 }) {
+  const ios = Platform.select({ ios: { allowsSound } });
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true, ios });
+  const sound = allowsSound ? 'default' : null;
+  Notifications.getNotificationChannelAsync.mockResolvedValue({ importance, sound });
+}
 
 describe('tracking', () => {
   test('keeps reporting while the phone stands still', async () => {
@@ -88,7 +114,43 @@ describe('notifications', () => {
     expect([own.shouldPlaySound, pushed.shouldPlaySound]).toEqual([true, false]);
   });
 
-  test('count as denied when Android’s hazard channel is silenced', async () => {
+  test.each([
+    ['are silent when a push has just said the same', 'Danger', 10, false],
+    ['sound when the same push came minutes ago', 'Danger', 300, true],
+    ['sound when the push said less', 'Hazard nearby', 10, true],
+  ])('%s', async (_name, pushedTitle, secondsAgo, sound) => {
+    const tray = [pushInTray(pushedTitle, secondsAgo)];
+    Notifications.getPresentedNotificationsAsync.mockResolvedValueOnce(tray);
+
+    await nativeNotifications.show({ title: 'Danger', body: '', data: WARNING });
+
+    expect(Notifications.scheduleNotificationAsync.mock.lastCall[0].content.sound).toBe(sound);
+  });
+
+  test('leave a later one with the system, under its tag', async () => {
+    await nativeNotifications.schedule({ title: 'Stopped', body: '', data: WARNING }, 600_000);
+
+    expect(Notifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
+      identifier: 'leak',
+      trigger: { type: 'timeInterval', seconds: 600 },
+    });
+  });
+
+  test('of hazards sound as alarms on Android', async () => {
+    await nativeNotifications.createChannels({ urgent: 'Hazards', ordinary: 'Updates' });
+
+    const channel = new Map(Notifications.setNotificationChannelAsync.mock.calls).get('hazards');
+    expect(channel?.audioAttributes).toEqual(Platform.select({ android: { usage: 4 } }));
+  });
+
+  test('count as denied when they are allowed without sound', async () => {
+    allowNotifications({ allowsSound: false });
+
+    expect(await nativeNotifications.checkPermission()).toBe('denied');
+  });
+
+  test('count as denied when Android’s hazard channel is made unimportant', async () => {
+    allowNotifications({ importance: 4 });
     const expected = Platform.select({ ios: 'granted', android: 'denied' });
 
     expect(await nativeNotifications.checkPermission()).toBe(expected);

@@ -66,6 +66,55 @@ test('a car that crosses a small zone between two runs of the task is warned', a
   expect(soundsOf(phone)).toEqual([DANGER]);
 });
 
+test('a phone whose keychain is locked is warned, and stays signed in', async () => {
+  await addGasLeak(world);
+  const phone = await phoneInPocket(world, world.patrol12);
+  phone.device.secrets.isLocked = true;
+
+  await carryTo(phone, 200);
+
+  expect(soundsOf(phone)).toEqual([DANGER]);
+  expect(phone.services.account.user).not.toBeNull();
+});
+
+test('a call that hangs on a weak signal holds up no later run of the task', async () => {
+  await addGasLeak(world);
+  const phone = await phoneInPocket(world, world.patrol12);
+  const hanging = jest.spyOn(phone.services.api, 'get').mockReturnValue(new Promise(() => {}));
+  void carryTo(phone, 5000);
+  await waitFor(() => expect(hanging).toHaveBeenCalled());
+
+  await carryTo(phone, 200);
+
+  expect(soundsOf(phone)).toEqual([DANGER]);
+});
+
+describe('the notice that warnings have stopped', () => {
+  const dueNotices = ({ device }) =>
+    [...device.notifications.scheduled.values()].filter(({ dueAt }) => dueAt <= Date.now());
+
+  test('comes when the system has ended the task', async () => {
+    const phone = await phoneInPocket(world, world.patrol12);
+    await carryTo(phone, 0);
+
+    await phone.kill();
+    passMinutes(11);
+
+    expect(dueNotices(phone)).toMatchObject([{ title: 'Hazard warnings have stopped' }]);
+  });
+
+  test('is put off by each fix', async () => {
+    const phone = await phoneInPocket(world, world.patrol12);
+    await carryTo(phone, 0);
+    passMinutes(6);
+
+    await carryTo(phone, 0);
+    passMinutes(6);
+
+    expect(dueNotices(phone)).toEqual([]);
+  });
+});
+
 test('a resident is warned of a public hazard and never of an internal one', async () => {
   await addGasLeak(world, { title: 'Armed suspect' });
   await addGasLeak(world, { visibility: 'public', notes: 'Keep away.' });

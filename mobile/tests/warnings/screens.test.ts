@@ -1,6 +1,9 @@
 import { metresBetween } from '@muster/domain/geometry/distance';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
-import { fillIn, tap } from '../support/gestures';
+import { randomUUID } from 'node:crypto';
+import { addObject } from '@/modules/objects/writes';
+import { assignTask } from '../../../dev/testing/incidents';
+import { tap } from '../support/gestures';
 import { newPhone, openApp } from '../support/phone';
 import { addGasLeak, metresAway, pointAt, setUpWorld } from '../support/world';
 import { DANGER, NEARBY, passMinutes, soundsOf, walkTo, writesOf } from './support';
@@ -64,6 +67,16 @@ describe('a warning', () => {
     expect(phone.device.speech.said).toEqual([`${DANGER}. It is 200 m west. No ignition sources.`]);
   });
 
+  test('is read aloud when notifications are denied', async () => {
+    await addGasLeak(world, { notes: 'Keep away.' });
+    const phone = await openApp(world, world.patrol12, '/sync');
+    phone.device.notifications.permission = 'denied';
+
+    await walkTo(phone, 200);
+
+    expect(phone.device.speech.said).toEqual([`${DANGER}. It is 200 m west. Keep away.`]);
+  });
+
   test('that only the server noticed sounds on a phone that has no fix', async () => {
     await sharePosition(world.patrol12, 200);
     const phone = await openApp(world, world.patrol12, '/sync');
@@ -71,6 +84,40 @@ describe('a warning', () => {
     const hazard = await addGasLeak(world);
 
     await expectReach(hazard, 'delivered');
+    expect(soundsOf(phone)).toEqual([DANGER]);
+  });
+});
+
+describe('the author of a hazard', () => {
+  async function addHazardFrom(east) {
+    const faraway = await addGasLeak(world, { geometry: pointAt(metresAway(9000)) });
+    const hazard = { ...faraway, id: randomUUID(), geometry: pointAt(metresAway(0)) };
+    await sharePosition(world.engine4, east);
+    const phone = await openApp(world, world.engine4, '/sync');
+    await walkTo(phone, east);
+    await act(() => phone.services.outbox.add(addObject(hazard)));
+    await phone.synced();
+    return { phone, hazard };
+  }
+
+  test('gets no alarm for adding it where they stand', async () => {
+    const { phone } = await addHazardFrom(0);
+
+    expect(soundsOf(phone)).toEqual([]);
+    expect(screen.queryByText('You are in the danger zone')).toBeNull();
+  });
+
+  test('shows to dispatch as having acknowledged it', async () => {
+    const { hazard } = await addHazardFrom(0);
+
+    await expectReach(hazard, 'acknowledged');
+  });
+
+  test('is warned on entering its danger zone afterwards', async () => {
+    const { phone } = await addHazardFrom(900);
+
+    await walkTo(phone, 200);
+
     expect(soundsOf(phone)).toEqual([DANGER]);
   });
 });
@@ -138,6 +185,15 @@ describe('the alerts feed', () => {
     await waitFor(() => expect(offCentreM()).toBeLessThan(600));
   });
 
+  test('opens the task that an alert tells of', async () => {
+    await assignTask(world);
+    await openApp(world, world.engine4, '/alerts');
+
+    await tap(/New task/);
+
+    expect(await screen.findByRole('heading', { name: 'Close Mill Street' })).toBeOnTheScreen();
+  });
+
   test('filters out what has been read', async () => {
     await openFeedWithWarning();
     await tap('Mark all as read');
@@ -157,77 +213,6 @@ test('a tapped notification opens its screen from a cold start', async () => {
   await phone.launch();
 
   expect(await screen.findByText('Will I be warned?')).toBeOnTheScreen();
-});
-
-describe('“Will I be warned?”', () => {
-  test('opens from the map’s chip, and says that push is off', async () => {
-    await walkTo(await openApp(world, world.patrol12), 0);
-
-    await tap('Warnings on');
-
-    expect(await screen.findByText(/^Push is off on this server/)).toBeOnTheScreen();
-  });
-
-  test('says no without location, and offers to allow it', async () => {
-    const phone = await newPhone(world, world.patrol12);
-    phone.device.location.access = { permission: 'askable', isPrecise: true };
-    await phone.launch('/warnings');
-    await screen.findByText('No. Muster cannot tell where you are.');
-
-    await tap('Allow location');
-
-    await waitFor(() => expect(phone.device.tracking.isRunning).toBe(true));
-  });
-
-  test('has one switch that stops tracking at the end of a shift', async () => {
-    const { device } = await openApp(world, world.patrol12, '/warnings');
-    expect(device.tracking.isRunning).toBe(true);
-
-    await tap('Warn me in the background');
-
-    expect(device.tracking.isRunning).toBe(false);
-  });
-
-  test('says for how long tracking lapsed', async () => {
-    const phone = await openApp(world, world.patrol12, '/warnings');
-    await walkTo(phone, 0);
-
-    passMinutes(45);
-    await walkTo(phone, 0);
-
-    expect(await screen.findByText(/warnings stopped for 45 min/)).toBeOnTheScreen();
-  });
-});
-
-test('a first sign-in offers warnings and sharing, and asks for nothing unexplained', async () => {
-  const phone = await newPhone(world);
-  const { location, notifications, tracking } = phone.device;
-  location.access = { permission: 'askable', isPrecise: true };
-  notifications.permission = 'askable';
-  await phone.launch();
-  await fillIn('Email', world.engine4.email);
-  await tap('Email me a code');
-  await screen.findByText('Check your email');
-  await fillIn('Code', await world.mailedCode(world.engine4.email));
-
-  await screen.findByText('Be warned near a hazard');
-  expect([location.access.permission, notifications.permission]).toEqual(['askable', 'askable']);
-  for (const answer of ['Warn me', 'Notify me', 'Share location']) await tap(answer);
-  await phone.synced();
-
-  expect([tracking.isRunning, notifications.permission]).toEqual([true, 'granted']);
-  expect(await world.engine4.get('/me')).toMatchObject({ shareLocation: true });
-});
-
-test('signing out stops tracking and empties the tray', async () => {
-  await addGasLeak(world);
-  const phone = await openApp(world, world.patrol12, '/sync');
-  await walkTo(phone, 200);
-
-  await act(() => phone.services.account.signOut());
-
-  expect(phone.device.tracking.isRunning).toBe(false);
-  expect(phone.device.notifications.tray.size).toBe(0);
 });
 
 describe('a dispatcher', () => {

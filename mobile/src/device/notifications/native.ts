@@ -1,8 +1,9 @@
 import { channelOf, channels, pushDataSchema, type PushData } from '@muster/domain/alerts/push';
+import { MINUTE_MS, SECOND_MS } from '@muster/domain/time';
 import * as Notifications from 'expo-notifications';
 import { AppState, Platform } from 'react-native';
 import { toPermission } from '../permission';
-import type { NotificationsAdapter } from './types';
+import type { LocalNotification, NotificationsAdapter } from './types';
 
 const URGENT_VIBRATION_MS = [0, 600, 200, 600, 200, 600];
 
@@ -10,15 +11,42 @@ function dataOf({ request }: Notifications.Notification): PushData | undefined {
   return pushDataSchema.safeParse(request.content.data).data;
 }
 
+function isPush({ request: { identifier, trigger } }: Notifications.Notification): boolean {
+  // In Android's tray, a push that Firebase drew is known only by this prefix.
+  if (identifier.startsWith('expo-notifications://foreign_notifications')) return true;
+  return !!trigger && 'type' in trigger && trigger.type === 'push';
+}
+
+function ageOf({ date }: Notifications.Notification): number {
+  // iOS gives seconds, and Android milliseconds.
+  return Math.abs(Date.now() - (Platform.OS === 'ios' ? date * SECOND_MS : date));
+}
+
+async function wasJustPushed({ title, data }: LocalNotification): Promise<boolean> {
+  const tray = await Notifications.getPresentedNotificationsAsync().catch(() => []);
+  return tray
+    .filter((each) => isPush(each) && ageOf(each) < MINUTE_MS)
+    .some(
+      ({ request }) => request.identifier.includes(data.tag) && request.content.title === title,
+    );
+}
+
+function contentOf({
+  title,
+  body,
+  data,
+}: LocalNotification): Notifications.NotificationContentInput {
+  const interruptionLevel = data.urgent ? 'timeSensitive' : 'active';
+  return { title, body, data, sound: true, interruptionLevel };
+}
+
 /** In front, the app draws a warning itself. Its own notification adds the sound, and a push nothing. */
 async function handleNotification(
   notification: Notifications.Notification,
 ): Promise<Notifications.NotificationBehavior> {
-  const { trigger } = notification.request;
-  const isPush = trigger !== null && 'type' in trigger && trigger.type === 'push';
   const isOnScreen =
     dataOf(notification)?.alertKind === 'proximity' && AppState.currentState === 'active';
-  const isHeard = !(isOnScreen && isPush);
+  const isHeard = !(isOnScreen && isPush(notification));
   return {
     shouldShowBanner: !isOnScreen,
     shouldShowList: isHeard,
@@ -32,7 +60,8 @@ Notifications.setNotificationHandler({ handleNotification });
 async function isUrgentChannelSilent(): Promise<boolean> {
   if (Platform.OS !== 'android') return false;
   const channel = await Notifications.getNotificationChannelAsync(channels.urgent);
-  return channel !== null && channel.importance < Notifications.AndroidImportance.DEFAULT;
+  if (!channel) return false;
+  return channel.sound === null || channel.importance < Notifications.AndroidImportance.DEFAULT;
 }
 
 export const nativeNotifications: NotificationsAdapter = {
@@ -41,6 +70,8 @@ export const nativeNotifications: NotificationsAdapter = {
     await Notifications.setNotificationChannelAsync(channels.urgent, {
       name: names.urgent,
       importance: Notifications.AndroidImportance.MAX,
+      // As an alarm, it sounds on a phone whose ringer is off.
+      audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
       enableVibrate: true,
       vibrationPattern: URGENT_VIBRATION_MS,
     });
@@ -51,8 +82,10 @@ export const nativeNotifications: NotificationsAdapter = {
   },
 
   async checkPermission() {
-    const permission = toPermission(await Notifications.getPermissionsAsync());
-    return permission === 'granted' && (await isUrgentChannelSilent()) ? 'denied' : permission;
+    const answer = await Notifications.getPermissionsAsync();
+    if (!answer.granted) return toPermission(answer);
+    const isSilent = answer.ios?.allowsSound === false || (await isUrgentChannelSilent());
+    return isSilent ? 'denied' : 'granted';
   },
 
   requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
@@ -64,15 +97,28 @@ export const nativeNotifications: NotificationsAdapter = {
       () => null,
     ),
 
-  async show({ title, body, data }) {
-    const interruptionLevel = data.urgent ? 'timeSensitive' : 'active';
+  async show(notification) {
+    const { data } = notification;
     await Notifications.scheduleNotificationAsync({
       identifier: data.tag,
-      content: { title, body, data, sound: true, interruptionLevel },
+      content: { ...contentOf(notification), sound: !(await wasJustPushed(notification)) },
       trigger: Platform.OS === 'android' ? { channelId: channelOf(data) } : null,
     });
   },
 
+  async schedule(notification, afterMs) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: notification.data.tag,
+      content: contentOf(notification),
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+        seconds: afterMs / SECOND_MS,
+        channelId: channelOf(notification.data),
+      },
+    });
+  },
+
+  unschedule: (tag) => Notifications.cancelScheduledNotificationAsync(tag),
   dismiss: (tag) => Notifications.dismissNotificationAsync(tag),
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
 

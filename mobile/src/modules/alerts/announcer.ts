@@ -1,11 +1,12 @@
 import { alertRecords } from '@muster/domain/alerts/alert';
 import { DAY_MS } from '@muster/domain/time';
+import { AppState } from 'react-native';
 import { oncePerApp, type Services } from '@/services/services';
 import { freshnessStore } from '@/store/connection';
 import type { StoreDefinition } from '@/store/stores';
 import { coalesce } from '@/utils/coalesce';
 import { newestFirst, serverAlerts, sourcesOf } from './feed';
-import { notify } from './localAlerts';
+import { notify, type ShownAlert } from './localAlerts';
 import { pushStore } from './push';
 
 interface Seen {
@@ -41,16 +42,22 @@ function takeUnseenIds({ stores, records }: Services): Set<string> {
   return unseenIds;
 }
 
-/** While push is off, shows each alert from the server as a local notification. */
+/** A gateway can be down, so an urgent alert that reaches a pocket does not wait for its push. */
+function isLeftToPush({ stores }: Services, { urgent }: ShownAlert): boolean {
+  if (urgent && AppState.currentState === 'background') return false;
+  return stores.get(pushStore).getState().push === 'on';
+}
+
+/** Shows as local notifications the alerts from the server that no push can be trusted to bring. */
 export const announceAlerts = oncePerApp((services) => {
   const { stores, records, account, device } = services;
   const waitingIds = new Set<string>();
 
   // It runs once the whole page of the feed is in, when an alert's reading or twin is known.
   const announceWaiting = coalesce(async () => {
-    const news = serverAlerts(sourcesOf(services)).filter(
-      ({ id, kind, isRead }) => waitingIds.has(id) && !isRead && kind !== 'proximity',
-    );
+    const news = serverAlerts(sourcesOf(services))
+      .filter(({ id, kind, isRead }) => waitingIds.has(id) && !isRead && kind !== 'proximity')
+      .filter((alert) => !isLeftToPush(services, alert));
     waitingIds.clear();
     const chosen = newestFirst(news).filter(({ urgent }, place) => urgent || place < MOST_AT_ONCE);
     for (const alert of chosen.reverse()) await notify(services, alert);
@@ -59,7 +66,7 @@ export const announceAlerts = oncePerApp((services) => {
   records.subscribe(alertRecords, () => {
     const unseenIds = takeUnseenIds(services);
     const isFirstSync = stores.get(freshnessStore).getState().syncedAt === null;
-    if (isFirstSync || stores.get(pushStore).getState().push === 'on') return;
+    if (isFirstSync || unseenIds.size === 0) return;
     for (const id of unseenIds) waitingIds.add(id);
     void announceWaiting();
   });

@@ -6,6 +6,7 @@ import {
 import type { Fix } from '@muster/domain/geometry/fix';
 import { isUploadDue } from '@muster/domain/positions/uploadRule';
 import { SECOND_MS } from '@muster/domain/time';
+import { t } from '@/configs/translations';
 import { isRefusal } from '@/services/failure';
 import { currentUser } from '@/services/profile';
 import { oncePerApp, type Services } from '@/services/services';
@@ -88,7 +89,8 @@ class EmergencyCaller {
     };
   }
 
-  private readonly sendNews = coalesce(async () => {
+  /** It never rejects. */
+  readonly sendNews = coalesce(async () => {
     for (const call of this.calls.filter(({ hasNews }) => hasNews)) await this.send(call);
   });
 
@@ -106,13 +108,33 @@ class EmergencyCaller {
     try {
       const body = { raisedAt, fix, isCancelled };
       const { data } = await this.services.api.put<Emergency>(`/emergencies/${id}`, body);
+      if (call.delivery !== 'sent') this.dismissNotSent(id);
       if (data.endedAt) return this.forget(id);
       if (current()?.isCancelled) return;
       this.update(id, { delivery: 'sent', hasNews: current() !== call });
     } catch (error) {
       if (isCancelled && isRefusal(error)) this.forget(id);
-      else if (current()?.delivery === 'sending') this.update(id, { delivery: 'failed' });
+      else if (current()?.delivery === 'sending') await this.sayNotSent(current() ?? call);
     }
+  }
+
+  /** By notification too, as the phone may be back in a pocket by the time that the call fails. */
+  private async sayNotSent({ id, isCancelled }: MyCall): Promise<void> {
+    const { notifications, reportError } = this.services.device;
+    const state = isCancelled ? 'cancelFailed' : 'failed';
+    this.update(id, { delivery: 'failed' });
+    await notifications
+      .show({
+        title: t(`emergency.mine.${state}`),
+        body: t(`emergency.mine.${state}Detail`),
+        data: { link: '/', tag: id, urgent: true },
+      })
+      .catch(reportError);
+  }
+
+  private dismissNotSent(id: string): void {
+    const { notifications, reportError } = this.services.device;
+    notifications.dismiss(id).catch(reportError);
   }
 
   private tell(call: EmergencyCall & { id: string }): void {

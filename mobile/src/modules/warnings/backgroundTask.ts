@@ -4,17 +4,45 @@ import { announceAlerts } from '@/modules/alerts/announcer';
 import { emergencyCaller } from '@/modules/emergency/caller';
 import { positionUploader } from '@/modules/positions/uploader';
 import { currentUser } from '@/services/profile';
-import type { Services } from '@/services/services';
+import { oncePerApp, type Services } from '@/services/services';
 import { loadFirstScreen } from '@/services/startApp';
-import { hazardRefresh } from './hazardRefresh';
+import { refreshHazardsIfDue } from './hazardRefresh';
+import { lapseAlarm } from './lapseAlarm';
 import { lookout } from './lookout';
 import { warningReporter } from './reporter';
 import { stopTrackingAtSignOut } from './tracking';
 
-/** Warnings go first, so that the server does not push what the phone has already sounded. */
-async function tellServer(services: Services, fix: Fix | undefined): Promise<void> {
+/** Work that needs the server. A run has no fix when the phone has lost its position. */
+type Errand = (services: Services, fix: Fix | undefined) => Promise<void>;
+
+const sendEmergency: Errand = (services, fix) => {
+  const caller = emergencyCaller(services);
+  return fix ? caller.offer(fix) : caller.sendNews();
+};
+
+// Warnings go first, so that the server does not push what the phone has already sounded.
+const tellServer: Errand = async (services, fix) => {
   await warningReporter(services).send();
   if (fix) await positionUploader(services).offer(fix);
+};
+
+const fetchHazards: Errand = async (services) => {
+  await refreshHazardsIfDue(services);
+  // A hazard that has just come in may have sounded.
+  await warningReporter(services).send();
+};
+
+const errandsUnderWay = oncePerApp(() => new Set<Errand>());
+
+/**
+ * Android hands over each fix as a job, and runs only a few jobs at once. If every run waited for a
+ * call that hangs on a weak signal, the fixes behind them would be checked late.
+ */
+async function runUnlessUnderWay(services: Services, errand: Errand, fix?: Fix): Promise<void> {
+  const underWay = errandsUnderWay(services);
+  if (underWay.has(errand)) return;
+  underWay.add(errand);
+  await errand(services, fix).finally(() => underWay.delete(errand));
 }
 
 async function handleFixes(services: Services, fixes: Fix[]): Promise<void> {
@@ -29,13 +57,10 @@ async function handleFixes(services: Services, fixes: Fix[]): Promise<void> {
   const watch = lookout(services);
   for (const fix of fixes) await watch.see(fix);
   const newest = fixes.at(-1);
-  await Promise.all([
-    newest && emergencyCaller(services).offer(newest),
-    tellServer(services, newest),
-    hazardRefresh(services).runIfDue(),
-  ]);
-  // A hazard that has just come in may have sounded.
-  await warningReporter(services).send();
+  if (newest) await lapseAlarm(services).putOff();
+
+  const errands = [sendEmergency, tellServer, fetchHazards];
+  await Promise.all(errands.map((errand) => runUnlessUnderWay(services, errand, newest)));
 }
 
 /** Warns a phone that is locked, or that the system started with no screen. */

@@ -3,9 +3,8 @@ import type { Change, FeedPage } from '@muster/domain/sync/feed';
 import { MINUTE_MS, SECOND_MS } from '@muster/domain/time';
 import type { Core } from '@/services/core';
 import { CallFailure } from '@/services/failure';
-import { oncePerApp, type Services } from '@/services/services';
+import type { Services } from '@/services/services';
 import { freshnessStore } from '@/store/connection';
-import { coalesce } from '@/utils/coalesce';
 import { refreshStore } from './stores';
 
 // Half of the promised minute, so that one failed call does not break the promise.
@@ -57,7 +56,8 @@ async function pullPage(services: Services): Promise<boolean> {
   return page.more;
 }
 
-async function refreshIfDue(services: Services): Promise<void> {
+/** Fetches new hazards and alerts from the background task. It sends no position. */
+export async function refreshHazardsIfDue(services: Services): Promise<void> {
   const progress = services.stores.get(refreshStore);
   if (Math.abs(Date.now() - progress.getState().triedAt) < REFRESH_MS) return;
   progress.setState({ triedAt: Date.now() });
@@ -71,8 +71,3 @@ async function refreshIfDue(services: Services): Promise<void> {
     if (!(error instanceof CallFailure)) throw error;
   }
 }
-
-/** Fetches new hazards and alerts from the background task. It sends no position. */
-export const hazardRefresh = oncePerApp((services) => ({
-  runIfDue: coalesce(() => refreshIfDue(services)),
-}));

@@ -13,6 +13,10 @@ export class KnownHazards {
     this.hazards = new Map(hazards.map((hazard) => [hazard.id, hazard]));
   }
 
+  has(id: string): boolean {
+    return this.hazards.has(id);
+  }
+
   /** Returns whether any of the changed objects is or was a hazard. */
   update(changedIds: string[]): boolean {
     let hasChanged = false;

@@ -1,10 +1,10 @@
 import type { Fix } from '@muster/domain/geometry/fix';
-import { objectRecords } from '@muster/domain/objects/mapObject';
+import { objectRecords, type MapObject } from '@muster/domain/objects/mapObject';
 import { MINUTE_MS } from '@muster/domain/time';
 import { arrivalRecords } from '@muster/domain/warnings/arrival';
 import { moveTo, PRESENCE_MS, type Move } from '@muster/domain/warnings/move';
-import { applyRule, lookoutRadius } from '@muster/domain/warnings/rule';
-import { warningRecords, type Warning } from '@muster/domain/warnings/warning';
+import { applyRule, lookoutRadius, type Check } from '@muster/domain/warnings/rule';
+import { acknowledge, warningRecords, type Warning } from '@muster/domain/warnings/warning';
 import { dropLocalAlertsAbout } from '@/modules/alerts/localAlerts';
 import { currentUser } from '@/services/profile';
 import { oncePerApp, type Services } from '@/services/services';
@@ -60,7 +60,7 @@ class Lookout {
     const { sounded, moved } = applyRule(
       this.hazards.near(move, lookoutRadius(alertRadiusM)),
       myWarnings(services),
-      { move, alertRadiusM, now: Date.now(), newId: services.device.randomId },
+      this.checkOf(move, alertRadiusM),
     );
 
     // Saved warnings and the saved fix must agree, or a restart would look like a move.
@@ -70,6 +70,29 @@ class Lookout {
     warningReporter(services).add(sounded.map(({ hazard }) => hazard.id));
     tellOfArrivals(services, move.to, alertRadiusM);
     await sounding;
+  }
+
+  private checkOf(move: Move, alertRadiusM: number): Check {
+    return { move, alertRadiusM, now: Date.now(), newId: this.services.device.randomId };
+  }
+
+  /** Whoever adds a hazard knows of it where they stand. Entering its zone later still sounds. */
+  private acknowledgeOwn(added: MapObject[]): void {
+    const { services } = this;
+    const user = currentUser(services);
+    const fix = trail(services).latestWithin(PRESENCE_MS);
+    if (!user || !fix) return;
+    const { sounded } = applyRule(added, [], this.checkOf(moveTo(fix), user.alertRadiusM));
+    const acknowledged = sounded.map(({ warning }) => acknowledge(warning, Date.now()));
+    saveWarnings(services, acknowledged);
+  }
+
+  private hazardsJustAddedHere(ids: string[]): MapObject[] {
+    const { records, copy } = this.services;
+    return ids
+      .filter((id) => !this.hazards.has(id) && !copy.get(objectRecords.name, id))
+      .flatMap((id) => records.get(objectRecords, id) ?? [])
+      .filter(({ isHazard, pendingLocal }) => isHazard && pendingLocal);
   }
 
   /** After long without a fix, an old acknowledgement must not silence a return. */
@@ -87,6 +110,7 @@ class Lookout {
     const goneIds = new Set(ids.filter((id) => !services.records.get(objectRecords, id)));
     dropWarnings(services, goneIds);
     dropLocalAlertsAbout(services, goneIds);
+    this.acknowledgeOwn(this.hazardsJustAddedHere(ids));
     if (this.hazards.update(ids)) this.review();
   }
 }

@@ -36,9 +36,17 @@ function whereItIs(services: Services, { hazard, warning }: HazardWarning): stri
   return t(warning.isApproximate ? 'warnings.alert.approximateWay' : 'warnings.alert.way', { way });
 }
 
+/** A warning's sound is its notification's, so without notifications it is always read aloud. */
+async function speak({ device, stores }: Services, words: string): Promise<void> {
+  AccessibilityInfo.announceForAccessibility(words);
+  const { aloud } = stores.get(warningChoicesStore).getState();
+  if (aloud || (await device.notifications.checkPermission()) !== 'granted') {
+    await device.speech.say(words, i18n.language);
+  }
+}
+
 /** Saves warnings and makes them heard. Several at once sound as one, led by the most pressing. */
 export async function soundWarnings(services: Services, sounded: HazardWarning[]): Promise<void> {
-  const { device, stores } = services;
   const [first, ...others] = mostPressingFirst(sounded, trail(services).latest);
   if (!first) return;
   const warnings = sounded.map(({ warning }) => warning);
@@ -48,11 +56,7 @@ export async function soundWarnings(services: Services, sounded: HazardWarning[]
 
   const more = others.length > 0 && t('warnings.alert.more', { count: others.length });
   const body = [whereItIs(services, first), more, alert.body].filter(Boolean).join(' ');
-  const spoken = `${alert.title}. ${body}`;
-  AccessibilityInfo.announceForAccessibility(spoken);
-  void notificationAsync(NotificationFeedbackType.Error);
-  if (stores.get(warningChoicesStore).getState().aloud) {
-    device.speech.say(spoken, i18n.language).catch(device.reportError);
-  }
   await notify(services, { ...alert, body });
+  void notificationAsync(NotificationFeedbackType.Error);
+  await speak(services, `${alert.title}. ${body}`).catch(services.device.reportError);
 }

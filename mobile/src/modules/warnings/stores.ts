@@ -16,10 +16,17 @@ export const warningsStore: StoreDefinition<WarningsState> = {
   initial: { warnings: [], unreportedIds: [] },
 };
 
-export const warningChoicesStore: StoreDefinition<{ inBackground: boolean; aloud: boolean }> = {
+interface Choices {
+  inBackground: boolean;
+  aloud: boolean;
+  /** The end of the shift stopped location sharing, and the next shift resumes it. */
+  isSharingPaused: boolean;
+}
+
+export const warningChoicesStore: StoreDefinition<Choices> = {
   name: 'warningChoices',
   keep: 'user',
-  initial: { inBackground: true, aloud: false },
+  initial: { inBackground: true, aloud: false, isSharingPaused: false },
 };
 
 interface TrailState {

@@ -5,13 +5,15 @@ import { oncePerApp, type Services } from '@/services/services';
 import { myLocationStore } from '@/store/myLocation';
 import { sessionStore } from '@/store/session';
 import { coalesce } from '@/utils/coalesce';
+import { lapseAlarm } from './lapseAlarm';
 import { systemStore, trailStore, warningChoicesStore } from './stores';
 
-export const stopTrackingAtSignOut = oncePerApp(({ account, device }) => {
-  account.beforeWipe(() => device.tracking.stop());
+export const stopTrackingAtSignOut = oncePerApp((services) => {
+  services.account.beforeWipe(() => stop(services));
 });
 
-async function start({ device, stores }: Services): Promise<void> {
+async function start(services: Services): Promise<void> {
+  const { device, stores } = services;
   await device.tracking.start({
     title: t('warnings.notice.title'),
     body: t('warnings.notice.body'),
@@ -20,10 +22,13 @@ async function start({ device, stores }: Services): Promise<void> {
   stores
     .get(trailStore)
     .setState(({ trackedSince }) => ({ trackedSince: trackedSince ?? Date.now() }));
+  await lapseAlarm(services).putOff();
 }
 
-async function stop({ device, stores }: Services): Promise<void> {
+async function stop(services: Services): Promise<void> {
+  const { device, stores } = services;
   await device.tracking.stop();
+  await lapseAlarm(services).cancel();
   stores.get(systemStore).setState({ isTracking: null });
   stores.get(trailStore).setState({ trackedSince: null, lapse: null });
 }

@@ -1,16 +1,15 @@
-import { isStaff } from '@muster/domain/accounts/roles';
 import type { ReactElement } from 'react';
 import { Group } from '@/components/layouts/Group';
 import { Screen } from '@/components/layouts/Screen';
 import { Banner } from '@/components/ui/Banner';
-import { ClockCounterClockwiseIcon, ShieldCheckIcon, SpeakerHighIcon } from '@/components/ui/icons';
+import { ClockCounterClockwiseIcon, SpeakerHighIcon } from '@/components/ui/icons';
 import { Loading } from '@/components/ui/Placeholders';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { t } from '@/configs/translations';
-import { useMe } from '@/hooks/useMe';
 import { useSetStored, useStored } from '@/hooks/useStored';
 import { formatDuration, formatMoment } from '@/utils/formatTime';
 import { CheckRow } from '../components/CheckRow';
+import { ShiftSwitch } from '../components/ShiftSwitch';
 import { useReadiness } from '../hooks/useReadiness';
 import { trailStore, warningChoicesStore } from '../stores';
 
@@ -32,27 +31,17 @@ function Lapse(): ReactElement | null {
   );
 }
 
-function Choices(): ReactElement {
-  const me = useMe();
-  const choices = useStored(warningChoicesStore, (state) => state);
+function AloudSwitch(): ReactElement {
+  const isAloud = useStored(warningChoicesStore, (state) => state.aloud);
   const choose = useSetStored(warningChoicesStore);
   return (
-    <>
-      <SwitchRow
-        icon={ShieldCheckIcon}
-        title={t('warnings.readiness.inBackground')}
-        detail={t(isStaff(me) ? 'warnings.readiness.endOfShift' : 'warnings.readiness.battery')}
-        value={choices.inBackground}
-        onChange={(inBackground) => choose({ inBackground })}
-      />
-      <SwitchRow
-        icon={SpeakerHighIcon}
-        title={t('warnings.readiness.aloud')}
-        detail={t('warnings.readiness.aloudDetail')}
-        value={choices.aloud}
-        onChange={(aloud) => choose({ aloud })}
-      />
-    </>
+    <SwitchRow
+      icon={SpeakerHighIcon}
+      title={t('warnings.readiness.aloud')}
+      detail={t('warnings.readiness.aloudDetail')}
+      value={isAloud}
+      onChange={(aloud) => choose({ aloud })}
+    />
   );
 }
 
@@ -73,7 +62,8 @@ export function ReadinessScreen(): ReactElement {
       <Group inset>
         <Banner icon={icon} tone={tone} message={t(`warnings.answer.${summary}`)} />
         <Lapse />
-        <Choices />
+        <ShiftSwitch />
+        <AloudSwitch />
       </Group>
       {checks.map((check) => (
         <CheckRow key={check.topic} check={check} fix={fix} now={now} />
