@@ -45,6 +45,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
+  locales: { es: './src/configs/translations/es/permissions.json' },
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
@@ -70,7 +71,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
     '@rnmapbox/maps',
     '@sentry/react-native',
     [

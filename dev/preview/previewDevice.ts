@@ -26,6 +26,7 @@ declare global {
 export const previewDevice: Device = {
   apiUrl: window.musterApiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? '',
   modelName: 'Browser preview',
+  languageTags: () => navigator.languages,
   randomId: randomUUID,
   reportError: console.error,
   DatePicker: PreviewDatePicker,

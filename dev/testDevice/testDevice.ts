@@ -44,6 +44,7 @@ export function createTestDevice(apiUrl: string): TestDevice {
   return {
     apiUrl,
     modelName: 'Test phone',
+    languageTags: () => ['en-US'],
     randomId: randomUUID,
     reportedErrors,
     reportError: (error) => void reportedErrors.push(error),

@@ -1,6 +1,8 @@
 import type { z } from 'zod';
+import { languageSchema, type Language } from '../language';
 import type { Discipline } from '../organizations/department';
 import { newObjectTypeSchema, type NewObjectType } from './objectType';
+import { starterWording } from './starterWording';
 
 const HAZARD = { category: 'hazard', color: '#B3261E' } as const;
 
@@ -165,10 +167,30 @@ const STARTER_SETS: Record<Discipline, StarterKey[]> = {
   other: ['shelter', 'stagingArea', 'gathering', 'unsafeBuilding'],
 };
 
-/** The types of a discipline's starter set that a department does not yet have, going by name. */
-export function missingStarterTypes(discipline: Discipline, names: string[]): NewObjectType[] {
+function starterTypeIn(language: Language, key: StarterKey): NewObjectType {
+  const translate = (english: string): string => starterWording[language][english] ?? english;
+  const type = newObjectTypeSchema.parse(starterTypes[key]);
+  type.name = translate(type.name);
+  type.hazardAdvice &&= translate(type.hazardAdvice);
+  for (const field of Object.values(type.fields.properties)) {
+    field.title &&= translate(field.title);
+    field.enum &&= field.enum.map(translate);
+  }
+  return type;
+}
+
+/** The types of a discipline's starter set that a department lacks, by name in any language. */
+export function missingStarterTypes(
+  discipline: Discipline,
+  names: string[],
+  language: Language,
+): NewObjectType[] {
   const taken = names.map((name) => name.toLowerCase());
+  const isTaken = (key: StarterKey): boolean =>
+    languageSchema.options.some((each) =>
+      taken.includes(starterTypeIn(each, key).name.toLowerCase()),
+    );
   return STARTER_SETS[discipline]
-    .map((key) => newObjectTypeSchema.parse(starterTypes[key]))
-    .filter(({ name }) => !taken.includes(name.toLowerCase()));
+    .filter((key) => !isTaken(key))
+    .map((key) => starterTypeIn(language, key));
 }

@@ -20,6 +20,8 @@ export interface Device {
   apiUrl: string;
   /** What an admin sees in a member's list of devices. */
   modelName: string;
+  /** The phone's languages as they are now, such as `es-MX`, the preferred one first. */
+  languageTags: () => readonly string[];
   randomId: () => string;
   reportError: (error: unknown) => void;
   DatePicker: DatePicker;

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { modelName } from 'expo-device';
+import { getLocales } from 'expo-localization';
 import { nativeCamera } from './camera/native';
 import { nativeCompass } from './compass/native';
 import { reportError } from './crashReports';
@@ -25,6 +26,7 @@ if (!apiUrl) throw new Error('This build has no server: set EXPO_PUBLIC_API_URL 
 export const nativeDevice: Device = {
   apiUrl,
   modelName: modelName ?? '',
+  languageTags: () => getLocales().map(({ languageTag }) => languageTag),
   randomId: randomUUID,
   reportError,
   DatePicker: NativeDatePicker,

@@ -44,5 +44,5 @@ export function formatWayTo(from: LatLng, geometry: Geometry, units: Units): str
   const { spot, distanceM } = nearestTo(from, geometry);
   if (distanceM < 1) return t('compass.here');
   const direction = t(`compass.${compassPointOf(bearingBetween(from, spot))}`);
-  return `${formatDistance(distanceM, units)} ${direction}`;
+  return t('compass.way', { distance: formatDistance(distanceM, units), direction });
 }

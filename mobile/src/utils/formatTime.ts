@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@muster/domain/time';
 import { format, isThisYear, isToday, isTomorrow, isYesterday } from 'date-fns';
-import { t } from '@/configs/translations';
+import { currentLanguage, t } from '@/configs/translations';
+import { locales } from '@/configs/translations/locales';
 
 type Instant = string | number | Date;
 
@@ -12,7 +13,7 @@ export function formatDay(instant: Instant): string {
   if (isToday(instant)) return t('time.today');
   if (isYesterday(instant)) return t('time.yesterday');
   if (isTomorrow(instant)) return t('time.tomorrow');
-  return format(instant, isThisYear(instant) ? 'MMM d' : 'PP');
+  return format(instant, isThisYear(instant) ? locales[currentLanguage()].dayAndMonth : 'PP');
 }
 
 /** "Yesterday, 16:20" */

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { translateSentence } from '@/configs/translations/sentences';
 import { radius, spacing, themed } from '@/styles/theme';
 import { Text } from './Text';
 
@@ -23,7 +24,7 @@ export function Field({
       {children}
       {!!error && (
         <Text variant="detail" color="danger" role="alert" aria-live="polite">
-          {error}
+          {translateSentence(error)}
         </Text>
       )}
       {!!hint && !error && (

@@ -1,5 +1,5 @@
 import type { PushStatus } from '@muster/domain/alerts/push';
-import { t } from '@/configs/translations';
+import { onLanguageChange, t } from '@/configs/translations';
 import type { Core } from '@/services/core';
 import { onForeground } from '@/services/foreground';
 import { connectionStore } from '@/store/connection';
@@ -24,12 +24,13 @@ async function register({ device, api }: Core): Promise<PushState> {
 export function keepRegisteredForPush(core: Core): () => void {
   const { device, stores } = core;
   const connection = stores.get(connectionStore);
-  const channels = device.notifications
-    .createChannels({
-      urgent: t('alerts.channels.urgent'),
-      ordinary: t('alerts.channels.ordinary'),
-    })
-    .catch(device.reportError);
+
+  function nameChannels(): Promise<void> {
+    const names = { urgent: t('alerts.channels.urgent'), ordinary: t('alerts.channels.ordinary') };
+    return device.notifications.createChannels(names).catch(device.reportError);
+  }
+
+  const channels = nameChannels();
 
   async function registerIfOnline(): Promise<void> {
     await channels;
@@ -40,6 +41,7 @@ export function keepRegisteredForPush(core: Core): () => void {
 
   void registerIfOnline();
   const subscriptions = [
+    onLanguageChange(nameChannels),
     onForeground(registerIfOnline),
     connection.subscribe((now, before) => now.status !== before.status && registerIfOnline()),
   ];

@@ -90,7 +90,7 @@ export async function createObjectType(
 export async function addStarterTypes(tx: Transaction, user: User): Promise<ObjectType[]> {
   const { id, discipline } = await lockDepartment(tx, requireAdmin(user).departmentId);
   const added = [];
-  for (const type of missingStarterTypes(discipline, await listTypeNames(tx, id))) {
+  for (const type of missingStarterTypes(discipline, await listTypeNames(tx, id), user.language)) {
     added.push(await createObjectType(tx, user, type));
   }
   return added;

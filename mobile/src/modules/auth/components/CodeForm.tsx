@@ -6,7 +6,7 @@ import { Group } from '@/components/layouts/Group';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { i18n, t } from '@/configs/translations';
+import { currentLanguage, t } from '@/configs/translations';
 import { useServices } from '@/hooks/useServices';
 import { describeFailure } from '@/services/failure';
 import { fonts } from '@/styles/theme';
@@ -30,7 +30,7 @@ export function CodeForm({ email, onChangeEmail }: Props): ReactElement {
   });
   const resend = useMutation({
     ...showingErrors,
-    mutationFn: () => api.post('/auth/request', { email, language: i18n.language }),
+    mutationFn: () => api.post('/auth/request', { email, language: currentLanguage() }),
     onSuccess: () => setCode(''),
   });
 

@@ -7,7 +7,7 @@ import { goBack } from '@/components/layouts/TopBar';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { BoundTextField } from '@/components/ui/TextField';
-import { i18n, t } from '@/configs/translations';
+import { currentLanguage, t } from '@/configs/translations';
 import { useServices } from '@/hooks/useServices';
 import { useStored } from '@/hooks/useStored';
 import { describeFailure } from '@/services/failure';
@@ -29,7 +29,7 @@ export function EmailForm({ email, onSent }: Props): ReactElement {
 
   const submit = handleSubmit(async (request) => {
     try {
-      await api.post('/auth/request', { ...request, language: i18n.language });
+      await api.post('/auth/request', { ...request, language: currentLanguage() });
       onSent(request.email);
     } catch (error) {
       setError('email', { message: describeFailure(error) });

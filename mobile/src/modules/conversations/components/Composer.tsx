@@ -6,6 +6,7 @@ import { Input } from '@/components/ui/Input';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
+import { translateSentence } from '@/configs/translations/sentences';
 import { radius, spacing, themed, TOUCH_SIZE, useColors } from '@/styles/theme';
 import { formatNumber } from '@/utils/formatNumber';
 import { useDraft } from '../hooks/useDraft';
@@ -44,7 +45,7 @@ export function Composer(props: Props): ReactElement {
       {children}
       {!!error && (
         <Text variant="detail" color="danger" role="alert" aria-live="polite">
-          {error}
+          {translateSentence(error)}
         </Text>
       )}
       {draft.length > COUNT_FROM_LENGTH && (

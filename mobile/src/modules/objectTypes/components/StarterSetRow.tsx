@@ -14,14 +14,15 @@ import { useOwnTypes } from '../hooks/useOwnTypes';
 
 export function StarterSetRow(): ReactElement | null {
   const { action: color } = useColors();
-  const department = useRecord(departmentRecords, useMe().departmentId);
+  const { departmentId, language } = useMe();
+  const department = useRecord(departmentRecords, departmentId);
   const names = useOwnTypes().map(({ name }) => name);
   const adding = useOnlineAction(async (api) => {
     await api.post('/object-types/starter-set');
     showToast(t('objectTypes.starterAdded'));
   });
 
-  const missing = department ? missingStarterTypes(department.discipline, names) : [];
+  const missing = department ? missingStarterTypes(department.discipline, names, language) : [];
   if (missing.length === 0) return null;
   return (
     <Row

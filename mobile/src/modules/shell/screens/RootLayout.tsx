@@ -10,10 +10,12 @@ import { AppTheme } from '../components/AppTheme';
 import { CurrentUser } from '../components/CurrentUser';
 import { RootStack } from '../components/RootStack';
 import { WhileSignedIn } from '../components/WhileSignedIn';
+import { usePhoneLanguage } from '../hooks/usePhoneLanguage';
 import { useStartUp } from '../hooks/useStartUp';
 
 export function RootLayout(): ReactElement | null {
   const { queries } = useServices();
+  usePhoneLanguage();
   const isReady = useStartUp();
   if (!isReady) return null;
 
