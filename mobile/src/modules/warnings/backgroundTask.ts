@@ -1,9 +1,8 @@
 import type { Fix } from '@muster/domain/geometry/fix';
-import { i18n } from '@/configs/translations';
 import { announceAlerts } from '@/modules/alerts/announcer';
 import { emergencyCaller } from '@/modules/emergency/caller';
 import { positionUploader } from '@/modules/positions/uploader';
-import { currentUser } from '@/services/profile';
+import { adoptPhoneLanguage } from '@/modules/shell/language';
 import { oncePerApp, type Services } from '@/services/services';
 import { loadFirstScreen } from '@/services/startApp';
 import { refreshHazardsIfDue } from './hazardRefresh';
@@ -48,9 +47,8 @@ async function runUnlessUnderWay(services: Services, errand: Errand, fix?: Fix):
 async function handleFixes(services: Services, fixes: Fix[]): Promise<void> {
   // Of the map's objects, this loads only the hazards.
   await loadFirstScreen(services);
-  const user = currentUser(services);
-  if (!user) return services.device.tracking.stop();
-  if (i18n.language !== user.language) await i18n.changeLanguage(user.language);
+  if (!services.account.user) return services.device.tracking.stop();
+  adoptPhoneLanguage(services.device);
   stopTrackingAtSignOut(services);
   announceAlerts(services);
 

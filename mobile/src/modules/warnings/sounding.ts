@@ -2,7 +2,7 @@ import { aboutObject } from '@muster/domain/alerts/subject';
 import { PRESENCE_MS } from '@muster/domain/warnings/move';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
-import { i18n, t } from '@/configs/translations';
+import { currentLanguage, t } from '@/configs/translations';
 import { keepLocalAlerts, notify, type ShownAlert } from '@/modules/alerts/localAlerts';
 import type { Services } from '@/services/services';
 import { preferencesStore } from '@/store/preferences';
@@ -41,7 +41,7 @@ async function speak({ device, stores }: Services, words: string): Promise<void>
   AccessibilityInfo.announceForAccessibility(words);
   const { aloud } = stores.get(warningChoicesStore).getState();
   if (aloud || (await device.notifications.checkPermission()) !== 'granted') {
-    await device.speech.say(words, i18n.language);
+    await device.speech.say(words, currentLanguage());
   }
 }
 
