@@ -34,3 +34,9 @@ export function usePartnerDepartments(): Department[] {
       .sort((a, b) => a.name.localeCompare(b.name));
   }, [departments, agreements, orgId, departmentId]);
 }
+
+/** The other departments of the user's own organization, by name. */
+export function useSisterDepartments(): Department[] {
+  const me = useMe();
+  return usePartnerDepartments().filter(({ orgId }) => orgId === me.orgId);
+}

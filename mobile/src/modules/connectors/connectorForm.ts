@@ -7,7 +7,7 @@ import { defaultsByKind, isMovingKind, type FeedFormat } from '@muster/domain/co
 import { thresholdSchema } from '@muster/domain/sensors/sensor';
 import { MINUTE_MS } from '@muster/domain/time';
 import type { z } from 'zod';
-import type { Draft } from '@/modules/sources/hooks/useDraft';
+import type { Draft } from '@/modules/sources/hooks/useSourceDraft';
 
 /** Unsharing or deleting a connector rewrites each of its objects before the server answers. */
 export const PATIENT = { timeout: 5 * MINUTE_MS };

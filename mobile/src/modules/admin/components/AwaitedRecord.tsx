@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { NotFoundScreen } from '@/components/layouts/NotFoundScreen';
 import { Loading } from '@/components/ui/Placeholders';
-import { useIsCopying } from '../hooks/useIsCopying';
+import { useIsCopying } from '@/hooks/useFreshness';
 import { AdminPage } from './AdminPage';
 
 /** Stands in for a record that the copy lacks, and that may still be on its way. */

@@ -16,7 +16,7 @@ import { Text } from '@/components/ui/Text';
 import { BoundTextField } from '@/components/ui/TextField';
 import { t } from '@/configs/translations';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useChangeOrganization } from '../hooks/useOrganization';
+import { useChangeOrganization } from '../hooks/useChangeOrganization';
 import { AdminPage } from './AdminPage';
 
 const BLANK: BaseMap = { kind: 'arcgis', url: '', tileSize: 256, attribution: '' };

@@ -7,7 +7,7 @@ import { Drawer } from '@/components/layouts/Drawer';
 import { Button } from '@/components/ui/Button';
 import { BoundTextField } from '@/components/ui/TextField';
 import { t } from '@/configs/translations';
-import { useChangeOrganization } from '../hooks/useOrganization';
+import { useChangeOrganization } from '../hooks/useChangeOrganization';
 
 const formSchema = z.object({ emergencyNumber: emergencyNumberSchema });
 

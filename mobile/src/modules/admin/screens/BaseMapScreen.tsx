@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { t } from '@/configs/translations';
+import { useOrganization } from '@/hooks/useOrganization';
 import { AwaitedRecord } from '../components/AwaitedRecord';
 import { BaseMapForm } from '../components/BaseMapForm';
-import { useOrganization } from '../hooks/useOrganization';
 
 export function BaseMapScreen(): ReactElement {
   const organization = useOrganization();

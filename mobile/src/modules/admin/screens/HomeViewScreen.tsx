@@ -5,13 +5,14 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { HouseIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
+import { useOrganization } from '@/hooks/useOrganization';
 import { useServices } from '@/hooks/useServices';
 import { LocateButton } from '@/modules/map/components/LocateButton';
 import { MapCanvas, type MapHandle } from '@/modules/map/components/MapCanvas';
 import { spacing } from '@/styles/theme';
 import { AdminPage } from '../components/AdminPage';
 import { AwaitedRecord } from '../components/AwaitedRecord';
-import { useChangeOrganization, useOrganization } from '../hooks/useOrganization';
+import { useChangeOrganization } from '../hooks/useChangeOrganization';
 
 const TOWN_ZOOM = 13;
 

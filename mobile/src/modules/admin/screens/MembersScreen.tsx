@@ -1,4 +1,3 @@
-import type { Member } from '@muster/domain/accounts/user';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Group } from '@/components/layouts/Group';
@@ -6,20 +5,17 @@ import { List } from '@/components/layouts/List';
 import { UsersIcon } from '@/components/ui/icons';
 import { SearchField } from '@/components/ui/SearchField';
 import { t } from '@/configs/translations';
-import { joinParts } from '@/utils/joinParts';
+import { useIsCopying } from '@/hooks/useFreshness';
+import { matchesSearch } from '@/utils/matchesSearch';
 import { AdminPage } from '../components/AdminPage';
 import { MemberRow } from '../components/MemberRow';
-import { useIsCopying } from '../hooks/useIsCopying';
 import { useOwnMembers } from '../hooks/useOwnMembers';
-
-function matches({ displayName, email, role }: Member, search: string): boolean {
-  const text = joinParts(displayName, email, t(`roles.${role}`));
-  return text.toLowerCase().includes(search.trim().toLowerCase());
-}
 
 export function MembersScreen(): ReactElement {
   const [search, setSearch] = useState('');
-  const members = useOwnMembers().filter((member) => matches(member, search));
+  const members = useOwnMembers().filter(({ displayName, email = '', role }) =>
+    matchesSearch(search, displayName, email, t(`roles.${role}`)),
+  );
   const isCopying = useIsCopying();
 
   return (

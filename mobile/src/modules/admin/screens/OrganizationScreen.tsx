@@ -5,10 +5,10 @@ import { Banner } from '@/components/ui/Banner';
 import { HouseIcon, InfoIcon, MapTrifoldIcon, PhoneIcon } from '@/components/ui/icons';
 import { Row } from '@/components/ui/Row';
 import { t } from '@/configs/translations';
+import { useOrganization } from '@/hooks/useOrganization';
 import { AdminPage } from '../components/AdminPage';
 import { AwaitedRecord } from '../components/AwaitedRecord';
 import { EmergencyNumberDrawer } from '../components/EmergencyNumberDrawer';
-import { useOrganization } from '../hooks/useOrganization';
 
 export function OrganizationScreen(): ReactElement {
   const organization = useOrganization();

@@ -10,11 +10,12 @@ import { HandshakeIcon } from '@/components/ui/icons';
 import { Row } from '@/components/ui/Row';
 import { t } from '@/configs/translations';
 import { useDepartmentName } from '@/hooks/useDepartments';
+import { useIsCopying } from '@/hooks/useFreshness';
 import { useMe } from '@/hooks/useMe';
 import { useRecords } from '@/hooks/useRecords';
 import { AdminPage } from '@/modules/admin/components/AdminPage';
-import { useIsCopying } from '@/modules/admin/hooks/useIsCopying';
 import { formatMoment } from '@/utils/formatTime';
+import { newestFirst } from '@/utils/newestFirst';
 import { StandingPill } from '../components/StandingPill';
 import { standingOf } from '../standing';
 
@@ -28,9 +29,7 @@ export function AgreementsScreen(): ReactElement {
   const { departmentId } = useMe();
   const nameOf = useDepartmentName();
   const isCopying = useIsCopying();
-  const agreements = [...useRecords(agreementRecords)].sort((a, b) =>
-    b.createdAt.localeCompare(a.createdAt),
-  );
+  const agreements = newestFirst(useRecords(agreementRecords));
 
   return (
     <AdminPage

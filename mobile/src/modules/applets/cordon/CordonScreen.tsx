@@ -3,9 +3,8 @@ import { objectTypeRecords } from '@muster/domain/objectTypes/objectType';
 import { useState, type ReactElement } from 'react';
 import { StepScreen } from '@/components/layouts/StepScreen';
 import { t } from '@/configs/translations';
-import { usePartnerDepartments } from '@/hooks/useDepartments';
+import { useSisterDepartments } from '@/hooks/useDepartments';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useMe } from '@/hooks/useMe';
 import { useRecord } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 import { useUnits } from '@/hooks/useUnits';
@@ -22,9 +21,8 @@ const STEPS = ['source', 'zone', 'details'] as const;
 
 function ZoneSteps({ onDrawn }: { onDrawn: (hazard: Draft) => void }): ReactElement {
   const { randomId } = useServices().device;
-  const me = useMe();
   const units = useUnits();
-  const colleagues = usePartnerDepartments().filter(({ orgId }) => orgId === me.orgId);
+  const colleagues = useSisterDepartments();
   const [step, setStep] = useState<'source' | 'zone'>('source');
   const [sketch, setSketch] = useState<Draft['sketch']>(null);
   const [entries, setEntries] = useState(NO_ENTRIES);

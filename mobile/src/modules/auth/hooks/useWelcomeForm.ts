@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { isStaff } from '@muster/domain/accounts/roles';
 import { nameSchema } from '@muster/domain/input/fields';
-import { organizationRecords, type Organization } from '@muster/domain/organizations/organization';
+import { type Organization } from '@muster/domain/organizations/organization';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
-import { useRecords } from '@/hooks/useRecords';
+import { useCities } from '@/hooks/useOrganization';
 import { useServices } from '@/hooks/useServices';
 import { describeFailure } from '@/services/failure';
 
@@ -27,9 +27,7 @@ interface WelcomeForm {
 export function useWelcomeForm(): WelcomeForm {
   const { api, sync } = useServices();
   const me = useMe();
-  const cities = useRecords(organizationRecords)
-    .filter(({ kind }) => kind === 'city')
-    .sort((a, b) => a.name.localeCompare(b.name));
+  const cities = useCities();
   const form = useForm<Welcome>({
     resolver: zodResolver(welcomeSchema),
     defaultValues: { displayName: '', isResident: false, joinCode: '' },

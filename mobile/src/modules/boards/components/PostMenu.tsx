@@ -1,10 +1,9 @@
 import { mayPin, mayRemove, type Post } from '@muster/domain/boards/post';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useConfirm } from '@/components/layouts/Confirmation';
-import { MenuDrawer } from '@/components/layouts/MenuDrawer';
+import { MenuButton } from '@/components/layouts/MenuButton';
 import { goBack } from '@/components/layouts/TopBar';
-import { IconButton } from '@/components/ui/IconButton';
-import { DotsThreeIcon, PushPinIcon, TrashIcon } from '@/components/ui/icons';
+import { PushPinIcon, TrashIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
@@ -16,7 +15,6 @@ export function PostMenu({ post }: { post: Post }): ReactElement | null {
   const { queries } = useServices();
   const me = useMe();
   const confirm = useConfirm();
-  const [isOpen, setOpen] = useState(false);
   const pinning = useOnlineAction((api) => api.patch(`/posts/${id}`, { pinned: !pinned }));
   const removal = useOnlineAction(async (api) => {
     await api.delete(`/posts/${id}`);
@@ -46,16 +44,6 @@ export function PostMenu({ post }: { post: Post }): ReactElement | null {
       onPress: remove,
     },
   ];
-  if (!items.some(Boolean)) return null;
 
-  return (
-    <>
-      <IconButton
-        icon={DotsThreeIcon}
-        label={t('common.moreActions')}
-        onPress={() => setOpen(true)}
-      />
-      {isOpen && <MenuDrawer title={title} items={items} onClose={() => setOpen(false)} />}
-    </>
-  );
+  return <MenuButton title={title} items={items} />;
 }

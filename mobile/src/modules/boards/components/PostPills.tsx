@@ -1,6 +1,7 @@
 import type { Post } from '@muster/domain/boards/post';
 import type { ReactElement } from 'react';
-import { ChatCircleIcon, ClockIcon, PushPinIcon, SparkleIcon } from '@/components/ui/icons';
+import { ChatCircleIcon, PushPinIcon, SparkleIcon } from '@/components/ui/icons';
+import { PendingPill } from '@/components/ui/PendingPill';
 import { Pill, PillRow } from '@/components/ui/Pill';
 import { t } from '@/configs/translations';
 import type { Local } from '@/store/records';
@@ -19,7 +20,7 @@ export function PostPills({ post }: { post: Local<Post> }): ReactElement | null 
           label={t(unread === 'post' ? 'boards.unread' : 'boards.newReplies')}
         />
       )}
-      {pendingLocal && <Pill tone="pending" icon={ClockIcon} label={t('common.pending')} />}
+      {pendingLocal && <PendingPill />}
       {pinned && <Pill tone="info" icon={PushPinIcon} label={t('boards.pinned')} />}
       {count > 0 && (
         <Pill tone="muted" icon={ChatCircleIcon} label={t('boards.replies', { count })} />

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useConfirm } from '@/components/layouts/Confirmation';
 import { IconButton } from '@/components/ui/IconButton';
-import { ClockIcon, TrashIcon } from '@/components/ui/icons';
+import { TrashIcon } from '@/components/ui/icons';
 import { InitialsTile } from '@/components/ui/IconTile';
-import { Pill } from '@/components/ui/Pill';
+import { PendingPill } from '@/components/ui/PendingPill';
 import { Text } from '@/components/ui/Text';
 import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
 import { t } from '@/configs/translations';
@@ -45,7 +45,7 @@ export function ReplyRow({ post, reply, onRemoved }: Props): ReactElement {
       <View style={styles.heading}>
         <InitialsTile name={reply.authorName ?? byline} />
         <TitleAndDetail title={byline} detail={formatMoment(reply.createdAt)} />
-        {reply.pendingLocal && <Pill tone="pending" icon={ClockIcon} label={t('common.pending')} />}
+        {reply.pendingLocal && <PendingPill />}
         {isRemovable && (
           <IconButton
             icon={TrashIcon}

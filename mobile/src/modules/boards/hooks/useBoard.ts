@@ -1,9 +1,9 @@
 import { postRecords, type BoardScope, type Post } from '@muster/domain/boards/post';
 import { useMemo } from 'react';
 import { useFetchedList, type FetchedList } from '@/hooks/useFetchedList';
+import { useIsFirstSync } from '@/hooks/useFreshness';
 import { useRecords } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
-import { useIsFirstSync } from '@/modules/conversations/hooks/useIsFirstSync';
 import type { Local } from '@/store/records';
 
 export function archivePath(scope: BoardScope): string {

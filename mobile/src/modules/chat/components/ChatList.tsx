@@ -4,7 +4,8 @@ import { List } from '@/components/layouts/List';
 import { ChatsCircleIcon } from '@/components/ui/icons';
 import { SearchField } from '@/components/ui/SearchField';
 import { t } from '@/configs/translations';
-import { useIsFirstSync } from '@/modules/conversations/hooks/useIsFirstSync';
+import { useIsFirstSync } from '@/hooks/useFreshness';
+import { matchesSearch } from '@/utils/matchesSearch';
 import { useChats } from '../hooks/useChats';
 import { ChatRow } from './ChatRow';
 
@@ -15,9 +16,8 @@ interface Props {
 
 export function ChatList({ header, onOpen }: Props): ReactElement {
   const [search, setSearch] = useState('');
-  const wanted = search.trim().toLowerCase();
-  const chats = useChats().filter(({ name }) => name.toLowerCase().includes(wanted));
-  const words = wanted
+  const chats = useChats().filter(({ name }) => matchesSearch(search, name));
+  const words = search.trim()
     ? { title: t('chat.noMatch'), message: t('chat.noMatchMessage') }
     : { title: t('chat.none'), message: t('chat.noneMessage') };
 

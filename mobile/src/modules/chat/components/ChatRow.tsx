@@ -2,7 +2,8 @@ import { isToday } from 'date-fns';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
-import { BellSlashIcon, ClockIcon } from '@/components/ui/icons';
+import { BellSlashIcon } from '@/components/ui/icons';
+import { PendingPill } from '@/components/ui/PendingPill';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -27,7 +28,7 @@ function usePreview({ latest }: Chat): string {
 
 function Standing({ chat: { latest, muted, unread } }: { chat: Chat }): ReactElement | null {
   if (latest?.pendingLocal) {
-    return <Pill tone="pending" icon={ClockIcon} label={t('common.pending')} />;
+    return <PendingPill />;
   }
   if (muted) {
     const label = joinParts(t('chat.muted'), unread > 0 && String(unread));

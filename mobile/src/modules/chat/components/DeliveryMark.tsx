@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { ClockIcon, WarningCircleIcon } from '@/components/ui/icons';
+import { WarningCircleIcon } from '@/components/ui/icons';
+import { PendingPill } from '@/components/ui/PendingPill';
 import { Pill } from '@/components/ui/Pill';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -20,7 +21,7 @@ export function DeliveryMark({ message, entry }: Pick<Line, 'message' | 'entry'>
     );
   }
   if (entry.state === 'waiting') {
-    return <Pill tone="pending" icon={ClockIcon} label={t('common.pending')} />;
+    return <PendingPill />;
   }
   return (
     <>

@@ -7,7 +7,7 @@ import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { useServices } from '@/hooks/useServices';
 import { SharingStep } from '@/modules/sources/components/SharingStep';
 import { StepPage, type NextButton } from '@/modules/sources/components/StepPage';
-import { useDraft } from '@/modules/sources/hooks/useDraft';
+import { useSourceDraft } from '@/modules/sources/hooks/useSourceDraft';
 import { usePreview } from '@/modules/sources/hooks/usePreview';
 import {
   connectorFormSchema,
@@ -43,7 +43,7 @@ function testOf(values: ConnectorValues, id?: string): object {
 }
 
 export function ConnectorForm({ saved }: { saved?: Connector }): ReactElement {
-  const draft = useDraft<ConnectorValues>(connectorFormSchema, initialValues(saved));
+  const draft = useSourceDraft<ConnectorValues>(connectorFormSchema, initialValues(saved));
   const { values, change } = draft;
   const [newId] = useState(useServices().device.randomId);
   const [index, setIndex] = useState(0);

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { List } from '@/components/layouts/List';
 import { PlugsIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
+import { useIsCopying } from '@/hooks/useFreshness';
 import { AdminPage } from '@/modules/admin/components/AdminPage';
-import { useIsCopying } from '@/modules/admin/hooks/useIsCopying';
 import { ConnectorRow } from '../components/ConnectorRow';
 import { useLiveConnectors } from '../hooks/useConnectors';
 

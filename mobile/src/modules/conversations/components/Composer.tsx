@@ -9,7 +9,7 @@ import { t } from '@/configs/translations';
 import { translateSentence } from '@/configs/translations/sentences';
 import { radius, spacing, themed, TOUCH_SIZE, useColors } from '@/styles/theme';
 import { formatNumber } from '@/utils/formatNumber';
-import { useDraft } from '../hooks/useDraft';
+import { useMessageDraft } from '../hooks/useMessageDraft';
 
 interface Props {
   subjectId: string;
@@ -29,7 +29,7 @@ export function Composer(props: Props): ReactElement {
   const { subjectId, label, schema, onSend, leading, children } = props;
   const styles = useStyles();
   const colors = useColors();
-  const [draft, setDraft] = useDraft(subjectId);
+  const [draft, setDraft] = useMessageDraft(subjectId);
   const [error, setError] = useState<string>();
 
   async function send(): Promise<void> {

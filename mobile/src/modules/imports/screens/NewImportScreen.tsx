@@ -11,7 +11,7 @@ import { MappingStep } from '@/modules/sources/components/MappingStep';
 import { SharingStep } from '@/modules/sources/components/SharingStep';
 import { StepPage, type NextButton } from '@/modules/sources/components/StepPage';
 import { TypeSelect } from '@/modules/sources/components/TypeSelect';
-import { useDraft } from '@/modules/sources/hooks/useDraft';
+import { useSourceDraft } from '@/modules/sources/hooks/useSourceDraft';
 import { usePreview } from '@/modules/sources/hooks/usePreview';
 import { FileField } from '../components/FileField';
 
@@ -25,7 +25,7 @@ export function NewImportScreen(): ReactElement {
   const [step, setStep] = useState<Step>('file');
   const [file, setFile] = useState<ImportFile>();
   const [hasTriedNext, setTriedNext] = useState(false);
-  const { values, errors, change, check, markSaved } = useDraft(formSchema, {
+  const { values, errors, change, check, markSaved } = useSourceDraft(formSchema, {
     id: device.randomId(),
     typeId: '',
     visibility: 'department',

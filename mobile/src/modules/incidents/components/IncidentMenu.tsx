@@ -2,15 +2,8 @@ import type { WholeIncident } from '@muster/domain/incidents/incident';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useConfirm } from '@/components/layouts/Confirmation';
-import { MenuDrawer } from '@/components/layouts/MenuDrawer';
-import { IconButton } from '@/components/ui/IconButton';
-import {
-  DotsThreeIcon,
-  PencilSimpleIcon,
-  SignInIcon,
-  SignOutIcon,
-  StarIcon,
-} from '@/components/ui/icons';
+import { MenuButton } from '@/components/layouts/MenuButton';
+import { PencilSimpleIcon, SignInIcon, SignOutIcon, StarIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
 import { useIncidentActions } from '../hooks/useIncidentActions';
@@ -22,8 +15,7 @@ export function IncidentMenu({ incident }: { incident: WholeIncident }): ReactEl
   const confirm = useConfirm();
   const mayRun = useMayRun(incident);
   const actions = useIncidentActions(incident.id);
-  const [open, setOpen] = useState<'menu' | 'commander' | null>(null);
-  const close = (): void => setOpen(null);
+  const [isPickingCommander, setPickingCommander] = useState(false);
 
   async function leave(): Promise<void> {
     const isConfirmed = await confirm({
@@ -43,7 +35,7 @@ export function IncidentMenu({ incident }: { incident: WholeIncident }): ReactEl
     mayRun && {
       icon: StarIcon,
       label: t('incidents.people.changeCommander'),
-      onPress: () => setOpen('commander'),
+      onPress: () => setPickingCommander(true),
     },
     incident.participantIds.includes(me.id)
       ? { icon: SignOutIcon, label: t('incidents.leave'), destructive: true, onPress: leave }
@@ -56,20 +48,15 @@ export function IncidentMenu({ incident }: { incident: WholeIncident }): ReactEl
 
   return (
     <>
-      <IconButton
-        icon={DotsThreeIcon}
-        label={t('common.moreActions')}
-        onPress={() => setOpen('menu')}
-      />
-      {open === 'menu' && <MenuDrawer title={incident.title} items={items} onClose={close} />}
-      {open === 'commander' && (
+      <MenuButton title={incident.title} items={items} />
+      {isPickingCommander && (
         <PersonPicker
           title={t('incidents.people.changeCommander')}
           people={incident.participants}
           chosenId={incident.commanderId}
           near={incident}
           onPick={({ id }) => actions.change({ commanderId: id })}
-          onClose={close}
+          onClose={() => setPickingCommander(false)}
         />
       )}
     </>

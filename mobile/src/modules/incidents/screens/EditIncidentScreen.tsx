@@ -1,11 +1,11 @@
 import { incidentRecords, type Incident } from '@muster/domain/incidents/incident';
 import { useState, type ReactElement } from 'react';
 import { NotFoundScreen } from '@/components/layouts/NotFoundScreen';
+import { RecordLoader } from '@/components/layouts/RecordLoader';
 import { goBack } from '@/components/layouts/TopBar';
 import { t } from '@/configs/translations';
 import { changedFields } from '../changedFields';
 import { IncidentForm } from '../components/IncidentForm';
-import { RecordLoader } from '../components/RecordLoader';
 import { useMayRun } from '../hooks/useIncidentParts';
 
 function EditIncident({ incident }: { incident: Incident }): ReactElement {

@@ -1,6 +1,7 @@
 import { isWholeIncident } from '@muster/domain/incidents/access';
 import { incidentRecords, type Incident } from '@muster/domain/incidents/incident';
 import type { ReactElement } from 'react';
+import { RecordLoader } from '@/components/layouts/RecordLoader';
 import { Screen } from '@/components/layouts/Screen';
 import { LockSimpleIcon } from '@/components/ui/icons';
 import { Empty } from '@/components/ui/Placeholders';
@@ -8,7 +9,6 @@ import { t } from '@/configs/translations';
 import { IncidentDetail } from '../components/IncidentDetail';
 import { IncidentSummary } from '../components/IncidentSummary';
 import { IncidentTiles } from '../components/IncidentTiles';
-import { RecordLoader } from '../components/RecordLoader';
 
 function IncidentOutline({ incident }: { incident: Incident }): ReactElement {
   return (

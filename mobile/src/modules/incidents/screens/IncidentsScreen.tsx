@@ -11,9 +11,8 @@ import { ClockCounterClockwiseIcon, MagnifyingGlassIcon, SirenIcon } from '@/com
 import type { EmptyProps } from '@/components/ui/Placeholders';
 import { SearchField } from '@/components/ui/SearchField';
 import { t } from '@/configs/translations';
+import { useIsFirstSync } from '@/hooks/useFreshness';
 import { useMe } from '@/hooks/useMe';
-import { useStored } from '@/hooks/useStored';
-import { freshnessStore } from '@/store/connection';
 import { IncidentRow } from '../components/IncidentRow';
 import { IncidentsMap } from '../components/IncidentsMap';
 import { IncidentSortAndFilter } from '../components/IncidentSortAndFilter';
@@ -35,7 +34,7 @@ function emptyFor({ search, filters }: Listing, isDispatcher: boolean): EmptyPro
 
 export function IncidentsScreen(): ReactElement {
   const me = useMe();
-  const isLoading = useStored(freshnessStore, ({ syncedAt }) => syncedAt === null);
+  const isLoading = useIsFirstSync();
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
   const [listing, setListing] = useState<Listing>({ search: '', sort: 'severity', filters: {} });
   const incidents = useIncidentList(listing);

@@ -11,7 +11,7 @@ import { Chips } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
 import { LinkIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
-import { usePartnerDepartments } from '@/hooks/useDepartments';
+import { useSisterDepartments } from '@/hooks/useDepartments';
 import { useMe } from '@/hooks/useMe';
 import { useRecord } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
@@ -30,7 +30,7 @@ export function NewIncidentScreen(): ReactElement {
   const { device } = useServices();
   const params = useLocalSearchParams<Params>();
   const object = useRecord(objectRecords, params.objectId);
-  const neighbours = usePartnerDepartments().filter(({ orgId }) => orgId === me.orgId);
+  const neighbours = useSisterDepartments();
   // The same id on every try, so that a lost answer cannot open a second incident.
   const [id] = useState(() => device.randomId());
   const [departmentIds, setDepartmentIds] = useState<string[]>([]);

@@ -1,17 +1,15 @@
-import { organizationRecords } from '@muster/domain/organizations/organization';
 import type { ReactElement } from 'react';
 import { Chips } from '@/components/ui/Chips';
 import type { Option } from '@/components/ui/option';
 import { t } from '@/configs/translations';
-import { useMe } from '@/hooks/useMe';
-import { useRecord } from '@/hooks/useRecords';
+import { useOrganization } from '@/hooks/useOrganization';
 import { useSetStored, useStored } from '@/hooks/useStored';
 import { baseMapStore, layersStore, type BaseMapChoice } from '../stores';
 
 const MAPBOX_CHOICES = ['automatic', 'street', 'dark', 'satellite'] as const;
 
 export function BaseMapChips(): ReactElement {
-  const organization = useRecord(organizationRecords, useMe().orgId);
+  const organization = useOrganization();
   const choice = useStored(layersStore, ({ baseMap }) => baseMap);
   const setLayers = useSetStored(layersStore);
   const setBaseMap = useSetStored(baseMapStore);

@@ -1,4 +1,5 @@
-import { areaM2, crossesItself, lengthM } from '@muster/domain/geometry/measure';
+import { crossesItself } from '@muster/domain/geometry/crossing';
+import { areaM2, lengthM } from '@muster/domain/geometry/measure';
 import { geometryOf, type Sketch } from '@muster/domain/geometry/sketch';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';

@@ -1,8 +1,6 @@
-import { organizationRecords } from '@muster/domain/organizations/organization';
 import { useMemo } from 'react';
 import type { BaseStyle } from '@/device/map/types';
-import { useMe } from '@/hooks/useMe';
-import { useRecord } from '@/hooks/useRecords';
+import { useOrganization } from '@/hooks/useOrganization';
 import { useStored } from '@/hooks/useStored';
 import { useColors, useIsDark } from '@/styles/theme';
 import { plainStyle, tileServiceStyle } from '../drawing/baseStyles';
@@ -17,7 +15,7 @@ interface Base {
 export function useBaseStyle(): Base {
   const choice = useStored(layersStore, ({ baseMap }) => baseMap);
   const hasFailed = useStored(baseMapStore, (state) => state.hasFailed);
-  const tileService = useRecord(organizationRecords, useMe().orgId)?.baseMap;
+  const tileService = useOrganization()?.baseMap;
   const isDark = useIsDark();
   const ground = useColors().tile;
 

@@ -2,14 +2,14 @@ import { objectTypeRecords, type ObjectType } from '@muster/domain/objectTypes/o
 import type { ReactElement } from 'react';
 import { ShapesIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
-import { usePartnerDepartments } from '@/hooks/useDepartments';
+import { useSisterDepartments } from '@/hooks/useDepartments';
 import { useMe } from '@/hooks/useMe';
 import { useRecords } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 import { VisibilityPicker } from '@/modules/sharing/components/VisibilityPicker';
 import { myLocationStore } from '@/store/myLocation';
 import { pointSketch, withHazard, withTypeDefaults } from '../draft';
-import type { Drafting } from '../hooks/useDraft';
+import type { Drafting } from '../hooks/useObjectDraft';
 import type { Problems } from '../problems';
 import { DetailsStep } from './DetailsStep';
 import { HazardFields } from './HazardFields';
@@ -32,9 +32,7 @@ export function CurrentStep({ drafting, type, problems }: Props): ReactElement {
     ({ id, departmentId, archived }) =>
       departmentId === me.departmentId && (!archived || id === draft.original?.typeId),
   );
-  const colleagueIds = usePartnerDepartments()
-    .filter(({ orgId }) => orgId === me.orgId)
-    .map(({ id }) => id);
+  const colleagueIds = useSisterDepartments().map(({ id }) => id);
 
   function chooseType(chosen: ObjectType): void {
     if (!draft.original && chosen.id !== type?.id) {

@@ -11,7 +11,7 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { useRecord } from '@/hooks/useRecords';
 import { PublicPreview } from '@/modules/sharing/components/PublicPreview';
 import { STEPS, type Draft } from '../draft';
-import { useDraft } from '../hooks/useDraft';
+import { useObjectDraft } from '../hooks/useObjectDraft';
 import { useSaveDraft } from '../hooks/useSaveDraft';
 import { detailProblems, placeProblem, type Problems } from '../problems';
 import { CurrentStep } from './CurrentStep';
@@ -30,7 +30,7 @@ function problemsOfStep(draft: Draft, type: ObjectType | undefined): Problems {
 
 /** Adds or edits an object in four steps. `fresh` is where it starts, unless a draft was left. */
 export function ObjectForm({ fresh }: { fresh: Draft }): ReactElement {
-  const drafting = useDraft(fresh);
+  const drafting = useObjectDraft(fresh);
   const { draft, update, isResumed, startOver } = drafting;
   const type = useRecord(objectTypeRecords, draft.typeId);
   const { isSaving, submit, preview } = useSaveDraft(drafting, type);

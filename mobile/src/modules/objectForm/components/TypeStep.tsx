@@ -10,6 +10,7 @@ import { t } from '@/configs/translations';
 import { useUnits } from '@/hooks/useUnits';
 import { TypeTile } from '@/modules/map/components/TypeIcon';
 import { formatDistance } from '@/utils/formatDistance';
+import { matchesSearch } from '@/utils/matchesSearch';
 
 const MOST_WITHOUT_SEARCH = 8;
 
@@ -27,7 +28,7 @@ export function TypeStep({ types, chosenId, onChoose, empty }: Props): ReactElem
   if (types.length === 0) return <Empty {...empty} />;
 
   const matches = types
-    .filter(({ name }) => name.toLowerCase().includes(search.trim().toLowerCase()))
+    .filter(({ name }) => matchesSearch(search, name))
     .sort((a, b) => a.name.localeCompare(b.name));
   const groups = categorySchema.options
     .map((category) => ({

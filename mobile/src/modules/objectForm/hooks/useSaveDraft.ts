@@ -11,7 +11,7 @@ import { showOnMap } from '@/modules/map/showOnMap';
 import { useChangeObject } from '@/modules/objects/hooks/useChangeObject';
 import { addObject } from '@/modules/objects/writes';
 import { valuesOf } from '../draft';
-import type { Drafting } from './useDraft';
+import type { Drafting } from './useObjectDraft';
 
 interface Saving {
   isSaving: boolean;

@@ -4,12 +4,11 @@ import { mayAttach } from '@muster/domain/objects/permissions';
 import { isWhole } from '@muster/domain/objects/visibility';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { MenuDrawer, type MenuItem } from '@/components/layouts/MenuDrawer';
-import { IconButton } from '@/components/ui/IconButton';
+import { MenuButton } from '@/components/layouts/MenuButton';
+import type { MenuItem } from '@/components/layouts/MenuDrawer';
 import {
   CameraIcon,
   ClockCounterClockwiseIcon,
-  DotsThreeIcon,
   FilePdfIcon,
   PencilSimpleIcon,
   SirenIcon,
@@ -35,8 +34,7 @@ export function ObjectMenu({ object, firstItem, onDeleted }: Props): ReactElemen
   const mayEdit = useMayEdit(object);
   const attach = useAttach(object);
   const deletion = useDeleteObject(object);
-  const [open, setOpen] = useState<'menu' | 'photo' | null>(null);
-  const close = (): void => setOpen(null);
+  const [isPickingPhoto, setPickingPhoto] = useState(false);
 
   const items: (MenuItem | false)[] = [
     firstItem,
@@ -48,7 +46,7 @@ export function ObjectMenu({ object, firstItem, onDeleted }: Props): ReactElemen
     mayAttach(me, object) && {
       icon: CameraIcon,
       label: t('attachments.addPhoto'),
-      onPress: () => setOpen('photo'),
+      onPress: () => setPickingPhoto(true),
     },
     mayAttach(me, object) && {
       icon: FilePdfIcon,
@@ -75,13 +73,10 @@ export function ObjectMenu({ object, firstItem, onDeleted }: Props): ReactElemen
 
   return (
     <>
-      <IconButton
-        icon={DotsThreeIcon}
-        label={t('common.moreActions')}
-        onPress={() => setOpen('menu')}
-      />
-      {open === 'menu' && <MenuDrawer title={title} items={items} onClose={close} />}
-      {open === 'photo' && <PhotoSourceMenu onPick={attach.photo} onClose={close} />}
+      <MenuButton title={title} items={items} />
+      {isPickingPhoto && (
+        <PhotoSourceMenu onPick={attach.photo} onClose={() => setPickingPhoto(false)} />
+      )}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { MapObject } from '@muster/domain/objects/mapObject';
 import type { ReactElement } from 'react';
-import { CheckCircleIcon, ClockIcon, SealQuestionIcon, WarningIcon } from '@/components/ui/icons';
+import { CheckCircleIcon, SealQuestionIcon, WarningIcon } from '@/components/ui/icons';
+import { PendingPill } from '@/components/ui/PendingPill';
 import { Pill, PillRow } from '@/components/ui/Pill';
 import { t } from '@/configs/translations';
 import { useUnits } from '@/hooks/useUnits';
@@ -16,7 +17,7 @@ export function ObjectPills({ object }: { object: Local<MapObject> }): ReactElem
   const units = useUnits();
   return (
     <PillRow>
-      {pendingLocal && <Pill tone="pending" icon={ClockIcon} label={t('common.pending')} />}
+      {pendingLocal && <PendingPill />}
       {isHazard && <Pill tone="danger" icon={WarningIcon} label={formatHazard(object, units)} />}
       {unverified && (
         <Pill tone="pending" icon={SealQuestionIcon} label={t('objects.unverified')} />

@@ -1,7 +1,8 @@
 import type { MapObject } from '@muster/domain/objects/mapObject';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { ClockIcon, SealQuestionIcon, WarningIcon } from '@/components/ui/icons';
+import { SealQuestionIcon, WarningIcon } from '@/components/ui/icons';
+import { PendingPill } from '@/components/ui/PendingPill';
 import { Pill, PillRow } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { t } from '@/configs/translations';
@@ -32,7 +33,7 @@ export function ObjectRow({ object, trailing, onPress }: Props): ReactElement {
           {unverified && (
             <Pill tone="pending" icon={SealQuestionIcon} label={t('objects.unverified')} />
           )}
-          {pendingLocal && <Pill tone="pending" icon={ClockIcon} label={t('common.pending')} />}
+          {pendingLocal && <PendingPill />}
         </PillRow>
       )}
     </Row>

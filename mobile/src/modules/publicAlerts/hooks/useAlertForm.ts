@@ -14,7 +14,7 @@ import { showToast } from '@/components/ui/Toasts';
 import { t } from '@/configs/translations';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
-import { useOrganization } from '@/modules/admin/hooks/useOrganization';
+import { useOrganization } from '@/hooks/useOrganization';
 
 const USUAL_HOURS = 6;
 

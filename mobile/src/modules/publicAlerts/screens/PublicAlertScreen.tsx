@@ -2,6 +2,7 @@ import { canDispatch } from '@muster/domain/accounts/roles';
 import { isInForce, publicAlertRecords, type PublicAlert } from '@muster/domain/alerts/publicAlert';
 import type { ReactElement } from 'react';
 import { useConfirm } from '@/components/layouts/Confirmation';
+import { RecordLoader } from '@/components/layouts/RecordLoader';
 import { Screen } from '@/components/layouts/Screen';
 import { Button } from '@/components/ui/Button';
 import { MegaphoneIcon } from '@/components/ui/icons';
@@ -11,7 +12,6 @@ import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { useServices } from '@/hooks/useServices';
-import { RecordLoader } from '@/modules/incidents/components/RecordLoader';
 import { showOnMap } from '@/modules/map/showOnMap';
 import { AlertBody } from '../components/AlertBody';
 

@@ -12,15 +12,13 @@ import {
   WarningIcon,
 } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
-import { usePartnerDepartments } from '@/hooks/useDepartments';
-import { useMe } from '@/hooks/useMe';
+import { useSisterDepartments } from '@/hooks/useDepartments';
 import { useDecisions } from '../hooks/useDecisions';
 
 export function DecisionTiles({ object }: { object: MapObject }): ReactElement {
   const { id, unverified, isHazard } = object;
-  const me = useMe();
   const { verify, makeHazard, handOver, markFixed, hide } = useDecisions(object);
-  const colleagues = usePartnerDepartments().filter(({ orgId }) => orgId === me.orgId);
+  const colleagues = useSisterDepartments();
   const [isHandingOver, setHandingOver] = useState(false);
 
   return (

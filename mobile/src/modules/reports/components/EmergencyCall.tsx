@@ -4,7 +4,7 @@ import { Banner, type BannerShape } from '@/components/ui/Banner';
 import { PhoneCallIcon } from '@/components/ui/icons';
 import { showToast } from '@/components/ui/Toasts';
 import { t } from '@/configs/translations';
-import { useOrganization } from '@/modules/admin/hooks/useOrganization';
+import { useOrganization } from '@/hooks/useOrganization';
 
 export function EmergencyCall({ shape }: { shape: BannerShape }): ReactElement | null {
   const number = useOrganization()?.emergencyNumber;

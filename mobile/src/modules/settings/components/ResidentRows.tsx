@@ -1,11 +1,10 @@
-import { organizationRecords } from '@muster/domain/organizations/organization';
 import { useState, type ReactElement } from 'react';
 import { ChoiceDrawer } from '@/components/layouts/ChoiceDrawer';
 import { BuildingsIcon, IdentificationBadgeIcon } from '@/components/ui/icons';
 import { Row } from '@/components/ui/Row';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
-import { useRecords } from '@/hooks/useRecords';
+import { useCities } from '@/hooks/useOrganization';
 import { useChangeProfile } from '../hooks/useChangeProfile';
 import { JoinDrawer } from './JoinDrawer';
 
@@ -14,10 +13,7 @@ export function ResidentRows(): ReactElement {
   const change = useChangeProfile();
   const [open, setOpen] = useState<'city' | 'join'>();
   const close = (): void => setOpen(undefined);
-  const cities = useRecords(organizationRecords)
-    .filter(({ kind }) => kind === 'city')
-    .map(({ id, name }) => ({ value: id, label: name }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+  const cities = useCities().map(({ id, name }) => ({ value: id, label: name }));
 
   return (
     <>

@@ -8,9 +8,8 @@ import {
   type Filters,
 } from '@/components/layouts/SortAndFilter';
 import { t } from '@/configs/translations';
+import { useIsFirstSync } from '@/hooks/useFreshness';
 import { useNow } from '@/hooks/useNow';
-import { useStored } from '@/hooks/useStored';
-import { freshnessStore } from '@/store/connection';
 import { sortTasks, TASK_SORTS, type TaskSort } from '../sortTasks';
 import { TaskList } from './TaskList';
 
@@ -39,7 +38,7 @@ interface Props {
 
 export function SortedTasks({ tasks, emptyTitle, namesIncident }: Props): ReactElement {
   const now = useNow();
-  const isLoading = useStored(freshnessStore, ({ syncedAt }) => syncedAt === null);
+  const isLoading = useIsFirstSync();
   const [sort, setSort] = useState<TaskSort>('due');
   const [filters, setFilters] = useState<Filters<FilterKey>>({});
   const shown = tasks.filter(

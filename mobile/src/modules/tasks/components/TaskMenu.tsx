@@ -1,11 +1,10 @@
 import { canDispatch } from '@muster/domain/accounts/roles';
 import type { Task } from '@muster/domain/tasks/task';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useConfirm } from '@/components/layouts/Confirmation';
-import { MenuDrawer } from '@/components/layouts/MenuDrawer';
-import { IconButton } from '@/components/ui/IconButton';
-import { DotsThreeIcon, PencilSimpleIcon, UserMinusIcon, XCircleIcon } from '@/components/ui/icons';
+import { MenuButton } from '@/components/layouts/MenuButton';
+import { PencilSimpleIcon, UserMinusIcon, XCircleIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
 import { useSave } from '@/hooks/useOutbox';
@@ -15,7 +14,6 @@ export function TaskMenu({ task }: { task: Task }): ReactElement {
   const isDispatcher = canDispatch(useMe());
   const save = useSave();
   const confirm = useConfirm();
-  const [isOpen, setOpen] = useState(false);
 
   async function cancel(): Promise<void> {
     const isConfirmed = await confirm({
@@ -46,14 +44,5 @@ export function TaskMenu({ task }: { task: Task }): ReactElement {
       onPress: cancel,
     },
   ];
-  return (
-    <>
-      <IconButton
-        icon={DotsThreeIcon}
-        label={t('common.moreActions')}
-        onPress={() => setOpen(true)}
-      />
-      {isOpen && <MenuDrawer title={task.title} items={items} onClose={() => setOpen(false)} />}
-    </>
-  );
+  return <MenuButton title={task.title} items={items} />;
 }

@@ -5,8 +5,8 @@ import { Screen } from '@/components/layouts/Screen';
 import { VideoCameraSlashIcon } from '@/components/ui/icons';
 import { Empty, Loading } from '@/components/ui/Placeholders';
 import { t } from '@/configs/translations';
+import { useIsFirstSync } from '@/hooks/useFreshness';
 import { useRecord } from '@/hooks/useRecords';
-import { useIsFirstSync } from '@/modules/conversations/hooks/useIsFirstSync';
 import { FullScreenVideo } from '../components/FullScreenVideo';
 
 export function VideoScreen(): ReactElement {

@@ -4,8 +4,8 @@ import { MINUTE_MS } from '@muster/domain/time';
 import { isSameDay, isToday } from 'date-fns';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ClockIcon } from '@/components/ui/icons';
-import { Pill, PillRow } from '@/components/ui/Pill';
+import { PendingPill } from '@/components/ui/PendingPill';
+import { PillRow } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useDepartmentName } from '@/hooks/useDepartments';
@@ -87,7 +87,7 @@ export function TimelineRow({ entry }: { entry: Local<TimelineEntry> }): ReactEl
         )}
         {pendingLocal && (
           <PillRow>
-            <Pill tone="pending" icon={ClockIcon} label={t('common.pending')} />
+            <PendingPill />
           </PillRow>
         )}
       </View>

@@ -2,13 +2,13 @@ import type { RecordKind, SyncedRecord } from '@muster/domain/sync/feed';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { NotFoundScreen } from '@/components/layouts/NotFoundScreen';
-import { Screen } from '@/components/layouts/Screen';
-import { Failed, Loading } from '@/components/ui/Placeholders';
 import { useRecord } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 import { isRefusal } from '@/services/failure';
 import type { Local } from '@/store/records';
+import { Failed, Loading } from '../ui/Placeholders';
+import { NotFoundScreen } from './NotFoundScreen';
+import { Screen } from './Screen';
 
 interface Props<Shape extends SyncedRecord> {
   kind: RecordKind<Shape>;

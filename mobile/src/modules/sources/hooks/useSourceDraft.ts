@@ -21,7 +21,7 @@ export interface Draft<Values extends FieldValues> {
 }
 
 /** A form that is filled in over several steps, each checked as it is left. */
-export function useDraft<Values extends FieldValues>(
+export function useSourceDraft<Values extends FieldValues>(
   schema: z.ZodType<Values, Values>,
   initial: Values,
 ): Draft<Values> {

@@ -17,7 +17,7 @@ export interface Drafting {
 }
 
 /** The form's state. Each change is written to disk, as the system may end the app at any moment. */
-export function useDraft(fresh: Draft): Drafting {
+export function useObjectDraft(fresh: Draft): Drafting {
   const services = useServices();
   const confirm = useConfirm();
   const store = services.stores.get(draftsStore);

@@ -8,7 +8,7 @@ const draftStore: StoreDefinition<{ texts: Record<string, string> }> = {
 };
 
 /** Unsent words, which outlast the screen and the app. */
-export function useDraft(subjectId: string): [string, (text: string) => void] {
+export function useMessageDraft(subjectId: string): [string, (text: string) => void] {
   const draft = useStored(draftStore, ({ texts }) => texts[subjectId] ?? '');
   const setState = useSetStored(draftStore);
 
