@@ -4,7 +4,6 @@ import type { Device } from '@/device/device';
 import { onForeground } from '@/services/foreground';
 import { changeProfile, currentUser } from '@/services/profile';
 import type { Services } from '@/services/services';
-import { loadSession } from '@/services/startApp';
 import { sessionStore } from '@/store/session';
 
 export function adoptPhoneLanguage(device: Device): void {
@@ -13,7 +12,6 @@ export function adoptPhoneLanguage(device: Device): void {
 
 /** The server words pushes and exports in the account's language. */
 async function saveToAccount(services: Services): Promise<void> {
-  await loadSession(services);
   const user = currentUser(services);
   const language = currentLanguage();
   if (!user || user.language === language) return;

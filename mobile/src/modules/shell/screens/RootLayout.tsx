@@ -15,8 +15,8 @@ import { useStartUp } from '../hooks/useStartUp';
 
 export function RootLayout(): ReactElement | null {
   const { queries } = useServices();
-  usePhoneLanguage();
   const isReady = useStartUp();
+  usePhoneLanguage(isReady);
   if (!isReady) return null;
 
   return (
