@@ -10,6 +10,8 @@ const HAS_ZONE = /:\d\d(\.\d+)? ?(Z|UTC?|GMT|[ECMP][SD]T|[+-]\d\d(:?\d\d)?)$/i;
 const YEAR_FIRST = /^(\d{4})[-/](\d\d?)[-/](\d\d?)(?:[T ](.+))?$/;
 const YEAR_LAST = /^(\d\d?)[-/.](\d\d?)[-/.](\d{4}|\d\d)(?:,? (.+))?$/;
 const CLOCK = /^(\d\d?):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)? ?([ap]m)?$/i;
+// Many systems write "never" as the end of the year 9999, which west of Greenwich cannot be stored.
+const LATEST_MS = Date.parse('9999-12-31T23:59:59Z');
 
 /** A day past the 12th shows the order. Without one, only the admin can tell. */
 export function findDateOrder(cells: Cell[]): FieldMap['dateOrder'] {
@@ -53,5 +55,5 @@ export function readTime(cell: Cell | undefined, fieldMap: FieldMap): string | u
   if (cell === undefined) return undefined;
   const ms = toEpochMs(cell, fieldMap);
   if (Number.isNaN(ms)) throw new RowError('unreadable_time', cell);
-  return new Date(ms).toISOString();
+  return new Date(Math.min(ms, LATEST_MS)).toISOString();
 }
