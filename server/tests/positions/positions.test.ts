@@ -73,7 +73,7 @@ describe('reporting', () => {
   test('an absurd fix does not fail those that arrive with it', async () => {
     await sharePosition(world.engine4);
     await world.ladder2.patch('/me', { shareLocation: true });
-    const absurd = { lat: 5e-324, lng: 180, accuracyM: 1e308, recordedAt: '0000-01-01T00:00:00Z' };
+    const absurd = { lat: 5e-324, lng: 180, accuracyM: 1e308, recordedAt: '0001-01-01T00:00:00Z' };
 
     const [position] = await Promise.all([
       world.engine4.post('/positions', fixAt(THERE)),
