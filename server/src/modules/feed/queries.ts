@@ -51,7 +51,8 @@ export async function readStretch(
   const rows = await selectWithViews<ChangeRow>(
     db,
     sql`
-    select seq, stamp, changes.kind, record_id as id, changes.audiences, ${viewColumns}
+    select seq, stamp, changes.kind, record_id as id, to_json(changes.audiences) as audiences,
+      ${viewColumns}
     from changes left join published on (published.kind, published.id) = (changes.kind, record_id)
     where seq > ${after} and seq <= ${newest.seq}
       ${only ? sql`and changes.audiences && ${only}` : empty}

@@ -15,9 +15,10 @@ export async function selectWithViews<Row extends { views: View<unknown>[] }>(
   db: Queryable,
   query: Sql,
 ): Promise<Row[]> {
-  const rows = await db.all<StoredViews>(query);
-  return rows.map(({ viewAudiences, viewRecords, ...row }) => {
-    const views = viewAudiences?.map((audiences, at) => ({ audiences, record: viewRecords?.[at] }));
-    return { ...row, views: views ?? [] } as Row;
-  });
+  const rows = await db.all<Row & StoredViews>(query);
+  for (const row of rows) {
+    const records = row.viewRecords ?? [];
+    row.views = (row.viewAudiences ?? []).map((audiences, at) => ({ audiences, record: records[at] }));
+  }
+  return rows;
 }

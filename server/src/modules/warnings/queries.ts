@@ -22,10 +22,9 @@ const placedUsers = sql`
 
 /** True of all who are in range of one of the hazards, and of a few more. */
 function mayBeInRangeOf(hazardIds: string[]): Sql {
-  return sql`exists (
-    select from objects, unnest(array[-360, 0, 360]) as turn
-    where objects.id = any(${hazardIds}) and box_around(shape, hazard_radius_m)
-      && box_around(st_point(lng + turn, lat, 4326), alert_radius_m))`;
+  return sql`box_around(st_point(lng, lat, 4326), alert_radius_m) && any(array(
+    select st_translate(box_around(shape, hazard_radius_m), turn, 0)
+    from objects, unnest(array[-360, 0, 360]) as turn where objects.id = any(${hazardIds})))`;
 }
 
 function isPresent(now: Date): Sql {
