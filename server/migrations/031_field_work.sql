@@ -39,6 +39,7 @@ create table object_history (
   made_at timestamptz not null
 );
 create index on object_history (object_id, seq);
+create index on object_history (object_id, made_at);
 
 create table edit_notices (
   id uuid primary key,

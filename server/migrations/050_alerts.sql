@@ -13,7 +13,7 @@ create table alerts (
 );
 create index on alerts using gin (audiences);
 create index on alerts (ref_id);
-create index on alerts (created_at);
+create index on alerts (created_at, seq);
 
 create table alert_readings (
   id uuid primary key,

@@ -20,7 +20,7 @@ create table posts (
 );
 create index on posts (active_at, id);
 create index on posts using gin (readers);
-create index on posts (active_at) where not archived and not pinned;
+create index on posts (active_at, id) where not archived;
 create index on posts (owner_dept_id) where scope = 'cross_agency';
 
 create table replies (

@@ -7,6 +7,9 @@ import { handleProcessEvents } from './processEvents';
 import { runProgram } from './runProgram';
 import { readSettings } from './settings';
 
+// After an outage every phone reconnects at once, and Node's own 511 would turn most of them away.
+const WAITING_CONNECTIONS = 4096;
+
 await runProgram(async () => {
   const settings = readSettings(process.env);
   await migrate(settings.DATABASE_URL);
@@ -21,5 +24,5 @@ await runProgram(async () => {
     logLevel: 'info',
   });
   handleProcessEvents(app);
-  await app.listen({ host: settings.HOST, port: settings.PORT });
+  await app.listen({ host: settings.HOST, port: settings.PORT, backlog: WAITING_CONNECTIONS });
 });

@@ -1,6 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
-const GATHER_MS = 25;
+const GATHER_MS = 50;
 
 /** Gathers the items that arrive close together, and gives each caller the result of their batch. */
 export function inBatches<Item, Result>(

@@ -22,9 +22,12 @@ const placedUsers = sql`
 
 /** True of all who are in range of one of the hazards, and of a few more. */
 function mayBeInRangeOf(hazardIds: string[]): Sql {
-  return sql`box_around(st_point(lng, lat, 4326), alert_radius_m) && any(array(
+  const zones = sql`array(
     select st_translate(box_around(shape, hazard_radius_m), turn, 0)
-    from objects, unnest(array[-360, 0, 360]) as turn where objects.id = any(${hazardIds})))`;
+    from objects, unnest(array[-360, 0, 360]) as turn where objects.id = any(${hazardIds}))`;
+  return sql`exists (
+    select from st_point(lng, lat, 4326) as spot
+    where box_around(spot, alert_radius_m) && any(${zones}))`;
 }
 
 function isPresent(now: Date): Sql {
