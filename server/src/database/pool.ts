@@ -3,14 +3,11 @@ import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 
 const { INT8, TIMESTAMPTZ } = pg.types.builtins;
-const UUID_ARRAY = 2951;
 const parseInstant: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
 
 export const rowTypes = new pg.TypeOverrides();
 rowTypes.setTypeParser(INT8, Number);
 rowTypes.setTypeParser(TIMESTAMPTZ, (text) => parseInstant(text).toISOString());
-// Ids need no quoting, and the driver's general parser is slow on an incident's thousand members.
-rowTypes.setTypeParser(UUID_ARRAY, (text) => (text === '{}' ? [] : text.slice(1, -1).split(',')));
 
 /** Without the probes, nothing would notice a connection whose other end has vanished. */
 export const CONNECTION_OPTIONS: pg.ClientConfig = {

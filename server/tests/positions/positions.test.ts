@@ -44,7 +44,10 @@ describe('reporting', () => {
   test('a latitude out of range is refused by name', async () => {
     const report = sharePosition(world.engine4, fixAt({ lat: 91, lng: 0 }));
 
-    await expect(report).rejects.toMatchObject({ status: 400, fields: { lat: expect.any(String) } });
+    await expect(report).rejects.toMatchObject({
+      status: 400,
+      fields: { lat: expect.any(String) },
+    });
   });
 
   test('only the latest position is kept', async () => {

@@ -18,7 +18,10 @@ export async function selectWithViews<Row extends { views: View<unknown>[] }>(
   const rows = await db.all<Row & StoredViews>(query);
   for (const row of rows) {
     const records = row.viewRecords ?? [];
-    row.views = (row.viewAudiences ?? []).map((audiences, at) => ({ audiences, record: records[at] }));
+    row.views = (row.viewAudiences ?? []).map((audiences, at) => ({
+      audiences,
+      record: records[at],
+    }));
   }
   return rows;
 }

@@ -6,6 +6,7 @@ import type { Audience } from '@muster/domain/sync/audience';
 import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../../../database/transaction';
 import { readNews, type StoredPosition } from './queries';
+import { TileIndex } from './tileIndex';
 
 /** One version of a subject's position. A change makes a new object. */
 export interface Tracked {
@@ -17,20 +18,6 @@ export interface Tracked {
   tileCentre: LatLng;
 }
 
-/** Subjects' ids, by tile. */
-export type Tiles = { centre: LatLng; ids: string[] }[];
-
-function byTile(positions: Iterable<Tracked>): Tiles {
-  const tiles = new Map<string, { centre: LatLng; ids: Set<string> }>();
-  for (const { tileCentre: centre, subject } of positions) {
-    const name = `${centre.lat},${centre.lng}`;
-    const tile = tiles.get(name) ?? { centre, ids: new Set() };
-    tile.ids.add(subject.subjectId);
-    tiles.set(name, tile);
-  }
-  return [...tiles.values()].map(({ centre, ids }) => ({ centre, ids: [...ids] }));
-}
-
 /**
  * This process's copy of the positions table, and of who is at which incident. It asks the database
  * what changed, so it hears of every process's writes and misses none over an outage.
@@ -39,12 +26,12 @@ export class Mirror {
   private readonly tracked = new Map<string, Tracked>();
   private incidentsByUser = new Map<string, string[]>();
   private rosters = new Map<string, string[]>();
-  private allTiles: Tiles | undefined;
+  private allTiles: TileIndex | undefined;
   private snapshot: string | undefined;
   private lastKey = 0;
 
   /** The tiles that each subject left or entered at the last refresh. */
-  changedTiles: Tiles = [];
+  changedTiles = new TileIndex();
   /** Those whose fellow participants changed at the last refresh. */
   regroupedUserIds = new Set<string>();
 
@@ -54,13 +41,16 @@ export class Mirror {
     return this.tracked.get(subjectId);
   }
 
-  get tiles(): Tiles {
-    return (this.allTiles ??= byTile(this.tracked.values()));
+  get tiles(): TileIndex {
+    return (this.allTiles ??= this.byTile(this.tracked.values()));
+  }
+
+  incidentIdsOf(userId: string): string[] {
+    return this.incidentsByUser.get(userId) ?? [];
   }
 
   areFellows(userId: string, otherId: string): boolean {
-    const mine = this.incidentsByUser.get(userId);
-    return !!mine?.some((id) => this.incidentsByUser.get(otherId)?.includes(id));
+    return this.incidentIdsOf(userId).some((id) => this.incidentIdsOf(otherId).includes(id));
   }
 
   async refresh(): Promise<void> {
@@ -78,9 +68,18 @@ export class Mirror {
       this.tracked.delete(id);
     }
     this.snapshot = news.snapshot;
-    this.changedTiles = byTile(changed);
-    this.allTiles = undefined;
     this.regroup(new Map(news.rosters.map(({ id, participantIds }) => [id, participantIds])));
+    this.changedTiles = this.byTile(changed);
+    this.allTiles = undefined;
+  }
+
+  private byTile(positions: Iterable<Tracked>): TileIndex {
+    const index = new TileIndex();
+    for (const { audiences, tileCentre, subject } of positions) {
+      const groups = [...audiences, ...this.incidentIdsOf(subject.subjectId)];
+      for (const group of groups) index.add(group, tileCentre, subject.subjectId);
+    }
+    return index;
   }
 
   private track(position: StoredPosition, before: Tracked | undefined): Tracked {

@@ -48,8 +48,9 @@ export class Watcher {
   private nextFrame(now: number): PositionFrame {
     const frame: PositionFrame = { fresh: this.isFresh, subjects: [], moves: [], gone: [] };
     if (this.isBehind) for (const id of this.shown.keys()) this.addNews(frame, id, now);
-    for (const { centre, ids } of this.isBehind ? this.mirror.tiles : this.mirror.changedTiles) {
-      if (hasTile(this.area, centre)) for (const id of ids) this.addNews(frame, id, now);
+    const tiles = this.isBehind ? this.mirror.tiles : this.mirror.changedTiles;
+    for (const group of [...this.audiences, ...this.mirror.incidentIdsOf(this.userId)]) {
+      for (const id of tiles.idsIn(group, this.area)) this.addNews(frame, id, now);
     }
     return frame;
   }
