@@ -32,18 +32,23 @@ insert into change_counter values (0);
 create unlogged table uncommitted_changes (
   id uuid primary key default gen_random_uuid(),
   kind text not null,
-  records json not null
+  record_ids uuid[] not null,
+  -- Each record's list, as text, since lists in an array would have to be of one length.
+  audiences text[] not null
 );
+-- A row lives for a moment, which does not repay compressing it.
+alter table uncommitted_changes
+  alter record_ids set storage external, alter audiences set storage external;
 
 create function number_changes() returns trigger language plpgsql as $$
 declare
-  size integer := json_array_length(new.records);
+  size integer := cardinality(new.record_ids);
   previous bigint;
 begin
   update change_counter set seq = seq + size returning seq - size into previous;
   insert into changes (seq, stamp, kind, record_id, audiences)
-  select previous + row_number() over (), new.id, new.kind, changed.id, changed.audiences
-  from json_to_recordset(new.records) as changed (id uuid, audiences text[]);
+  select previous + ordinality, new.id, new.kind, changed.id, changed.audiences::text[]
+  from unnest(new.record_ids, new.audiences) with ordinality as changed (id, audiences);
   delete from uncommitted_changes where id = new.id;
   notify changes_committed;
   return null;

@@ -19,7 +19,8 @@ create index on object_types (department_id);
 create table objects (
   id uuid primary key,
   type_id uuid not null references object_types,
-  owner_dept_id uuid not null references departments,
+  -- Departments and users are never deleted, so an import is spared checking them for each row.
+  owner_dept_id uuid not null,
   title text not null,
   notes text not null,
   geometry json not null,
@@ -35,7 +36,7 @@ create table objects (
   connector_id uuid,
   unverified boolean not null,
   public_props text[],
-  created_by uuid references users,
+  created_by uuid,
   created_by_name text,
   created_at timestamptz not null,
   updated_at timestamptz not null,

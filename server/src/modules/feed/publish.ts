@@ -1,7 +1,6 @@
 import type { Audience, View } from '@muster/domain/sync/audience';
 import type { RecordKind, SyncedRecord } from '@muster/domain/sync/feed';
 import sql, { type Sql } from 'sql-template-tag';
-import { toJsonRows } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
 
 export interface Publication<Shape> {
@@ -14,8 +13,29 @@ export interface Publication<Shape> {
 async function logChanges(tx: Transaction, kind: string, write: Sql): Promise<void> {
   await tx.run(sql`
     with changed as (${write})
-    insert into uncommitted_changes (kind, records)
-    select ${kind}, json_agg(changed) from changed having count(*) > 0`);
+    insert into uncommitted_changes (kind, record_ids, audiences)
+    select ${kind}, array_agg(id), array_agg(audiences::text) from changed having count(*) > 0`);
+}
+
+/**
+ * Inside a list, PostgreSQL would parse each record's JSON several times over. So records are sent
+ * a line each, with tabs between their views: JSON text holds neither character.
+ */
+function rowsOf(publications: Publication<SyncedRecord>[]): Sql {
+  const audiences = publications.map(({ views }) => views.map((view) => view.audiences));
+  const lines = publications.map(({ views }) =>
+    views.map(({ record }) => JSON.stringify(record)).join('\t'),
+  );
+  return sql`
+    select id, urgent, string_to_array(audiences, ',') as audiences, view_audiences,
+      string_to_array(coalesce(line, ''), ${'\t'})::json[] as view_records
+    from unnest(
+      ${publications.map(({ id }) => id)}::uuid[],
+      ${publications.map(({ urgent = false }) => urgent)}::boolean[],
+      ${audiences.map((byView) => byView.flat().join())}::text[],
+      ${audiences.map((byView) => JSON.stringify(byView))}::json[],
+      string_to_array(${lines.join('\n')}, ${'\n'})
+    ) as sent (id, urgent, audiences, view_audiences, line)`;
 }
 
 /**
@@ -28,21 +48,13 @@ export async function publish<Shape extends SyncedRecord>(
   publications: Publication<Shape>[],
 ): Promise<void> {
   if (publications.length === 0) return;
-  const rows = publications.map(({ id, views, urgent = false }) => ({
-    id,
-    urgent,
-    audiences: views.flatMap((view) => view.audiences),
-    viewAudiences: views.map((view) => view.audiences),
-    viewRecords: views.map((view) => view.record),
-  }));
   await logChanges(
     tx,
     kind.name,
     sql`
       insert into published (kind, id, audiences, view_audiences, view_records, urgent)
       select ${kind.name}, id, audiences, view_audiences, view_records, urgent
-      from json_to_recordset(${toJsonRows(rows)})
-        as given (id uuid, audiences text[], view_audiences json, view_records json[], urgent boolean)
+      from (${rowsOf(publications)}) as given
       on conflict (kind, id) do update set
         former_audiences = published.audiences, audiences = excluded.audiences,
         view_audiences = excluded.view_audiences, view_records = excluded.view_records,

@@ -7,7 +7,8 @@ import {
   type WholeObject,
 } from '@muster/domain/objects/mapObject';
 import sql, { join, type Sql } from 'sql-template-tag';
-import { toJsonRows, type Queryable } from '../../database/database';
+import { alikeRows } from '../../database/alikeRows';
+import type { Queryable } from '../../database/database';
 import { pageById } from '../../database/paging';
 import type { Transaction } from '../../database/transaction';
 
@@ -74,7 +75,7 @@ export function lockDeletedObject(
 export async function insertObjects(tx: Transaction, objects: WholeObject[]): Promise<Set<string>> {
   const inserted = await tx.all<{ id: string }>(sql`
     insert into objects (${objectColumns})
-    select ${objectColumns} from json_populate_recordset(null::objects, ${toJsonRows(objects)})
+    select ${objectColumns} from ${alikeRows(sql`objects`, objects)}
     on conflict (id) do nothing returning id`);
   return new Set(inserted.map(({ id }) => id));
 }
@@ -82,7 +83,7 @@ export async function insertObjects(tx: Transaction, objects: WholeObject[]): Pr
 export async function updateObjects(tx: Transaction, objects: WholeObject[]): Promise<void> {
   await tx.run(sql`
     update objects set (${objectColumns}) = (select ${objectColumns} from (select given.*) as one)
-    from json_populate_recordset(null::objects, ${toJsonRows(objects)}) as given
+    from ${alikeRows(sql`objects`, objects)} as given
     where objects.id = given.id`);
 }
 

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
-import { toJsonRows, type Queryable } from '../../database/database';
+import { alikeRows } from '../../database/alikeRows';
+import type { Queryable } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
 
 export interface SourceRow {
@@ -46,7 +47,7 @@ export async function saveSourceRows(
   await tx.run(sql`
     insert into source_records (scope_id, ${rowColumns})
     select ${scopeId}, ${rowColumns}
-    from json_populate_recordset(null::source_records, ${toJsonRows(rows)})
+    from ${alikeRows(sql`source_records`, rows)}
     on conflict (scope_id, key) do update set
       object_id = excluded.object_id, content = excluded.content, stamp = excluded.stamp,
       keep_until = excluded.keep_until, gone_at = null`);
