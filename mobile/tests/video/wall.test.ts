@@ -142,6 +142,18 @@ describe('stills', () => {
 
     await waitFor(() => expect(address()).not.toBe(first));
   });
+
+  test('at a signed address are fetched afresh without changing it', async () => {
+    const signed = `${STILL}?expires=1900000000&signature=abc`;
+    await openWall([aCamera(1, { stream_url: undefined, image_url: signed })]);
+    await screen.findByText('Connecting');
+    const first = still().props.source;
+
+    fireEvent(still(), 'load', { nativeEvent: {} });
+
+    await waitFor(() => expect(still().props.source).not.toEqual(first));
+    expect(address()).toBe(signed);
+  });
 });
 
 test('a broadcast joins the wall as one of the four', async () => {

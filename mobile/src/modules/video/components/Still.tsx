@@ -1,4 +1,4 @@
-import { Image, type ImageProps } from 'expo-image';
+import { Image, type ImageProps, type ImageSource } from 'expo-image';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,12 +7,18 @@ interface Props extends Pick<ImageProps, 'contentFit' | 'onLoad' | 'onError'> {
   askedAt: number;
 }
 
-/** A camera's picture of one moment. The time in its address gets past every cache on the way. */
+/**
+ * The time in its address gets a picture past every cache on the way. An address with a query may
+ * be signed, so it stays as it is, and a header asks the caches instead.
+ */
+function freshSource(url: string, askedAt: number): ImageSource {
+  if (!url.includes('?')) return { uri: `${url}?_=${askedAt}` };
+  return { uri: url, cacheKey: `${askedAt} ${url}`, headers: { 'Cache-Control': 'no-cache' } };
+}
+
+/** A camera's picture of one moment. */
 export function Still({ url, askedAt, ...image }: Props): ReactElement {
-  const source = useMemo(
-    () => ({ uri: `${url}${url.includes('?') ? '&' : '?'}_=${askedAt}` }),
-    [url, askedAt],
-  );
+  const source = useMemo(() => freshSource(url, askedAt), [url, askedAt]);
   return (
     <Image
       testID="still"
