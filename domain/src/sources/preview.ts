@@ -20,6 +20,8 @@ export const previewSchema = z.object({
   recordPaths: z.array(z.string()),
   /** What a sensor feed measures. */
   metrics: z.array(z.string()),
+  /** How many records have a video address that is left out, as it holds a password. */
+  lockedVideoCount: z.int(),
   usableCount: z.int(),
   refusedCount: z.int(),
   /** The first few of each. */

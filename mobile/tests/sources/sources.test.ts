@@ -149,6 +149,48 @@ describe('a sensor feed', () => {
   });
 });
 
+describe('setting up a connector', () => {
+  let feed;
+  beforeEach(async () => void (feed = await startFeedServer()));
+  afterEach(() => feed.close());
+
+  async function chooseKind(kind) {
+    const phone = await openApp(world, world.fireAdmin, '/admin/connectors/new');
+    await tap(kind);
+    await tap('Next');
+    return phone;
+  }
+
+  async function testFeed(answer) {
+    feed.serve(answer);
+    await fillIn('Name', 'Downtown');
+    await fillIn('Feed address', feed.url);
+    await choose('Object type', 'Hydrant');
+    await tap('Test');
+    await screen.findByText('1 record ready');
+  }
+
+  test('puts social posts at the place that was tapped', async () => {
+    const place = metresAway(300);
+    const { device } = await chooseKind('Social posts');
+    await device.map.tap(place);
+    await tap('Next');
+    await testFeed([{ id: '1', content: '<p>Tree down</p>', created_at: new Date() }]);
+    await tap('Next');
+    await tap('Save');
+    await screen.findByText('OK');
+
+    const [{ geometry }] = await objectsOf(world.engine4);
+    expect(geometry.coordinates).toEqual([place.lng, place.lat]);
+  });
+
+  test('warns of a camera whose address holds a password', async () => {
+    await chooseKind('Cameras');
+    await testFeed([{ id: 1, stream_url: 'https://a:hunter2@video.test/1', ...metresAway(0) }]);
+    expect(screen.getByText(/^1 record has a video address with a password/)).toBeOnTheScreen();
+  });
+});
+
 test('a new connector’s form names each thing that is missing', async () => {
   await openApp(world, world.fireAdmin, '/admin/connectors/new');
   await tap('Next');

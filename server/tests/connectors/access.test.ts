@@ -1,7 +1,7 @@
 import { connectorRecords } from '@muster/domain/connectors/connector';
 import { gzipSync } from 'node:zlib';
 import sql from 'sql-template-tag';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { agreeWithSheriff } from '../../../dev/testing/agreements';
 import { startFeedServer } from '../../../dev/testing/feedServer';
 import { copyOf } from '../support/feed';
@@ -88,6 +88,16 @@ describe('a poll’s limits stop', () => {
       return gzipSync(Buffer.alloc(51 * 1024 * 1024));
     });
     expect(lastError.code).toBe('too_large');
+  });
+
+  test('an answer that never ends', async () => {
+    const deadline = new AbortController();
+    vi.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(deadline.signal);
+    const { lastError } = await connect((_url, response) => {
+      response.write('[', () => deadline.abort());
+      return new Promise(() => {});
+    });
+    expect(lastError.code).toBe('timed_out');
   });
 
   test('pages that never end', async () => {

@@ -54,6 +54,11 @@ describe('a gunshot', () => {
     ]);
   });
 
+  test('tells dispatch a title that the public is not shown', async () => {
+    await connect([shot()], { kind: 'gunshot', visibility: 'public' });
+    expect(JSON.stringify(await alertsOf(world.fireDispatch))).toContain('Three rounds');
+  });
+
   test('from hours ago alerts nobody', async () => {
     await connect([shot(3 * HOUR_MS)], { kind: 'gunshot' });
     expect(await objectsOf(world.engine4)).toMatchObject([{ isHazard: false }]);
@@ -104,6 +109,21 @@ describe('a camera', () => {
     expect(JSON.stringify(seen)).not.toContain('video.test');
   });
 
+  test('keeps its name on staff’s video when the public is not shown it', async () => {
+    await connect([camera], { ...settings, fieldMap: {} });
+    expect(await copyOf(world.engine4, videoSourceRecords)).toMatchObject([
+      { name: 'Mill Street' },
+    ]);
+    expect(JSON.stringify(await objectsOf(world.resident))).not.toContain('Mill Street');
+  });
+
+  test('whose address holds a password gets a video source without the address', async () => {
+    await connect([{ ...camera, stream_url: 'https://a:hunter2@video.test/1.m3u8' }], settings);
+    expect(await copyOf(world.engine4, videoSourceRecords)).toMatchObject([
+      { name: 'Mill Street', streamUrl: null },
+    ]);
+  });
+
   test('loses its video source when it leaves the feed', async () => {
     await connect([camera], settings);
     await poll([]);
@@ -126,6 +146,11 @@ describe('a vehicle feed', () => {
     expect(await positions()).toMatchObject([
       { subjectKind: 'vehicle', label: 'Plow 1', heading: 90 },
     ]);
+  });
+
+  test('keeps its vehicles’ names when it is public', async () => {
+    await connect([aCall(1)], { kind: 'vehicle', visibility: 'public' });
+    expect(await positions()).toMatchObject([{ label: 'Call 1' }]);
   });
 
   test('drops a vehicle that it no longer lists', async () => {

@@ -70,6 +70,19 @@ describe('a poll', () => {
     expect(await titlesOf(world.engine4)).toEqual(['Call 1']);
   });
 
+  test('keeps a listed record whose shape cannot be mended', async () => {
+    const withShape = (shape) => [{ id: 1, title: 'Flood', shape }];
+    await connect(withShape('POLYGON((-96 40,-95 40,-95 41,-96 40))'));
+    await poll(withShape('POLYGON((-96 40,-95 40,-94 40,-96 40))'));
+    expect(await titlesOf(world.engine4)).toEqual(['Flood']);
+  });
+
+  test('does not take a line of error text for an empty table', async () => {
+    await connect('Title,Lat,Lng\nGas leak,40.8112,-96.6998', { format: 'csv' });
+    await poll('Service unavailable, try again later');
+    expect(await titlesOf(world.engine4)).toEqual(['Gas leak']);
+  });
+
   test('never overlaps the one before', async () => {
     const { id } = await connect([]);
     let release;

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { unpack } from '../../src/modules/sources/packing';
 import { readerTasks } from '../../src/modules/sources/readerTasks';
 import { shpOfPoint, UTM_14N, workbookOf, zipOf } from './fixtures';
 
@@ -12,7 +13,7 @@ async function read(content, name = 'hydrants.csv', fieldMap = {}) {
   const mapped = await readerTasks
     .mapFile({ name, bytes: Buffer.from(content) }, { kind: 'file', fieldMap, type })
     .catch(({ fault }) => ({ fault, chunks: [] }));
-  return { ...mapped, items: mapped.chunks.flatMap((chunk) => JSON.parse(chunk)) };
+  return { ...mapped, items: mapped.chunks.flatMap(unpack) };
 }
 
 async function objectsIn(...file) {

@@ -5,7 +5,8 @@ import type { Database, Transaction } from '../../database/transaction';
 import { cancelJob, enqueue, type Job } from '../../jobs';
 import { findObjectType } from '../objectTypes/queries';
 import { SourceError } from '../sources/faults';
-import { checkMapped, placeChunk } from '../sources/placing';
+import { unpack } from '../sources/packing';
+import { checkMapped, placeItems } from '../sources/placing';
 import type { Reader } from '../sources/reader';
 import { findConnector, lockConnector, type StoredConnector } from './queries';
 import { readFeed } from './readFeed';
@@ -63,12 +64,14 @@ function checkUsable({ connector, feed }: Poll): void {
 async function saveFeed(db: Database, poll: Poll): Promise<void> {
   const { connector, feed } = poll;
   const seen: Seen = { keys: [], videoIds: [] };
+  const placing = { epsg: feed.epsg, repairs: true };
   let refusedCount = feed.refused.length;
 
   for (const chunk of feed.chunks) {
-    const { items, refused } = await placeChunk(db, chunk, { epsg: feed.epsg, repairs: true });
+    const listed = unpack(chunk);
+    const { items, refused } = await placeItems(db, listed, placing);
     refusedCount += refused.length;
-    seen.keys.push(...items.map(({ key }) => key));
+    seen.keys.push(...listed.map(({ key }) => key));
     const isSaved = await whileUnchanged(db, connector, async (tx) => {
       seen.videoIds.push(...(await applyItems(tx, poll, items)));
     });

@@ -10,7 +10,8 @@ import { findUser } from '../accounts/queries';
 import { findObjectType } from '../objectTypes/queries';
 import { SourceError } from '../sources/faults';
 import { inChunks, type Mapping } from '../sources/item';
-import { checkMapped, placeChunk } from '../sources/placing';
+import { unpack } from '../sources/packing';
+import { checkMapped, placeItems } from '../sources/placing';
 import type { Reader } from '../sources/reader';
 import { saveChunk, type ImportRun } from './chunks';
 import { loadFile } from './files';
@@ -20,7 +21,7 @@ export const importJob: Job<{ id: string }> = { name: 'import_file' };
 
 const TURN_CHECK_MS = SECOND_MS;
 // While PostgreSQL writes one chunk, the server prepares the next.
-const CHUNKS_AT_ONCE = 3;
+const CHUNKS_AT_ONCE = 4;
 
 const jobKeyOf = (id: string): string => `import ${id}`;
 
@@ -49,7 +50,7 @@ async function saveChunks(db: Database, run: ImportRun): Promise<void> {
   async function saveWaitingChunks(): Promise<void> {
     for (let next = waiting.shift(); next; next = waiting.shift()) {
       const [position, chunk] = next;
-      const placed = await placeChunk(db, chunk, { epsg, repairs: false });
+      const placed = await placeItems(db, unpack(chunk), { epsg, repairs: false });
       await db.transaction((tx) => saveChunk(tx, run, { position, ...placed }));
     }
   }
@@ -70,8 +71,8 @@ async function importFile(db: Database, reader: Reader, order: ImportOrder): Pro
   const author = order.createdBy && (await findUser(db, order.createdBy));
   if (!type || !author) throw new SourceError('server_error');
 
-  const file = await loadFile(db, { id: order.fileId, name: order.fileName });
-  const mapped = await reader('mapFile', file, fileMapping(order, type));
+  const file = { id: order.fileId, name: order.fileName };
+  const mapped = await reader('mapFile', await loadFile(db, file), fileMapping(order, type));
   await checkMapped(db, mapped);
   await setTotal(db, order.id, mapped.itemCount + mapped.refused.length);
   await saveChunks(db, { order, type, author, mapped });

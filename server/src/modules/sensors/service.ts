@@ -15,7 +15,7 @@ import type { Transaction } from '../../database/transaction';
 import { notFound } from '../../refusals';
 import { raiseAlerts, type NewAlert } from '../alerts/service';
 import { getObject } from '../objects/service';
-import { placeOf } from '../sources/item';
+import { placeOf, staffTitleOf } from '../sources/item';
 import type { Saved } from '../sources/save';
 import { thresholdFor } from './props';
 import {
@@ -94,7 +94,7 @@ function updateOf(saved: Saved, earlier: SensorState | undefined, watch: Watch, 
   const update = { state: { ...state, isAlerting }, readings };
   if (crossing === undefined || watch.alertTo.length === 0) return update;
 
-  const text = crossingAlert(item.title, crossing, unit, threshold);
+  const text = crossingAlert(staffTitleOf(item), crossing, unit, threshold);
   const about = { refId: id, link: `/objects/${id}`, place: placeOf(item) };
   return { ...update, alert: { kind: 'sensor', to: watch.alertTo, text, ...about } };
 }

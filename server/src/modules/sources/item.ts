@@ -36,6 +36,8 @@ export interface Item {
   /** A digest of all that the source says about it. */
   content: string;
   title: string;
+  /** Its own title, where that is kept from the public. For what only staff get, such as alerts. */
+  staffTitle?: string;
   notes: string;
   geometry: Geometry;
   props: Props;
@@ -52,7 +54,7 @@ export type Notice = Pick<Item, 'key' | 'title'> & OfficialWarning;
 
 export interface Mapped extends Pick<
   Preview,
-  'fields' | 'fieldMap' | 'hasShapes' | 'recordPaths' | 'metrics' | 'fault'
+  'fields' | 'fieldMap' | 'hasShapes' | 'recordPaths' | 'metrics' | 'lockedVideoCount' | 'fault'
 > {
   /** The system that the items' shapes are still in. */
   epsg: number;
@@ -60,8 +62,8 @@ export interface Mapped extends Pick<
   /** The keys of `props` that this source fills, and those of them that the public may see. */
   propKeys: string[];
   publicProps: string[] | null;
-  /** Lists of items as JSON, so that the server only ever parses a little at a time. */
-  chunks: string[];
+  /** Packed lists of items, so that the server only ever parses a little at a time. */
+  chunks: Uint8Array[];
   itemCount: number;
   refused: RowFault[];
   /** The keys of refused records, which the source does still list. */
@@ -75,6 +77,7 @@ export const nothingMapped: Mapped = {
   hasShapes: false,
   recordPaths: [],
   metrics: [],
+  lockedVideoCount: 0,
   fault: null,
   epsg: WGS84,
   looksLikeDegrees: false,
@@ -87,7 +90,7 @@ export const nothingMapped: Mapped = {
   notices: [],
 };
 
-const CHUNK_SIZE = 1000;
+export const CHUNK_SIZE = 1000;
 
 export function inChunks<Value>(values: Value[]): Value[][] {
   return Array.from({ length: Math.ceil(values.length / CHUNK_SIZE) }, (_, index) =>
@@ -95,22 +98,8 @@ export function inChunks<Value>(values: Value[]): Value[][] {
   );
 }
 
-const CHUNK_CHARACTERS = 1_000_000;
-
-/** Detailed shapes make for shorter chunks. */
-export function packItems(items: Item[]): string[] {
-  const chunks: string[][] = [];
-  let characters = Infinity;
-  for (const item of items) {
-    if (characters > CHUNK_CHARACTERS || chunks.at(-1)?.length === CHUNK_SIZE) {
-      chunks.push([]);
-      characters = 0;
-    }
-    const json = JSON.stringify(item);
-    chunks.at(-1)?.push(json);
-    characters += json.length;
-  }
-  return chunks.map((chunk) => `[${chunk.join()}]`);
+export function staffTitleOf({ title, staffTitle }: Pick<Item, 'title' | 'staffTitle'>): string {
+  return staffTitle ?? title;
 }
 
 /** Where the item's marker stands. */

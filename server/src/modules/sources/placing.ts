@@ -39,13 +39,12 @@ interface Placing {
   repairs: boolean;
 }
 
-/** Unpacks a chunk, and has PostGIS bring its shapes into degrees and check them. */
-export async function placeChunk(
+/** Has PostGIS bring the items' shapes into degrees and check them. */
+export async function placeItems(
   db: Queryable,
-  chunk: string,
+  given: Item[],
   { epsg, repairs }: Placing,
 ): Promise<{ items: Item[]; refused: RowFault[] }> {
-  const given: Item[] = JSON.parse(chunk);
   const unsure = given.filter(({ geometry }) => epsg !== WGS84 || geometry.type !== 'Point');
   if (unsure.length === 0) return { items: given, refused: [] };
 

@@ -2,13 +2,14 @@ import type { Preview } from '@muster/domain/sources/preview';
 import type { Queryable } from '../../database/database';
 import { SourceError } from './faults';
 import { nothingMapped, type Item, type Mapped } from './item';
-import { checkMapped, placeChunk } from './placing';
+import { unpack } from './packing';
+import { checkMapped, placeItems } from './placing';
 
 const SAMPLE_COUNT = 50;
 const REFUSAL_COUNT = 5;
 
 function describe(mapped: Mapped): Preview {
-  const { fields, fieldMap, hasShapes, recordPaths, metrics, fault } = mapped;
+  const { fields, fieldMap, hasShapes, recordPaths, metrics, lockedVideoCount, fault } = mapped;
   const nothingUsable = { usableCount: 0, refusedCount: 0, samples: [], refused: [] };
   return {
     fields,
@@ -16,6 +17,7 @@ function describe(mapped: Mapped): Preview {
     hasShapes,
     recordPaths,
     metrics,
+    lockedVideoCount,
     fault,
     coordinateSystem: null,
     ...nothingUsable,
@@ -39,7 +41,8 @@ export async function previewSource(
   try {
     mapped = await read();
     const coordinateSystem = await checkMapped(db, mapped);
-    const placed = await placeChunk(db, mapped.chunks[0] ?? '[]', { epsg: mapped.epsg, repairs });
+    const firstItems = mapped.chunks.slice(0, 1).flatMap(unpack);
+    const placed = await placeItems(db, firstItems, { epsg: mapped.epsg, repairs });
     const refused = [...mapped.refused, ...placed.refused];
     return {
       ...describe(mapped),

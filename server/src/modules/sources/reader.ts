@@ -7,7 +7,7 @@ import type { ReaderTasks } from './readerTasks';
 
 const PROCESS_COUNT = 2;
 // A table of many short cells needs over 1 GB as it nears the size limit.
-const NODE_OPTIONS = ['--max-old-space-size=3072', '--max-semi-space-size=4'];
+const NODE_OPTIONS = ['--max-old-space-size=3072', '--max-semi-space-size=8'];
 const LARGE_SOURCE_CHUNKS = 20;
 
 type Task = keyof ReaderTasks;

@@ -4,7 +4,12 @@ import type { FieldMap } from '@muster/domain/sources/fieldMap';
 export type Cell = string | number | boolean;
 
 /** A record's values by field name. Blank ones are left out. */
-export type Fields = Map<string, Cell>;
+export interface Fields {
+  get: (name: string) => Cell | undefined;
+  has: (name: string) => boolean;
+  set: (name: string, cell: Cell) => void;
+  forEach: (visit: (cell: Cell, name: string) => void) => void;
+}
 
 export interface OfficialWarning {
   /** The ids of the earlier messages that this one updates. */

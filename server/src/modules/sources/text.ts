@@ -12,5 +12,6 @@ export function shorten(text: string, length: number): string {
 const DIGEST_LENGTH = 22;
 
 export function digest(value: unknown): string {
-  return hash('sha256', JSON.stringify(value), 'base64url').slice(0, DIGEST_LENGTH);
+  const text = typeof value === 'string' ? value : JSON.stringify(value);
+  return hash('sha256', text, 'base64url').slice(0, DIGEST_LENGTH);
 }

@@ -56,13 +56,21 @@ function PublicFields({ preview, fieldMap, onFieldMapChange }: FieldsProps): Rea
 interface Props extends FieldsProps {
   value: SharingChoice;
   onChange: (value: SharingChoice) => void;
+  /** The source makes no objects, so residents see none of its fields. */
+  isForStaffOnly?: boolean;
 }
 
-export function SharingStep({ value, onChange, ...fields }: Props): ReactElement {
+export function SharingStep({ value, onChange, isForStaffOnly, ...fields }: Props): ReactElement {
+  const isPublic = value.visibility === 'public';
   return (
     <>
       <VisibilityPicker unfolded value={value} onChange={onChange} />
-      {value.visibility === 'public' && <PublicFields {...fields} />}
+      {isPublic && !isForStaffOnly && <PublicFields {...fields} />}
+      {isPublic && isForStaffOnly && (
+        <Text variant="detail" color="muted">
+          {t('imports.source.staffOnly')}
+        </Text>
+      )}
     </>
   );
 }

@@ -47,7 +47,7 @@ export function SourcePreview({
   if (error && !isFetching) return <Failed error={error} onRetry={refetch} />;
   if (!data || (data.fault && isFetching)) return <Loading />;
 
-  const { fault, samples, usableCount, refusedCount, refused } = data;
+  const { fault, samples, usableCount, refusedCount, refused, lockedVideoCount } = data;
   if (fault)
     return <Banner tone="danger" icon={WarningCircleIcon} message={describeFault(fault)} />;
   if (usableCount + refusedCount === 0) {
@@ -70,6 +70,13 @@ export function SourcePreview({
         )}
         {isFetching && <Pill tone="muted" icon={ClockIcon} label={t('imports.source.checking')} />}
       </PillRow>
+      {lockedVideoCount > 0 && (
+        <Banner
+          tone="pending"
+          icon={WarningCircleIcon}
+          message={t('imports.source.lockedVideo', { count: lockedVideoCount })}
+        />
+      )}
       {samples.length > 0 && <PreviewMap samples={samples} look={look} />}
       {samples.length > 0 && <SampleRows samples={samples} />}
       {refused.length > 0 && (

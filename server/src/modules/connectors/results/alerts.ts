@@ -1,7 +1,7 @@
 import { audience } from '@muster/domain/sync/audience';
 import type { Transaction } from '../../../database/transaction';
 import { raiseAlerts, type NewAlert } from '../../alerts/service';
-import { placeOf, type Notice } from '../../sources/item';
+import { placeOf, staffTitleOf, type Notice } from '../../sources/item';
 import { findKnownRecords, saveSourceRows } from '../../sources/queries';
 import type { Saved } from '../../sources/save';
 import type { OfficialWarning } from '../../sources/source';
@@ -36,9 +36,10 @@ export async function alertDispatch(
   const newHazards = saved.filter(({ outcome, after }) => outcome === 'created' && after?.isHazard);
   const alerts = newHazards.flatMap(({ item, objectId }): NewAlert[] => {
     const about = { refId: objectId, link: `/objects/${objectId}`, place: placeOf(item) };
-    if (item.warning) return [{ ...warningAlert(connector, item.title, item.warning), ...about }];
+    const title = staffTitleOf(item);
+    if (item.warning) return [{ ...warningAlert(connector, title, item.warning), ...about }];
     if (connector.kind !== 'gunshot') return [];
-    const text = gunshotAlert(item.title, connector.name);
+    const text = gunshotAlert(title, connector.name);
     return [{ kind: 'connector', to: dispatchersOf(connector), text, urgent: true, ...about }];
   });
   await raiseAlerts(tx, alerts);

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import type { Transaction } from '../../../database/transaction';
 import { savePositions } from '../../positions/store';
-import { placeOf, type Item } from '../../sources/item';
+import { placeOf, staffTitleOf, type Item } from '../../sources/item';
 import type { StoredConnector } from '../queries';
 import { staffOf } from '../views';
 
@@ -24,7 +24,7 @@ export async function saveFeedPositions(
     ...placeOf(item),
     subjectId: subjectIdOf(connector.id, item.key),
     subjectKind,
-    label: item.title,
+    label: staffTitleOf(item),
     departmentId: connector.departmentId,
     connectorId: connector.id,
     audiences,

@@ -2,7 +2,7 @@ import { videoSourceRecords, type VideoSource } from '@muster/domain/connectors/
 import sql from 'sql-template-tag';
 import type { Transaction } from '../../../database/transaction';
 import { publish, unpublish } from '../../feed/publish';
-import { placeOf, type Item } from '../../sources/item';
+import { placeOf, staffTitleOf, type Item } from '../../sources/item';
 import type { StoredConnector } from '../queries';
 import { staffOf } from '../views';
 
@@ -25,7 +25,16 @@ export async function saveVideoSources(
   const kind = connector.kind === 'drone' ? 'drone' : 'camera';
   const sources = items.flatMap(({ id, item }): VideoSource[] =>
     item.video
-      ? [{ id, connectorId: connector.id, kind, name: item.title, ...placeOf(item), ...item.video }]
+      ? [
+          {
+            id,
+            connectorId: connector.id,
+            kind,
+            name: staffTitleOf(item),
+            ...placeOf(item),
+            ...item.video,
+          },
+        ]
       : [],
   );
   if (sources.length === 0) return [];

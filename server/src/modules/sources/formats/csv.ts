@@ -30,8 +30,8 @@ function usesDecimalCommas({ records, columns = [] }: Source): boolean | undefin
   const degreeColumns = columns.filter(isDegreesName);
   let balance = 0;
   for (const { fields } of records) {
-    for (const [name, cell] of fields) {
-      const text = String(cell);
+    for (const name of columns) {
+      const text = String(fields.get(name) ?? '');
       if (degreeColumns.includes(name) && /^-?\d+[.,]\d+$/.test(text)) return text.includes(',');
       if (SURE_DECIMAL_COMMA.test(text)) balance += 1;
       if (SURE_DECIMAL_POINT.test(text)) balance -= 1;
@@ -42,11 +42,11 @@ function usesDecimalCommas({ records, columns = [] }: Source): boolean | undefin
 
 function swapNumberMarks({ records }: Source): void {
   for (const { fields } of records) {
-    for (const [name, cell] of fields) {
-      if (!COMMA_STYLE_NUMBER.test(String(cell))) continue;
+    fields.forEach((cell, name) => {
+      if (!COMMA_STYLE_NUMBER.test(String(cell))) return;
       const swapped = String(cell).replace(/[.,]/g, (mark) => (mark === ',' ? '.' : ','));
       fields.set(name, swapped);
-    }
+    });
   }
 }
 

@@ -1,8 +1,9 @@
 import { limits } from '@muster/domain/limits';
 import { SourceError } from '../faults';
 import { isLocationName } from '../mapping/names';
-import type { Cell, Fields, Source, SourceRecord } from '../source';
+import type { Cell, Source, SourceRecord } from '../source';
 import { toCell, toFieldName } from './fields';
+import { TableRow } from './tableRow';
 
 /** Titles and notes may stand above a header, up to this many rows. */
 export const HEADER_SEARCH_ROWS = 30;
@@ -41,24 +42,30 @@ function nameColumns(header: unknown[]): string[] {
   return names;
 }
 
-function toRecord(values: unknown[], columns: string[], row: number): SourceRecord {
-  const fields: Fields = new Map();
-  columns.forEach((name, index) => {
-    const cell = toCell(values[index]);
-    if (cell !== undefined) fields.set(name, cell);
-  });
+/** Undefined for an empty row. */
+function toRecord(
+  values: unknown[],
+  positions: Map<string, number>,
+  row: number,
+): SourceRecord | undefined {
+  const cells = values.map(toCell);
+  const width = cells.findLastIndex((cell) => cell !== undefined) + 1;
+  if (width === 0) return undefined;
   // Its cells have shifted, so its coordinates cannot be trusted.
-  const overflows = filledCells(values.slice(columns.length)).length > 0;
-  return { row, fields, fault: overflows ? 'extra_cells' : undefined };
+  const fault = width > positions.size ? 'extra_cells' : undefined;
+  return { row, fields: new TableRow(positions, cells), fault };
 }
 
+/** Empties `rows` as it goes, so that a large table is not held twice. */
 export function readTable(rows: unknown[][]): Source {
   const headerIndex = findHeader(rows);
   const columns = nameColumns(rows[headerIndex] ?? []);
+  const positions = new Map(columns.map((name, position) => [name, position]));
   const records: SourceRecord[] = [];
   for (let index = headerIndex + 1; index < rows.length; index += 1) {
-    const record = toRecord(rows[index] ?? [], columns, index + 1);
-    if (record.fields.size > 0 || record.fault) records.push(record);
+    const record = toRecord(rows[index] ?? [], positions, index + 1);
+    rows[index] = [];
+    if (record) records.push(record);
     if (records.length > limits.importRecords) throw new SourceError('too_many_records');
   }
   return { records, columns };

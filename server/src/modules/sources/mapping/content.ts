@@ -56,25 +56,44 @@ function fitText(cell: Cell, name: string, { kind }: Mapping): Cell {
 
 /** Any address in a camera's record may lead to its picture, which residents never see. */
 function withoutAddresses(fields: Fields): Fields {
-  return new Map([...fields].filter(([, cell]) => !String(cell).includes('://')));
+  const others: Fields = new Map();
+  fields.forEach((cell, name) => {
+    if (!String(cell).includes('://')) others.set(name, cell);
+  });
+  return others;
+}
+
+function titleIn(fields: Fields, name: string, { type }: Mapping): string {
+  return String(fields.get(name) ?? type.name).replace(/\s+/g, ' ');
 }
 
 export function readContent(
   allFields: Fields,
   columns: Column[],
   mapping: Mapping,
-): Pick<Item, 'title' | 'notes' | 'props'> {
+): Pick<Item, 'title' | 'staffTitle' | 'notes' | 'props'> {
   const fields = mapping.kind === 'camera' ? withoutAddresses(allFields) : allFields;
   const [titleField, notesField] = [shownField('title', mapping), shownField('notes', mapping)];
-  const wholeTitle = String(fields.get(titleField) ?? mapping.type.name).replace(/\s+/g, ' ');
+  const wholeTitle = titleIn(fields, titleField, mapping);
   const title = shorten(wholeTitle, limits.titleLength);
+  const ownField = mapping.fieldMap.title ?? '';
+  const staffTitle =
+    ownField === titleField
+      ? undefined
+      : shorten(titleIn(fields, ownField, mapping), limits.titleLength);
   const notes = String(fitText(fields.get(notesField) ?? '', notesField, mapping));
 
-  const props = columns.flatMap(({ name, key, fit }) => {
+  const props: [string, Cell][] = [];
+  for (const { name, key, fit } of columns) {
     const cell = fields.get(name);
     const isShown = name === notesField || (name === titleField && title === wholeTitle);
-    if (cell === undefined || isShown || isGeoJsonText(cell)) return [];
-    return [[key, fitText(fit?.(cell) ?? cell, name, mapping)]];
-  });
-  return { title, notes: notes === title ? '' : notes, props: Object.fromEntries(props) };
+    if (cell === undefined || isShown || isGeoJsonText(cell)) continue;
+    props.push([key, fitText(fit?.(cell) ?? cell, name, mapping)]);
+  }
+  return {
+    title,
+    staffTitle,
+    notes: notes === title ? '' : notes,
+    props: Object.fromEntries(props),
+  };
 }

@@ -1,19 +1,30 @@
-import type { FieldRole } from '@muster/domain/sources/fieldMap';
+import type { FieldMap, FieldRole } from '@muster/domain/sources/fieldMap';
 import { RowError } from '../faults';
 import type { Item, Mapping } from '../item';
-import type { Cell, SourceRecord } from '../source';
+import type { Cell, Fields, SourceRecord } from '../source';
 import { shorten } from '../text';
 import { readTime } from './times';
 import { toBoolean, toNumber } from './values';
 
 const LABEL_LENGTH = 80;
 
+function isMediaAddress(cell: Cell | undefined): cell is string {
+  return typeof cell === 'string' && /^(https?|rtsps?):/i.test(cell) && URL.canParse(cell);
+}
+
+function holdsPassword(address: string): boolean {
+  const { username, password } = new URL(address);
+  return Boolean(username || password);
+}
+
 /** An address that holds a password is never passed on, as it would reach phones. */
 function toMediaAddress(cell: Cell | undefined): string | null {
-  const text = String(cell);
-  if (!/^(https?|rtsps?):/i.test(text) || !URL.canParse(text)) return null;
-  const { username, password } = new URL(text);
-  return username || password ? null : text;
+  return isMediaAddress(cell) && !holdsPassword(cell) ? cell : null;
+}
+
+export function hasLockedVideo(fields: Fields, { streamUrl, imageUrl }: FieldMap): boolean {
+  const cells = [fields.get(streamUrl ?? ''), fields.get(imageUrl ?? '')];
+  return cells.filter(isMediaAddress).some(holdsPassword);
 }
 
 type Details = Pick<Item, 'time' | 'expiresAt' | 'heading' | 'video' | 'measurement'>;
@@ -36,7 +47,9 @@ export function readDetails(
     const streamUrl = toMediaAddress(cell('streamUrl'));
     const imageUrl = toMediaAddress(cell('imageUrl'));
     const live = toBoolean(cell('live')) ?? true;
-    if (streamUrl || imageUrl) details.video = { streamUrl, imageUrl, live };
+    // A locked one still gets its tile, which says that it cannot be played.
+    const hasVideo = streamUrl || imageUrl || hasLockedVideo(fields, fieldMap);
+    if (hasVideo) details.video = { streamUrl, imageUrl, live };
   }
 
   if (kind === 'iot') {

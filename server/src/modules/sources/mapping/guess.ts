@@ -13,17 +13,18 @@ const EXAMPLE_COUNT = 20;
 export function examplesOf({ records, columns = [] }: Source): Examples {
   const examples: Examples = new Map(columns.map((name) => [name, []]));
   for (const { fields } of records) {
-    for (const [name, cell] of fields) {
+    fields.forEach((cell, name) => {
       const cells = examples.get(name) ?? [];
       if (cells.length < EXAMPLE_COUNT) examples.set(name, [...cells, cell]);
-    }
+    });
     if (examples.size > limits.propCount) throw new SourceError('too_many_fields');
   }
   return examples;
 }
 
 export function cellsOf({ records }: Source, name: string | null | undefined): Cell[] {
-  return name ? records.flatMap(({ fields }) => fields.get(name) ?? []) : [];
+  if (!name) return [];
+  return records.map(({ fields }) => fields.get(name)).filter((cell) => cell !== undefined);
 }
 
 /** A sensor or vehicle may report several times in one answer. */

@@ -43,8 +43,13 @@ export function createIdentifier(
   const timesSeen = new Map<string, number>();
 
   function contentOf({ fields, shape }: SourceRecord): string {
-    const filled = columns.filter(({ name }) => fields.has(name));
-    const sum = digest([shape, filled.map(({ name, plain }) => `${plain}=${fields.get(name)}`)]);
+    let text = JSON.stringify(shape ?? null);
+    for (const { name, plain } of columns) {
+      const cell = fields.get(name);
+      // No cell holds a NUL.
+      if (cell !== undefined) text += `\0${plain}=${cell}`;
+    }
+    const sum = digest(text);
     const earlier = timesSeen.get(sum) ?? 0;
     timesSeen.set(sum, earlier + 1);
     return earlier === 0 ? sum : `${sum}.${earlier}`;

@@ -1,5 +1,6 @@
 import { RowError, SourceError } from '../faults';
-import { WGS84, type Item, type Mapped, type Mapping } from '../item';
+import { staffTitleOf, WGS84, type Item, type Mapped, type Mapping } from '../item';
+import { Packer } from '../packing';
 import type { SourceRecord } from '../source';
 import { readContent, type Column } from './content';
 import { readDetails } from './details';
@@ -16,7 +17,10 @@ interface Plan {
 }
 
 export interface Outcome extends Pick<Mapped, 'refused' | 'refusedKeys' | 'notices'> {
-  items: Map<string, Item>;
+  keys: Set<string>;
+  packer: Packer;
+  /** Of each sensor or vehicle. They are packed last, as a further report may change one. */
+  reports: Map<string, Item>;
   extents: Record<Extent, number>;
 }
 
@@ -27,16 +31,22 @@ function mergeReports(first: Item, second: Item): Item {
   return { ...later, measurement: first.measurement };
 }
 
-function keep({ items }: Outcome, item: Item, record: SourceRecord, mapping: Mapping): void {
-  const earlier = items.get(item.key);
-  const isFurtherReport = mayRepeatIds(mapping.kind) && item.time !== earlier?.time;
-  if (earlier && !isFurtherReport) {
+function keep(outcome: Outcome, item: Item, record: SourceRecord, mapping: Mapping): void {
+  const { keys, packer, reports } = outcome;
+  const earlier = reports.get(item.key);
+  const isFurtherReport = earlier !== undefined && item.time !== earlier.time;
+  if (keys.has(item.key) && !isFurtherReport) {
     const field = mapping.fieldMap.id ?? '';
     const id = record.fields.get(field);
     if (mapping.kind === 'file') throw new SourceError('id_repeats', `${field}: ${id}`);
     throw new RowError('repeated_id', id);
   }
-  items.set(item.key, earlier ? mergeReports(earlier, item) : item);
+  keys.add(item.key);
+  if (mayRepeatIds(mapping.kind)) {
+    reports.set(item.key, earlier ? mergeReports(earlier, item) : item);
+  } else {
+    packer.add(item);
+  }
 }
 
 function mapRecord(outcome: Outcome, record: SourceRecord, row: number, plan: Plan): void {
@@ -51,14 +61,25 @@ function mapRecord(outcome: Outcome, record: SourceRecord, row: number, plan: Pl
     if (epsg === WGS84) checkInDegrees(geometry);
 
     const { key, content } = identity;
-    const { title, notes, props } = readContent(fields, columns, mapping);
+    const { title, staffTitle, notes, props } = readContent(fields, columns, mapping);
     const details = readDetails(record, mapping);
-    const item = { row, key, content, title, notes, props, geometry, warning, ...details };
+    const item = {
+      row,
+      key,
+      content,
+      title,
+      staffTitle,
+      notes,
+      props,
+      geometry,
+      warning,
+      ...details,
+    };
     keep(outcome, item, record, mapping);
   } catch (error) {
     if (!(error instanceof RowError)) throw error;
     if (warning && identity && error.code !== 'repeated_id') {
-      const { title } = readContent(fields, [], { ...mapping, isPublic: false });
+      const title = staffTitleOf(readContent(fields, [], mapping));
       outcome.notices.push({ key: identity.key, title, ...warning });
       return;
     }
@@ -69,15 +90,18 @@ function mapRecord(outcome: Outcome, record: SourceRecord, row: number, plan: Pl
 
 export function mapRecords(records: SourceRecord[], plan: Plan): Outcome {
   const outcome: Outcome = {
-    items: new Map(),
+    keys: new Set(),
+    packer: new Packer(),
+    reports: new Map(),
     refused: [],
     refusedKeys: [],
     notices: [],
     extents: { degrees: 0, swapped: 0, projected: 0 },
   };
   records.forEach((record, index) => mapRecord(outcome, record, record.row ?? index + 1, plan));
-  for (const { measurement } of outcome.items.values()) {
-    measurement?.readings.sort((a, b) => (a.at ?? '').localeCompare(b.at ?? ''));
+  for (const item of outcome.reports.values()) {
+    item.measurement?.readings.sort((a, b) => (a.at ?? '').localeCompare(b.at ?? ''));
+    outcome.packer.add(item);
   }
   return outcome;
 }

@@ -1,10 +1,12 @@
+import type { SourceKind } from '@muster/domain/connectors/kinds';
 import { limits } from '@muster/domain/limits';
 import { fieldRoleSchema, type FieldRole } from '@muster/domain/sources/fieldMap';
 import { SourceError } from '../faults';
-import { nothingMapped, packItems, WGS84, type Mapped, type Mapping } from '../item';
+import { nothingMapped, WGS84, type Mapped, type Mapping } from '../item';
 import type { Source } from '../source';
 import { shorten } from '../text';
 import { planColumns } from './content';
+import { hasLockedVideo } from './details';
 import { completeFieldMap, examplesOf, hasOwnShapes, locationCandidates } from './guess';
 import type { Examples } from './guessLocation';
 import { createIdentifier } from './identity';
@@ -13,14 +15,19 @@ import { mapRecords, type Outcome } from './mapRecords';
 
 const EXAMPLE_LENGTH = 60;
 
+/** A feed may leave out a field that is empty in every record, but a table keeps its header. */
+function neededRoles({ columns }: Source, kind: SourceKind): FieldRole[] {
+  if (kind === 'file') return fieldRoleSchema.options;
+  return columns ? ['id', 'lat', 'lng', 'location'] : ['id'];
+}
+
 function checkFields(source: Source, examples: Examples, { kind, fieldMap }: Mapping): void {
   if (source.records.length > limits.importRecords) throw new SourceError('too_many_records');
   if (source.recordPaths && !source.roles) throw new SourceError('no_records_path');
   if (source.records.length === 0 && kind === 'file') throw new SourceError('no_records');
   if (source.records.length === 0 && !source.columns) return;
 
-  // Feeds leave out a field that is empty in every record, but never the id.
-  const needed: FieldRole[] = kind === 'file' ? fieldRoleSchema.options : ['id'];
+  const needed = neededRoles(source, kind);
   const missing = needed.map((role) => fieldMap[role]).find((name) => name && !examples.has(name));
   if (missing) throw new SourceError('missing_field', missing);
   if (kind === 'iot' && !fieldMap.value) throw new SourceError('needs_value_field');
@@ -55,17 +62,19 @@ function toItems(
   const { extents, ...outcome } = mapRecords(source.records, { mapping, columns, epsg, identify });
   if (epsg === WGS84) checkExtents(extents);
 
-  const items = [...outcome.items.values()];
+  const reports = [...outcome.reports.values()];
   const ticked = columns.filter(({ name }) => fieldMap.publicFields?.includes(name));
-  const metrics = new Set(items.flatMap(({ measurement }) => measurement?.metric || []));
+  const locked = source.records.filter(({ fields }) => hasLockedVideo(fields, fieldMap));
+  const metrics = new Set(reports.flatMap(({ measurement }) => measurement?.metric || []));
   return {
     epsg,
     looksLikeDegrees: extents.degrees > extents.projected,
     metrics: [...metrics].slice(0, limits.choiceCount),
+    lockedVideoCount: locked.length,
     propKeys: columns.map(({ key }) => key),
     publicProps: isPublic ? ticked.map(({ key }) => key) : null,
-    chunks: packItems(items),
-    itemCount: items.length,
+    chunks: outcome.packer.finish(),
+    itemCount: outcome.keys.size,
     refused: outcome.refused,
     refusedKeys: outcome.refusedKeys,
     notices: outcome.notices,

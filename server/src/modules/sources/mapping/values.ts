@@ -7,6 +7,7 @@ const COMMA_GROUPS = /^[-+]?\d{1,3}((,\d{3})+\.\d+|(,\d{3}){2,})$/;
 /** Undefined for what is no number, and for "1,060", which is one to some and a thousand to others. */
 export function toNumber(cell: Cell | undefined): number | undefined {
   if (typeof cell !== 'string') return typeof cell === 'number' ? cell : undefined;
+  if (PLAIN.test(cell)) return Number(cell);
   const text = cell.replace('−', '-').replace(/(?<=\d)[\s'’](?=\d{3}\b)/g, '');
   if (PLAIN.test(text)) return Number(text);
   if (DECIMAL_COMMA.test(text)) return Number(text.replace(',', '.'));

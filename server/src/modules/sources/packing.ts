@@ -1,0 +1,35 @@
+import { brotliCompressSync, brotliDecompressSync, constants } from 'node:zlib';
+import { CHUNK_SIZE, type Item } from './item';
+
+// Detailed shapes and wide tables make for shorter chunks.
+const CHUNK_CHARACTERS = 500_000;
+const FASTEST = { params: { [constants.BROTLI_PARAM_QUALITY]: 0 } };
+
+/** Packs items into chunks as they come, since all of them at once would take many times the room. */
+export class Packer {
+  private readonly chunks: Uint8Array[] = [];
+  private waiting: string[] = [];
+  private characters = 0;
+
+  add(item: Item): void {
+    const json = JSON.stringify(item);
+    this.waiting.push(json);
+    this.characters += json.length;
+    if (this.waiting.length === CHUNK_SIZE || this.characters > CHUNK_CHARACTERS) this.closeChunk();
+  }
+
+  finish(): Uint8Array[] {
+    if (this.waiting.length > 0) this.closeChunk();
+    return this.chunks;
+  }
+
+  private closeChunk(): void {
+    this.chunks.push(brotliCompressSync(`[${this.waiting.join()}]`, FASTEST));
+    this.waiting = [];
+    this.characters = 0;
+  }
+}
+
+export function unpack(chunk: Uint8Array): Item[] {
+  return JSON.parse(brotliDecompressSync(chunk).toString());
+}
