@@ -1,5 +1,6 @@
 import type { Problem } from '@muster/domain/input/problem';
 import { t } from '@/configs/translations';
+import { describeProblem } from '@/configs/translations/sentences';
 
 /** A call that did not succeed. Without a `status`, no answer came from Muster's server. */
 export class CallFailure extends Error {
@@ -21,6 +22,5 @@ export function isRefusal(error: unknown): boolean {
 export function describeFailure(error: unknown): string {
   if (!(error instanceof CallFailure)) return t('common.unexpected');
   if (!error.problem) return t('common.unreachable');
-  const { fields, message } = error.problem;
-  return fields ? Object.values(fields).join(' ') : message;
+  return describeProblem(error.problem);
 }
