@@ -6,7 +6,7 @@ const DEPLOYMENT_TESTS = 'server/tests/deployment/**/*.test.ts';
 export default defineConfig({
   test: {
     // Each test server holds up to 19 of PostgreSQL's default 100 connections.
-    maxWorkers: 4,
+    maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 15_000, interval: 20 } },

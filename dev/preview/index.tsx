@@ -1,5 +1,5 @@
 import '@expo/metro-runtime';
-import './textInputState';
+import './webGaps';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import { Muster } from '@/Muster';

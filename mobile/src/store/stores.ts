@@ -14,6 +14,10 @@ export interface StoreDefinition<State extends object> {
 
 const PREFIX = 'saved/1/';
 
+function keyOf({ keep, name }: StoreDefinition<object>): string {
+  return `${PREFIX}${keep}/${name}`;
+}
+
 /** Makes each feature's zustand store on first use, saves it, and clears it at sign-out. */
 export class Stores {
   private saved = new Map<string, object>();
@@ -21,10 +25,14 @@ export class Stores {
 
   constructor(private readonly device: Pick<Device, 'storage' | 'reportError'>) {}
 
-  /** Runs before the first `get`, so that no screen or task sees a store half loaded. */
+  /** Screens and tasks wait for this. A store that a service opened earlier is filled now. */
   async load(): Promise<void> {
     const { storage } = this.device;
     this.saved = await readJson(storage, await keysUnder(storage, PREFIX));
+    for (const [definition, store] of this.open) {
+      const saved = this.saved.get(keyOf(definition));
+      if (saved) store.setState(saved);
+    }
   }
 
   get<State extends object>(definition: StoreDefinition<State>): StoreApi<State> {
@@ -43,7 +51,7 @@ export class Stores {
 
   private create(definition: StoreDefinition<object>): StoreApi<object> {
     const { storage, reportError } = this.device;
-    const key = `${PREFIX}${definition.keep}/${definition.name}`;
+    const key = keyOf(definition);
     const store = createStore<object>(() => ({ ...definition.initial, ...this.saved.get(key) }));
     if (definition.keep !== 'memory') {
       store.subscribe((state) => storage.setItem(key, JSON.stringify(state)).catch(reportError));
