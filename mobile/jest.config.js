@@ -28,6 +28,8 @@ function projectFor(platform) {
 
 module.exports = {
   projects: [projectFor('ios'), projectFor('android')],
+  globalSetup: '<rootDir>/tests/support/startServers.ts',
+  globalTeardown: '<rootDir>/tests/support/stopServers.ts',
   testTimeout: 120_000,
   maxWorkers: Math.min(4, require('node:os').availableParallelism()),
   workerIdleMemoryLimit: '1500MB',

@@ -1,5 +1,9 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@muster/domain/time';
-import { format, isThisYear, isToday, isTomorrow, isYesterday } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isTomorrow } from 'date-fns/isTomorrow';
+import { isYesterday } from 'date-fns/isYesterday';
 import { currentLanguage, t } from '@/configs/translations';
 import { locales } from '@/configs/translations/locales';
 

@@ -1,7 +1,7 @@
 // Hermes has no plural rules of its own.
 import 'intl-pluralrules';
 import { languageSchema, type Language, type Translated } from '@muster/domain/language';
-import { setDefaultOptions } from 'date-fns';
+import { setDefaultOptions } from 'date-fns/setDefaultOptions';
 import { createInstance, type ResourceLanguage } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { z } from 'zod';

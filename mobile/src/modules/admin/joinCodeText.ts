@@ -1,5 +1,5 @@
 import type { JoinCode } from '@muster/domain/accounts/joinCode';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { t } from '@/configs/translations';
 import { formatMoment } from '@/utils/formatTime';
 

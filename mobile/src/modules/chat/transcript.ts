@@ -1,6 +1,7 @@
 import { messageRecords, type Message } from '@muster/domain/chat/message';
 import { MINUTE_MS } from '@muster/domain/time';
-import { differenceInMilliseconds, isSameDay } from 'date-fns';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { OutboxEntry } from '@/store/outbox/entry';
 
 // Everything here runs newest first, as the room's list does.

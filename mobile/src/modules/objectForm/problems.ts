@@ -4,7 +4,7 @@ import { editableSchema } from '@muster/domain/objects/mapObject';
 import { sharingProblem } from '@muster/domain/objects/visibility';
 import { propProblems } from '@muster/domain/objectTypes/fields';
 import type { ObjectType } from '@muster/domain/objectTypes/objectType';
-import { isPast } from 'date-fns';
+import { isPast } from 'date-fns/isPast';
 import { t } from '@/configs/translations';
 import type { Draft } from './draft';
 

@@ -1,5 +1,7 @@
 import type { Field, PropValue } from '@muster/domain/objectTypes/fields';
-import { format, isValid, parse } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
 import { t } from '@/configs/translations';
 import { formatNumber } from '@/utils/formatNumber';
 import { formatDay } from '@/utils/formatTime';

@@ -4,7 +4,7 @@ import { objectAsSeenBy } from '@muster/domain/objects/visibility';
 import { isLiveHazard } from '@muster/domain/warnings/hazard';
 import { supersedes, withReport } from '@muster/domain/warnings/merge';
 import type { WarningReport } from '@muster/domain/warnings/warning';
-import { clamp } from 'date-fns';
+import { clamp } from 'date-fns/clamp';
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../database/transaction';
 import type { Happening } from '../../reactions';

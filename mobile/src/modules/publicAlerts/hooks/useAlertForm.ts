@@ -4,7 +4,7 @@ import {
   newPublicAlertSchema,
   type NewPublicAlert,
 } from '@muster/domain/alerts/publicAlert';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';

@@ -1,7 +1,8 @@
 import { dismissReasonSchema, severitySchema } from '@muster/domain/incidents/incident';
 import type { TimelineEntry, TimelineKind } from '@muster/domain/incidents/timeline';
 import { MINUTE_MS } from '@muster/domain/time';
-import { isSameDay, isToday } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isToday } from 'date-fns/isToday';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PendingPill } from '@/components/ui/PendingPill';
