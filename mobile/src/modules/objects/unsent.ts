@@ -1,4 +1,4 @@
-import type { MapObject } from '@muster/domain/objects/mapObject';
+import type { MapObject, WholeObject } from '@muster/domain/objects/mapObject';
 import { isUnsent, type OutboxEntry } from '@/store/outbox/entry';
 import type { Effect } from '@/store/outbox/write';
 
@@ -9,10 +9,26 @@ function neverSent(entries: OutboxEntry[], objectId: string): OutboxEntry[] {
   return entries.filter((entry) => entry.subjectId === objectId && !entry.mayHaveArrived);
 }
 
+function isCreation({ request }: OutboxEntry): boolean {
+  return request.via === 'http' && request.path === '/objects';
+}
+
 export function findUnsentCreation(entries: OutboxEntry[], id: string): OutboxEntry | undefined {
-  return neverSent(entries, id).find(
-    ({ request }) => request.via === 'http' && request.path === '/objects',
-  );
+  return neverSent(entries, id).find(isCreation);
+}
+
+export function refusedEntries(entries: OutboxEntry[], objectId: string): OutboxEntry[] {
+  return entries.filter((entry) => entry.subjectId === objectId && entry.state === 'refused');
+}
+
+export function findRefusedCreation(entries: OutboxEntry[], id: string): OutboxEntry | undefined {
+  return refusedEntries(entries, id).find(isCreation);
+}
+
+/** A new object that the server refused is off the map, and lives on in its entry alone. */
+export function findRefusedObject(entries: OutboxEntry[], id: string): WholeObject | undefined {
+  const addition = findRefusedCreation(entries, id)?.effects[0];
+  return addition?.action === 'add' ? (addition.record as WholeObject) : undefined;
 }
 
 export function findUnsentDeletion(entries: OutboxEntry[], id: string): OutboxEntry | undefined {

@@ -22,6 +22,7 @@ export function addObject(object: WholeObject): Write {
   return {
     label: t('objects.write.add', { title }),
     text: typedIn(object),
+    formRoute: `/objects/${id}/edit`,
     subjectId: id,
     request: { via: 'http', method: 'POST', path: '/objects', body: { id, ...editableOf(object) } },
     effects: [effect.add(objectRecords, object)],

@@ -54,6 +54,11 @@ export class Outbox {
     await saving;
   }
 
+  /** Queues an entry again in its old place, corrected if need be. */
+  retry(id: string, corrected?: Write): Promise<void> {
+    return this.update(id, { ...corrected, state: 'waiting', serverErrors: 0, reason: undefined });
+  }
+
   async remove(ids: string[]): Promise<void> {
     if (ids.length === 0) return;
     this.show(this.entries.filter(({ id }) => !ids.includes(id)));

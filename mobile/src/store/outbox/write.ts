@@ -20,6 +20,8 @@ export interface Write {
   label: string;
   /** What the user typed, which they can copy if the write is refused. */
   text?: string;
+  /** The form in which the user can correct it, if it is refused. */
+  formRoute?: string;
   /** The record that it makes or changes. */
   subjectId: string;
   /** Other records that must reach the server first. */

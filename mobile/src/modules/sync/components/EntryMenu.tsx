@@ -1,8 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useConfirm } from '@/components/layouts/Confirmation';
 import { MenuDrawer } from '@/components/layouts/MenuDrawer';
-import { ArrowClockwiseIcon, CopyIcon, TrashIcon } from '@/components/ui/icons';
+import { ArrowClockwiseIcon, CopyIcon, PencilSimpleIcon, TrashIcon } from '@/components/ui/icons';
 import { showToast } from '@/components/ui/Toasts';
 import { t } from '@/configs/translations';
 import { useServices } from '@/hooks/useServices';
@@ -17,11 +18,7 @@ export function EntryMenu({
 }): ReactElement {
   const { outbox } = useServices();
   const confirm = useConfirm();
-  const { id, label, text = '', state, mayHaveArrived } = entry;
-
-  function retry(): Promise<void> {
-    return outbox.update(id, { state: 'waiting', serverErrors: 0, reason: undefined });
-  }
+  const { id, label, text = '', formRoute, state, mayHaveArrived } = entry;
 
   async function copyText(): Promise<void> {
     await setStringAsync(text);
@@ -43,10 +40,16 @@ export function EntryMenu({
       title={label}
       onClose={onClose}
       items={[
+        state === 'refused' &&
+          formRoute !== undefined && {
+            icon: PencilSimpleIcon,
+            label: t('common.edit'),
+            onPress: () => router.push(formRoute),
+          },
         state !== 'waiting' && {
           icon: ArrowClockwiseIcon,
           label: t('common.tryAgain'),
-          onPress: retry,
+          onPress: () => outbox.retry(id),
         },
         text !== '' && {
           icon: CopyIcon,
