@@ -32,7 +32,7 @@ export interface PositionFrame {
   gone: number[];
 }
 
-export const positionUpdateEvent: ServerEvent<PositionFrame> = { name: 'position:update' };
+export const positionFrameEvent: ServerEvent<PositionFrame> = { name: 'position:frame' };
 
 const watchSchema = z.object({
   bbox: z.tuple([longitudeSchema, latitudeSchema, longitudeSchema, latitudeSchema]).nullable(),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { fixSchema } from '../geometry/fix';
 import { idSchema } from '../input/fields';
+import type { ClientEvent, ServerEvent } from '../socket';
 import { MINUTE_MS } from '../time';
 
 export const subjectKindSchema = z.enum(['person', 'vehicle', 'drone']);
@@ -16,6 +17,14 @@ export const livePositionSchema = fixSchema.extend({
   connectorId: idSchema.nullable(),
 });
 export type LivePosition = z.infer<typeof livePositionSchema>;
+
+/** One whole record for each move. A socket whose handshake asks for `frames` gets none. */
+export const positionUpdateEvent: ServerEvent<LivePosition> = { name: 'position:update' };
+
+export const reportPositionEvent: ClientEvent<typeof fixSchema, LivePosition> = {
+  name: 'position:update',
+  schema: fixSchema,
+};
 
 export const STALE_AFTER_MS = 5 * MINUTE_MS;
 

@@ -35,7 +35,7 @@ export function createSocket(url: string, { readToken, onSessionLost }: Credenti
     reconnectionDelayMax: 30 * SECOND_MS,
     auth: (send) => {
       readToken().then(
-        (token) => send({ token }),
+        (token) => send({ token, frames: true }),
         () => socket.disconnect(),
       );
     },

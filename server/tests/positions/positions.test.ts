@@ -1,6 +1,7 @@
 import { audience } from '@muster/domain/sync/audience';
 import { DAY_MS, MINUTE_MS } from '@muster/domain/time';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { io } from 'socket.io-client';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { activeIncident, assignTask } from '../../../dev/testing/incidents';
@@ -48,6 +49,15 @@ describe('reporting', () => {
       status: 400,
       fields: { lat: expect.any(String) },
     });
+  });
+
+  test('a position may be reported over the socket', async () => {
+    await world.engine4.patch('/me', { shareLocation: true });
+    const socket = await world.connect(world.engine4);
+
+    await socket.emitWithAck('position:update', fixAt(THERE));
+
+    expect(await listedFor(world.fireDispatch)).toMatchObject([THERE]);
   });
 
   test('only the latest position is kept', async () => {
@@ -166,6 +176,60 @@ describe('a marker goes', () => {
     await sharePosition(world.engine4, fixAt(metresAway(9000)));
 
     await expect.poll(map.labels).toEqual([]);
+  });
+});
+
+describe('a socket that only listens', () => {
+  async function listen(caller, handshake = {}) {
+    const auth = { token: caller.token, ...handshake };
+    const socket = io(world.url, { auth, transports: ['websocket'], forceNew: true });
+    onTestFinished(() => void socket.close());
+    const heard = [];
+    socket.on('position:update', (position) => heard.push(position));
+    await once(socket, 'connect');
+    return heard;
+  }
+
+  /** Two rounds of sending, so that the first has reached everyone that it will. */
+  async function patrolDrivesOn() {
+    const colleague = await listen(world.patrol7);
+    for (const place of [HERE, THERE]) {
+      await sharePosition(world.patrol12, fixAt(place));
+      await expect.poll(() => colleague).toContainEqual(expect.objectContaining(place));
+    }
+  }
+
+  test('hears each position as a whole record', async () => {
+    const heard = await listen(world.fireDispatch);
+
+    const position = await sharePosition(world.engine4);
+
+    await expect.poll(() => heard).toEqual([position]);
+  });
+
+  test('hears none that its user may not see', async () => {
+    const heard = await listen(world.engine4);
+
+    await patrolDrivesOn();
+
+    expect(heard).toEqual([]);
+  });
+
+  test('hears not even of a public drone if it is a resident’s', async () => {
+    const heard = await listen(world.resident);
+    await addDrone([audience.everyone]);
+
+    await patrolDrivesOn();
+
+    expect(heard).toEqual([]);
+  });
+
+  test('hears none if its handshake asked for frames', async () => {
+    const heard = await listen(world.policeDispatch, { frames: true });
+
+    await patrolDrivesOn();
+
+    expect(heard).toEqual([]);
   });
 });
 

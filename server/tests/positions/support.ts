@@ -11,7 +11,7 @@ export function boxAround(metres) {
 export async function watchOn(socket) {
   const frames = [];
   let held = new Map();
-  socket.on('position:update', (frame) => {
+  socket.on('position:frame', (frame) => {
     frames.push(frame);
     held = applyFrame(held, frame, Date.now());
   });

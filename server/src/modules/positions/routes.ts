@@ -1,7 +1,13 @@
-import { fixSchema } from '@muster/domain/geometry/fix';
+import { isStaff } from '@muster/domain/accounts/roles';
+import type { User } from '@muster/domain/accounts/user';
+import { fixSchema, type Fix } from '@muster/domain/geometry/fix';
 import { listQuerySchema, listSchemaOf, toList } from '@muster/domain/input/list';
 import { watchPositionsEvent } from '@muster/domain/positions/frame';
-import { livePositionSchema } from '@muster/domain/positions/position';
+import {
+  livePositionSchema,
+  reportPositionEvent,
+  type LivePosition,
+} from '@muster/domain/positions/position';
 import type { App, Context } from '../../context';
 import { whileRunning } from '../../lifecycle';
 import { forbidden } from '../../refusals';
@@ -16,7 +22,14 @@ import { prunePositions } from './store';
 export function registerPositions(app: App, context: Context): void {
   const { db, clock, jobs, reactions, realtime } = context;
   // A replayed fix changes nothing, so reports need no `writeOnce` and can share a transaction.
-  const report = inBatches((sent: SentFix[]) => db.transaction((tx) => reportPositions(tx, sent)));
+  const saveFix = inBatches((sent: SentFix[]) => db.transaction((tx) => reportPositions(tx, sent)));
+
+  async function report(user: User, fix: Fix): Promise<LivePosition> {
+    const { id } = requireStaff(user);
+    const position = (await saveFix({ userId: id, fix })).get(id);
+    if (!position) throw forbidden('Location sharing is off.');
+    return position;
+  }
 
   app.post(
     '/positions',
@@ -29,12 +42,7 @@ export function registerPositions(app: App, context: Context): void {
         response: { 201: livePositionSchema },
       },
     },
-    async ({ user, body }, reply) => {
-      const { id } = requireStaff(user);
-      const position = (await report({ userId: id, fix: body })).get(id);
-      if (!position) throw forbidden('Location sharing is off.');
-      return reply.code(201).send(position);
-    },
+    async ({ user, body }, reply) => reply.code(201).send(await report(user, body)),
   );
 
   app.get(
@@ -51,7 +59,11 @@ export function registerPositions(app: App, context: Context): void {
 
   const frames = new Frames(context);
   whileRunning(app, () => frames.start());
-  realtime.io.on('connection', (socket) => socket.on('disconnect', () => frames.drop(socket)));
+  realtime.io.on('connection', (socket) => {
+    if (isStaff(socket.data.user) && !socket.handshake.auth.frames) frames.listen(socket);
+    socket.on('disconnect', () => frames.drop(socket));
+  });
+  realtime.on(reportPositionEvent, (fix, socket) => report(socket.data.user, fix));
   realtime.on(watchPositionsEvent, ({ bbox }, socket) => {
     requireStaff(socket.data.user);
     if (bbox) frames.watch(socket, bbox);

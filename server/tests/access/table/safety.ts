@@ -20,7 +20,7 @@ async function reporting(fire) {
 
 async function watching(fire) {
   await sharing(fire);
-  return { body: { bbox: boxAround(2000) }, answeredBy: 'position:update' };
+  return { body: { bbox: boxAround(2000) }, answeredBy: 'position:frame' };
 }
 
 async function beingWarned(fire) {
@@ -49,6 +49,7 @@ async function drivingPastAHazard(fire) {
 export const safetyRows = [
   ['POST /positions', 401, 403, 403, reporting],
   ['GET /positions', 401, OK, OK, sharing],
+  ['EMIT position:update', 401, 403, 403, reporting],
   ['EMIT position:watch', 401, 403, OK, watching],
   ['PUT /objects/:id/warning', 401, 404, 404, beingWarned],
   ['GET /objects/:id/reach', 401, 404, 404, about(aHazard)],

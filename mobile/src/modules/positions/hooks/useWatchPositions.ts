@@ -1,7 +1,7 @@
 import type { Bounds } from '@muster/domain/geometry/bounds';
 import {
   applyFrame,
-  positionUpdateEvent,
+  positionFrameEvent,
   watchPositionsEvent,
 } from '@muster/domain/positions/frame';
 import { tilesIn } from '@muster/domain/positions/tiles';
@@ -27,7 +27,7 @@ export function useWatchPositions(): void {
   const area = isFocused ? tiles : null;
 
   useEffect(() => {
-    const unsubscribe = socket.on(positionUpdateEvent, (frame) =>
+    const unsubscribe = socket.on(positionFrameEvent, (frame) =>
       setPositions(({ positions }) => ({ positions: applyFrame(positions, frame, Date.now()) })),
     );
     return () => {

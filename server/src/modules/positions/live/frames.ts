@@ -4,6 +4,7 @@ import { SECOND_MS } from '@muster/domain/time';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Context } from '../../../context';
 import type { PhoneSocket } from '../../../realtime/realtime';
+import { Listener } from './listener';
 import { Mirror } from './mirror';
 import { Watcher } from './watcher';
 
@@ -11,9 +12,10 @@ const FRAME_MS = SECOND_MS;
 // Thousands of frames in one go would hold up every message and warning.
 const FRAMES_PER_TURN = 200;
 
-/** Sends each watching phone one merged frame a second. */
+/** Once a second, sends each watching phone one merged frame, and each listener its positions. */
 export class Frames {
   private readonly watchers = new Map<PhoneSocket, Watcher>();
+  private readonly listeners = new Map<PhoneSocket, Listener>();
   private readonly mirror: Mirror;
   private round: Promise<void> | undefined;
 
@@ -21,7 +23,12 @@ export class Frames {
     this.mirror = new Mirror(context.db);
   }
 
+  listen(socket: PhoneSocket): void {
+    this.listeners.set(socket, new Listener(socket, this.mirror));
+  }
+
   watch(socket: PhoneSocket, bbox: Bounds): void {
+    this.listeners.delete(socket);
     const watcher = this.watchers.get(socket);
     if (watcher) watcher.moveTo(tilesIn(bbox));
     else this.watchers.set(socket, new Watcher(socket, this.mirror, tilesIn(bbox)));
@@ -29,6 +36,7 @@ export class Frames {
 
   drop(socket: PhoneSocket): void {
     this.watchers.delete(socket);
+    this.listeners.delete(socket);
   }
 
   /** Sends until the returned function is called. */
@@ -45,7 +53,7 @@ export class Frames {
   }
 
   private async sendRound(): Promise<void> {
-    if (this.watchers.size === 0) return;
+    if (this.watchers.size + this.listeners.size === 0) return;
     await this.mirror.refresh();
     const now = this.context.clock.now().getTime();
     let sent = 0;
@@ -53,6 +61,10 @@ export class Frames {
       watcher.sendFrame(now);
       sent += 1;
       if (sent % FRAMES_PER_TURN === 0) await letOthersRun();
+    }
+    for (const listener of this.listeners.values()) {
+      listener.sendPositions();
+      await letOthersRun();
     }
   }
 }

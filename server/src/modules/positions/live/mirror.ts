@@ -30,6 +30,8 @@ export class Mirror {
   private snapshot: string | undefined;
   private lastKey = 0;
 
+  /** The positions that the last refresh brought. */
+  written: StoredPosition[] = [];
   /** The tiles that each subject left or entered at the last refresh. */
   changedTiles = new TileIndex();
   /** Those whose fellow participants changed at the last refresh. */
@@ -49,7 +51,13 @@ export class Mirror {
     return this.incidentsByUser.get(userId) ?? [];
   }
 
-  areFellows(userId: string, otherId: string): boolean {
+  /** The rule of `positionVisibleTo`, for a member of staff. */
+  isSeenBy(userId: string, audiences: Set<Audience>, tracked: Tracked): boolean {
+    const isInAudience = tracked.audiences.some((name) => audiences.has(name));
+    return isInAudience || this.areFellows(userId, tracked.subject.subjectId);
+  }
+
+  private areFellows(userId: string, otherId: string): boolean {
     return this.incidentIdsOf(userId).some((id) => this.incidentIdsOf(otherId).includes(id));
   }
 
@@ -68,6 +76,7 @@ export class Mirror {
       this.tracked.delete(id);
     }
     this.snapshot = news.snapshot;
+    this.written = news.written;
     this.regroup(new Map(news.rosters.map(({ id, participantIds }) => [id, participantIds])));
     this.changedTiles = this.byTile(changed);
     this.allTiles = undefined;

@@ -1,5 +1,5 @@
 import type { Bounds } from '@muster/domain/geometry/bounds';
-import { positionUpdateEvent, toMove, type PositionFrame } from '@muster/domain/positions/frame';
+import { positionFrameEvent, toMove, type PositionFrame } from '@muster/domain/positions/frame';
 import { hasTile } from '@muster/domain/positions/tiles';
 import { audiencesOf, type Audience } from '@muster/domain/sync/audience';
 import type { PhoneSocket } from '../../../realtime/realtime';
@@ -41,7 +41,7 @@ export class Watcher {
     this.isBehind = false;
     this.isFresh = false;
     if (frame.fresh || frame.moves.length > 0 || frame.gone.length > 0) {
-      this.socket.emit(positionUpdateEvent.name, frame);
+      this.socket.emit(positionFrameEvent.name, frame);
     }
   }
 
@@ -71,11 +71,9 @@ export class Watcher {
     this.shown.set(id, after);
   }
 
-  /** The rule of `positionVisibleTo`, within the watched tiles. */
   private inSight(id: string): Tracked | undefined {
     const tracked = this.mirror.get(id);
     if (!tracked || !hasTile(this.area, tracked.tileCentre)) return undefined;
-    const isInAudience = tracked.audiences.some((name) => this.audiences.has(name));
-    return isInAudience || this.mirror.areFellows(this.userId, id) ? tracked : undefined;
+    return this.mirror.isSeenBy(this.userId, this.audiences, tracked) ? tracked : undefined;
   }
 }
