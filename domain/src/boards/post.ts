@@ -28,6 +28,8 @@ export const postSchema = entrySchema.extend({
   ...readershipSchema.shape,
   scope: boardScopeSchema,
   title: z.string(),
+  /** Only a reply has one. */
+  parentId: z.null(),
   pinned: z.boolean(),
   replyCount: z.int(),
   /** The post is number 1, and each reply takes the next number. */
@@ -73,6 +75,7 @@ export function buildPost(
     scope: input.scope,
     title: input.title,
     body: input.body,
+    parentId: null,
     ...buildReadership(input, author),
     ...bylineOf(author),
     pinned: false,

@@ -19,6 +19,8 @@ export const messageSchema = bylineSchema.extend({
   objectId: idSchema.nullable(),
   call: pastCallSchema.nullish(),
   sentAt: instantSchema,
+  /** True only on its author's phone, until the server has it. */
+  pendingLocal: z.boolean().optional(),
 });
 export type Message = z.infer<typeof messageSchema>;
 

@@ -12,6 +12,16 @@ import { notFound, toRefusal, tooManyCalls } from '../refusals';
 import { parseInput } from './input';
 import { describeApi } from './openApi';
 
+/** Many scripts name JSON as the content type of every call, also of one with no body. */
+function acceptEmptyJson(app: App): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
+  );
+}
+
 export async function createHttpServer({ settings, logLevel }: Dependencies): Promise<App> {
   const app = Fastify({
     // A database error's other properties quote the row, and addresses hold coordinates.
@@ -27,6 +37,7 @@ export async function createHttpServer({ settings, logLevel }: Dependencies): Pr
     trustProxy: settings.TRUST_PROXY,
   }).withTypeProvider<ZodTypeProvider>();
 
+  acceptEmptyJson(app);
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => ({
     value: parseInput(schema, input),
   }));

@@ -9,14 +9,15 @@ import type { Transaction } from '../../database/transaction';
 import type { Parting } from '../agreements/partners';
 import { sharedUnder } from '../conversations/partners';
 
-const postColumns = sql`
+const savedColumns = sql`
   id, scope, org_id, owner_dept_id, department_ids, author_id, author_name, author_dept_id, title,
   body, pinned, reply_count, last_seq, created_at, active_at, archived`;
+const postColumns = sql`${savedColumns}, null as parent_id`;
 const replyColumns = sql`id, parent_id, author_id, author_name, author_dept_id, body, created_at`;
 
 function rowOf(post: Post): Sql {
   const json = toJsonRows([{ ...post, readers: readersOf(post) }]);
-  return sql`select ${postColumns}, readers from json_populate_recordset(null::posts, ${json})`;
+  return sql`select ${savedColumns}, readers from json_populate_recordset(null::posts, ${json})`;
 }
 
 export function findPost(db: Queryable, id: string): Promise<Post | undefined> {
@@ -56,13 +57,13 @@ export function findPostsOf(
 /** False when the id is taken. */
 export async function insertPost(tx: Transaction, post: Post): Promise<boolean> {
   const inserted = await tx.first(sql`
-    insert into posts (${postColumns}, readers) ${rowOf(post)} on conflict do nothing returning id`);
+    insert into posts (${savedColumns}, readers) ${rowOf(post)} on conflict do nothing returning id`);
   return inserted !== undefined;
 }
 
 export function updatePost(tx: Transaction, post: Post): Promise<void> {
   return tx.run(sql`
-    update posts set (${postColumns}, readers) = (${rowOf(post)}) where id = ${post.id}`);
+    update posts set (${savedColumns}, readers) = (${rowOf(post)}) where id = ${post.id}`);
 }
 
 export function deletePost(tx: Transaction, id: string): Promise<void> {

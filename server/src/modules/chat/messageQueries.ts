@@ -4,9 +4,10 @@ import sql, { empty } from 'sql-template-tag';
 import { toJsonRows, type Queryable } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
 
-const columns = sql`
+const savedColumns = sql`
   id, channel_id, seq, author_id, author_name, author_dept_id, text, attachment_url, object_id,
   call, sent_at`;
+const columns = sql`${savedColumns}, false as pending_local`;
 
 export function findMessage(db: Queryable, id: string): Promise<Message | undefined> {
   return db.first(sql`select ${columns} from messages where id = ${id}`);
@@ -44,8 +45,8 @@ export async function findLastSeq(db: Queryable, channelId: string): Promise<num
 /** Undefined when the id is taken. */
 export function insertMessage(tx: Transaction, message: Message): Promise<Message | undefined> {
   return tx.first(sql`
-    insert into messages (${columns})
-    select ${columns} from json_populate_recordset(null::messages, ${toJsonRows([message])})
+    insert into messages (${savedColumns})
+    select ${savedColumns} from json_populate_recordset(null::messages, ${toJsonRows([message])})
     on conflict (id) do nothing returning ${columns}`);
 }
 

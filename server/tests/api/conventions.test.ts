@@ -1,0 +1,34 @@
+import { expect, test } from 'vitest';
+import { addPost, say } from '../../../dev/testing/conversations';
+import { setUpWorld } from '../support/world';
+
+const world = setUpWorld();
+
+function postNothingAsJson(caller, path) {
+  const headers = { Authorization: `Bearer ${caller.token}`, 'Content-Type': 'application/json' };
+  return fetch(world.url + path, { method: 'POST', headers });
+}
+
+test('a call that takes no body may still name JSON as its content type', async () => {
+  await postNothingAsJson(world.engine4, '/auth/sign-out');
+
+  await expect(world.engine4.get('/me')).rejects.toMatchObject({ status: 401 });
+});
+
+test('a call that needs a body is refused without one', async () => {
+  const { status } = await postNothingAsJson(world.engine4, '/objects');
+
+  expect(status).toBe(400);
+});
+
+test('a stored message is not pending', async () => {
+  const message = await say(world.engine4, world.engine4.departmentId, 'On scene');
+
+  expect(message.pendingLocal).toBe(false);
+});
+
+test('a post that starts a thread has no parent', async () => {
+  const { id } = await addPost(world.engine4);
+
+  expect(await world.engine4.get(`/posts/${id}`)).toMatchObject({ parentId: null });
+});
