@@ -1,6 +1,8 @@
 import { objectTypeRecords, type ObjectType } from '@muster/domain/objectTypes/objectType';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ShapesIcon } from '@/components/ui/icons';
+import type { EmptyProps } from '@/components/ui/Placeholders';
 import { t } from '@/configs/translations';
 import { useSisterDepartments } from '@/hooks/useDepartments';
 import { useMe } from '@/hooks/useMe';
@@ -23,6 +25,13 @@ interface Props {
   problems: Problems;
 }
 
+function noTypes(isAdmin: boolean): EmptyProps {
+  const heading = { icon: ShapesIcon, title: t('objects.form.noTypes') };
+  if (!isAdmin) return { ...heading, message: t('objects.form.askForTypes') };
+  const action = { label: t('objects.form.addTypes'), onPress: () => router.push('/admin/types') };
+  return { ...heading, action };
+}
+
 /** Connects the step that the draft has reached to that draft. */
 export function CurrentStep({ drafting, type, problems }: Props): ReactElement {
   const { draft, update, isResumed } = drafting;
@@ -43,8 +52,7 @@ export function CurrentStep({ drafting, type, problems }: Props): ReactElement {
   }
 
   if (draft.step === 'type' || !type) {
-    const message = t(me.role === 'admin' ? 'objects.form.addTypes' : 'objects.form.askForTypes');
-    const empty = { icon: ShapesIcon, title: t('objects.form.noTypes'), message };
+    const empty = noTypes(me.role === 'admin');
     return (
       <TypeStep types={ownTypes} chosenId={draft.typeId} onChoose={chooseType} empty={empty} />
     );
