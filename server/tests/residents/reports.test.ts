@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 import { reportWire } from '../../../dev/testing/residents';
 import { formWith, tinyJpeg } from '../../../dev/testing/uploads';
 import { copyOf } from '../support/feed';
-import { addHydrant, metresAway, setUpWorld } from '../support/world';
+import { addHydrant, metresAway, setUpWorld, sharedWith } from '../support/world';
 
 const world = setUpWorld();
 
@@ -169,6 +169,16 @@ test('the department that is handed a report takes the owner’s place', async (
   expect(await alertTitles(world.fireDispatch)).toEqual(['Resident report: Downed wire']);
   await world.fireDispatch.patch(`/objects/${report.id}`, { title: 'Wire on a shed' });
   await expect(decide(report, 'verify')).rejects.toMatchObject({ status: 403 });
+});
+
+test.each(['patrol12', 'utilitiesDispatch'])('%s keeps a shared hazard that is handed over', async (viewer) => {
+  const report = await reportWire(world);
+  await decide(report, 'make_hazard');
+  await world.utilitiesDispatch.patch(`/objects/${report.id}`, sharedWith(world.patrol12));
+
+  await decide(report, 'hand_over', { departmentId: world.fireAdmin.departmentId });
+
+  expect(await world[viewer].get(`/objects/${report.id}`)).toMatchObject({ isHazard: true });
 });
 
 test('a report cannot be handed to another organization', async () => {

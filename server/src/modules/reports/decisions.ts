@@ -1,5 +1,6 @@
 import type { User } from '@muster/domain/accounts/user';
 import type { WholeObject } from '@muster/domain/objects/mapObject';
+import type { Department } from '@muster/domain/organizations/department';
 import type { Decision, ReportProgress } from '@muster/domain/reports/report';
 import { isOpenReport, latestStepOf } from '@muster/domain/reports/steps';
 import { DAY_MS } from '@muster/domain/time';
@@ -31,6 +32,19 @@ function revise(
   return reviseObjects(tx, user, [{ before, after }]);
 }
 
+/** Sharing is the new owner's to choose, but no crew of the city stops being warned of a hazard. */
+async function sharingUnder(
+  tx: Transaction,
+  owner: Department,
+  object: WholeObject,
+): Promise<Partial<WholeObject>> {
+  if (object.visibility === 'public') return { sharedWith: [] };
+  if (!object.isHazard) return { visibility: 'department', sharedWith: [] };
+  const viewers = await findDepartments(tx, [object.ownerDeptId, ...object.sharedWith]);
+  const kept = viewers.filter(({ id, orgId }) => orgId === owner.orgId && id !== owner.id);
+  return { visibility: 'shared', sharedWith: kept.map(({ id }) => id) };
+}
+
 async function handOver(
   tx: Transaction,
   user: User,
@@ -41,8 +55,8 @@ async function handOver(
   if (department?.orgId !== user.orgId || ownerDeptId === object.ownerDeptId) {
     throw invalid({ departmentId: 'Choose another department of your organization.' });
   }
-  const visibility = object.visibility === 'public' ? 'public' : 'department';
-  await revise(tx, user, object, { ownerDeptId, visibility, sharedWith: [] });
+  const sharing = await sharingUnder(tx, department, object);
+  await revise(tx, user, object, { ...sharing, ownerDeptId });
   await alertDispatchers(tx, { ...object, ownerDeptId });
 }
 
