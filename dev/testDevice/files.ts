@@ -4,7 +4,7 @@ import type { FilesAdapter, LocalFile, PickedFile } from '@/device/files/types';
 
 type Bytes = Uint8Array<ArrayBuffer>;
 
-export interface TestFile {
+interface TestFile {
   name: string;
   type: string;
   content: string | Uint8Array;

@@ -3,7 +3,7 @@ import { expect } from './test';
 export const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 
 /** Keeps hold of the connections and tracks that the page opens from now on. */
-export function observeMedia(page) {
+function observeMedia(page) {
   return page.evaluate(() => {
     const observed = { connections: [], tracks: [] };
     window.observed = observed;

@@ -8,7 +8,7 @@ import { DAY_MS } from '../time';
 
 export const ALERT_LIFE_MS = 7 * DAY_MS;
 
-export const alertKindSchema = z.enum([
+const alertKindSchema = z.enum([
   'proximity',
   'hazard',
   'sensor',

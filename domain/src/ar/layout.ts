@@ -15,7 +15,7 @@ export interface Frame {
 /** Each labelled object's row, counted up from the horizon. */
 export type Rows = ReadonlyMap<string, number>;
 
-export interface Label {
+interface Label {
   sighting: Sighting;
   left: number;
   top: number;

@@ -8,7 +8,7 @@ import { fieldMapSchema } from '../sources/fieldMap';
 import type { RecordKind } from '../sync/feed';
 import { connectorKindSchema, feedFormatSchema } from './kinds';
 
-export const endpointSchema = z
+const endpointSchema = z
   .url({ protocol: /^https?$/, error: 'Enter an address that starts with https:// or http://.' })
   .max(2000);
 

@@ -3,7 +3,7 @@ import { idSchema, instantSchema, notesSchema } from '../input/fields';
 import { listQuerySchema } from '../input/list';
 import type { RecordKind } from '../sync/feed';
 
-export const timelineKindSchema = z.enum([
+const timelineKindSchema = z.enum([
   'opened',
   'renamed',
   'severity_changed',

@@ -71,7 +71,7 @@ export const newObjectSchema = editableSchema
 export type NewObject = z.infer<typeof newObjectSchema>;
 
 /** `props` merges key by key, and a null value removes its key. */
-export const objectChangeSchema = editableSchema.partial();
+const objectChangeSchema = editableSchema.partial();
 export type ObjectChange = z.infer<typeof objectChangeSchema>;
 
 export const objectEditSchema = objectChangeSchema.extend({

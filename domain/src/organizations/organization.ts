@@ -5,8 +5,7 @@ import type { RecordKind } from '../sync/feed';
 
 export const organizationKindSchema = z.enum(['city', 'county', 'state', 'federal']);
 
-export const homeViewSchema = latLngSchema.extend({ zoom: z.number().min(0).max(22) });
-export type HomeView = z.infer<typeof homeViewSchema>;
+const homeViewSchema = latLngSchema.extend({ zoom: z.number().min(0).max(22) });
 
 /** The organization's own tiles: an ArcGIS map service's address, or an XYZ template. */
 export const baseMapSchema = z.object({

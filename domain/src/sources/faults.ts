@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** Why a whole file or poll could not be used. */
-export const faultCodeSchema = z.enum([
+const faultCodeSchema = z.enum([
   'unknown_format',
   'not_utf8',
   'web_page',
@@ -51,7 +51,7 @@ export const faultSchema = z.object({ code: faultCodeSchema, detail: z.string().
 export type Fault = z.infer<typeof faultSchema>;
 
 /** Why one record was left out. */
-export const rowFaultCodeSchema = z.enum([
+const rowFaultCodeSchema = z.enum([
   'no_location',
   'unreadable_location',
   'zero_location',

@@ -19,7 +19,7 @@ function onceItSucceeds(load: Load): Load {
 }
 
 /** Reads the saved stores and the outbox: all that a background task needs. */
-export const loadSession = onceItSucceeds(async (services) => {
+const loadSession = onceItSucceeds(async (services) => {
   const { stores, account, outbox, tokens, device } = services;
   await stores.load();
   // Made now, so that it clears files away even if no screen asks for one.

@@ -19,7 +19,7 @@ interface SocketData {
 
 type Events = DefaultEventsMap;
 export type PhoneSocket = Socket<Events, Events, Events, SocketData>;
-export type SocketServer = Server<Events, Events, Events, SocketData>;
+type SocketServer = Server<Events, Events, Events, SocketData>;
 
 type AnyEvent = ClientEvent<z.ZodType, unknown>;
 type Handler<Input, Reply> = (input: Input, socket: PhoneSocket) => Promise<Reply> | Reply;

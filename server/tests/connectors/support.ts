@@ -5,7 +5,7 @@ import { setUpWorld } from '../support/world';
 export { objectsOf, titlesOf } from '../imports/support';
 
 // So long that no poll falls due by itself while a test runs.
-export const POLL_SEC = 600;
+const POLL_SEC = 600;
 export const HERE = { lat: 40.8112, lng: -96.6998 };
 
 export const aCall = (id, changes = {}) => ({ id, title: `Call ${id}`, ...HERE, ...changes });

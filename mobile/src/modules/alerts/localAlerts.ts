@@ -36,7 +36,7 @@ export function notify({ device }: Core, alert: ShownAlert): Promise<void> {
     .catch(device.reportError);
 }
 
-export function dismissNotification({ device }: Core, alert: ShownAlert): void {
+function dismissNotification({ device }: Core, alert: ShownAlert): void {
   device.notifications.dismiss(pushDataOf(alert).tag).catch(device.reportError);
 }
 

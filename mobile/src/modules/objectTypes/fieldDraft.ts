@@ -37,7 +37,7 @@ export const fieldDraftSchema = z
   );
 export type FieldDraft = z.infer<typeof fieldDraftSchema>;
 
-export function kindOf(field: Field): FieldKind {
+function kindOf(field: Field): FieldKind {
   if (field.type !== 'string') return field.type;
   if (field.enum) return 'choice';
   return field.format ?? 'text';

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
 
-export { gradients, tint, type ColorName, type Colors, type Tone } from './colors';
+export { gradients, tint, type ColorName, type Tone } from './colors';
 export { FLOATING_SHADOW, radius, spacing, TOUCH_SIZE } from './spacing';
 export { fonts, typography, type TextVariant } from './typography';
 

@@ -33,7 +33,7 @@ export interface NewDepartment {
   admin: string;
 }
 
-export async function publishOrganization(
+async function publishOrganization(
   tx: Transaction,
   organization: Organization,
 ): Promise<void> {

@@ -10,7 +10,7 @@ import type { StoreDefinition } from '@/store/stores';
 
 export const REPORT_STEPS = ['type', 'place', 'details'] as const;
 
-export interface ReportDraft {
+interface ReportDraft {
   step: (typeof REPORT_STEPS)[number];
   typeId: string;
   sketch: Sketch | null;

@@ -5,7 +5,7 @@ import { useMe } from '@/hooks/useMe';
 import { useRecords } from '@/hooks/useRecords';
 import { joinParts } from '@/utils/joinParts';
 
-export interface BroadcastItem {
+interface BroadcastItem {
   kind: 'broadcast';
   id: string;
   name: string;
