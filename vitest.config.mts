@@ -7,6 +7,9 @@ export default defineConfig({
   test: {
     // Each test server holds up to 19 of PostgreSQL's default 100 connections.
     maxWorkers: 3,
+    // No test mocks a module, so each worker loads the server's code once for all of its files.
+    isolate: false,
+    restoreMocks: true,
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 15_000, interval: 20 } },

@@ -57,8 +57,7 @@ test('an inspection made offline shows at once, and is sent with its photo later
   await screen.findByLabelText('Remove photo');
   await tap('Save');
   await screen.findAllByText('Failed');
-  await phone.goOnline();
-  await phone.synced();
+  await phone.reconnect();
 
   const [{ fieldNotes }] = await objectsOnServer(world);
   expect(fieldNotes).toMatchObject([

@@ -53,8 +53,7 @@ test('a reply written offline is sent on reconnecting', async () => {
   await tap('Send');
   await screen.findByText('Pending');
 
-  await phone.goOnline();
-  await phone.synced();
+  await phone.reconnect();
 
   expect(await postsOf(world.ladder2)).toMatchObject([{ replyCount: 1 }]);
 });

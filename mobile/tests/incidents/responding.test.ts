@@ -8,11 +8,6 @@ import { setUpWorld } from '../support/world';
 
 const world = setUpWorld();
 
-async function reconnect(phone) {
-  await phone.goOnline();
-  await phone.synced();
-}
-
 test('a task is started and finished offline, one tap each', async () => {
   const { task } = await activeIncident(world);
   const phone = await openApp(world, world.patrol12, '/tasks');
@@ -21,7 +16,7 @@ test('a task is started and finished offline, one tap each', async () => {
   await tap('Start');
   await tap('Finish');
   expect(await screen.findByText('Pending')).toBeVisible();
-  await reconnect(phone);
+  await phone.reconnect();
 
   expect((await world.fireDispatch.get(`/tasks/${task.id}`)).state).toBe('done');
 });
@@ -33,7 +28,7 @@ test('a move of a task that was cancelled meanwhile rolls back with the reason',
   await tap('Start');
   await world.fireDispatch.patch(`/tasks/${task.id}`, { state: 'cancelled' });
 
-  await reconnect(phone);
+  await phone.reconnect();
 
   expect(await screen.findByText(/This task was cancelled/)).toBeOnTheScreen();
   expect(screen.getByText('Cancelled')).toBeVisible();
@@ -64,7 +59,7 @@ test('a responder adds a task for themselves offline', async () => {
   await tap('New task');
   await fillIn('Title', 'Refuel');
   await tap('Save task');
-  await reconnect(phone);
+  await phone.reconnect();
 
   expect((await world.fireDispatch.get('/tasks')).items).toMatchObject([
     { title: 'Refuel', assigneeId: world.engine4.id },
@@ -92,7 +87,7 @@ test('a note written offline is pending, and joins the timeline on reconnecting'
   await fillIn('Note', 'Barriers are up.');
   await tap('Save note');
   expect(await screen.findByText('Pending')).toBeVisible();
-  await reconnect(phone);
+  await phone.reconnect();
 
   expect((await timelineOf(world.engine4, id)).at(-1).subject).toBe('Barriers are up.');
 });
@@ -141,7 +136,7 @@ test('a call for help made offline says so until it has been sent', async () => 
 
   await tap('Need help');
   expect(await screen.findByText(/has not been sent yet/)).toBeVisible();
-  await reconnect(phone);
+  await phone.reconnect();
 
   expect(screen.queryByText(/has not been sent yet/)).toBeNull();
   expect((await timelineOf(world.engine4, id)).at(-1).kind).toBe('roll_call_help');

@@ -1,33 +1,18 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { fillIn, tap } from '../support/gestures';
 import { openApp } from '../support/phone';
 import { metresAway, pointAt, setUpWorld } from '../support/world';
 import {
+  addHydrantOffline,
   chooseFromMenu,
   expectText,
   MY_PLACE,
-  objectsOnServer,
   openMap,
+  sentBy,
   startAdding,
 } from './support';
 
 const world = setUpWorld();
-
-async function sentBy(phone) {
-  await phone.goOnline();
-  await phone.synced();
-  return objectsOnServer(world);
-}
-
-async function addHydrantOffline() {
-  const phone = await openMap(world, world.engine4);
-  await phone.goOffline();
-  await startAdding('Hydrant');
-  await tap('Add photo');
-  await tap('Take a photo');
-  await tap('Save');
-  return phone;
-}
 
 /** My position is its first corner. */
 async function drawArea(phone, ...corners) {
@@ -50,7 +35,7 @@ test('four taps put a hazard at my position, for all of the city’s departments
 
   for (const control of ['Add object', 'Gas leak', 'Next', 'Save']) await tap(control);
 
-  const [hazard] = await sentBy(phone);
+  const [hazard] = await sentBy(world, phone);
   const others = [world.patrol12, world.streetCrew1, world.gasCrew2];
   expect(hazard).toMatchObject({
     title: 'Gas leak',
@@ -71,7 +56,7 @@ test('a hazard can be given an expiry', async () => {
   await fillIn('Date picker', hazardExpiresAt);
   await tap('Save');
 
-  expect(await sentBy(phone)).toMatchObject([{ hazardExpiresAt }]);
+  expect(await sentBy(world, phone)).toMatchObject([{ hazardExpiresAt }]);
 });
 
 describe('a hazard saved offline', () => {
@@ -108,18 +93,20 @@ describe('a hazard saved offline', () => {
     await chooseFromMenu('Edit');
     await tap('Save');
 
-    expect(await sentBy(phone)).toMatchObject([{ title: 'Leak at the school', sharedWith: [] }]);
+    expect(await sentBy(world, phone)).toMatchObject([
+      { title: 'Leak at the school', sharedWith: [] },
+    ]);
   });
 
   test('stops saying so once it is sent', async () => {
-    await sentBy(await addHazardOffline());
+    await sentBy(world, await addHazardOffline());
 
     expect(screen.queryByText(/has been warned/)).toBeNull();
   });
 });
 
 test('the emergency button stays in reach while a sheet is open', async () => {
-  await addHydrantOffline();
+  await addHydrantOffline(world);
 
   await screen.findByRole('button', { name: 'More actions' });
 
@@ -133,7 +120,7 @@ test('the author can narrow a hazard to their own department', async () => {
   await tap('My department');
   await tap('Save');
 
-  expect(await sentBy(phone)).toMatchObject([{ visibility: 'department', sharedWith: [] }]);
+  expect(await sentBy(world, phone)).toMatchObject([{ visibility: 'department', sharedWith: [] }]);
 });
 
 test('the author can change a hazard’s zone', async () => {
@@ -144,7 +131,7 @@ test('the author can change a hazard’s zone', async () => {
   await fillIn('Danger zone (metres)', '450');
   await tap('Save');
 
-  expect(await sentBy(phone)).toMatchObject([{ hazardRadiusM: 450 }]);
+  expect(await sentBy(world, phone)).toMatchObject([{ hazardRadiusM: 450 }]);
 });
 
 test('a long press starts the object where it was pressed', async () => {
@@ -153,7 +140,7 @@ test('a long press starts the object where it was pressed', async () => {
   await phone.device.map.longPress(metresAway(200));
   for (const control of ['Add object', 'Hydrant', 'Next', 'Save']) await tap(control);
 
-  expect(await sentBy(phone)).toMatchObject([{ geometry: pointAt(metresAway(200)) }]);
+  expect(await sentBy(world, phone)).toMatchObject([{ geometry: pointAt(metresAway(200)) }]);
 });
 
 test('without a position, the form asks for a place', async () => {
@@ -184,7 +171,7 @@ test('the type’s own fields are saved as their kinds', async () => {
   await fillIn('Key box', 'Main doors');
   await tap('Save');
 
-  const [{ props }] = await sentBy(phone);
+  const [{ props }] = await sentBy(world, phone);
   expect(props).toEqual({
     occupancy: 'School',
     floors: 2,
@@ -212,7 +199,7 @@ test('a new public object is saved only after its preview', async () => {
   expect(phone.services.outbox.entries).toEqual([]);
   await tap('Make public');
 
-  expect(await sentBy(phone)).toMatchObject([{ visibility: 'public' }]);
+  expect(await sentBy(world, phone)).toMatchObject([{ visibility: 'public' }]);
 });
 
 test('an archived type is not offered', async () => {
@@ -225,18 +212,18 @@ test('an archived type is not offered', async () => {
 });
 
 test('an object made offline is saved although its type was archived meanwhile', async () => {
-  const phone = await addHydrantOffline();
+  const phone = await addHydrantOffline(world);
 
   await archiveHydrants();
 
-  expect(await sentBy(phone)).toHaveLength(1);
+  expect(await sentBy(world, phone)).toHaveLength(1);
 });
 
 test('an app started offline sends its work, photo included, once and unprompted', async () => {
-  const phone = await addHydrantOffline();
+  const phone = await addHydrantOffline(world);
   await restart(phone);
 
-  const objects = await sentBy(phone);
+  const objects = await sentBy(world, phone);
 
   expect(objects).toMatchObject([{ title: 'Hydrant', photos: [expect.anything()] }]);
   expect(phone.link.requests.filter((line) => line.startsWith('POST /objects'))).toHaveLength(2);
@@ -258,7 +245,7 @@ test('a half-drawn polygon and its notes come back after the system kills the ap
   await phone.device.map.tap(metresAway(40, 400));
   await tap('Next');
   await tap('Save');
-  const [{ notes, geometry, photos }] = await sentBy(phone);
+  const [{ notes, geometry, photos }] = await sentBy(world, phone);
   expect(notes).toBe('Oxygen in room 114');
   expect(geometry.coordinates[0]).toHaveLength(5);
   expect(photos).toHaveLength(1);
@@ -274,7 +261,7 @@ test('an area with only two corners is offered again after a restart', async () 
   await tap('Next');
   await tap('Save');
 
-  expect(await sentBy(phone)).toMatchObject([{ geometry: { type: 'Polygon' } }]);
+  expect(await sentBy(world, phone)).toMatchObject([{ geometry: { type: 'Polygon' } }]);
 });
 
 test('a refused camera leads to Settings', async () => {
@@ -286,36 +273,4 @@ test('a refused camera leads to Settings', async () => {
   await tap('Take a photo');
 
   await expectText(/may not use the camera/);
-});
-
-test('a responder can change their own object while it is unsent', async () => {
-  const phone = await addHydrantOffline();
-
-  await chooseFromMenu('Edit');
-  await fillIn('Title', 'Hydrant H-9');
-  await tap('Save');
-
-  expect(await sentBy(phone)).toMatchObject([{ title: 'Hydrant H-9' }]);
-});
-
-test('a responder can discard their unsent object, and its photo goes with it', async () => {
-  const phone = await addHydrantOffline();
-
-  await chooseFromMenu('Discard');
-  await tap('Discard');
-
-  expect(await sentBy(phone)).toEqual([]);
-  expect(phone.device.files.contents.size).toBe(0);
-});
-
-test('a responder cannot edit an object that may have arrived', async () => {
-  const phone = await addHydrantOffline();
-  phone.link.failRequests('POST /objects');
-  await phone.goOnline();
-  await waitFor(() => expect(phone.link.requests).toContain('POST /objects'));
-
-  await tap('More actions');
-
-  await expectText('All details');
-  expect(screen.queryByText('Edit')).toBeNull();
 });

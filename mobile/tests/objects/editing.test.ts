@@ -1,8 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { area } from '../../../dev/town/shapes';
 import { fillIn, tap } from '../support/gestures';
 import { addHydrant, metresAway, pointAt, setUpWorld, sharedWith } from '../support/world';
-import { chooseFromMenu, expectText, objectsOnServer, openDetail } from './support';
+import {
+  addHydrantOffline,
+  chooseFromMenu,
+  expectText,
+  objectsOnServer,
+  openDetail,
+  sentBy,
+} from './support';
 
 const world = setUpWorld();
 
@@ -205,4 +212,36 @@ test('an open object that is unshared says that it is gone', async () => {
   await world.fireDispatch.patch(`/objects/${hydrant.id}`, { visibility: 'department' });
 
   await expectText('This object is not available');
+});
+
+test('a responder can change their own object while it is unsent', async () => {
+  const phone = await addHydrantOffline(world);
+
+  await chooseFromMenu('Edit');
+  await fillIn('Title', 'Hydrant H-9');
+  await tap('Save');
+
+  expect(await sentBy(world, phone)).toMatchObject([{ title: 'Hydrant H-9' }]);
+});
+
+test('a responder can discard their unsent object, and its photo goes with it', async () => {
+  const phone = await addHydrantOffline(world);
+
+  await chooseFromMenu('Discard');
+  await tap('Discard');
+
+  expect(await sentBy(world, phone)).toEqual([]);
+  expect(phone.device.files.contents.size).toBe(0);
+});
+
+test('a responder cannot edit an object that may have arrived', async () => {
+  const phone = await addHydrantOffline(world);
+  phone.link.failRequests('POST /objects');
+  await phone.goOnline();
+  await waitFor(() => expect(phone.link.requests).toContain('POST /objects'));
+
+  await tap('More actions');
+
+  await expectText('All details');
+  expect(screen.queryByText('Edit')).toBeNull();
 });

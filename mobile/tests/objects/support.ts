@@ -35,3 +35,18 @@ export async function objectsOnServer(world) {
 export async function expectText(text) {
   expect(await screen.findByText(text)).toBeOnTheScreen();
 }
+
+export async function sentBy(world, phone) {
+  await phone.reconnect();
+  return objectsOnServer(world);
+}
+
+export async function addHydrantOffline(world) {
+  const phone = await openMap(world, world.engine4);
+  await phone.goOffline();
+  await startAdding('Hydrant');
+  await tap('Add photo');
+  await tap('Take a photo');
+  await tap('Save');
+  return phone;
+}

@@ -66,6 +66,11 @@ export class Phone {
     await act(async () => this.device.network.report(true));
   }
 
+  async reconnect() {
+    await this.goOnline();
+    await this.synced();
+  }
+
   /** Resolves once the outbox has been sent and the copy matches the server. */
   async synced() {
     const { stores, outbox, sync, socket } = this.services;

@@ -19,11 +19,6 @@ async function offlinePhone(caller) {
   return phone;
 }
 
-async function reconnect(phone) {
-  await phone.goOnline();
-  await phone.synced();
-}
-
 async function expireSession(phone) {
   await world.passTime(31 * DAY_MS);
   await phone.goOnline();
@@ -44,7 +39,7 @@ test('the pending mark clears once the object is sent', async () => {
   const phone = await offlinePhone(world.engine4);
   const id = await queueHydrant(world, phone, 'H-1');
 
-  await reconnect(phone);
+  await phone.reconnect();
 
   expect(phone.services.records.get(objectRecords, id)).not.toHaveProperty('pendingLocal');
 });
@@ -55,7 +50,7 @@ test('writes are replayed in the order they were made', async () => {
   await queueRename(phone, id, 'Second');
   await queueRename(phone, id, 'Third');
 
-  await reconnect(phone);
+  await phone.reconnect();
 
   expect(await titlesOnServer()).toEqual(['Third']);
 });
@@ -75,7 +70,7 @@ test('a write that the server will never accept does not block those behind it',
   await queueHydrant(world, phone, '');
   await queueHydrant(world, phone, 'H-2');
 
-  await reconnect(phone);
+  await phone.reconnect();
 
   expect(await titlesOnServer()).toEqual(['H-2']);
 });
@@ -87,7 +82,7 @@ test('an offline edit of an object that someone deleted neither revives it nor j
   await queueHydrant(world, phone, 'H-2');
   await world.fireAdmin.delete(`/objects/${id}`);
 
-  await reconnect(phone);
+  await phone.reconnect();
 
   expect(await titlesOnServer()).toEqual(['H-2']);
   expect(titlesOn(phone)).toEqual(['H-2']);
@@ -159,7 +154,7 @@ test('a full disk never costs the outbox', async () => {
   await queueHydrant(world, phone, 'H-2');
   await phone.kill();
   await phone.launchWithoutScreens();
-  await reconnect(phone);
+  await phone.reconnect();
 
   expect(titlesOn(phone)).toEqual(['H-1', 'H-2']);
 });

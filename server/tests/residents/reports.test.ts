@@ -171,15 +171,18 @@ test('the department that is handed a report takes the owner’s place', async (
   await expect(decide(report, 'verify')).rejects.toMatchObject({ status: 403 });
 });
 
-test.each(['patrol12', 'utilitiesDispatch'])('%s keeps a shared hazard that is handed over', async (viewer) => {
-  const report = await reportWire(world);
-  await decide(report, 'make_hazard');
-  await world.utilitiesDispatch.patch(`/objects/${report.id}`, sharedWith(world.patrol12));
+test.each(['patrol12', 'utilitiesDispatch'])(
+  '%s keeps a shared hazard that is handed over',
+  async (viewer) => {
+    const report = await reportWire(world);
+    await decide(report, 'make_hazard');
+    await world.utilitiesDispatch.patch(`/objects/${report.id}`, sharedWith(world.patrol12));
 
-  await decide(report, 'hand_over', { departmentId: world.fireAdmin.departmentId });
+    await decide(report, 'hand_over', { departmentId: world.fireAdmin.departmentId });
 
-  expect(await world[viewer].get(`/objects/${report.id}`)).toMatchObject({ isHazard: true });
-});
+    expect(await world[viewer].get(`/objects/${report.id}`)).toMatchObject({ isHazard: true });
+  },
+);
 
 test('a report cannot be handed to another organization', async () => {
   const { departmentId } = world.sheriffAdmin;

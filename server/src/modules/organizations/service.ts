@@ -33,10 +33,7 @@ export interface NewDepartment {
   admin: string;
 }
 
-async function publishOrganization(
-  tx: Transaction,
-  organization: Organization,
-): Promise<void> {
+async function publishOrganization(tx: Transaction, organization: Organization): Promise<void> {
   const views = [
     { audiences: [audience.organizationStaff(organization.id)], record: organization },
     { audiences: [audience.everyone], record: { ...organization, baseMap: null } },
