@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
-import { discardQuestion, useConfirm } from '@/components/layouts/question';
+import { discardQuestion, useConfirm } from './useConfirm';
 
 /**
  * Asks before a changed form is left, by a button, Back or a swipe. Call the returned function once

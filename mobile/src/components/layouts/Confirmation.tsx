@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { t } from '@/configs/translations';
+import { questionStore } from '@/hooks/useConfirm';
 import { useSetStored, useStored } from '@/hooks/useStored';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { Drawer } from './Drawer';
-import { questionStore } from './question';
-
-export { useConfirm } from './question';
 
 /** Shows the question that `useConfirm` asks. Mounted once, above every screen. */
 export function Confirmation(): ReactElement | null {

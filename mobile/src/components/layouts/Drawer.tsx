@@ -17,13 +17,13 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/configs/translations';
 import { useBackButton } from '@/hooks/useBackButton';
+import { discardQuestion, useConfirm } from '@/hooks/useConfirm';
 import { radius, spacing, themed } from '@/styles/theme';
 import { IconButton } from '../ui/IconButton';
 import { XIcon } from '../ui/icons';
 import { InSheetContext } from '../ui/Input';
 import { Text } from '../ui/Text';
 import { OnTypedContext } from '../ui/TextField';
-import { discardQuestion, useConfirm } from './question';
 
 interface Props {
   title: string;

@@ -5,7 +5,8 @@ import { oncePerApp, type Services } from '@/services/services';
 import { freshnessStore } from '@/store/connection';
 import type { StoreDefinition } from '@/store/stores';
 import { coalesce } from '@/utils/coalesce';
-import { newestFirst, serverAlerts, sourcesOf } from './feed';
+import { newestFirst } from '@/utils/newestFirst';
+import { serverAlerts, sourcesOf } from './feed';
 import { notify, type ShownAlert } from './localAlerts';
 import { pushStore } from './push';
 

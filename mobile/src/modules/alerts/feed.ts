@@ -38,10 +38,6 @@ export function serverAlerts({ local, shared, readings, language }: Sources): Sh
     }));
 }
 
-export function newestFirst(alerts: ShownAlert[]): ShownAlert[] {
-  return [...alerts].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
-}
-
 export function sourcesOf(services: Services): Sources {
   return {
     local: services.stores.get(localAlertsStore).getState().alerts,

@@ -7,7 +7,6 @@ import {
 } from '@muster/domain/organizations/organization';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { goBack } from '@/components/layouts/TopBar';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
@@ -15,6 +14,7 @@ import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { BoundTextField } from '@/components/ui/TextField';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useChangeOrganization } from '../hooks/useChangeOrganization';
 import { AdminPage } from './AdminPage';

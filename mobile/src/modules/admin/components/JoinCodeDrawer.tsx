@@ -2,7 +2,6 @@ import type { JoinCode } from '@muster/domain/accounts/joinCode';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { Share, View } from 'react-native';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { Drawer } from '@/components/layouts/Drawer';
 import { Group } from '@/components/layouts/Group';
 import { ActionTile, ActionTiles } from '@/components/ui/ActionTiles';
@@ -10,6 +9,7 @@ import { CopyIcon, ProhibitIcon, ShareNetworkIcon } from '@/components/ui/icons'
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toasts';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useDepartmentName } from '@/hooks/useDepartments';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { describeFailure } from '@/services/failure';

@@ -1,7 +1,6 @@
 import type { MemberDevice } from '@muster/domain/accounts/member';
 import type { Member } from '@muster/domain/accounts/user';
 import type { ReactElement } from 'react';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { List } from '@/components/layouts/List';
 import { Button } from '@/components/ui/Button';
 import { DeviceMobileIcon } from '@/components/ui/icons';
@@ -9,6 +8,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useFetchedList } from '@/hooks/useFetchedList';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { formatDay, formatMoment } from '@/utils/formatTime';

@@ -1,9 +1,9 @@
 import type { MemberChange, StaffRole } from '@muster/domain/accounts/member';
 import type { Member } from '@muster/domain/accounts/user';
 import { router } from 'expo-router';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { showToast } from '@/components/ui/Toasts';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useMe } from '@/hooks/useMe';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { useServices } from '@/hooks/useServices';

@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@muster/domain/time';
 import type { ReactElement } from 'react';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { goBack } from '@/components/layouts/TopBar';
 import { Button } from '@/components/ui/Button';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import type { Standing } from '../standing';
 

@@ -3,7 +3,8 @@ import { useMemo } from 'react';
 import { useMe } from '@/hooks/useMe';
 import { useRecords } from '@/hooks/useRecords';
 import { useStored } from '@/hooks/useStored';
-import { newestFirst, serverAlerts } from '../feed';
+import { newestFirst } from '@/utils/newestFirst';
+import { serverAlerts } from '../feed';
 import { localAlertsStore, type ShownAlert } from '../localAlerts';
 
 /** Newest first. */

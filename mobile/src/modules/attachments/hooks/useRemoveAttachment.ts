@@ -1,8 +1,8 @@
 import { attachmentPath, type AttachmentKind, type Photo } from '@muster/domain/objects/attachment';
 import type { MapObject } from '@muster/domain/objects/mapObject';
 import { mayCurate } from '@muster/domain/objects/permissions';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useMe } from '@/hooks/useMe';
 import { useOutboxEntries, useSave } from '@/hooks/useOutbox';
 import { useServices } from '@/hooks/useServices';

@@ -1,10 +1,10 @@
 import { mayPin, mayRemove, type Post } from '@muster/domain/boards/post';
 import { type ReactElement } from 'react';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { MenuButton } from '@/components/layouts/MenuButton';
 import { goBack } from '@/components/layouts/TopBar';
 import { PushPinIcon, TrashIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useMe } from '@/hooks/useMe';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { useServices } from '@/hooks/useServices';

@@ -1,7 +1,6 @@
 import { mayRemove, type Post, type Reply } from '@muster/domain/boards/post';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { IconButton } from '@/components/ui/IconButton';
 import { TrashIcon } from '@/components/ui/icons';
 import { InitialsTile } from '@/components/ui/IconTile';
@@ -9,6 +8,7 @@ import { PendingPill } from '@/components/ui/PendingPill';
 import { Text } from '@/components/ui/Text';
 import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useMe } from '@/hooks/useMe';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { useByline } from '@/modules/conversations/hooks/useWording';

@@ -2,9 +2,9 @@ import { broadcastRecords, MOST_DIRECT_VIEWERS } from '@muster/domain/calls/broa
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { Pill } from '@/components/ui/Pill';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useRecord } from '@/hooks/useRecords';
 import { Controls } from '@/modules/calls/components/Controls';
 import { MyPicture } from '@/modules/calls/components/MyPicture';

@@ -1,9 +1,9 @@
 import { callRecords, type Call } from '@muster/domain/calls/call';
 import { router } from 'expo-router';
 import { Keyboard } from 'react-native';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { showToast } from '@/components/ui/Toasts';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useRecords } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 import { dial, useDialled } from '../line';

@@ -1,12 +1,12 @@
 import { mayCloseChannel, type Channel } from '@muster/domain/chat/channel';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { Drawer } from '@/components/layouts/Drawer';
 import { Button } from '@/components/ui/Button';
 import { BellSlashIcon, LockIcon, SirenIcon } from '@/components/ui/icons';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useMe } from '@/hooks/useMe';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { WhoReads } from '@/modules/conversations/components/WhoReads';

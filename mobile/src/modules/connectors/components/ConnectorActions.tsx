@@ -1,7 +1,6 @@
 import type { Connector } from '@muster/domain/connectors/connector';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { goBack } from '@/components/layouts/TopBar';
 import { ActionTile, ActionTiles } from '@/components/ui/ActionTiles';
 import {
@@ -13,6 +12,7 @@ import {
 } from '@/components/ui/icons';
 import { showToast } from '@/components/ui/Toasts';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { PATIENT } from '../connectorForm';
 

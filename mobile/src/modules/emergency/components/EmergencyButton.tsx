@@ -9,9 +9,9 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useMe } from '@/hooks/useMe';
 import { useServices } from '@/hooks/useServices';
 import { FLOATING_SHADOW, radius, themed, TOUCH_SIZE } from '@/styles/theme';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { Button } from '@/components/ui/Button';
 import { CloudSlashIcon, GpsFixIcon, SirenIcon } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useMe } from '@/hooks/useMe';
 import { useMyFix } from '@/hooks/useMyFix';

@@ -6,7 +6,6 @@ import {
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { Group } from '@/components/layouts/Group';
 import { Screen } from '@/components/layouts/Screen';
 import { ActionTile, ActionTiles } from '@/components/ui/ActionTiles';
@@ -17,6 +16,7 @@ import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useMe } from '@/hooks/useMe';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { useRecord } from '@/hooks/useRecords';

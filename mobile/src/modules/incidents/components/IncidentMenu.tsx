@@ -1,10 +1,10 @@
 import type { WholeIncident } from '@muster/domain/incidents/incident';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { MenuButton } from '@/components/layouts/MenuButton';
 import { PencilSimpleIcon, SignInIcon, SignOutIcon, StarIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useMe } from '@/hooks/useMe';
 import { useIncidentActions } from '../hooks/useIncidentActions';
 import { useMayRun } from '../hooks/useIncidentParts';

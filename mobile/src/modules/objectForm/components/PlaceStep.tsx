@@ -1,10 +1,10 @@
 import { sketchOf, type Sketch } from '@muster/domain/geometry/sketch';
 import type { MapObject } from '@muster/domain/objects/mapObject';
 import { useMemo, type ComponentProps, type ReactElement } from 'react';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { Banner } from '@/components/ui/Banner';
 import { PolygonIcon, WarningCircleIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { DrawnObjects } from '@/modules/map/components/DrawnObjects';
 import { MapCanvas } from '@/modules/map/components/MapCanvas';
 import { ShapeEditor } from '@/modules/map/components/ShapeEditor';

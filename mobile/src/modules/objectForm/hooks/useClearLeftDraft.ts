@@ -1,5 +1,5 @@
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useServices } from '@/hooks/useServices';
 import { keptFiles } from '@/services/keptFiles';
 import { draftsStore, routeOf, type Draft } from '../draft';

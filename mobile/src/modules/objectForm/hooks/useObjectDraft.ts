@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useServices } from '@/hooks/useServices';
 import { keptFiles } from '@/services/keptFiles';

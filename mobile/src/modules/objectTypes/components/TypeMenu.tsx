@@ -1,10 +1,10 @@
 import { objectRecords } from '@muster/domain/objects/mapObject';
 import type { ObjectType } from '@muster/domain/objectTypes/objectType';
 import { type ReactElement } from 'react';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { MenuButton } from '@/components/layouts/MenuButton';
 import { ArchiveIcon, ArrowCounterClockwiseIcon, TrashIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { useRecords } from '@/hooks/useRecords';
 

@@ -1,8 +1,8 @@
 import type { MapObject } from '@muster/domain/objects/mapObject';
 import { mayChangeObject } from '@muster/domain/objects/visibility';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { showToast } from '@/components/ui/Toasts';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useMe } from '@/hooks/useMe';
 import { useOutboxEntries, useSave } from '@/hooks/useOutbox';
 import { useServices } from '@/hooks/useServices';

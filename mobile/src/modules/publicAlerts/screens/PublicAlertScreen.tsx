@@ -1,13 +1,13 @@
 import { canDispatch } from '@muster/domain/accounts/roles';
 import { isInForce, publicAlertRecords, type PublicAlert } from '@muster/domain/alerts/publicAlert';
 import type { ReactElement } from 'react';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { RecordLoader } from '@/components/layouts/RecordLoader';
 import { Screen } from '@/components/layouts/Screen';
 import { Button } from '@/components/ui/Button';
 import { MegaphoneIcon } from '@/components/ui/icons';
 import { Empty } from '@/components/ui/Placeholders';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { useOnlineAction } from '@/hooks/useOnlineAction';

@@ -1,7 +1,7 @@
 import type { MapObject } from '@muster/domain/objects/mapObject';
 import type { Decision } from '@muster/domain/reports/report';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useDepartmentName } from '@/hooks/useDepartments';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { useUnits } from '@/hooks/useUnits';

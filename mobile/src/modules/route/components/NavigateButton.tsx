@@ -2,11 +2,11 @@ import type { LatLng } from '@muster/domain/geometry/schema';
 import type { Route } from '@muster/domain/routing/route';
 import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { Button } from '@/components/ui/Button';
 import { NavigationArrowIcon } from '@/components/ui/icons';
 import { showToast } from '@/components/ui/Toasts';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 
 /** Holds only the coordinates, as an object's title may be internal. */
 function navigationLink({ lat, lng }: LatLng): string {

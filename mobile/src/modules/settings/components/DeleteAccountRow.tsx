@@ -1,10 +1,10 @@
 import { isStaff } from '@muster/domain/accounts/roles';
 import type { ReactElement } from 'react';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { TrashIcon } from '@/components/ui/icons';
 import { Row } from '@/components/ui/Row';
 import { showToast } from '@/components/ui/Toasts';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useMe } from '@/hooks/useMe';
 import { useServices } from '@/hooks/useServices';

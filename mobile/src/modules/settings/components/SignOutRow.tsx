@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { SignOutIcon } from '@/components/ui/icons';
 import { Row } from '@/components/ui/Row';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useMe } from '@/hooks/useMe';
 import { useServices } from '@/hooks/useServices';
 import { useMyEmergency } from '@/modules/emergency/hooks/useEmergencies';

@@ -1,11 +1,11 @@
 import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { MenuDrawer } from '@/components/layouts/MenuDrawer';
 import { ArrowClockwiseIcon, CopyIcon, PencilSimpleIcon, TrashIcon } from '@/components/ui/icons';
 import { showToast } from '@/components/ui/Toasts';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useServices } from '@/hooks/useServices';
 import type { OutboxEntry } from '@/store/outbox/entry';
 

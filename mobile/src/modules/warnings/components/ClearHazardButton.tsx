@@ -2,10 +2,10 @@ import { objectRecords, type MapObject } from '@muster/domain/objects/mapObject'
 import { mayChangeObject } from '@muster/domain/objects/visibility';
 import { CLEARED, isLiveHazard } from '@muster/domain/warnings/hazard';
 import type { ReactElement } from 'react';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { Button } from '@/components/ui/Button';
 import { ShieldCheckIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { useSave } from '@/hooks/useOutbox';

@@ -3,7 +3,6 @@ import type { WholeIncident } from '@muster/domain/incidents/incident';
 import type { MapObject } from '@muster/domain/objects/mapObject';
 import { mayChangeObject } from '@muster/domain/objects/visibility';
 import { useState, type ReactElement } from 'react';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { MenuDrawer } from '@/components/layouts/MenuDrawer';
 import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
@@ -14,6 +13,7 @@ import {
   ShareNetworkIcon,
 } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useDepartmentName } from '@/hooks/useDepartments';
 import { useMe } from '@/hooks/useMe';
 import { ObjectRow } from '@/modules/objects/components/ObjectRow';

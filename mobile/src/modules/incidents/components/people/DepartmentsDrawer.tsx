@@ -1,9 +1,9 @@
 import type { WholeIncident } from '@muster/domain/incidents/incident';
 import type { ReactElement } from 'react';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { Drawer } from '@/components/layouts/Drawer';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useDepartmentName, usePartnerDepartments } from '@/hooks/useDepartments';
 import { useIncidentActions } from '../../hooks/useIncidentActions';
 

@@ -1,9 +1,9 @@
 import type { Participant } from '@muster/domain/incidents/incident';
 import type { ReactElement } from 'react';
-import { useConfirm } from '@/components/layouts/Confirmation';
 import { MenuDrawer } from '@/components/layouts/MenuDrawer';
 import { StarIcon, UserMinusIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useIncidentActions } from '../../hooks/useIncidentActions';
 
 interface Props {

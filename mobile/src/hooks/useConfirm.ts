@@ -1,6 +1,6 @@
 import { t } from '@/configs/translations';
-import { useSetStored } from '@/hooks/useStored';
 import type { StoreDefinition } from '@/store/stores';
+import { useSetStored } from './useStored';
 
 interface Question {
   /** Names the target: "Delete Hydrant H-12?" */
