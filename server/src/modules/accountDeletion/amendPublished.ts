@@ -1,11 +1,9 @@
 import type { RecordKind, SyncedRecord } from '@muster/domain/sync/feed';
 import sql from 'sql-template-tag';
 import type { Transaction } from '../../database/transaction';
+import { inChunks } from '../../inChunks';
 import { publish, type Publication } from '../feed/publish';
 import { selectWithViews, viewColumns } from '../feed/storedViews';
-import { inBatches } from '../push/batches';
-
-const BATCH_SIZE = 1000;
 
 /** Changes what phones hold of records, leaving who holds them, and skipping those that none do. */
 export async function amendPublished<Shape extends SyncedRecord>(
@@ -14,12 +12,12 @@ export async function amendPublished<Shape extends SyncedRecord>(
   records: SyncedRecord[],
   amend: (record: Shape) => Shape,
 ): Promise<void> {
-  for (const batch of inBatches(records, BATCH_SIZE)) {
+  for (const chunk of inChunks(records)) {
     const publications = await selectWithViews<Publication<Shape>>(
       tx,
       sql`
       select id, ${viewColumns}, urgent from published
-      where kind = ${kind.name} and id = any(${batch.map(({ id }) => id)}) for update`,
+      where kind = ${kind.name} and id = any(${chunk.map(({ id }) => id)}) for update`,
     );
     const amended = publications.map(({ views, ...publication }) => ({
       ...publication,

@@ -1,11 +1,10 @@
 import { applyChange } from '@muster/domain/objects/editing';
 import sql from 'sql-template-tag';
 import type { Transaction } from '../../database/transaction';
+import { inChunks } from '../../inChunks';
 import { findObjects } from '../objects/queries';
 import { reviseObjects } from '../objects/store';
 import type { Parting } from './partners';
-
-const CHUNK_SIZE = 1000;
 
 export async function withdrawObjects(
   tx: Transaction,
@@ -17,8 +16,8 @@ export async function withdrawObjects(
     order by id for no key update`);
   const ids = shared.map(({ id }) => id);
 
-  for (let start = 0; start < ids.length; start += CHUNK_SIZE) {
-    const objects = await findObjects(tx, ids.slice(start, start + CHUNK_SIZE));
+  for (const chunk of inChunks(ids)) {
+    const objects = await findObjects(tx, chunk);
     const revisions = objects.map((before) => {
       const sharedWith = before.sharedWith.filter((id) => id !== formerPartnerId);
       return { before, after: applyChange(before, { sharedWith }, tx.now) };

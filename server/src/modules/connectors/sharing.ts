@@ -1,11 +1,11 @@
 import { sharingAfter } from '@muster/domain/objects/editing';
 import type { WholeObject } from '@muster/domain/objects/mapObject';
 import type { Transaction } from '../../database/transaction';
+import { inChunks } from '../../inChunks';
 import type { Parting } from '../agreements/partners';
 import { lockObjects } from '../objects/queries';
 import { reviseObjects } from '../objects/store';
 import { showConnectorPositionsTo } from '../positions/store';
-import { inChunks } from '../sources/item';
 import { clearStamps, listPresentRecords } from '../sources/queries';
 import { lockConnectorsSharedWith, updateConnector, type StoredConnector } from './queries';
 import { republishVideoSources } from './results/videos';

@@ -3,8 +3,8 @@ import { SECOND_MS } from '@muster/domain/time';
 import { create } from 'axios';
 import { z } from 'zod';
 import type { Queryable } from '../../database/database';
+import { inChunks } from '../../inChunks';
 import type { Settings } from '../../settings';
-import { inBatches } from './batches';
 import { findDevices, removeDevices, type RegisteredDevice } from './queries';
 import type { PushSender } from './sender';
 
@@ -72,7 +72,7 @@ export function createGorushSender(db: Queryable, settings: Settings): PushSende
 
   const sendToMany: PushSender['sendToMany'] = async (userIds, title, body, data) => {
     const missed = new Set<string>();
-    for (const devices of inBatches(await findDevices(db, userIds), ENTRIES_PER_CALL)) {
+    for (const devices of inChunks(await findDevices(db, userIds), ENTRIES_PER_CALL)) {
       for (const { userId } of await post(devices, { title, body, data })) missed.add(userId);
     }
     return [...missed];

@@ -4,9 +4,9 @@ import { languageSchema, type Language, type Translated } from '@muster/domain/l
 import type { Audience } from '@muster/domain/sync/audience';
 import { randomUUID } from 'node:crypto';
 import type { Database, Transaction } from '../../database/transaction';
+import { inChunks } from '../../inChunks';
 import { enqueue, type Job } from '../../jobs';
 import { findAlerts } from '../alerts/queries';
-import { inBatches } from './batches';
 import { findRecipients } from './queries';
 import type { PushSender } from './sender';
 
@@ -63,7 +63,7 @@ export async function addressPush(tx: Transaction, push: Push): Promise<void> {
 
   function batchesIn(language: Language): Batch[] {
     const readerIds = recipients.filter((user) => user.language === language).map(({ id }) => id);
-    return inBatches(readerIds, USERS_PER_BATCH).map((userIds) => ({
+    return inChunks(readerIds, USERS_PER_BATCH).map((userIds) => ({
       to,
       alertIds,
       userIds,

@@ -90,14 +90,6 @@ export const nothingMapped: Mapped = {
   notices: [],
 };
 
-export const CHUNK_SIZE = 1000;
-
-export function inChunks<Value>(values: Value[]): Value[][] {
-  return Array.from({ length: Math.ceil(values.length / CHUNK_SIZE) }, (_, index) =>
-    values.slice(index * CHUNK_SIZE, (index + 1) * CHUNK_SIZE),
-  );
-}
-
 export function staffTitleOf({ title, staffTitle }: Pick<Item, 'title' | 'staffTitle'>): string {
   return staffTitle ?? title;
 }

@@ -1,5 +1,6 @@
 import { brotliCompressSync, brotliDecompressSync, constants } from 'node:zlib';
-import { CHUNK_SIZE, type Item } from './item';
+import { CHUNK_SIZE } from '../../inChunks';
+import { type Item } from './item';
 
 // Detailed shapes and wide tables make for shorter chunks.
 const CHUNK_CHARACTERS = 500_000;
