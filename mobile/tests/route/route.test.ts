@@ -70,6 +70,17 @@ test('a route says which danger zone it enters', async () => {
   expect(await screen.findByText('Enters a danger zone: Gas main strike')).toBeOnTheScreen();
 });
 
+test('a hazard that appears later offers to update the route', async () => {
+  await openAKilometreAway(TO_CENTRE);
+  await screen.findByText(SUMMARY);
+
+  await addGasLeak(world);
+  await tap('Update');
+
+  expect(await screen.findByText('Enters a danger zone: Gas main strike')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Hazards have changed/)).toBeNull();
+});
+
 test('a failure says "Route unavailable"', async () => {
   const phone = await openApp(world, world.engine4, TO_CENTRE);
   phone.link.failRequests('GET /route');

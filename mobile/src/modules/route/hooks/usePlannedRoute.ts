@@ -1,16 +1,36 @@
 import type { Route } from '@muster/domain/routing/route';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useServices } from '@/hooks/useServices';
+import { useHazards } from '@/modules/map/hooks/useHazards';
 import type { Ends } from './useEnds';
 
-export function usePlannedRoute({ from, to }: Ends): UseQueryResult<Route> {
+export interface PlannedRoute {
+  route: Route | undefined;
+  error: Error | null;
+  /** A hazard has appeared or changed since. Planning sends my position, so it awaits my tap. */
+  isOutdated: boolean;
+  planAgain: () => void;
+}
+
+export function usePlannedRoute({ from, to }: Ends): PlannedRoute {
   const { api } = useServices();
+  const hazardVersions = useHazards().map(({ id, updatedAt }) => `${id} ${updatedAt}`);
   const params = { from: `${from?.lat},${from?.lng}`, to: `${to?.lat},${to?.lng}` };
-  return useQuery({
+  const { data, error, refetch } = useQuery({
     queryKey: ['/route', params],
-    queryFn: async ({ signal }) => (await api.get<Route>('/route', { params, signal })).data,
+    queryFn: async ({ signal }) => ({
+      route: (await api.get<Route>('/route', { params, signal })).data,
+      knownVersions: new Set(hazardVersions),
+    }),
     enabled: !!from && !!to,
     // A route from an earlier visit knows nothing of the hazards since.
     gcTime: 0,
   });
+
+  return {
+    route: data?.route,
+    error,
+    isOutdated: !!data && hazardVersions.some((version) => !data.knownVersions.has(version)),
+    planAgain: () => void refetch(),
+  };
 }

@@ -1,11 +1,9 @@
-import type { Route } from '@muster/domain/routing/route';
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Screen } from '@/components/layouts/Screen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { GpsSlashIcon, HourglassMediumIcon, MapPinIcon } from '@/components/ui/icons';
+import { GpsSlashIcon, HourglassMediumIcon, MapPinIcon, WarningIcon } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useStored } from '@/hooks/useStored';
@@ -17,7 +15,7 @@ import { NavigateButton } from '../components/NavigateButton';
 import { RouteMap } from '../components/RouteMap';
 import { RouteSummary } from '../components/RouteSummary';
 import { useEnds, type Side } from '../hooks/useEnds';
-import { usePlannedRoute } from '../hooks/usePlannedRoute';
+import { usePlannedRoute, type PlannedRoute } from '../hooks/usePlannedRoute';
 
 function PickPrompt({ side }: { side: Side }): ReactElement {
   const isLocationOff = useStored(
@@ -31,8 +29,8 @@ function PickPrompt({ side }: { side: Side }): ReactElement {
   );
 }
 
-function Outcome({ planned }: { planned: UseQueryResult<Route> }): ReactElement {
-  if (planned.data) return <RouteSummary route={planned.data} />;
+function Outcome({ planned }: { planned: PlannedRoute }): ReactElement {
+  if (planned.route) return <RouteSummary route={planned.route} />;
   if (!planned.error) {
     return <Banner tone="muted" icon={HourglassMediumIcon} message={t('route.finding')} />;
   }
@@ -42,7 +40,7 @@ function Outcome({ planned }: { planned: UseQueryResult<Route> }): ReactElement 
         {t('route.unavailable')}
       </Text>
       <Text color="muted">{describeFailure(planned.error)}</Text>
-      <Button variant="outline" label={t('common.tryAgain')} onPress={() => planned.refetch()} />
+      <Button variant="outline" label={t('common.tryAgain')} onPress={planned.planAgain} />
     </>
   );
 }
@@ -55,10 +53,22 @@ export function RouteScreen(): ReactElement {
       title={t('route.title')}
       body="fixed"
       top={<EndsBar ends={ends} />}
-      footer={ends.to && <NavigateButton to={ends.to} route={planned.data} />}
+      footer={
+        ends.to && (
+          <NavigateButton to={ends.to} route={planned.isOutdated ? undefined : planned.route} />
+        )
+      }
     >
-      <RouteMap ends={ends} line={planned.data?.line} />
+      <RouteMap ends={ends} line={planned.route?.line} />
       <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
+        {planned.isOutdated && (
+          <Banner
+            tone="danger"
+            icon={WarningIcon}
+            message={t('route.outdated')}
+            action={{ label: t('route.planAgain'), onPress: planned.planAgain }}
+          />
+        )}
         {ends.picking ? <PickPrompt side={ends.picking} /> : <Outcome planned={planned} />}
       </ScrollView>
     </Screen>
