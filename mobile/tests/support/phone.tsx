@@ -14,6 +14,10 @@ import { storeSession } from '../../../dev/testing/storeSession';
 const ROUTES_FOLDER = join(__dirname, '../../app');
 const phones: Phone[] = [];
 
+// The library can lose track of a toast's timer, which then keeps Jest's worker from exiting.
+const { show } = Toast;
+Toast.show = (toast) => show({ ...toast, autoHide: false });
+
 /** A phone whose storage outlives the app. Only one at a time can show screens. */
 export class Phone {
   services: Services;
@@ -34,10 +38,7 @@ export class Phone {
       wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
     });
     jest.useRealTimers();
-    this.stop = () => {
-      act(() => Toast.hide());
-      view.unmount();
-    };
+    this.stop = view.unmount;
     await act(() => loadFirstScreen(services));
   }
 
