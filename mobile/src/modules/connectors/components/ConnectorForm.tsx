@@ -1,4 +1,5 @@
 import type { Connector } from '@muster/domain/connectors/connector';
+import { isMovingKind } from '@muster/domain/connectors/kinds';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { goBack } from '@/components/layouts/TopBar';
@@ -106,6 +107,7 @@ export function ConnectorForm({ saved }: { saved?: Connector }): ReactElement {
         <SharingStep
           value={values}
           onChange={change}
+          isForStaffOnly={isMovingKind(values.kind)}
           preview={preview.data}
           fieldMap={values.fieldMap}
           onFieldMapChange={(fieldMap) => change({ fieldMap })}
