@@ -114,6 +114,14 @@ describe('other formats', () => {
     expect(epsg).toBe(2263);
   });
 
+  test('JSON keeps every digit of a long whole number', async () => {
+    const [{ props }] = await objectsIn(
+      '[{"id":12345678901234567891,"lat":40.8,"lng":-96.7}]',
+      'a.json',
+    );
+    expect(props.id).toBe('12345678901234567891');
+  });
+
   test('KML gives up the fields in its description’s table, without the markup', async () => {
     const kml = `<kml><Placemark><name>Mill</name>
       <description><![CDATA[<table><tr><td>Flow</td><td>870</td></tr></table><script>run()</script>]]></description>

@@ -6,8 +6,12 @@ import { faultIn, SourceError } from './faults';
 import type { ReaderTasks } from './readerTasks';
 
 const PROCESS_COUNT = 2;
-// A table of many short cells needs over 1 GB as it nears the size limit.
-const NODE_OPTIONS = ['--max-old-space-size=3072', '--max-semi-space-size=8'];
+const NODE_OPTIONS = [
+  '--max-old-space-size=3072',
+  '--max-semi-space-size=8',
+  // Left to itself, V8 lets the heap grow to four times what is in use before it collects.
+  '--heap-growing-percent=40',
+];
 const LARGE_SOURCE_CHUNKS = 20;
 
 type Task = keyof ReaderTasks;

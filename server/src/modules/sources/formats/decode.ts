@@ -29,14 +29,19 @@ export function decodeText(bytes: Uint8Array): string {
   return text;
 }
 
-// JSON.parse would round a long whole number, and so merge ids that differ in their last digits.
-const STRING_OR_LONG_INTEGER = /"[^"\\]*(?:\\.[^"\\]*)*"?|(?<![\d.eE+-])(-?\d{16,})(?![\d.eE])/g;
+const LONG_INTEGER = /(?<![\d.eE+-])(-?\d{16,})(?![\d.eE])/;
+const STRING = /"[^"\\]*(?:\\.[^"\\]*)*"?/;
+const STRING_OR_LONG_INTEGER = new RegExp(`${STRING.source}|${LONG_INTEGER.source}`, 'g');
+
+/** JSON.parse would round a long whole number, and so merge ids that differ in their last digits. */
+function quoteLongIntegers(text: string): string {
+  if (!LONG_INTEGER.test(text)) return text;
+  return text.replace(STRING_OR_LONG_INTEGER, (all, long) => (long ? `"${long}"` : all));
+}
 
 export function decodeJson(bytes: Uint8Array): unknown {
   const text = decodeText(bytes);
-  return orFault('bad_json', () =>
-    JSON.parse(text.replace(STRING_OR_LONG_INTEGER, (all, long) => (long ? `"${long}"` : all))),
-  );
+  return orFault('bad_json', () => JSON.parse(quoteLongIntegers(text)));
 }
 
 const xmlParser = new XMLParser({
