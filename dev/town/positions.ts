@@ -20,7 +20,7 @@ interface Whereabouts {
 }
 
 const UNITS: Whereabouts[] = [
-  { who: 'engine4', block: [-2, -1] },
+  { who: 'engine4', block: [-1.7, -1.5] },
   { who: 'ladder2', block: [1, -3.4], heading: 0 },
   { who: 'patrol12', block: [-3.6, 0] },
   { who: 'patrol7', block: [-2, -5.3], minutesAgo: 7 },

@@ -1,15 +1,15 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import { startTestServer } from '../../dev/testing/testServer';
 import { resetWorld, type World } from '../../dev/testing/world';
+import { DEVICES, type Device } from './devices';
 
 export * from '../../dev/testing/builders';
 export { expect };
 
-const IPHONE_SAFE_AREA = { top: 47, bottom: 34 };
-
 interface Fixtures {
   /** `test.use({ demo: true })` seeds the whole demo town. */
   demo: boolean;
+  device: Device;
   world: World;
   /** A preview of its own, signed in as `caller` if given. A `position` of null denies location. */
   openPhone: (caller?, options?: { route?: string; position?: object | null }) => Promise<Page>;
@@ -36,22 +36,27 @@ export const test = base.extend<Fixtures>({
 
   demo: [false, { option: true }],
 
+  device: [DEVICES.phone, { option: true }],
+
   world: async ({ server, demo }, provide) => {
     const world = await resetWorld(server.url, { demo });
     await provide(world);
     world.closeSockets();
   },
 
-  openPhone: async ({ browser, world }, provide) => {
+  openPhone: async ({ browser, device, world }, provide) => {
     const contexts = [];
     const errors = [];
     await provide(async (caller, { route = '/', position } = {}) => {
-      const context = await browser.newContext({ baseURL: process.env.PREVIEW_URL });
+      const context = await browser.newContext({
+        baseURL: process.env.PREVIEW_URL,
+        viewport: device.viewport,
+      });
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => errors.push(error.stack));
       const devtools = await context.newCDPSession(page);
-      await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: IPHONE_SAFE_AREA });
+      await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: device.safeArea });
 
       const user = await caller?.get('/me');
       await page.addInitScript(preparePage, {
