@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
@@ -12,4 +13,10 @@ export function useBackButton(onBack: () => void, isActive: boolean = true): voi
     });
     return () => subscription.remove();
   }, [isActive]);
+}
+
+/** For a screen, which stays mounted under the next one and must then leave Back to it. */
+export function useScreenBackButton(onBack: () => void, isActive: boolean): void {
+  const isFocused = useIsFocused();
+  useBackButton(onBack, isFocused && isActive);
 }

@@ -1,7 +1,6 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import {
@@ -13,17 +12,21 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/configs/translations';
 import { useBackButton } from '@/hooks/useBackButton';
 import { discardQuestion, useConfirm } from '@/hooks/useConfirm';
-import { radius, spacing, themed } from '@/styles/theme';
+import { spacing } from '@/styles/theme';
 import { IconButton } from '../ui/IconButton';
 import { XIcon } from '../ui/icons';
-import { InSheetContext } from '../ui/Input';
 import { Text } from '../ui/Text';
 import { OnTypedContext } from '../ui/TextField';
+import { useCoverScreens } from './BehindDrawers';
+import { SheetBackground, SheetGrip } from './SheetParts';
+import { SheetScrollView } from './SheetScrollView';
+
+const WIDEST = 560;
 
 interface Props {
   title: string;
@@ -50,11 +53,12 @@ function Backdrop(props: ComponentProps<typeof BottomSheetBackdrop>): ReactEleme
 
 /** A bottom drawer as tall as its content. It is open for as long as it is mounted. */
 export function Drawer({ title, onClose, holdsWork, footer, children }: Props): ReactElement {
-  const styles = useSheetStyles();
+  const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
   const confirm = useConfirm();
   const [hasTyped, setTyped] = useState(false);
+  const [hasRisen, setRisen] = useState(false);
   const asksFirst = holdsWork ?? hasTyped;
 
   async function close(): Promise<void> {
@@ -74,6 +78,7 @@ export function Drawer({ title, onClose, holdsWork, footer, children }: Props): 
   );
 
   useBackButton(close);
+  useCoverScreens(hasRisen);
   useEffect(() => {
     Keyboard.dismiss();
     sheet.current?.present();
@@ -84,6 +89,7 @@ export function Drawer({ title, onClose, holdsWork, footer, children }: Props): 
       ref={sheet}
       // It also reports the slide away that follows unmounting, when another drawer may be open.
       onDismiss={() => sheet.current && onClose()}
+      onChange={() => setRisen(true)}
       stackBehavior="push"
       topInset={insets.top + spacing.lg}
       keyboardBlurBehavior="restore"
@@ -91,10 +97,11 @@ export function Drawer({ title, onClose, holdsWork, footer, children }: Props): 
       accessible={false}
       enablePanDownToClose={!asksFirst}
       backdropComponent={backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetGrip}
+      style={{ marginHorizontal: Math.max(width - WIDEST, 0) / 2 }}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <SheetScrollView>
         <View
           role="dialog"
           aria-modal
@@ -107,27 +114,17 @@ export function Drawer({ title, onClose, holdsWork, footer, children }: Props): 
             </Text>
             <IconButton icon={XIcon} color="muted" label={t('common.close')} onPress={close} />
           </View>
-          <InSheetContext value>
-            <OnTypedContext value={() => setTyped(true)}>{children}</OnTypedContext>
-          </InSheetContext>
+          <OnTypedContext value={() => setTyped(true)}>{children}</OnTypedContext>
           {!!footer && <View style={styles.footer}>{footer}</View>}
         </View>
-      </BottomSheetScrollView>
+      </SheetScrollView>
     </BottomSheetModal>
   );
 }
 
-export const useSheetStyles = themed((colors) => ({
-  background: { borderRadius: radius.sheet, backgroundColor: colors.raised },
-  handle: { width: 40, backgroundColor: colors.inputBorder, opacity: 0.6 },
-  content: {
-    width: '100%',
-    maxWidth: 560,
-    alignSelf: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-  },
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
   title: { flex: 1 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, marginTop: spacing.md },
-}));
+});

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { gradients, radius, spacing, useColors } from '@/styles/theme';
+import { gradients, radius, spacing, useColors, useIsCramped } from '@/styles/theme';
 import type { Icon } from '../ui/icons';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
@@ -23,8 +23,9 @@ export function FeatureTile({
   onPress,
 }: Props): ReactElement {
   const colors = useColors();
+  const isCramped = useIsCramped();
   return (
-    <Tappable onPress={() => onPress()} style={styles.tile}>
+    <Tappable onPress={() => onPress()} style={[styles.tile, isCramped && styles.alone]}>
       <LinearGradient colors={gradients[gradient]} start={[0, 0]} end={[1, 1]} style={styles.face}>
         <View style={styles.glyph}>
           <Glyph size={64} weight="fill" color={colors.onColor} />
@@ -42,12 +43,11 @@ export function FeatureTile({
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '40%' },
+  alone: { flexBasis: '100%' },
   face: {
     flexGrow: 1,
-    minHeight: 132,
-    justifyContent: 'flex-end',
     padding: 14,
     borderRadius: radius.sheet,
   },
-  glyph: { position: 'absolute', top: spacing.sm, right: spacing.md, opacity: 0.3 },
+  glyph: { alignSelf: 'flex-end', marginTop: -spacing.xs, opacity: 0.3 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { t } from '@/configs/translations';
-import { useBackButton } from '@/hooks/useBackButton';
+import { useScreenBackButton } from '@/hooks/useBackButton';
 import { Button } from '../ui/Button';
 import type { Action } from '../ui/option';
 import { Screen } from './Screen';
@@ -29,7 +29,7 @@ export function StepScreen({
   ...page
 }: StepScreenProps): ReactElement {
   const stepBack = (): void => onReturn(step - 1);
-  useBackButton(stepBack, step > 0);
+  useScreenBackButton(stepBack, step > 0);
 
   return (
     <Screen

@@ -34,7 +34,7 @@ export function TopBar({ title, kind = 'page', actions }: TopBarProps): ReactEle
         variant="header"
         role="heading"
         centered
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={1.4}
         style={styles.title}
       >
@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
   bar: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
   side: { minWidth: TOUCH_SIZE, flexDirection: 'row' },
   actions: { justifyContent: 'flex-end' },
-  title: { flex: 1 },
+  title: { flex: 1, lineHeight: 24 },
 });

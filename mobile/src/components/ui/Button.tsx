@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { radius, spacing, themed, TOUCH_SIZE, useColors, type ColorName } from '@/styles/theme';
+import {
+  radius,
+  spacing,
+  themed,
+  TOUCH_SIZE,
+  useColors,
+  useTextScale,
+  type ColorName,
+} from '@/styles/theme';
 import type { Icon } from './icons';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -11,6 +19,9 @@ const LABEL_COLORS = {
   plain: 'action',
   danger: 'onColor',
 } satisfies Record<string, ColorName>;
+
+// With less room each than this, buttons that share a row go under one another.
+const NARROWEST_SHARE = 130;
 
 interface Props {
   label: string;
@@ -28,13 +39,14 @@ export function Button(props: Props): ReactElement {
   const { label, onPress, variant = 'filled', icon: Glyph, busy, disabled, rounded, grow } = props;
   const styles = useStyles();
   const color = useColors()[LABEL_COLORS[variant]];
+  const share = { flexGrow: 1, flexShrink: 1, flexBasis: NARROWEST_SHARE * useTextScale() };
   return (
     <Tappable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], rounded && styles.rounded, grow && styles.grow]}
+      style={[styles.button, styles[variant], rounded && styles.rounded, grow && share]}
     >
       {busy ? <ActivityIndicator color={color} /> : Glyph && <Glyph size={22} color={color} />}
       <Text variant="button" color={LABEL_COLORS[variant]} centered style={styles.label}>
@@ -60,6 +72,5 @@ const useStyles = themed((colors) => ({
   plain: { minHeight: TOUCH_SIZE, paddingHorizontal: spacing.sm },
   danger: { backgroundColor: colors.alarm },
   rounded: { borderRadius: radius.round },
-  grow: { flexGrow: 1, flexBasis: 130 },
   label: { flexShrink: 1 },
 }));

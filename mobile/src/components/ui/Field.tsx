@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { translateSentence } from '@/configs/translations/sentences';
 import { radius, spacing, themed } from '@/styles/theme';
+import { ErrorText } from './ErrorText';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -22,11 +22,7 @@ export function Field({
     <View style={styles.field}>
       <Text variant="label">{label}</Text>
       {children}
-      {!!error && (
-        <Text variant="detail" color="danger" role="alert" aria-live="polite">
-          {translateSentence(error)}
-        </Text>
-      )}
+      {!!error && <ErrorText message={error} />}
       {!!hint && !error && (
         <Text variant="detail" color="muted">
           {hint}

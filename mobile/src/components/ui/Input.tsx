@@ -1,8 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { createContext, use, type ComponentType, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { fonts, themed, useColors, useIsDark } from '@/styles/theme';
-import { LARGEST_TEXT_SCALE } from './Text';
+import { fonts, LARGEST_TEXT_SCALE, themed, useColors, useIsDark } from '@/styles/theme';
 
 export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { spacing, themed, useColors, type ColorName } from '@/styles/theme';
+import { spacing, themed, useColors, useIsCramped, type ColorName } from '@/styles/theme';
 import { CaretRightIcon, type Icon } from './icons';
 import { IconTile } from './IconTile';
 import { Tappable } from './Tappable';
@@ -25,20 +25,22 @@ interface Props {
 export function Row({ icon, iconColor, leading, trailing, onPress, ...text }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const wraps = useIsCramped() && !!trailing;
+  const rowStyle = [styles.row, wraps && styles.wrapping];
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} color={iconColor} />)}
       <TitleAndDetail {...text} />
       {trailing ? (
-        <View style={styles.trailing}>{trailing}</View>
+        <View style={wraps ? styles.under : styles.trailing}>{trailing}</View>
       ) : (
         onPress && <CaretRightIcon size={18} color={colors.muted} />
       )}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Tappable onPress={() => onPress()} style={styles.row}>
+    <Tappable onPress={() => onPress()} style={rowStyle}>
       {content}
     </Tappable>
   );
@@ -54,6 +56,14 @@ const useStyles = themed((colors) => ({
     paddingVertical: spacing.md,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
+  },
+  wrapping: { flexWrap: 'wrap', rowGap: spacing.xs },
+  under: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
   },
   trailing: { maxWidth: '42%', alignItems: 'flex-end', gap: spacing.xs },
 }));

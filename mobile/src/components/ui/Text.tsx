@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { typography, useColors, type ColorName, type TextVariant } from '@/styles/theme';
-
-export const LARGEST_TEXT_SCALE = 2;
+import {
+  LARGEST_TEXT_SCALE,
+  typography,
+  useColors,
+  type ColorName,
+  type TextVariant,
+} from '@/styles/theme';
 
 interface Props extends TextProps {
   variant?: TextVariant;

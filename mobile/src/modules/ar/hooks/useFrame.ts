@@ -1,8 +1,7 @@
 import type { Frame } from '@muster/domain/ar/layout';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
-import { LARGEST_TEXT_SCALE } from '@/components/ui/Text';
-import { spacing, TOUCH_SIZE, typography } from '@/styles/theme';
+import { spacing, TOUCH_SIZE, typography, useTextScale } from '@/styles/theme';
 
 const LABEL_WIDTH = 172;
 const LABEL_TEXT_HEIGHT = typography.label.lineHeight + typography.caption.lineHeight;
@@ -12,7 +11,7 @@ export function useFrame(): { frame: Frame; onLayout: (event: LayoutChangeEvent)
   const window = useWindowDimensions();
   const [measured, setMeasured] = useState<LayoutRectangle>();
   const { width, height } = measured ?? window;
-  const textScale = Math.min(Math.max(window.fontScale, 1), LARGEST_TEXT_SCALE);
+  const textScale = useTextScale();
 
   const frame = useMemo(() => {
     const labelHeight = LABEL_TEXT_HEIGHT * textScale + spacing.md;

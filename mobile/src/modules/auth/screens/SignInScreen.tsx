@@ -2,23 +2,24 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing, themed } from '@/styles/theme';
+import { spacing, themed, useTextScale } from '@/styles/theme';
 import { CodeForm } from '../components/CodeForm';
 import { EmailForm } from '../components/EmailForm';
 import { TownPicture } from '../components/TownPicture';
 
 // Room under the field for its error and its button.
-const ABOVE_KEYBOARD = 150;
+const ABOVE_KEYBOARD = 130;
 
 export function SignInScreen(): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const textScale = useTextScale();
   const [email, setEmail] = useState('');
   const [isCodeSent, setCodeSent] = useState(false);
 
   return (
     <KeyboardAwareScrollView
-      bottomOffset={ABOVE_KEYBOARD}
+      bottomOffset={ABOVE_KEYBOARD * textScale}
       bounces={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.screen}

@@ -3,6 +3,7 @@ import { newReplySchema, type Post, type Reply } from '@muster/domain/boards/pos
 import type { FlashListRef } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
+import { AboveKeyboard } from '@/components/layouts/AboveKeyboard';
 import { List } from '@/components/layouts/List';
 import { Screen } from '@/components/layouts/Screen';
 import { ChatCircleIcon, NewspaperIcon } from '@/components/ui/icons';
@@ -10,7 +11,6 @@ import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
 import { useSave } from '@/hooks/useOutbox';
 import { useServices } from '@/hooks/useServices';
-import { AboveKeyboard } from '@/modules/conversations/components/AboveKeyboard';
 import { Composer } from '@/modules/conversations/components/Composer';
 import { Unavailable } from '@/modules/conversations/components/Unavailable';
 import { WhoReads } from '@/modules/conversations/components/WhoReads';

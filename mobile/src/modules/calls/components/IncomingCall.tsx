@@ -1,7 +1,7 @@
 import { callRecords, ringsFor, type Call } from '@muster/domain/calls/call';
 import { declineCallEvent } from '@muster/domain/calls/signalling';
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { PhoneDisconnectIcon } from '@/components/ui/icons';
 import { InitialsTile } from '@/components/ui/IconTile';
@@ -25,6 +25,10 @@ function Ringing({ call, onRespond }: { call: Call; onRespond: () => void }): Re
   const enter = useEnterCall();
   // A ringtone would take the sound away from a call that is under way.
   useTone('ringtone', useDialled() === null);
+  const who = t(`calls.incoming.${call.kind}`, { name: call.callerName });
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(who);
+  }, [who]);
 
   function accept(): void {
     onRespond();
@@ -38,13 +42,10 @@ function Ringing({ call, onRespond }: { call: Call; onRespond: () => void }): Re
   }
 
   return (
-    <View role="alert" aria-live="assertive" style={styles.card}>
+    <View role="alert" style={styles.card}>
       <View style={styles.row}>
         <InitialsTile name={call.callerName} />
-        <TitleAndDetail
-          title={call.channelName}
-          detail={t(`calls.incoming.${call.kind}`, { name: call.callerName })}
-        />
+        <TitleAndDetail title={call.channelName} detail={who} />
       </View>
       <View style={styles.row}>
         <Button
@@ -84,5 +85,5 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.raised,
     boxShadow: FLOATING_SHADOW,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
 }));

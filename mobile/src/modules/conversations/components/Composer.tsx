@@ -1,12 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { z } from 'zod';
+import { ErrorText } from '@/components/ui/ErrorText';
 import { PaperPlaneRightIcon } from '@/components/ui/icons';
 import { Input } from '@/components/ui/Input';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
-import { translateSentence } from '@/configs/translations/sentences';
 import { radius, spacing, themed, TOUCH_SIZE, useColors } from '@/styles/theme';
 import { formatNumber } from '@/utils/formatNumber';
 import { useMessageDraft } from '../hooks/useMessageDraft';
@@ -43,11 +43,7 @@ export function Composer(props: Props): ReactElement {
   return (
     <View style={styles.composer}>
       {children}
-      {!!error && (
-        <Text variant="detail" color="danger" role="alert" aria-live="polite">
-          {translateSentence(error)}
-        </Text>
-      )}
+      {!!error && <ErrorText message={error} />}
       {draft.length > COUNT_FROM_LENGTH && (
         <Text variant="detail" color="muted">
           {t('chat.characters', { length: formatNumber(draft.length, 0) })}

@@ -3,13 +3,11 @@ import { organizationRecords } from '@muster/domain/organizations/organization';
 import { t } from '@/configs/translations';
 import { useDepartmentName } from '@/hooks/useDepartments';
 import { useRecord } from '@/hooks/useRecords';
+import { joinNames } from '@/utils/joinNames';
 import { joinParts } from '@/utils/joinParts';
 
-/** "Fire, Police and Utilities" */
 export function useDepartmentList(ids: string[]): string {
-  const names = ids.map(useDepartmentName());
-  const last = names.at(-1) ?? '';
-  return names.length > 1 ? t('chat.list', { others: names.slice(0, -1).join(', '), last }) : last;
+  return joinNames(ids.map(useDepartmentName()));
 }
 
 /** A sentence that says who reads something. */

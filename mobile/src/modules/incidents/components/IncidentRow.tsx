@@ -14,9 +14,11 @@ import { IncidentPills, SEVERITY_TONES } from './IncidentPills';
 
 interface Props {
   incident: Incident & { unassignedCount?: number };
+  /** By default the row opens the incident. */
+  onPress?: () => void;
 }
 
-export function IncidentRow({ incident }: Props): ReactElement {
+export function IncidentRow({ incident, onPress }: Props): ReactElement {
   const {
     id,
     title,
@@ -34,7 +36,7 @@ export function IncidentRow({ incident }: Props): ReactElement {
       iconColor={isUnderWay(incident) ? SEVERITY_TONES[severity] : 'muted'}
       title={title}
       detail={joinParts(number, nameOf(leadDeptId), formatAge(createdAt, now))}
-      onPress={() => router.push(`/incidents/${id}`)}
+      onPress={onPress ?? (() => router.push(`/incidents/${id}`))}
     >
       <IncidentPills incident={incident}>
         {count > 0 && (

@@ -39,15 +39,15 @@ export function MapControls({ map, onMeasure }: Props): ReactElement {
 
   return (
     <>
-      <View style={styles.chips}>
-        <ReadinessChip />
-        <UnsentChip />
-      </View>
-      <View style={[floating.column, styles.notices]}>
-        <PublicAlertNotice />
-        <MapNotices />
-      </View>
-      <View style={styles.side} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
+      <View style={styles.top} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
+        <View style={[floating.column, styles.notices]}>
+          <View style={styles.chips}>
+            <ReadinessChip />
+            <UnsentChip />
+          </View>
+          <PublicAlertNotice />
+          <MapNotices />
+        </View>
         {hasMap && <MapToolbar room={room} onMeasure={onMeasure} />}
       </View>
       <View style={floating.spread}>
@@ -71,8 +71,16 @@ export function MapControls({ map, onMeasure }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, pointerEvents: 'box-none' },
-  notices: { gap: spacing.sm, pointerEvents: 'box-none' },
-  side: { flex: 1, alignItems: 'flex-end', pointerEvents: 'box-none' },
+  notices: { flexGrow: 1, flexBasis: 200, gap: spacing.sm, pointerEvents: 'box-none' },
+  top: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    paddingTop: 2,
+    pointerEvents: 'box-none',
+  },
   locate: { marginLeft: 'auto', marginRight: spacing.sm, marginBottom: spacing.xs },
   bottom: { minHeight: ADD_BUTTON_SIZE, alignItems: 'center' },
 });

@@ -1,19 +1,17 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSheetStyles } from '@/components/layouts/Drawer';
-import { InSheetContext } from '@/components/ui/Input';
+import { SheetBackground, SheetGrip } from '@/components/layouts/SheetParts';
+import { SheetScrollView } from '@/components/layouts/SheetScrollView';
 import { Tappable } from '@/components/ui/Tappable';
 import { t } from '@/configs/translations';
-import { radius, spacing, themed } from '@/styles/theme';
+import { spacing } from '@/styles/theme';
 import { useHomeLayout } from '../hooks/useHomeLayout';
 import { useSelect } from '../hooks/useSelection';
 
 /** Also a button, for those who cannot swipe the sheet away. */
 function Handle(): ReactElement {
-  const styles = useStyles();
-  const sheetStyles = useSheetStyles();
   const select = useSelect();
   return (
     <Tappable
@@ -22,15 +20,19 @@ function Handle(): ReactElement {
       onPress={() => select(null)}
       style={styles.handle}
     >
-      <View style={[sheetStyles.handle, styles.grip]} />
+      <SheetGrip />
     </Tappable>
   );
 }
 
+interface Props {
+  /** A sheet with little in it stays lower than usual. */
+  onContentHeight: (height: number) => void;
+  children: ReactNode;
+}
+
 /** Rises over the lower part of the map, which stays usable, and can be pulled up to read on. */
-export function MapSheet({ children }: { children: ReactNode }): ReactElement {
-  const styles = useStyles();
-  const sheetStyles = useSheetStyles();
+export function MapSheet({ onContentHeight, children }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
   const { sheetHeight } = useHomeLayout();
   const snapPoints = useMemo(() => [sheetHeight], [sheetHeight]);
@@ -45,24 +47,22 @@ export function MapSheet({ children }: { children: ReactNode }): ReactElement {
       keyboardBlurBehavior="restore"
       accessible={false}
       handleComponent={Handle}
-      backgroundStyle={[sheetStyles.background, styles.background]}
+      backgroundComponent={SheetBackground}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View onAccessibilityEscape={() => select(null)} style={styles.content}>
-          <InSheetContext value>{children}</InSheetContext>
+      <SheetScrollView>
+        <View
+          onAccessibilityEscape={() => select(null)}
+          onLayout={({ nativeEvent }) => onContentHeight(nativeEvent.layout.height)}
+          style={styles.content}
+        >
+          {children}
         </View>
-      </BottomSheetScrollView>
+      </SheetScrollView>
     </BottomSheet>
   );
 }
 
-const useStyles = themed(() => ({
-  background: {
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
-    boxShadow: '0 -2px 12px rgba(0, 0, 0, 0.16)',
-  },
-  handle: { alignSelf: 'center', paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
-  grip: { height: 4, borderRadius: radius.round },
+const styles = StyleSheet.create({
+  handle: { alignSelf: 'center', paddingHorizontal: spacing.xl },
   content: { paddingBottom: spacing.lg },
-}));
+});

@@ -45,6 +45,7 @@ export function MapToolbar({ room, onMeasure }: Props): ReactElement {
 
 const useStyles = themed((colors) => ({
   toolbar: {
+    marginLeft: 'auto',
     borderRadius: radius.round,
     backgroundColor: colors.raised,
     boxShadow: FLOATING_SHADOW,

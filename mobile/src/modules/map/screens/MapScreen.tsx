@@ -1,11 +1,10 @@
 import type { LatLng } from '@muster/domain/geometry/schema';
 import type { Camera, Viewport } from '@muster/domain/map/viewport';
 import { selectionAsync } from 'expo-haptics';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ADD_BUTTON_SIZE } from '@/components/ui/AddButton';
-import { useBackButton } from '@/hooks/useBackButton';
+import { useScreenBackButton } from '@/hooks/useBackButton';
 import { useServices } from '@/hooks/useServices';
 import { EmergencyButton } from '@/modules/emergency/components/EmergencyButton';
 import { cameraStore } from '@/store/camera';
@@ -42,12 +41,12 @@ export function MapScreen(): ReactElement {
   const measuring = useMeasuring();
   // An alert can open a sheet in the middle of a measurement, which then waits behind it.
   const isMeasuring = measuring.isOn && !selection;
-  const isFocused = useIsFocused();
+  const [contentHeight, setContentHeight] = useState(Infinity);
 
   useDestination(map);
   useEffect(() => keepViewFilled(services), [services]);
-  useBackButton(measuring.stop, isFocused && isMeasuring);
-  useBackButton(() => select(null), isFocused && !!selection);
+  useScreenBackButton(measuring.stop, isMeasuring);
+  useScreenBackButton(() => select(null), !!selection);
 
   function remember(camera: Camera, viewport: Viewport): void {
     services.stores.get(viewportStore).setState({ viewport });
@@ -65,47 +64,52 @@ export function MapScreen(): ReactElement {
   }
 
   const hiddenBySheet = selection ? covered : {};
+  const aboveSheet =
+    hiddenBySheet.bottom && Math.min(hiddenBySheet.bottom, contentHeight + spacing.xl);
   const creditsAt = {
     left: (hiddenBySheet.left ?? spacing.lg) + BESIDE_EMERGENCY_BUTTON,
-    bottom: hiddenBySheet.bottom ?? (isMeasuring ? ABOVE_MEASURE_CARD : ABOVE_BUTTONS),
+    bottom: aboveSheet ?? (isMeasuring ? ABOVE_MEASURE_CARD : ABOVE_BUTTONS),
   };
   const hasRoomForControls = !isMeasuring && (isWide || !selection);
-  const Host = isWide ? SidePanel : MapSheet;
 
   return (
     <View style={styles.screen}>
-      <MapCanvas
-        ref={map}
-        capturesTaps={isMeasuring}
-        creditsAt={creditsAt}
-        onPress={isMeasuring ? measuring.sketching.tap : () => select(null)}
-        onLongPress={isMeasuring ? undefined : dropPin}
-        onMarkerOpened={keepInSight}
-        onRest={remember}
-      >
-        <HomeLayers />
-        {measuring.isOn && <SketchSource sketching={measuring.sketching} />}
-      </MapCanvas>
-      <MapOverlay left={hiddenBySheet.left}>
-        {hasRoomForControls ? (
-          <MapControls map={map} onMeasure={measuring.start} />
-        ) : (
-          <View style={[styles.emergency, { marginBottom: hiddenBySheet.bottom }]}>
-            <EmergencyButton />
-          </View>
-        )}
-        {isMeasuring && <MeasureCard sketching={measuring.sketching} onClose={measuring.stop} />}
-      </MapOverlay>
-      {selection && (
-        <Host>
+      {isWide && <SidePanel selection={selection} />}
+      <View style={styles.map}>
+        <MapCanvas
+          ref={map}
+          capturesTaps={isMeasuring}
+          creditsAt={creditsAt}
+          onPress={isMeasuring ? measuring.sketching.tap : () => select(null)}
+          onLongPress={isMeasuring ? undefined : dropPin}
+          onMarkerOpened={keepInSight}
+          onRest={remember}
+        >
+          <HomeLayers />
+          {measuring.isOn && <SketchSource sketching={measuring.sketching} />}
+        </MapCanvas>
+        <MapOverlay left={hiddenBySheet.left}>
+          {hasRoomForControls ? (
+            <MapControls map={map} onMeasure={measuring.start} />
+          ) : (
+            <View style={[styles.emergency, { marginBottom: aboveSheet }]}>
+              <EmergencyButton />
+            </View>
+          )}
+          {isMeasuring && <MeasureCard sketching={measuring.sketching} onClose={measuring.stop} />}
+        </MapOverlay>
+      </View>
+      {!isWide && selection && (
+        <MapSheet onContentHeight={setContentHeight}>
           <SelectionDetail selection={selection} />
-        </Host>
+        </MapSheet>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, overflow: 'hidden' },
+  screen: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
+  map: { flex: 1 },
   emergency: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
 });

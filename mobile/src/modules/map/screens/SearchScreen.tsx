@@ -5,6 +5,7 @@ import { isFoundBy, MOST_RESULTS, searchObjects } from '@muster/domain/map/searc
 import { objectRecords, type MapObject } from '@muster/domain/objects/mapObject';
 import { objectTypeRecords } from '@muster/domain/objectTypes/objectType';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { AboveKeyboard } from '@/components/layouts/AboveKeyboard';
 import { Group } from '@/components/layouts/Group';
 import { List } from '@/components/layouts/List';
 import { Screen } from '@/components/layouts/Screen';
@@ -104,12 +105,14 @@ export function SearchScreen(): ReactElement {
           </Text>
         )}
       </Group>
-      <List
-        items={results}
-        isLoading={!isLoaded && text !== ''}
-        empty={{ icon: MagnifyingGlassIcon, ...empty }}
-        renderItem={(result) => <ResultRow result={result} />}
-      />
+      <AboveKeyboard>
+        <List
+          items={results}
+          isLoading={!isLoaded && text !== ''}
+          empty={{ icon: MagnifyingGlassIcon, ...empty }}
+          renderItem={(result) => <ResultRow result={result} />}
+        />
+      </AboveKeyboard>
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ClockCounterClockwiseIcon } from '@/components/ui/icons';
 import { showToast } from '@/components/ui/Toasts';
 import { t } from '@/configs/translations';
-import { useBackButton } from '@/hooks/useBackButton';
+import { useScreenBackButton } from '@/hooks/useBackButton';
 import { useRecord } from '@/hooks/useRecords';
 import { PublicPreview } from '@/modules/sharing/components/PublicPreview';
 import { STEPS, type Draft } from '../draft';
@@ -52,7 +52,7 @@ export function ObjectForm({ fresh }: { fresh: Draft }): ReactElement {
 
   const back = (): void => goTo(current - 1);
   const next = (): void => ifStepIsSound(() => goTo(current + 1));
-  useBackButton(back, current > STEPS.indexOf(fresh.step));
+  useScreenBackButton(back, current > STEPS.indexOf(fresh.step));
 
   const backButton = (
     <Button key="back" grow variant="outline" label={t('common.back')} onPress={back} />

@@ -4,6 +4,7 @@ import { Banner } from '@/components/ui/Banner';
 import { EyeIcon, EyeSlashIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
 import { useDepartmentName } from '@/hooks/useDepartments';
+import { joinNames } from '@/utils/joinNames';
 
 interface Props {
   before: Sharing;
@@ -21,7 +22,7 @@ export function SharingOutcome({ before, after }: Props): ReactElement {
     if (before.visibility === 'public') return t('sharing.losingPublic');
     const losers = before.sharedWith.filter((id) => !after.sharedWith.includes(id)).map(nameOf);
     return losers.length > 0
-      ? t('sharing.losing', { departments: losers.sort().join(', ') })
+      ? t('sharing.losing', { departments: joinNames(losers.sort()) })
       : null;
   }
 

@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { BehindDrawers } from '@/components/layouts/BehindDrawers';
 import { Confirmation } from '@/components/layouts/Confirmation';
 import { Toasts } from '@/components/ui/Toasts';
 import { useServices } from '@/hooks/useServices';
@@ -26,7 +27,9 @@ export function RootLayout(): ReactElement | null {
           <AppTheme>
             <CurrentUser>
               <BottomSheetModalProvider>
-                <RootStack />
+                <BehindDrawers>
+                  <RootStack />
+                </BehindDrawers>
                 <Confirmation />
               </BottomSheetModalProvider>
               <WhileSignedIn />

@@ -17,6 +17,7 @@ import { useConfirm } from '@/hooks/useConfirm';
 import { useDepartmentName } from '@/hooks/useDepartments';
 import { useMe } from '@/hooks/useMe';
 import { ObjectRow } from '@/modules/objects/components/ObjectRow';
+import { joinNames } from '@/utils/joinNames';
 import { useIncidentActions } from '../../hooks/useIncidentActions';
 import { useMayRun } from '../../hooks/useIncidentParts';
 import { RowWithControl } from '../RowWithControl';
@@ -34,10 +35,9 @@ export function LinkedObjectRow({ incident, object }: Props): ReactElement {
   const mayRun = useMayRun(incident);
   const actions = useIncidentActions(incident.id);
   const [isMenuOpen, setMenuOpen] = useState(false);
-  const departments = incident.departmentIds
-    .filter((each) => !isSeenBy(each, object))
-    .map(nameOf)
-    .join(', ');
+  const departments = joinNames(
+    incident.departmentIds.filter((each) => !isSeenBy(each, object)).map(nameOf),
+  );
   const mayShare = departments !== '' && mayRun && mayChangeObject(me, object);
 
   async function share(): Promise<void> {
