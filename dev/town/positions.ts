@@ -20,11 +20,11 @@ interface Whereabouts {
 }
 
 const UNITS: Whereabouts[] = [
-  { who: 'engine4', block: [-1.7, -1.5] },
+  { who: 'engine4', block: [-1.7, 1.6] },
   { who: 'ladder2', block: [1, -3.4], heading: 0 },
   { who: 'patrol12', block: [-3.6, 0] },
   { who: 'patrol7', block: [-2, -5.3], minutesAgo: 7 },
-  { who: 'gasCrew2', block: [3, 0.6], heading: 180 },
+  { who: 'gasCrew2', block: [2.6, -1.4] },
   { who: 'streetCrew1', block: [-8.4, -4], heading: 270 },
 ];
 

@@ -39,6 +39,16 @@ for (const size of ['small', 'tablet']) {
       await capture(page, `${size}-chat`);
     });
 
+    test('a responder’s map and tasks', async ({ world, openPhone }) => {
+      const page = await openPhone(world.engine4, { position: null });
+      await expect(page.getByText(/^Location is off/)).toBeVisible();
+      await page.waitForFunction(() => window.musterMap?.hasImage('muster-hazard'));
+      await capture(page, `${size}-responder-map`);
+
+      await openTab(page, 'Tasks');
+      await capture(page, `${size}-tasks`);
+    });
+
     test('signing in, and a resident’s map', async ({ world, openPhone }) => {
       const visitor = await openPhone();
       await expect(visitor.getByLabel('Email', { exact: true })).toBeVisible();

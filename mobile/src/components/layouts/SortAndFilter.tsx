@@ -91,18 +91,20 @@ export function SortAndFilter<Sort, Key extends string>(props: Props<Sort, Key>)
       <Text variant="detail" color="muted" aria-live="polite" style={styles.summary}>
         {summary}
       </Text>
-      <Button
-        variant="plain"
-        icon={ArrowsDownUpIcon}
-        label={t('common.sort')}
-        onPress={() => setOpen('sort')}
-      />
-      <Button
-        variant="plain"
-        icon={FunnelIcon}
-        label={count > 0 ? t('common.filterCount', { count }) : t('common.filter')}
-        onPress={() => setOpen('filter')}
-      />
+      <View style={styles.buttons}>
+        <Button
+          variant="plain"
+          icon={ArrowsDownUpIcon}
+          label={t('common.sort')}
+          onPress={() => setOpen('sort')}
+        />
+        <Button
+          variant="plain"
+          icon={FunnelIcon}
+          label={count > 0 ? t('common.filterCount', { count }) : t('common.filter')}
+          onPress={() => setOpen('filter')}
+        />
+      </View>
       {open === 'sort' && (
         <ChoiceDrawer
           title={t('common.sort')}
@@ -128,4 +130,5 @@ const useStyles = themed((colors) => ({
     borderBottomColor: colors.divider,
   },
   summary: { flexGrow: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, marginLeft: 'auto' },
 }));

@@ -18,7 +18,7 @@ export function UnderlinedTabs<Value>({ options, value, onChange }: Props<Value>
       <ScrollView
         horizontal
         bounces={false}
-        showsHorizontalScrollIndicator={false}
+        persistentScrollbar
         contentContainerStyle={styles.tabs}
       >
         {options.map((option) => {
@@ -31,7 +31,11 @@ export function UnderlinedTabs<Value>({ options, value, onChange }: Props<Value>
               onPress={() => onChange(option.value)}
               style={[styles.tab, isSelected && styles.selected]}
             >
-              <Text variant="rowTitle" color={isSelected ? 'action' : 'muted'}>
+              <Text
+                variant="rowTitle"
+                color={isSelected ? 'action' : 'muted'}
+                maxFontSizeMultiplier={1.6}
+              >
                 {option.label}
               </Text>
             </Tappable>

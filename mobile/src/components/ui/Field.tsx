@@ -37,6 +37,7 @@ export const useFieldStyles = themed((colors) => ({
   box: {
     minHeight: 50,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderWidth: 1,
     borderColor: colors.inputBorder,
     borderRadius: radius.control,

@@ -2,6 +2,7 @@ import { connectorRecords, type Connector } from '@muster/domain/connectors/conn
 import type { List } from '@muster/domain/input/list';
 import { SECOND_MS } from '@muster/domain/time';
 import { useQuery } from '@tanstack/react-query';
+import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import { useRecords } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 
@@ -17,9 +18,11 @@ export function useOwnConnectors(): Connector[] {
 /** A poll that changes nothing is not sent to phones, so its time is asked for while it is shown. */
 export function useLiveConnectors(): Connector[] {
   const { api } = useServices();
+  const isOnScreen = useIsOnScreen();
   const { data } = useQuery({
     queryKey: ['/connectors'],
     queryFn: async ({ signal }) => (await api.get<List<Connector>>('/connectors', { signal })).data,
+    enabled: isOnScreen,
     refetchInterval: REFRESH_MS,
   });
 

@@ -13,7 +13,11 @@ export function ClosedIncidentsScreen(): ReactElement {
     <Screen title={t('incidents.closedList')} body="fixed">
       <List
         {...incidents}
-        empty={{ icon: ArchiveIcon, title: t('incidents.noneClosed') }}
+        empty={{
+          icon: ArchiveIcon,
+          title: t('incidents.noneClosed'),
+          message: t('incidents.noneClosedMessage'),
+        }}
         renderItem={(incident) => <IncidentRow incident={incident} />}
       />
     </Screen>

@@ -40,7 +40,7 @@ export function MapOverlay({ left, children }: Props): ReactElement {
           style={[floating.capsule, floating.column, styles.search]}
         >
           <MagnifyingGlassIcon size={22} color={colors.muted} />
-          <Text color="muted" numberOfLines={1} style={styles.search}>
+          <Text color="muted" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.search}>
             {t('map.search.label')}
           </Text>
         </Tappable>

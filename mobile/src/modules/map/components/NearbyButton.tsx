@@ -9,7 +9,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
-import { spacing, useColors } from '@/styles/theme';
+import { spacing, TOUCH_SIZE, useColors } from '@/styles/theme';
 import { useExpiryClock } from '../hooks/useExpiryClock';
 import { useHazards } from '../hooks/useHazards';
 import { useSteadyPosition } from '../hooks/useOrigin';
@@ -34,7 +34,9 @@ export function NearbyButton(): ReactElement {
   return (
     <Tappable onPress={() => router.push('/nearby')} style={[floating.capsule, styles.button]}>
       <ListBulletsIcon size={22} color={colors.text} />
-      <Text variant="label">{t('map.nearby.title')}</Text>
+      <Text variant="label" maxFontSizeMultiplier={1.4}>
+        {t('map.nearby.title')}
+      </Text>
       {count > 0 && (
         <Pill tone="danger" icon={WarningIcon} label={t('map.nearby.hazards', { count })} />
       )}
@@ -43,5 +45,12 @@ export function NearbyButton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: { flexShrink: 1, flexWrap: 'wrap', alignContent: 'center', paddingVertical: spacing.sm },
+  button: {
+    flexShrink: 1,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    rowGap: 0,
+    paddingVertical: spacing.sm,
+    borderRadius: TOUCH_SIZE / 2,
+  },
 });

@@ -51,7 +51,7 @@ export function SidePanel({ selection }: { selection: Selection | null }): React
 }
 
 const useStyles = themed((colors) => ({
-  panel: { zIndex: 1, backgroundColor: colors.raised, boxShadow: FLOATING_SHADOW },
+  panel: { backgroundColor: colors.raised, boxShadow: FLOATING_SHADOW },
   overMap: { position: 'absolute', top: 0, bottom: 0, left: 0 },
   close: { alignSelf: 'flex-end', marginRight: spacing.xs },
   content: { paddingBottom: spacing.lg },

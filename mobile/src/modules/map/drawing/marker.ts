@@ -37,6 +37,15 @@ function faceOf({ icon, color }: Marker): object {
   return { image: imageName('map-pin'), fill: color, edge: palette.white };
 }
 
+const LONGEST_LABEL = 36;
+
+/** A whole long title would hide the streets around its marker. */
+export function labelFor(title: string): string {
+  const letters = [...title];
+  if (letters.length <= LONGEST_LABEL) return title;
+  return `${letters.slice(0, LONGEST_LABEL).join('').trimEnd()}…`;
+}
+
 export function markerFeature(marker: Marker, order: number): Feature {
   const { id, title, icon, label, heading, isSelected, isUnsent, isFaded } = marker;
   return feature(pointAt(marker), {

@@ -10,7 +10,7 @@ import type { MapLayer } from '@/device/map/types';
 import { readingLabel } from '@/modules/sensors/readingLabel';
 import type { Local } from '@/store/records';
 import { feature } from './geoJson';
-import type { Marker } from './marker';
+import { labelFor, type Marker } from './marker';
 import { palette } from './palette';
 
 // Buffering a long line is slow, and a record is replaced whenever it changes.
@@ -48,7 +48,7 @@ export function objectMarker(
 
 export function hazardMarker(hazard: Local<MapObject>, place: LatLng): Marker {
   const marker = objectMarker(hazard, place, undefined);
-  return { ...marker, icon: 'hazard', color: palette.hazard, label: hazard.title };
+  return { ...marker, icon: 'hazard', color: palette.hazard, label: labelFor(hazard.title) };
 }
 
 export function shapeFeature(

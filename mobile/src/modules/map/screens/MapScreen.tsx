@@ -74,7 +74,6 @@ export function MapScreen(): ReactElement {
 
   return (
     <View style={styles.screen}>
-      {isWide && <SidePanel selection={selection} />}
       <View style={styles.map}>
         <MapCanvas
           ref={map}
@@ -99,6 +98,7 @@ export function MapScreen(): ReactElement {
           {isMeasuring && <MeasureCard sketching={measuring.sketching} onClose={measuring.stop} />}
         </MapOverlay>
       </View>
+      {isWide && <SidePanel selection={selection} />}
       {!isWide && selection && (
         <MapSheet onContentHeight={setContentHeight}>
           <SelectionDetail selection={selection} />
@@ -109,7 +109,7 @@ export function MapScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
+  screen: { flex: 1, flexDirection: 'row-reverse', overflow: 'hidden' },
   map: { flex: 1 },
   emergency: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
 });

@@ -1,6 +1,7 @@
 import type { MapObject } from '@muster/domain/objects/mapObject';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { RecordTitle } from '@/components/ui/RecordTitle';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/styles/theme';
 import { useObjectSummary } from '../hooks/useObjectSummary';
@@ -18,9 +19,7 @@ export function ObjectHeading({ object, children }: Props): ReactElement {
     <View style={styles.row}>
       <ObjectTile object={object} />
       <View style={styles.text}>
-        <Text variant="heading" role="heading">
-          {object.title}
-        </Text>
+        <RecordTitle role="heading" title={object.title} />
         <Text variant="detail" color="muted">
           {summary}
         </Text>

@@ -6,6 +6,7 @@ import type { MapLayer } from '@/device/map/types';
 import { MapMarkers } from '@/modules/map/components/MapMarkers';
 import { MapSource } from '@/modules/map/components/MapSource';
 import { collection, feature } from '@/modules/map/drawing/geoJson';
+import { labelFor } from '@/modules/map/drawing/marker';
 import { usePublicAlerts } from '../hooks/usePublicAlerts';
 
 // Teal with a solid edge, so that it is not taken for a danger zone.
@@ -26,7 +27,7 @@ export function AlertAreas({ alerts, onPress }: Props): ReactElement {
   const markers = useMemo(
     () =>
       alerts.flatMap(({ id, title, area }) =>
-        anchorsOf(area).map((place) => ({ ...place, ...LOOK, id, title, label: title })),
+        anchorsOf(area).map((place) => ({ ...place, ...LOOK, id, title, label: labelFor(title) })),
       ),
     [alerts],
   );

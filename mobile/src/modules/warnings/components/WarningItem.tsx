@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ArrowUpIcon, GpsSlashIcon } from '@/components/ui/icons';
 import { Pill, PillRow } from '@/components/ui/Pill';
+import { RecordTitle } from '@/components/ui/RecordTitle';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useDepartmentName } from '@/hooks/useDepartments';
@@ -60,7 +61,7 @@ export function WarningItem({
     <View accessible style={styles.item}>
       <View style={styles.summary}>
         <View style={styles.what}>
-          <Text variant="heading">{title}</Text>
+          <RecordTitle title={title} numberOfLines={3} />
           <Text variant="detail" color="muted">
             {joinParts(departmentName(ownerDeptId), formatAge(updatedAt, now), zone)}
           </Text>

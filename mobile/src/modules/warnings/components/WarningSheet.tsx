@@ -9,7 +9,7 @@ import { t } from '@/configs/translations';
 import { useMyFix } from '@/hooks/useMyFix';
 import { useServices } from '@/hooks/useServices';
 import { OpenIncidentButton } from '@/modules/incidents/components/OpenIncidentButton';
-import { FLOATING_SHADOW, radius, spacing, themed, useColors } from '@/styles/theme';
+import { FLOATING_SHADOW, radius, spacing, themed, useColors, useIsCramped } from '@/styles/theme';
 import { useWithHazards } from '../hooks/useOpenWarnings';
 import { mostPressingFirst } from '../myWarnings';
 import { acknowledgeWarnings } from '../serverWarnings';
@@ -27,6 +27,7 @@ export function WarningSheet({ warnings }: { warnings: Warning[] }): ReactElemen
   const styles = useStyles();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const maxHeight = useIsCramped() ? '88%' : '75%';
   const services = useServices();
   const fix = useMyFix();
   const items = mostPressingFirst(useWithHazards(warnings), fix);
@@ -38,7 +39,7 @@ export function WarningSheet({ warnings }: { warnings: Warning[] }): ReactElemen
   const [first] = items;
   if (!first) return null;
   return (
-    <View role="alert" style={[styles.sheet, { paddingBottom: bottom }]}>
+    <View role="alert" style={[styles.sheet, { maxHeight, paddingBottom: bottom }]}>
       <View style={styles.band}>
         <WarningIcon size={32} weight="fill" color={colors.onColor} />
         <Text variant="header" color="onColor" role="heading" style={styles.headline}>
@@ -76,7 +77,6 @@ const useStyles = themed((colors) => ({
     alignSelf: 'center',
     width: '100%',
     maxWidth: 560,
-    maxHeight: '75%',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.raised,
