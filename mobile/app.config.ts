@@ -40,7 +40,7 @@ const config: ExpoConfig = {
   name: 'Muster',
   slug: 'muster',
   scheme: 'muster',
-  version: '0.1.0',
+  version: '1.0.0',
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
   orientation: 'default',

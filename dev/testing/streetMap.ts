@@ -34,9 +34,11 @@ export function osmItemsOf(streets: Street[]): OsmItem[] {
     return node.id;
   }
 
-  const ways = streets.map(
-    ({ tags, corners }): OsmItem => ({ type: 'way', tags, refs: corners.map(nodeIdAt) }),
-  );
+  const ways = streets.map(({ tags, corners }): OsmItem => ({
+    type: 'way',
+    tags,
+    refs: corners.map(nodeIdAt),
+  }));
   return [...nodes.values(), ...ways];
 }
 

@@ -5,7 +5,6 @@ import { faultSchema, rowFaultSchema } from './faults';
 import { fieldMapSchema } from './fieldMap';
 
 const sourceFieldSchema = z.object({ name: z.string(), example: z.string() });
-export type SourceField = z.infer<typeof sourceFieldSchema>;
 
 /** What a file or feed would become. With a `fault`, it holds as much as could be read. */
 export const previewSchema = z.object({

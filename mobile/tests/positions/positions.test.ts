@@ -53,8 +53,12 @@ describe('sending', () => {
     const [{ recordedAt }] = await positionsOnServer();
     const after = (seconds) => new Date(Date.parse(recordedAt) + seconds * SECOND_MS).toISOString();
 
-    await act(async () => phone.device.location.moveTo({ ...metresAway(50), recordedAt: after(4) }));
-    await act(async () => phone.device.location.moveTo({ ...metresAway(90), recordedAt: after(5) }));
+    await act(async () =>
+      phone.device.location.moveTo({ ...metresAway(50), recordedAt: after(4) }),
+    );
+    await act(async () =>
+      phone.device.location.moveTo({ ...metresAway(90), recordedAt: after(5) }),
+    );
 
     await expectOnServer(metresAway(90));
     expect(reportsOf(phone)).toHaveLength(2);

@@ -84,7 +84,10 @@ describe('roads', () => {
   test('a way is found over a bridge far upriver', async () => {
     await load(
       street('West bank', [SW, [0, 2500], [0, 5000]]),
-      street('Bridge', [[0, 5000], [1000, 5000]]),
+      street('Bridge', [
+        [0, 5000],
+        [1000, 5000],
+      ]),
       street('East bank', [[1000, 5000], SE]),
     );
 
@@ -106,7 +109,10 @@ describe('hazards', () => {
     const { line, avoided, crossed } = await route([0, 500], [1000, 500]);
 
     expect(nearestTo(metresAway(500, 500), line).distanceM).toBeGreaterThan(250);
-    expect({ avoided, crossed }).toMatchObject({ avoided: [{ title: 'Gas main strike' }], crossed: [] });
+    expect({ avoided, crossed }).toMatchObject({
+      avoided: [{ title: 'Gas main strike' }],
+      crossed: [],
+    });
   });
 
   test('a detour does not lead into another hazard', async () => {

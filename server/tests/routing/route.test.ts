@@ -27,11 +27,17 @@ test('a route never names a hazard that the caller may not see', async () => {
   expect(await world.resident.get(ACROSS_TOWN)).toMatchObject({ crossed: [], avoided: [] });
 });
 
-test.each(['', '40.8', '40.8,', '91,0', 'a,b', '1,2,3'])('the place "%s" is refused', async (place) => {
-  const route = world.patrol12.get(`/route?from=${place}&to=1,1`);
+test.each(['', '40.8', '40.8,', '91,0', 'a,b', '1,2,3'])(
+  'the place "%s" is refused',
+  async (place) => {
+    const route = world.patrol12.get(`/route?from=${place}&to=1,1`);
 
-  await expect(route).rejects.toMatchObject({ status: 400, fields: { from: expect.any(String) } });
-});
+    await expect(route).rejects.toMatchObject({
+      status: 400,
+      fields: { from: expect.any(String) },
+    });
+  },
+);
 
 test('a server with neither roads nor pgRouting says that no route is available', async () => {
   const context = { ...world.server.context, router: roadRouter };
