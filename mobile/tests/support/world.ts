@@ -5,8 +5,9 @@ export * from '../../../dev/testing/builders';
 
 /** This worker's real server, emptied and seeded before each test. */
 export function setUpWorld() {
-  const { TEST_SERVER_URLS, JEST_WORKER_ID } = process.env;
-  const world = { url: TEST_SERVER_URLS.split(',')[Number(JEST_WORKER_ID) - 1] } as World;
+  const world = {
+    url: process.env.TEST_SERVER_URLS.split(',')[Number(process.env.JEST_WORKER_ID) - 1],
+  } as World;
 
   beforeEach(async () => {
     Object.assign(world, await resetWorld(world.url));
