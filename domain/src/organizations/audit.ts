@@ -34,7 +34,7 @@ export const auditActionsByTopic = {
     'agreement_expired',
     'proposal_dropped',
   ],
-  deletions: ['deleted', 'type_deleted', 'type_archived'],
+  deletions: ['deleted', 'reply_deleted', 'type_deleted', 'type_archived'],
   exports: ['exported'],
   settings: ['organization_changed'],
 } as const satisfies Record<AuditTopic, string[]>;

@@ -115,6 +115,15 @@ describe('removing', () => {
 
     expect(await copyOf(world.engine4, postRecords)).toMatchObject([{ replyCount: 0 }]);
   });
+
+  test('removing a reply goes in the posting department’s audit log', async () => {
+    const { id } = await reply(world.patrol12, await postTo(world.patrol12));
+
+    await world.fireAdmin.delete(`/replies/${id}`);
+
+    const { items } = await world.fireAdmin.get('/audit?topic=deletions');
+    expect(items).toMatchObject([{ action: 'reply_deleted' }]);
+  });
 });
 
 describe('after a quiet month', () => {

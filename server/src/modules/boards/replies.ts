@@ -6,6 +6,7 @@ import { randomUUID } from 'node:crypto';
 import type { Queryable } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
 import { idTaken, notFound } from '../../refusals';
+import { recordAudit } from '../audit/record';
 import { requireStaff } from '../auth/permissions';
 import { unpublish } from '../feed/publish';
 import { asSeenBy, getPost, lockAsReader, markPost, requireRemover } from './posts';
@@ -70,6 +71,12 @@ export async function removeReply(tx: Transaction, user: User, id: string): Prom
   const before = await lockAsReader(tx, user, reply.parentId);
   requireRemover(user, before, reply);
   if (!(await deleteReply(tx, id))) return;
+  await recordAudit(tx, {
+    departmentId: before.ownerDeptId,
+    action: 'reply_deleted',
+    actorId: user.id,
+    subject: before.title,
+  });
 
   const after = { ...before, replyCount: before.replyCount - 1 };
   await updatePost(tx, after);
