@@ -46,6 +46,28 @@ function afterFailure(entry: OutboxEntry, error: unknown): Partial<OutboxEntry> 
     : { state: 'parked', reason };
 }
 
+/** Sends an entry and records the outcome. False if it has to be tried again. */
+async function attempt(core: Core, entry: OutboxEntry, maySend: () => boolean): Promise<boolean> {
+  const { device, outbox } = core;
+  await outbox.update(entry.id, { mayHaveArrived: true }).catch(device.reportError);
+  if (!maySend()) return false;
+  const outcome = await transmit(core, entry).then(
+    (): Partial<OutboxEntry> => ({ state: 'sent' }),
+    (error: unknown) => afterFailure(entry, error),
+  );
+  if (!maySend()) return false;
+  await outbox.update(entry.id, outcome).catch(device.reportError);
+  return outcome.state !== 'waiting';
+}
+
+/** One pass that ends at the first failure, for a background task. Files wait for the app. */
+export async function sendQueuedWrites(core: Core, maySend: () => boolean): Promise<void> {
+  while (maySend()) {
+    const entry = nextWrite(queuedEntries(core.outbox.entries));
+    if (!entry || !(await attempt(core, entry, maySend))) return;
+  }
+}
+
 function startLane(core: Core, pickNext: PickNext, catchUp: () => void): () => void {
   const { device, stores, socket, outbox } = core;
   const connection = stores.get(connectionStore);
@@ -54,17 +76,10 @@ function startLane(core: Core, pickNext: PickNext, catchUp: () => void): () => v
   let pause: ReturnType<typeof setTimeout> | undefined;
 
   async function send(entry: OutboxEntry): Promise<void> {
-    await outbox.update(entry.id, { mayHaveArrived: true }).catch(device.reportError);
+    const isSettled = await attempt(core, entry, () => !isStopped);
     if (isStopped) return;
-    const outcome = await transmit(core, entry).then(
-      (): Partial<OutboxEntry> => ({ state: 'sent' }),
-      (error: unknown) => afterFailure(entry, error),
-    );
-    if (isStopped) return;
-
-    failures = outcome.state === 'waiting' ? failures + 1 : 0;
+    failures = isSettled ? 0 : failures + 1;
     if (failures > 0) pause = setTimeout(resume, backoffMs(failures));
-    await outbox.update(entry.id, outcome).catch(device.reportError);
     catchUp();
   }
 

@@ -1,6 +1,7 @@
 import { objectRecords } from '@muster/domain/objects/mapObject';
 import { waitFor } from '@testing-library/react-native';
 import { addGasLeak, addHydrant, setUpWorld } from '../support/world';
+import { queueHydrant } from '../sync/support';
 import {
   ALL_CLEAR,
   carryTo,
@@ -53,6 +54,18 @@ test('a hazard learnt in the background still warns after a restart offline', as
   await carryTo(await pocket(phone), 200);
 
   expect(soundsOf(phone)).toEqual([DANGER]);
+});
+
+test('work left unsent goes from a pocket once the network returns', async () => {
+  const phone = await runApp(world, world.engine4);
+  await phone.goOffline();
+  await queueHydrant(world, phone, 'H-1');
+  await carryTo(await pocket(phone), 200);
+
+  await phone.goOnline();
+  await carryTo(phone, 210);
+
+  expect((await world.fireDispatch.get('/objects')).items).toMatchObject([{ title: 'H-1' }]);
 });
 
 test('a car that crosses a small zone between two runs of the task is warned', async () => {

@@ -3,8 +3,10 @@ import { announceAlerts } from '@/modules/alerts/announcer';
 import { emergencyCaller } from '@/modules/emergency/caller';
 import { positionUploader } from '@/modules/positions/uploader';
 import { adoptPhoneLanguage } from '@/modules/shell/language';
+import { sendQueuedWrites } from '@/services/outboxSender';
 import { oncePerApp, type Services } from '@/services/services';
 import { loadFirstScreen } from '@/services/startApp';
+import { sessionStore } from '@/store/session';
 import { refreshHazardsIfDue } from './hazardRefresh';
 import { lapseAlarm } from './lapseAlarm';
 import { lookout } from './lookout';
@@ -30,6 +32,13 @@ const fetchHazards: Errand = async (services) => {
   // A hazard that has just come in may have sounded.
   await warningReporter(services).send();
 };
+
+// A hazard marked offline warns nobody else until it is sent, so it cannot wait for the app to open.
+const sendUnsentWork: Errand = (services) =>
+  sendQueuedWrites(services, () => {
+    const { user, isExpired } = services.stores.get(sessionStore).getState();
+    return user !== null && !isExpired && !services.sync.isRunning;
+  });
 
 const errandsUnderWay = oncePerApp(() => new Set<Errand>());
 
@@ -57,7 +66,7 @@ async function handleFixes(services: Services, fixes: Fix[]): Promise<void> {
   const newest = fixes.at(-1);
   if (newest) await lapseAlarm(services).putOff();
 
-  const errands = [sendEmergency, tellServer, fetchHazards];
+  const errands = [sendEmergency, tellServer, fetchHazards, sendUnsentWork];
   await Promise.all(errands.map((errand) => runUnlessUnderWay(services, errand, newest)));
 }
 
