@@ -1,4 +1,5 @@
 import { act, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { join } from 'node:path';
 import { Toast } from 'toastify-react-native';
@@ -13,6 +14,11 @@ import { storeSession } from '../../../dev/testing/storeSession';
 
 const ROUTES_FOLDER = join(__dirname, '../../app');
 const phones: Phone[] = [];
+
+// The router is global and queues its calls. Between tests it is cut off, or an answer that came
+// after one test ended would steer the next test's app.
+const liveRouter = { ...router };
+const deadRouter = Object.fromEntries(Object.keys(router).map((method) => [method, () => {}]));
 
 // The library can lose track of a toast's timer, which then keeps Jest's worker from exiting.
 const { show } = Toast;
@@ -87,6 +93,7 @@ export class Phone {
 
 /** A phone with the app not yet running, on which `caller`, if given, is signed in. */
 export async function newPhone(world, caller?) {
+  Object.assign(router, liveRouter);
   const link = await openLink(world.url);
   const device = createTestDevice(link.url);
   if (caller) await storeSession(device, { token: caller.token, user: await caller.get('/me') });
@@ -112,6 +119,7 @@ export async function runApp(world, caller) {
 }
 
 export async function putPhonesAway() {
+  Object.assign(router, deadRouter);
   for (const phone of phones.splice(0)) {
     await phone.kill();
     phone.link.close();

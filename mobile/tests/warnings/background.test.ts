@@ -1,5 +1,6 @@
 import { objectRecords } from '@muster/domain/objects/mapObject';
 import { waitFor } from '@testing-library/react-native';
+import { runApp } from '../support/phone';
 import { addGasLeak, addHydrant, setUpWorld } from '../support/world';
 import { queueHydrant } from '../sync/support';
 import {
