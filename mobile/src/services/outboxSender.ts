@@ -69,7 +69,7 @@ export async function sendQueuedWrites(core: Core, maySend: () => boolean): Prom
 }
 
 function startLane(core: Core, pickNext: PickNext, catchUp: () => void): () => void {
-  const { device, stores, socket, outbox } = core;
+  const { stores, socket, outbox } = core;
   const connection = stores.get(connectionStore);
   let isStopped = false;
   let failures = 0;
