@@ -2,6 +2,7 @@ import { act, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { join } from 'node:path';
+import { useLayoutEffect } from 'react';
 import { Toast } from 'toastify-react-native';
 import { ServicesContext } from '@/hooks/useServices';
 import { createServices, type Services } from '@/services/services';
@@ -15,10 +16,17 @@ import { storeSession } from '../../../dev/testing/storeSession';
 const ROUTES_FOLDER = join(__dirname, '../../app');
 const phones: Phone[] = [];
 
-// The router is global and queues its calls. Between tests it is cut off, or an answer that came
-// after one test ended would steer the next test's app.
 const liveRouter = { ...router };
 const deadRouter = Object.fromEntries(Object.keys(router).map((method) => [method, () => {}]));
+
+/**
+ * The router is global, and saves calls made while no app is mounted for the next one. So it ends
+ * with the app, as on a phone, or an answer that came late would steer the next test's app.
+ */
+function AppProcess({ services, children }) {
+  useLayoutEffect(() => () => void Object.assign(router, deadRouter), []);
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
 
 // The library can lose track of a toast's timer, which then keeps Jest's worker from exiting.
 const { show } = Toast;
@@ -39,9 +47,10 @@ export class Phone {
   /** Starts the app with its screens, at a route. */
   async launch(route = '/') {
     const { services } = this;
+    Object.assign(router, liveRouter);
     const view = renderRouter(ROUTES_FOLDER, {
       initialUrl: route,
-      wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+      wrapper: ({ children }) => <AppProcess services={services}>{children}</AppProcess>,
     });
     jest.useRealTimers();
     this.stop = view.unmount;
@@ -93,7 +102,6 @@ export class Phone {
 
 /** A phone with the app not yet running, on which `caller`, if given, is signed in. */
 export async function newPhone(world, caller?) {
-  Object.assign(router, liveRouter);
   const link = await openLink(world.url);
   const device = createTestDevice(link.url);
   if (caller) await storeSession(device, { token: caller.token, user: await caller.get('/me') });
@@ -119,7 +127,6 @@ export async function runApp(world, caller) {
 }
 
 export async function putPhonesAway() {
-  Object.assign(router, deadRouter);
   for (const phone of phones.splice(0)) {
     await phone.kill();
     phone.link.close();
