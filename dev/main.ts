@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@muster/domain/time';
 import { migrate } from '@muster/server/database/migrate';
 import { createGorushSender } from '@muster/server/modules/push/gorush';
 import { runProgram } from '@muster/server/runProgram';
@@ -48,6 +49,7 @@ await runProgram(async () => {
     { PUBLIC_URL: apiUrl, ...process.env, DATABASE_URL },
     {
       clock: { now: () => new Date() },
+      positionFrameMs: SECOND_MS,
       mailer: {
         send: async ({ to, text }) => console.log(`Mail to ${to}: ${text.split('\n')[0]}`),
       },

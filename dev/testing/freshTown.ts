@@ -10,8 +10,8 @@ interface SeededTown {
 
 const UUIDS = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
 
-// Seeding takes some 500 queries, so a process does it once and copies the result.
-let original: SeededTown | undefined;
+// Seeding takes some 500 queries, so it is done once for a database and then copied.
+const originals = new WeakMap<Database, SeededTown>();
 
 async function seed(db: Database): Promise<SeededTown> {
   await db.transaction((tx) => replaceRows(tx, {}));
@@ -28,7 +28,8 @@ function withNewIds(seeded: SeededTown): SeededTown {
 
 /** Leaves the database holding only the town's departments, members and types. */
 export async function startFreshTown(db: Database): Promise<Town> {
-  original ??= await seed(db);
+  const original = originals.get(db) ?? (await seed(db));
+  originals.set(db, original);
   const { town, rows } = withNewIds(original);
   await db.transaction((tx) => replaceRows(tx, rows));
   return town;

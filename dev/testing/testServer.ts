@@ -22,6 +22,7 @@ async function listen(
 ): Promise<Pick<TestServer, 'url' | 'app' | 'context'>> {
   const { app, context } = await buildDevApp(settings, {
     clock: { now: () => new Date(Date.now() + recordings.clockOffsetMs) },
+    positionFrameMs: 50,
     mailer: { send: async (mail) => void recordings.mails.push(mail) },
     createPushSender: (db, given) =>
       createGorushSender(db, given) ??

@@ -22,6 +22,8 @@ export type App = FastifyInstance<
 export interface Dependencies {
   settings: Settings;
   clock: Clock;
+  /** How often each phone is sent the positions that moved. */
+  positionFrameMs: number;
   mailer: Mailer;
   /** Gives null when there is nowhere to push to. */
   createPushSender: (db: Database, settings: Settings) => PushSender | null;

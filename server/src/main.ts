@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@muster/domain/time';
 import { buildApp } from './app';
 import { migrate } from './database/migrate';
 import { createSmtpMailer } from './mail';
@@ -17,6 +18,7 @@ await runProgram(async () => {
   const { app } = await buildApp({
     settings,
     clock: { now: () => new Date() },
+    positionFrameMs: SECOND_MS,
     mailer: createSmtpMailer(settings),
     createPushSender: createGorushSender,
     router: roadRouter,

@@ -1,6 +1,5 @@
 import type { Bounds } from '@muster/domain/geometry/bounds';
 import { tilesIn } from '@muster/domain/positions/tiles';
-import { SECOND_MS } from '@muster/domain/time';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Context } from '../../../context';
 import type { PhoneSocket } from '../../../realtime/realtime';
@@ -8,11 +7,10 @@ import { Listener } from './listener';
 import { Mirror } from './mirror';
 import { Watcher } from './watcher';
 
-const FRAME_MS = SECOND_MS;
 // Thousands of frames in one go would hold up every message and warning.
 const FRAMES_PER_TURN = 200;
 
-/** Once a second, sends each watching phone one merged frame, and each listener its positions. */
+/** In rounds, sends each watching phone one merged frame, and each listener its positions. */
 export class Frames {
   private readonly watchers = new Map<PhoneSocket, Watcher>();
   private readonly listeners = new Map<PhoneSocket, Listener>();
@@ -45,7 +43,7 @@ export class Frames {
       this.round ??= this.sendRound()
         .catch((error: unknown) => this.context.log.warn(error, 'Could not read the positions'))
         .finally(() => (this.round = undefined));
-    }, FRAME_MS);
+    }, this.context.positionFrameMs);
     return async () => {
       clearInterval(timer);
       await this.round;
