@@ -12,7 +12,7 @@ interface Question {
   harmless?: boolean;
 }
 
-type OpenQuestion = Question & { resolve: (isConfirmed: boolean) => void };
+export type OpenQuestion = Question & { resolve: (isConfirmed: boolean) => void };
 
 export const questionStore: StoreDefinition<{ question: OpenQuestion | null }> = {
   name: 'question',

@@ -1,9 +1,11 @@
 import type { List } from '@muster/domain/input/list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { isRefusal } from '@/services/failure';
 import { useServices } from './useServices';
 
 const PAGE_SIZE = 50;
+const NO_ITEMS: never[] = [];
 
 export interface FetchedList<Item> {
   items: Item[];
@@ -28,7 +30,8 @@ export function useFetchedList<Item>(path: string): FetchedList<Item> {
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
 
   return {
-    items,
+    // The pages that came earlier must not outlast the user's access.
+    items: isRefusal(query.error) ? NO_ITEMS : items,
     isLoading: query.isPending,
     error: query.error,
     refresh: () => query.refetch(),

@@ -2,14 +2,20 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { discardQuestion, useConfirm } from './useConfirm';
+import { useLeave, type Leave } from './useLeave';
 
-/**
- * Asks before a changed form is left, by a button, Back or a swipe. Call the returned function once
- * the form is saved, and then navigate.
- */
-export function useLeaveGuard(isChanged: boolean, onDiscard?: () => void): () => void {
+/** The ways out of a form that has been saved. */
+interface LeaveGuard {
+  leave: Leave;
+  /** For a form that navigates by itself. */
+  allowLeaving: () => void;
+}
+
+/** Asks before a changed form is left, by a button, Back or a swipe. */
+export function useLeaveGuard(isChanged: boolean, onDiscard?: () => void): LeaveGuard {
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const leave = useLeave();
   const isSaved = useRef(false);
 
   usePreventRemove(isChanged, async ({ data }) => {
@@ -20,7 +26,15 @@ export function useLeaveGuard(isChanged: boolean, onDiscard?: () => void): () =>
     navigation.dispatch(data.action);
   });
 
-  return () => {
+  function allowLeaving(): void {
     isSaved.current = true;
+  }
+
+  return {
+    allowLeaving,
+    leave(replacement) {
+      allowLeaving();
+      leave(replacement);
+    },
   };
 }

@@ -41,6 +41,16 @@ test('the only admin is told why they cannot step down', async () => {
   expect(screen.getByRole('radio', { name: 'Responder' })).toBeDisabled();
 });
 
+test('an admin who steps down is led out of Admin', async () => {
+  await world.fireAdmin.patch(`/members/${world.fireDispatch.id}`, { role: 'admin' });
+  await openMember(world.fireAdmin);
+
+  await tap('Dispatcher');
+  await tap('Give it up');
+
+  expect(await screen.findByRole('tab', { name: 'Map' })).toBeSelected();
+});
+
 test('an admin deactivates a member', async () => {
   await openMember(world.engine4);
 

@@ -49,12 +49,12 @@ describe('agreements', () => {
 
 describe('the organization', () => {
   let phone;
-  const expectSettings = (settings) =>
-    waitFor(() =>
-      expect(phone.services.records.get(organizationRecords, world.fireAdmin.orgId)).toMatchObject(
-        settings,
-      ),
-    );
+  const settings = () => phone.services.records.get(organizationRecords, world.fireAdmin.orgId);
+
+  async function saveWith(button) {
+    await tap(button);
+    await waitFor(() => expect(screen.queryByText(button)).not.toBeOnTheScreen());
+  }
 
   beforeEach(async () => {
     phone = await openApp(world, world.fireAdmin, '/admin/organization');
@@ -63,9 +63,9 @@ describe('the organization', () => {
   test('gets another emergency number', async () => {
     await tap(/^Emergency number/);
     await fillIn('Phone number', '112');
-    await tap('Save');
+    await saveWith('Save');
 
-    await expectSettings({ emergencyNumber: '112' });
+    expect(settings()).toMatchObject({ emergencyNumber: '112' });
   });
 
   test('takes its home view from where the map was moved', async () => {
@@ -73,9 +73,9 @@ describe('the organization', () => {
 
     await tap(/^Home view/);
     await phone.device.map.moveCamera(homeView);
-    await tap('Use this view');
+    await saveWith('Use this view');
 
-    await expectSettings({ homeView });
+    expect(settings()).toMatchObject({ homeView });
   });
 
   test('gets an ArcGIS base map', async () => {
@@ -83,9 +83,9 @@ describe('the organization', () => {
 
     await tap(/^GIS base map/);
     await fillIn('Address', url);
-    await tap('Save');
+    await saveWith('Save');
 
-    await expectSettings({ baseMap: { kind: 'arcgis', url, tileSize: 256 } });
+    expect(settings()).toMatchObject({ baseMap: { kind: 'arcgis', url, tileSize: 256 } });
   });
 });
 

@@ -141,5 +141,5 @@ test('after a session expires, signing in again returns to the app', async () =>
   await fillIn('Code', await world.mailedCode(world.engine4.email));
 
   await findMapTab();
-  await waitFor(() => expect(screen.queryByText(/session expired/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/session expired/)).not.toBeOnTheScreen());
 });

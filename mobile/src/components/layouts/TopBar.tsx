@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/configs/translations';
 import { spacing, TOUCH_SIZE } from '@/styles/theme';
+import { goBack } from '@/utils/goBack';
 import { IconButton } from '../ui/IconButton';
 import { CaretLeftIcon, XIcon } from '../ui/icons';
 import { Text } from '../ui/Text';
@@ -13,12 +13,6 @@ export interface TopBarProps {
   kind?: 'tab' | 'start' | 'page' | 'form';
   /** Icon buttons at the right. */
   actions?: ReactNode;
-}
-
-/** A screen opened from a notification may have nothing behind it. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 export function TopBar({ title, kind = 'page', actions }: TopBarProps): ReactElement {

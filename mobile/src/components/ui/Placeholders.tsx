@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { t } from '@/configs/translations';
-import { describeFailure } from '@/services/failure';
+import { describeFailure, isRefusal } from '@/services/failure';
 import { radius, spacing, themed, useColors } from '@/styles/theme';
+import { goBack } from '@/utils/goBack';
 import { Button } from './Button';
-import { CloudSlashIcon, type Icon } from './icons';
+import { CloudSlashIcon, LockSimpleIcon, type Icon } from './icons';
 import type { Action } from './option';
 import { Text } from './Text';
 
@@ -46,7 +47,18 @@ export function Loading(): ReactElement {
   );
 }
 
+/** Offers another try only where one could help. */
 export function Failed({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
+  if (isRefusal(error)) {
+    return (
+      <Empty
+        icon={LockSimpleIcon}
+        title={t('common.notAvailable')}
+        message={describeFailure(error)}
+        action={{ label: t('common.goBack'), onPress: goBack }}
+      />
+    );
+  }
   return (
     <Empty
       icon={CloudSlashIcon}

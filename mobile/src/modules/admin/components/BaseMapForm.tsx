@@ -7,7 +7,6 @@ import {
 } from '@muster/domain/organizations/organization';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { goBack } from '@/components/layouts/TopBar';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
@@ -33,16 +32,11 @@ export function BaseMapForm({ organization }: { organization: Organization }): R
     control,
     name: 'tileSize',
   }).field;
-  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const { leave } = useLeaveGuard(formState.isDirty);
   const change = useChangeOrganization();
   const confirm = useConfirm();
 
-  function leave(): void {
-    allowLeaving();
-    goBack();
-  }
-
-  const save = handleSubmit((baseMap) => change.mutate({ baseMap }, { onSuccess: leave }));
+  const save = handleSubmit((baseMap) => change.mutate({ baseMap }, { onSuccess: () => leave() }));
 
   async function remove(): Promise<void> {
     const isConfirmed = await confirm({
@@ -50,7 +44,7 @@ export function BaseMapForm({ organization }: { organization: Organization }): R
       message: t('admin.baseMap.removeMessage'),
       action: t('common.remove'),
     });
-    if (isConfirmed) change.mutate({ baseMap: null }, { onSuccess: leave });
+    if (isConfirmed) change.mutate({ baseMap: null }, { onSuccess: () => leave() });
   }
 
   return (

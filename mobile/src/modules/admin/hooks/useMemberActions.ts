@@ -1,6 +1,5 @@
 import type { MemberChange, StaffRole } from '@muster/domain/accounts/member';
 import type { Member } from '@muster/domain/accounts/user';
-import { router } from 'expo-router';
 import { showToast } from '@/components/ui/Toasts';
 import { t } from '@/configs/translations';
 import { useConfirm } from '@/hooks/useConfirm';
@@ -24,7 +23,6 @@ export function useMemberActions(member: Member): MemberActions {
     await api.patch(`/members/${id}`, { role, active });
     if (active === false) await queries.invalidateQueries({ queryKey: [`/members/${id}/devices`] });
     if (role) showToast(t('admin.members.roleChanged', { name, role: t(`roles.${role}`) }));
-    if (isMe && role) router.dismissTo('/more');
   });
 
   async function confirmRole(role: StaffRole): Promise<boolean> {

@@ -1,10 +1,10 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { goBack } from '@/components/layouts/TopBar';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { HouseIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
+import { useLeave } from '@/hooks/useLeave';
 import { useOrganization } from '@/hooks/useOrganization';
 import { useServices } from '@/hooks/useServices';
 import { LocateButton } from '@/modules/map/components/LocateButton';
@@ -20,11 +20,12 @@ export function HomeViewScreen(): ReactElement {
   const hasMap = useServices().device.map.isAvailable;
   const organization = useOrganization();
   const change = useChangeOrganization();
+  const leave = useLeave();
   const map = useRef<MapHandle>(null);
   if (!organization) return <AwaitedRecord title={t('admin.homeView.title')} />;
 
   function save(): void {
-    change.mutate({ homeView: map.current?.camera() }, { onSuccess: goBack });
+    change.mutate({ homeView: map.current?.camera() }, { onSuccess: () => leave() });
   }
 
   return (

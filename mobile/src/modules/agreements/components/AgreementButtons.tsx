@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@muster/domain/time';
 import type { ReactElement } from 'react';
-import { goBack } from '@/components/layouts/TopBar';
 import { Button } from '@/components/ui/Button';
 import { t } from '@/configs/translations';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useLeave } from '@/hooks/useLeave';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import type { Standing } from '../standing';
 
@@ -18,10 +18,11 @@ interface Props {
 
 export function AgreementButtons({ id, standing, partnerName }: Props): ReactElement {
   const confirm = useConfirm();
+  const leave = useLeave();
   const acceptance = useOnlineAction((api) => api.post(`/agreements/${id}/accept`));
   const ending = useOnlineAction(async (api) => {
     await api.delete(`/agreements/${id}`, { timeout: ENDING_TIMEOUT_MS });
-    goBack();
+    leave();
   });
   const endLabel = t(`agreements.ending.${standing}.action`);
 

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { newAgreementSchema, type NewAgreement } from '@muster/domain/organizations/agreement';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { goBack } from '@/components/layouts/TopBar';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { BuildingsIcon } from '@/components/ui/icons';
@@ -26,18 +25,12 @@ export function NewAgreementScreen(): ReactElement {
     resolver: zodResolver(newAgreementSchema),
     defaultValues: { partnerDeptId: undefined, expiresAt: null },
   });
-  const allowLeaving = useLeaveGuard(formState.isDirty);
-  const proposal = useOnlineAction((api, input: NewAgreement) => api.post('/agreements', input));
-
-  const send = handleSubmit((input) =>
-    proposal.mutate(input, {
-      onSuccess() {
-        showToast(t('agreements.sent', { name: nameOf(input.partnerDeptId) }));
-        allowLeaving();
-        goBack();
-      },
-    }),
-  );
+  const { leave } = useLeaveGuard(formState.isDirty);
+  const proposal = useOnlineAction(async (api, input: NewAgreement) => {
+    await api.post('/agreements', input);
+    showToast(t('agreements.sent', { name: nameOf(input.partnerDeptId) }));
+  });
+  const send = handleSubmit((input) => proposal.mutate(input, { onSuccess: () => leave() }));
 
   if (partners.length === 0 && !formState.isDirty) {
     return (

@@ -3,7 +3,6 @@ import { codeRequestSchema } from '@muster/domain/accounts/signIn';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { goBack } from '@/components/layouts/TopBar';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { BoundTextField } from '@/components/ui/TextField';
@@ -13,6 +12,7 @@ import { useStored } from '@/hooks/useStored';
 import { describeFailure } from '@/services/failure';
 import { sessionStore } from '@/store/session';
 import { spacing } from '@/styles/theme';
+import { goBack } from '@/utils/goBack';
 
 interface Props {
   email: string;

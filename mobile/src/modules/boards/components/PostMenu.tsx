@@ -1,10 +1,10 @@
 import { mayPin, mayRemove, type Post } from '@muster/domain/boards/post';
 import { type ReactElement } from 'react';
 import { MenuButton } from '@/components/layouts/MenuButton';
-import { goBack } from '@/components/layouts/TopBar';
 import { PushPinIcon, TrashIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useLeave } from '@/hooks/useLeave';
 import { useMe } from '@/hooks/useMe';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { useServices } from '@/hooks/useServices';
@@ -15,10 +15,11 @@ export function PostMenu({ post }: { post: Post }): ReactElement | null {
   const { queries } = useServices();
   const me = useMe();
   const confirm = useConfirm();
+  const leave = useLeave();
   const pinning = useOnlineAction((api) => api.patch(`/posts/${id}`, { pinned: !pinned }));
   const removal = useOnlineAction(async (api) => {
     await api.delete(`/posts/${id}`);
-    goBack();
+    leave();
     await queries.invalidateQueries({ queryKey: [archivePath(scope)] });
   });
 

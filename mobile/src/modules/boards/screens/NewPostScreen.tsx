@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { isStaff } from '@muster/domain/accounts/roles';
 import type { StaffUser } from '@muster/domain/accounts/user';
 import { boardScopeSchema, newPostSchema, type BoardScope } from '@muster/domain/boards/post';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { NotFoundScreen } from '@/components/layouts/NotFoundScreen';
@@ -28,13 +28,11 @@ function NewPostForm({ author, board }: { author: StaffUser; board: BoardScope }
   });
   const scope = useController({ control, name: 'scope' });
   const departments = useController({ control, name: 'departmentIds' });
-  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const { leave } = useLeaveGuard(formState.isDirty);
 
   const submit = handleSubmit(async (input) => {
     const id = device.randomId();
-    if (!(await save(addPost(id, author, input)))) return;
-    allowLeaving();
-    router.replace(`/boards/${id}`);
+    if (await save(addPost(id, author, input))) leave(`/boards/${id}`);
   });
 
   return (

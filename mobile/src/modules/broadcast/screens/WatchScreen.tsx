@@ -2,7 +2,6 @@ import { broadcastRecords, type Broadcast } from '@muster/domain/calls/broadcast
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { goBack } from '@/components/layouts/TopBar';
 import { BroadcastIcon } from '@/components/ui/icons';
 import { Empty, Loading } from '@/components/ui/Placeholders';
 import { Text } from '@/components/ui/Text';
@@ -12,6 +11,7 @@ import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useRecord } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 import { Frame, Stage, StageRow } from '@/modules/calls/components/Stage';
+import { goBack } from '@/utils/goBack';
 import { BroadcastPlayer } from '../components/BroadcastPlayer';
 import { LivePills } from '../components/LivePills';
 

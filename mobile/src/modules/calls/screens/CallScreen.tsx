@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
-import { goBack } from '@/components/layouts/TopBar';
 import { Banner } from '@/components/ui/Banner';
 import { PhoneDisconnectIcon, VideoCameraSlashIcon } from '@/components/ui/icons';
 import { Empty } from '@/components/ui/Placeholders';
 import { t } from '@/configs/translations';
 import { RecorderDenied } from '@/modules/camera/components/RecorderDenied';
 import { FLOATING_SHADOW, radius, spacing } from '@/styles/theme';
+import { goBack } from '@/utils/goBack';
 import { Controls } from '../components/Controls';
 import { Elapsed } from '../components/Elapsed';
 import { MyPicture } from '../components/MyPicture';

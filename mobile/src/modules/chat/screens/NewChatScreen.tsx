@@ -4,7 +4,7 @@ import type { StaffUser } from '@muster/domain/accounts/user';
 import { newChannelSchema, type NewChannel } from '@muster/domain/chat/channel';
 import { isSeenBy } from '@muster/domain/incidents/access';
 import { objectRecords, type MapObject } from '@muster/domain/objects/mapObject';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { NotFoundScreen } from '@/components/layouts/NotFoundScreen';
@@ -46,13 +46,12 @@ function NewChatForm({ author, object }: Props): ReactElement {
   });
   const scope = useController({ control, name: 'scope' });
   const departments = useController({ control, name: 'departmentIds' });
-  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const { leave } = useLeaveGuard(formState.isDirty);
 
   const submit = handleSubmit(async (input) => {
     const id = device.randomId();
     if (!(await save(openChannel(id, author, { ...input, objectId: object?.id })))) return;
-    allowLeaving();
-    router.replace(object ? `/chat/${id}?objectId=${object.id}` : `/chat/${id}`);
+    leave(object ? `/chat/${id}?objectId=${object.id}` : `/chat/${id}`);
   });
 
   return (

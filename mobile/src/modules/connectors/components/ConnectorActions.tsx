@@ -1,7 +1,6 @@
 import type { Connector } from '@muster/domain/connectors/connector';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { goBack } from '@/components/layouts/TopBar';
 import { ActionTile, ActionTiles } from '@/components/ui/ActionTiles';
 import {
   ArrowsClockwiseIcon,
@@ -13,6 +12,7 @@ import {
 import { showToast } from '@/components/ui/Toasts';
 import { t } from '@/configs/translations';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useLeave } from '@/hooks/useLeave';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { PATIENT } from '../connectorForm';
 
@@ -22,13 +22,14 @@ export function ConnectorActions({
   connector: Connector;
 }): ReactElement {
   const confirm = useConfirm();
+  const leave = useLeave();
   const path = `/connectors/${id}`;
   const setPaused = useOnlineAction((api, paused: boolean) => api.patch(path, { paused }));
   const sync = useOnlineAction(async (api) => {
     await api.post(`${path}/sync`);
     showToast(t('connectors.syncing', { name }), { tone: 'info' });
   });
-  const remove = useOnlineAction((api) => api.delete(path, PATIENT).then(goBack));
+  const remove = useOnlineAction((api) => api.delete(path, PATIENT).then(() => leave()));
 
   async function askToDelete(): Promise<void> {
     const isConfirmed = await confirm({

@@ -1,8 +1,6 @@
 import type { Connector } from '@muster/domain/connectors/connector';
 import { isMovingKind } from '@muster/domain/connectors/kinds';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { goBack } from '@/components/layouts/TopBar';
 import { t } from '@/configs/translations';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { useServices } from '@/hooks/useServices';
@@ -65,9 +63,7 @@ export function ConnectorForm({ saved }: { saved?: Connector }): ReactElement {
   );
 
   function leave(): void {
-    draft.markSaved();
-    if (saved) goBack();
-    else router.replace(`/admin/connectors/${newId}`);
+    draft.leave(saved ? undefined : `/admin/connectors/${newId}`);
   }
 
   async function advance(): Promise<void> {

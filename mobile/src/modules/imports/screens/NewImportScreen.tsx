@@ -1,7 +1,6 @@
 import { rolesByKind } from '@muster/domain/connectors/kinds';
 import { newImportSchema, type Import, type ImportFile } from '@muster/domain/imports/import';
 import { objectTypeRecords } from '@muster/domain/objectTypes/objectType';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { t } from '@/configs/translations';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
@@ -25,7 +24,7 @@ export function NewImportScreen(): ReactElement {
   const [step, setStep] = useState<Step>('file');
   const [file, setFile] = useState<ImportFile>();
   const [hasTriedNext, setTriedNext] = useState(false);
-  const { values, errors, change, check, markSaved } = useSourceDraft(formSchema, {
+  const { values, errors, change, check, leave } = useSourceDraft(formSchema, {
     id: device.randomId(),
     typeId: '',
     visibility: 'department',
@@ -40,8 +39,7 @@ export function NewImportScreen(): ReactElement {
 
   const start = useOnlineAction(async (api) => {
     const { data } = await api.post<Import>(`${path}/imports`, values);
-    markSaved();
-    router.replace(`/admin/imports/${data.id}`);
+    leave(`/admin/imports/${data.id}`);
   });
 
   function changeFile(picked: ImportFile): void {

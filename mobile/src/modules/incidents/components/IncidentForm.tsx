@@ -3,6 +3,7 @@ import { toLatLng, toPosition } from '@muster/domain/geometry/distance';
 import type { LatLng } from '@muster/domain/geometry/schema';
 import type { Sketch } from '@muster/domain/geometry/sketch';
 import { newIncidentSchema, SEVERITIES, type NewIncident } from '@muster/domain/incidents/incident';
+import type { Href } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { ConnectionBanner } from '@/components/layouts/ConnectionBanner';
@@ -33,7 +34,8 @@ interface Props {
   /** Without one, the form starts by asking for it. */
   place: LatLng | undefined;
   save: (api: Api, values: Details & LatLng) => Promise<unknown>;
-  onSaved: () => void;
+  /** Opens once it is saved. Without it, the form goes back. */
+  leadsTo?: Href;
   /** Further fields. */
   children?: ReactNode;
 }
@@ -50,7 +52,7 @@ export function IncidentForm({ title, saveLabel, details, place, ...props }: Pro
     defaultValues: details,
   });
   const severity = useController({ control, name: 'severity' }).field;
-  const markSaved = useLeaveGuard(formState.isDirty || sketch !== firstSketch);
+  const { leave } = useLeaveGuard(formState.isDirty || sketch !== firstSketch);
   const saving = useOnlineAction(props.save);
   const [corner] = sketch.corners;
 
@@ -59,13 +61,9 @@ export function IncidentForm({ title, saveLabel, details, place, ...props }: Pro
     else showToast(t('incidents.form.placeMissing'), { tone: 'info' });
   }
 
-  function onSuccess(): void {
-    markSaved();
-    props.onSaved();
-  }
-
   const submit = handleSubmit((values) => {
-    if (corner) saving.mutate({ ...values, ...toLatLng(corner) }, { onSuccess });
+    if (!corner) return;
+    saving.mutate({ ...values, ...toLatLng(corner) }, { onSuccess: () => leave(props.leadsTo) });
   });
 
   const steps = [t('incidents.form.place'), t('incidents.form.details')];

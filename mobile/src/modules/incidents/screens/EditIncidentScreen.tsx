@@ -2,7 +2,6 @@ import { incidentRecords, type Incident } from '@muster/domain/incidents/inciden
 import { useState, type ReactElement } from 'react';
 import { NotFoundScreen } from '@/components/layouts/NotFoundScreen';
 import { RecordLoader } from '@/components/layouts/RecordLoader';
-import { goBack } from '@/components/layouts/TopBar';
 import { t } from '@/configs/translations';
 import { changedFields } from '../changedFields';
 import { IncidentForm } from '../components/IncidentForm';
@@ -20,7 +19,6 @@ function EditIncident({ incident }: { incident: Incident }): ReactElement {
       save={(api, values) =>
         api.patch(`/incidents/${id}`, changedFields({ title, severity, lat, lng }, values))
       }
-      onSaved={goBack}
     />
   );
 }

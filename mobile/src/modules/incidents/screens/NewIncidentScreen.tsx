@@ -3,7 +3,7 @@ import { latLngSchema, type LatLng } from '@muster/domain/geometry/schema';
 import { isSeenBy } from '@muster/domain/incidents/access';
 import { anchorsOf } from '@muster/domain/map/anchors';
 import { objectRecords, type MapObject } from '@muster/domain/objects/mapObject';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { NotFoundScreen } from '@/components/layouts/NotFoundScreen';
 import { Banner } from '@/components/ui/Banner';
@@ -47,7 +47,7 @@ export function NewIncidentScreen(): ReactElement {
       details={{ title: lendsTitle ? object.title : '', severity: object?.isHazard ? 2 : 3 }}
       place={placeFrom(params, object)}
       save={(api, values) => api.post('/incidents', { ...values, id, objectIds, departmentIds })}
-      onSaved={() => router.replace(`/incidents/${id}`)}
+      leadsTo={`/incidents/${id}`}
     >
       {neighbours.length > 0 && (
         <Field label={t('incidents.form.departments')} hint={t('incidents.form.departmentsHint')}>

@@ -40,7 +40,7 @@ export function useObjectDraft(fresh: Draft): Drafting {
     for (const photo of draft.newPhotos) keptFiles(services).discard(photo);
   }
 
-  const allowLeaving = useLeaveGuard(isChanged, () => {
+  const { allowLeaving } = useLeaveGuard(isChanged, () => {
     discardPhotos();
     forget();
   });

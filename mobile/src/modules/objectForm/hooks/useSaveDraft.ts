@@ -2,7 +2,6 @@ import { applyChange, buildObject } from '@muster/domain/objects/editing';
 import type { WholeObject } from '@muster/domain/objects/mapObject';
 import type { ObjectType } from '@muster/domain/objectTypes/objectType';
 import { useState } from 'react';
-import { goBack } from '@/components/layouts/TopBar';
 import { useMe } from '@/hooks/useMe';
 import { useSave } from '@/hooks/useOutbox';
 import { useServices } from '@/hooks/useServices';
@@ -10,6 +9,7 @@ import { addAttachment } from '@/modules/attachments/writes';
 import { showOnMap } from '@/modules/map/showOnMap';
 import { useChangeObject } from '@/modules/objects/hooks/useChangeObject';
 import { addObject } from '@/modules/objects/writes';
+import { goBack } from '@/utils/goBack';
 import { valuesOf } from '../draft';
 import type { Drafting } from './useObjectDraft';
 

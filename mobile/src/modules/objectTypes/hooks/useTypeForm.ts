@@ -4,7 +4,6 @@ import { objectTypeSchema, type ObjectType } from '@muster/domain/objectTypes/ob
 import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import type { z } from 'zod';
-import { goBack } from '@/components/layouts/TopBar';
 import { showToast } from '@/components/ui/Toasts';
 import { t } from '@/configs/translations';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -44,7 +43,7 @@ export function useTypeForm(saved: ObjectType | undefined): TypeForm {
   });
   // Compared as text, because the form's own `isDirty` ignores the order of the fields.
   const isChanged = JSON.stringify(useWatch({ control })) !== JSON.stringify(initial);
-  const allowLeaving = useLeaveGuard(isChanged);
+  const { leave } = useLeaveGuard(isChanged);
 
   const saving = useOnlineAction(async (api, draft: TypeDraft) => {
     if (!saved) await api.post('/object-types', { ...draft, id: newId });
@@ -53,15 +52,10 @@ export function useTypeForm(saved: ObjectType | undefined): TypeForm {
     showToast(t('objectTypes.saved', { name: draft.name }));
   });
 
-  function leave(): void {
-    allowLeaving();
-    goBack();
-  }
-
   return {
     control,
     isSaving: saving.isPending,
-    save: handleSubmit((draft) => saving.mutate(draft, { onSuccess: leave })),
+    save: handleSubmit((draft) => saving.mutate(draft, { onSuccess: () => leave() })),
     leave,
   };
 }

@@ -5,7 +5,6 @@ import {
   type NewPublicAlert,
 } from '@muster/domain/alerts/publicAlert';
 import { addHours } from 'date-fns/addHours';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
@@ -41,7 +40,7 @@ export function useAlertForm(hasArea: boolean): AlertForm {
     resolver: zodResolver(wordsSchema),
     defaultValues: { title: '', message: '', expiresAt },
   });
-  const allowLeaving = useLeaveGuard(form.formState.isDirty || hasArea);
+  const { leave } = useLeaveGuard(form.formState.isDirty || hasArea);
   const sending = useOnlineAction((api, alert: NewPublicAlert) =>
     api.post('/public-alerts', alert),
   );
@@ -57,8 +56,7 @@ export function useAlertForm(hasArea: boolean): AlertForm {
     sending.mutate(alert, {
       onSuccess() {
         showToast(t('publicAlerts.form.sent'));
-        allowLeaving();
-        router.replace(`/public-alerts/${alert.id}`);
+        leave(`/public-alerts/${alert.id}`);
       },
     });
   }

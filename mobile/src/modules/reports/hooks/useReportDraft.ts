@@ -47,7 +47,7 @@ export function useReportDraft(place: LatLng | undefined): ReportDrafting {
     store.setState({ draft: holdsWork ? draft : null });
   }, [store, draft, holdsWork]);
 
-  const allowLeaving = useLeaveGuard(holdsWork, () => {
+  const { allowLeaving } = useLeaveGuard(holdsWork, () => {
     for (const photo of draft.photos) keptFiles(services).discard(photo);
     store.setState({ draft: null });
   });

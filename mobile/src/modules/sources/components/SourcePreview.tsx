@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
 import { t } from '@/configs/translations';
 import { formatProp } from '@/modules/objects/formatProp';
+import { describeFailure, isRefusal } from '@/services/failure';
 import { radius, spacing, themed } from '@/styles/theme';
 import { joinParts } from '@/utils/joinParts';
 import { describeFault, describeRowFault } from '../describeFault';
@@ -44,6 +45,8 @@ export function SourcePreview({
   look?: MarkerLook;
 }): ReactElement {
   const { data, error, isFetching, refetch } = query;
+  if (isRefusal(error) && !isFetching)
+    return <Banner tone="danger" icon={WarningCircleIcon} message={describeFailure(error)} />;
   if (error && !isFetching) return <Failed error={error} onRetry={refetch} />;
   if (!data || (data.fault && isFetching)) return <Loading />;
 

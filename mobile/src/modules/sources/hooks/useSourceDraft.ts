@@ -8,6 +8,7 @@ import {
   type Path,
 } from 'react-hook-form';
 import type { z } from 'zod';
+import type { Leave } from '@/hooks/useLeave';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 
 export interface Draft<Values extends FieldValues> {
@@ -16,8 +17,8 @@ export interface Draft<Values extends FieldValues> {
   change: (changes: Partial<Values>) => void;
   /** Shows what is wrong with these fields, and resolves to true if nothing is. */
   check: (names: Path<Values>[]) => Promise<boolean>;
-  /** Call it once the draft is saved, so that leaving does not ask. */
-  markSaved: () => void;
+  /** Leaves without asking about changes. */
+  leave: Leave;
 }
 
 /** A form that is filled in over several steps, each checked as it is left. */
@@ -30,7 +31,7 @@ export function useSourceDraft<Values extends FieldValues>(
     defaultValues: initial as DefaultValues<Values>,
   });
   const values = useWatch({ control }) as Values;
-  const markSaved = useLeaveGuard(formState.isDirty);
+  const { leave } = useLeaveGuard(formState.isDirty);
 
   function change(changes: Partial<Values>): void {
     for (const [key, value] of Object.entries(changes)) {
@@ -39,5 +40,5 @@ export function useSourceDraft<Values extends FieldValues>(
     }
   }
 
-  return { values, errors: formState.errors, change, check: trigger, markSaved };
+  return { values, errors: formState.errors, change, check: trigger, leave };
 }

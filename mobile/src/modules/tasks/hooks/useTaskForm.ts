@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { taskSchema } from '@muster/domain/tasks/task';
 import { useForm, type Control } from 'react-hook-form';
 import type { z } from 'zod';
-import { goBack } from '@/components/layouts/TopBar';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSave } from '@/hooks/useOutbox';
 import type { Write } from '@/store/outbox/write';
@@ -34,12 +33,10 @@ export function useTaskForm(
     resolver: zodResolver(valuesSchema),
     defaultValues,
   });
-  const markSaved = useLeaveGuard(formState.isDirty);
+  const { leave } = useLeaveGuard(formState.isDirty);
 
   const submit = handleSubmit(async (values) => {
-    if (!(await save(toWrite(values)))) return;
-    markSaved();
-    goBack();
+    if (await save(toWrite(values))) leave();
   });
   return { control, isSaving: formState.isSubmitting, submit };
 }

@@ -1,5 +1,6 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { fillIn, tap } from '../support/gestures';
 import { openApp } from '../support/phone';
 import { setUpWorld } from '../support/world';
@@ -30,4 +31,35 @@ test('closing it asks first, and the text is kept on request', async () => {
   await tap('Keep editing');
 
   expect(screen.getByDisplayValue('112')).toBeOnTheScreen();
+});
+
+describe('when a notification opens another screen', () => {
+  const openAlerts = () => act(async () => router.navigate('/alerts'));
+
+  test('a drawer does not stay over it', async () => {
+    await fillIn('Phone number', '112');
+
+    await openAlerts();
+
+    expect(screen.UNSAFE_queryByType(BottomSheetModal)).toBeNull();
+  });
+
+  test('typed text is there on coming back', async () => {
+    await fillIn('Phone number', '112');
+    await openAlerts();
+
+    await tap('Back');
+
+    expect(screen.getByDisplayValue('112')).toBeOnTheScreen();
+  });
+
+  test('a question is withdrawn', async () => {
+    await fillIn('Phone number', '112');
+    await tap('Close');
+    await screen.findByText('Discard your changes?');
+
+    await openAlerts();
+
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+  });
 });
