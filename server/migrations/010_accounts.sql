@@ -34,8 +34,8 @@ create table users (
   followed_type_ids uuid[] not null default '{}',
   check ((role = 'resident') = (department_id is null))
 );
-create index on users (department_id);
-create index on users (org_id);
+create index on users (department_id, role);
+create index on users (org_id, role);
 
 create table sign_in_codes (
   id bigint generated always as identity primary key,

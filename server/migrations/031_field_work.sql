@@ -12,6 +12,7 @@ create table field_notes (
 );
 create index on field_notes (object_id, seq);
 create index on field_notes (object_id, seq) where result is not null;
+create index on field_notes (author_id);
 
 create table attachments (
   id uuid primary key,
@@ -40,13 +41,16 @@ create table object_history (
 );
 create index on object_history (object_id, seq);
 create index on object_history (object_id, made_at);
+create index on object_history (actor_id) where actor_id is not null;
 
 create table edit_notices (
   id uuid primary key,
   user_id uuid not null references users,
+  editor_id uuid not null references users,
   object_id uuid not null references objects on delete cascade
 );
 create index on edit_notices (user_id);
+create index on edit_notices (editor_id);
 create index on edit_notices (object_id);
 
 create index on objects (deleted_at) where deleted_at is not null and source = 'user';

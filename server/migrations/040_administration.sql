@@ -11,6 +11,8 @@ create unique index on agreements (
   least(proposer_dept_id, partner_dept_id), greatest(proposer_dept_id, partner_dept_id));
 create index on agreements (proposer_dept_id);
 create index on agreements (partner_dept_id);
+-- An ended agreement finds every other object in `published`.
+create index on objects (owner_dept_id) where deleted_at is not null and shared_with <> '{}';
 
 create table audit_entries (
   id uuid primary key default gen_random_uuid(),
@@ -27,6 +29,8 @@ create table audit_entries (
 );
 create index on audit_entries (department_id, action, seq);
 create index on audit_entries (at);
+create index on audit_entries (coalesce(member_id, actor_id))
+  where action in ('signed_in', 'device_revoked');
 
 create table icons (
   id uuid primary key default gen_random_uuid(),

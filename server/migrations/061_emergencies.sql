@@ -8,4 +8,5 @@ create table emergencies (
   acknowledged_by jsonb not null,
   ended_at timestamptz
 );
-create index on emergencies (user_id) where ended_at is null;
+create index on emergencies (user_id, ended_at);
+create index on emergencies using gin (acknowledged_by jsonb_path_ops);

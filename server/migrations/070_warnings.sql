@@ -26,4 +26,5 @@ create function box_around(shape geometry, metres float) returns geometry
 create index hazard_zones on objects using gist (box_around(shape, hazard_radius_m))
   where is_hazard and deleted_at is null;
 create index hazard_expiries on objects (hazard_expires_at) where is_hazard and deleted_at is null;
+create index lookouts on positions using gist (box_around(square, alert_radius_m));
 create index followers on users using gin (followed_type_ids);

@@ -34,6 +34,7 @@ create index on incidents (org_id, seq);
 create index on incidents (state, seq);
 create index on incidents using gin (department_ids);
 create index on incidents using gin (participant_ids) where state <> 'closed';
+create index on incidents using gin (participants jsonb_path_ops);
 
 create table timeline_entries (
   id uuid primary key,
@@ -45,12 +46,16 @@ create table timeline_entries (
   actor_dept_id uuid references departments,
   subject text,
   value text,
+  -- Whose name the entry holds: in its value if it has one, and else in its subject.
+  named_id uuid references users,
   object_id uuid references objects,
   done_at timestamptz not null,
   arrived_at timestamptz not null
 );
 create index on timeline_entries (incident_id, done_at, seq);
 create index on timeline_entries (object_id) where object_id is not null;
+create index on timeline_entries (actor_id);
+create index on timeline_entries (named_id) where named_id is not null;
 
 create table tasks (
   id uuid primary key,
@@ -88,3 +93,5 @@ create table roll_calls (
   answers jsonb not null
 );
 create index on roll_calls (incident_id, seq);
+create index on roll_calls (started_by);
+create index on roll_calls using gin (asked jsonb_path_ops);

@@ -32,6 +32,7 @@ create table messages (
   unique (channel_id, seq)
 );
 create index on messages (object_id) where object_id is not null;
+create index on messages (author_id);
 
 create table message_photos (
   message_id uuid primary key references messages,
@@ -47,3 +48,4 @@ create table read_marks (
   muted boolean not null,
   unique (subject_id, user_id)
 );
+create index on read_marks (user_id);

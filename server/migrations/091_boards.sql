@@ -22,6 +22,7 @@ create index on posts (active_at, id);
 create index on posts using gin (readers);
 create index on posts (active_at, id) where not archived;
 create index on posts (owner_dept_id) where scope = 'cross_agency';
+create index on posts (author_id);
 
 create table replies (
   id uuid primary key,
@@ -33,3 +34,4 @@ create table replies (
   created_at timestamptz not null
 );
 create index on replies (parent_id, created_at, id);
+create index on replies (author_id);

@@ -32,3 +32,18 @@ test('a post that starts a thread has no parent', async () => {
 
   expect(await world.engine4.get(`/posts/${id}`)).toMatchObject({ parentId: null });
 });
+
+test('a list pages through the caller’s few records behind many of someone else’s', async () => {
+  const addTask = (caller, title) => caller.post('/tasks', { title });
+  await addTask(world.patrol12, 'Older');
+  await addTask(world.patrol12, 'Newer');
+  await Promise.all(Array.from({ length: 25 }, () => addTask(world.engine4, 'Fire’s')));
+
+  const first = await world.patrol12.get('/tasks?limit=1');
+  const second = await world.patrol12.get(`/tasks?limit=1&cursor=${first.nextCursor}`);
+
+  expect([first, second]).toMatchObject([
+    { items: [{ title: 'Newer' }] },
+    { items: [{ title: 'Older' }], nextCursor: null },
+  ]);
+});

@@ -2,7 +2,7 @@ import { messageRecords } from '@muster/domain/chat/message';
 import sql, { raw } from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { addPost, say } from '../../../dev/testing/conversations';
-import { assignTask, openIncident } from '../../../dev/testing/incidents';
+import { assignTask, openIncident, timelineOf } from '../../../dev/testing/incidents';
 import { raiseEmergency } from '../../../dev/testing/positions';
 import { reportWire } from '../../../dev/testing/residents';
 import { copyOf } from '../support/feed';
@@ -41,6 +41,27 @@ test('a member’s name and address are left in no table', async () => {
 
   expect(await tablesHolding(world.engine4.displayName)).toEqual([]);
   expect(await tablesHolding(world.engine4.email)).toEqual([]);
+});
+
+test('a name that the member used earlier is left in no table either', async () => {
+  await doADaysWork(world.engine4);
+  await world.engine4.patch('/me', { displayName: 'Engine 9' });
+
+  await world.engine4.delete('/me');
+
+  expect(await tablesHolding(world.engine4.displayName)).toEqual([]);
+});
+
+test('a colleague of the same name stays on a timeline', async () => {
+  const { id: incidentId } = await openIncident(world);
+  await assignTask(world, { incidentId });
+  await world.ladder2.patch('/me', { displayName: world.engine4.displayName });
+
+  await world.ladder2.delete('/me');
+
+  expect(await timelineOf(world.fireDispatch, incidentId)).toContainEqual(
+    expect.objectContaining({ kind: 'task_assigned', value: world.engine4.displayName }),
+  );
 });
 
 test('colleagues keep what the member wrote, without the name', async () => {

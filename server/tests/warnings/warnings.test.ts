@@ -102,6 +102,15 @@ describe('someone who stands still is warned when a hazard', () => {
     expect(await pushTitlesOf(world, world.patrol12)).toEqual([DANGER]);
   });
 
+  test('appears within a radius that they widened since their last position', async () => {
+    await beAt(world.patrol12, 9000);
+    await world.patrol12.patch('/me', { alertRadiusM: 10_000 });
+
+    await addGasLeak(world);
+
+    expect(await alertTitlesOf(world.patrol12)).toEqual([NEARBY]);
+  });
+
   test('grows', async () => {
     const { id } = await addGasLeak(world);
     await beAt(world.patrol12, 1500);

@@ -1,4 +1,3 @@
-import type { User } from '@muster/domain/accounts/user';
 import { postRecords, replyRecords } from '@muster/domain/boards/post';
 import { messageRecords } from '@muster/domain/chat/message';
 import { emergencyRecords } from '@muster/domain/emergencies/emergency';
@@ -24,6 +23,7 @@ interface Copy {
   column: string;
 }
 
+const TIMELINE = { table: 'timeline_entries', kind: timelineRecords };
 const AUTHOR = { field: 'authorName', column: 'author_name', whose: 'author_id' };
 
 /** Fields that hold a name, each with the column that says whose it is. */
@@ -35,13 +35,7 @@ const BYLINES: (Copy & { whose: string })[] = [
     column: 'created_by_name',
     whose: 'created_by',
   },
-  {
-    table: 'timeline_entries',
-    kind: timelineRecords,
-    field: 'actorName',
-    column: 'actor_name',
-    whose: 'actor_id',
-  },
+  { ...TIMELINE, field: 'actorName', column: 'actor_name', whose: 'actor_id' },
   {
     table: 'tasks',
     kind: taskRecords,
@@ -114,37 +108,28 @@ async function eraseFromFieldNotes(tx: Transaction, userId: string): Promise<voi
   }));
 }
 
-/** These hold a name without an id, so it is matched within the member's department. */
-async function eraseMentions(tx: Transaction, { displayName, departmentId }: User): Promise<void> {
-  const timeline = { table: 'timeline_entries', kind: timelineRecords };
-  const isOurs = sql`
-    incident_id in (select id from incidents where ${departmentId} = any(department_ids))`;
-  const isSubject = sql`kind ~ '^(participant|commander|emergency)_' and subject = ${displayName}`;
-  const isAssignee = sql`kind ~ '^task_' and value = ${displayName}`;
-  await eraseField(
-    tx,
-    { ...timeline, field: 'subject', column: 'subject' },
-    sql`${isOurs} and ${isSubject}`,
-  );
-  await eraseField(
-    tx,
-    { ...timeline, field: 'value', column: 'value' },
-    sql`${isOurs} and ${isAssignee}`,
-  );
+async function eraseFromTimelines(tx: Transaction, userId: string): Promise<void> {
+  const copyIn = (field: string): Copy => ({ ...TIMELINE, field, column: field });
+  await eraseField(tx, copyIn('value'), sql`named_id = ${userId}`);
+  await eraseField(tx, copyIn('subject'), sql`named_id = ${userId} and value is null`);
+}
 
-  const notices = await tx.all<SyncedRecord>(sql`
-    select id from edit_notices
-    where user_id in (select id from users where department_id = ${departmentId})`);
-  await amendPublished(tx, editNoticeRecords, notices, (notice) =>
-    notice.editorName === displayName ? { ...notice, editorName: NO_NAME } : notice,
+async function eraseFromEditNotices(tx: Transaction, userId: string): Promise<void> {
+  const notices = await tx.all<SyncedRecord>(
+    sql`select id from edit_notices where editor_id = ${userId}`,
   );
+  await amendPublished(tx, editNoticeRecords, notices, (notice) => ({
+    ...notice,
+    editorName: NO_NAME,
+  }));
 }
 
 /** Takes a user's name off all that they did, in the database and on every phone. */
-export async function eraseName(tx: Transaction, user: User): Promise<void> {
-  for (const copy of BYLINES) await eraseField(tx, copy, sql`${raw(copy.whose)} = ${user.id}`);
-  for (const copy of ROSTERS) await eraseFromRoster(tx, copy, user.id);
-  await eraseFromFieldNotes(tx, user.id);
-  await eraseMentions(tx, user);
-  await tx.run(sql`update object_history set actor_name = ${NO_NAME} where actor_id = ${user.id}`);
+export async function eraseName(tx: Transaction, userId: string): Promise<void> {
+  for (const copy of BYLINES) await eraseField(tx, copy, sql`${raw(copy.whose)} = ${userId}`);
+  for (const copy of ROSTERS) await eraseFromRoster(tx, copy, userId);
+  await eraseFromFieldNotes(tx, userId);
+  await eraseFromTimelines(tx, userId);
+  await eraseFromEditNotices(tx, userId);
+  await tx.run(sql`update object_history set actor_name = ${NO_NAME} where actor_id = ${userId}`);
 }

@@ -40,6 +40,6 @@ export async function deleteAccount(tx: Transaction, user: User): Promise<void> 
   });
   await endSessionsOf(tx, user.id);
   await withdrawAlerts(tx, await deleteEmergenciesOf(tx, user.id));
-  await eraseName(tx, user);
+  await eraseName(tx, user.id);
   await deletePersonalRows(tx, user);
 }

@@ -1,4 +1,6 @@
 import { applyChange } from '@muster/domain/objects/editing';
+import { objectRecords } from '@muster/domain/objects/mapObject';
+import { audience } from '@muster/domain/sync/audience';
 import sql from 'sql-template-tag';
 import type { Transaction } from '../../database/transaction';
 import { inChunks } from '../../inChunks';
@@ -10,9 +12,10 @@ export async function withdrawObjects(
   tx: Transaction,
   { departmentId, formerPartnerId }: Parting,
 ): Promise<void> {
+  const bothSides = [departmentId, formerPartnerId].map(audience.department);
   const shared = await tx.all<{ id: string }>(sql`
-    select id from objects
-    where owner_dept_id = ${departmentId} and ${formerPartnerId} = any(shared_with)
+    select id from objects where owner_dept_id = ${departmentId} and id in (
+      select id from published where kind = ${objectRecords.name} and audiences @> ${bothSides})
     order by id for no key update`);
   const ids = shared.map(({ id }) => id);
 
@@ -32,5 +35,6 @@ export async function withdrawObjects(
       visibility = case
         when visibility = 'shared' and cardinality(shared_with) = 1 then 'department'
         else visibility end
-    where id = any(${ids}) and deleted_at is not null`);
+    where owner_dept_id = ${departmentId} and deleted_at is not null and shared_with <> '{}'
+      and ${formerPartnerId} = any(shared_with)`);
 }

@@ -2,8 +2,9 @@ import type { Viewer } from '@muster/domain/accounts/roles';
 import type { AlertReading, SharedAlert } from '@muster/domain/alerts/alert';
 import type { ListQuery } from '@muster/domain/input/list';
 import { audiencesOf, type Audience } from '@muster/domain/sync/audience';
-import sql, { empty } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { toJsonRows, type Queryable } from '../../database/database';
+import { readablePage } from '../../database/readablePage';
 import type { Transaction } from '../../database/transaction';
 
 export type AlertRow = SharedAlert & { audiences: Audience[] };
@@ -39,15 +40,16 @@ export function lockAlertsFor(tx: Transaction, recipient: Audience): Promise<Ale
 export function listAlertsOf(
   db: Queryable,
   viewer: Viewer,
-  { cursor, limit }: ListQuery,
+  query: ListQuery,
 ): Promise<(SharedAlert & { isRead: boolean })[]> {
-  return db.all(sql`
-    select ${sharedColumns},
-      id in (select unnest(alert_ids) from alert_readings where user_id = ${viewer.id}) as is_read
-    from alerts
-    where audiences && ${audiencesOf(viewer)}
-      ${cursor ? sql`and (created_at, seq) < (select created_at, seq from alerts where id = ${cursor})` : empty}
-    order by created_at desc, seq desc limit ${limit + 1}`);
+  const readIds = sql`select unnest(alert_ids) from alert_readings where user_id = ${viewer.id}`;
+  const listing = {
+    table: sql`alerts`,
+    columns: sql`${sharedColumns}, id in (${readIds}) as is_read`,
+    keys: ['created_at', 'seq'],
+    isReadable: sql`audiences && ${audiencesOf(viewer)}`,
+  };
+  return readablePage(db, listing, query);
 }
 
 export async function deleteAlerts(tx: Transaction, ids: string[]): Promise<void> {

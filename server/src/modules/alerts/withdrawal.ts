@@ -4,8 +4,8 @@ import type { WholeObject } from '@muster/domain/objects/mapObject';
 import { viewsOf } from '@muster/domain/objects/visibility';
 import { audience, audiencesOf, type Audience } from '@muster/domain/sync/audience';
 import type { Transaction } from '../../database/transaction';
+import { findRecipients } from '../accounts/recipients';
 import type { Revision } from '../objects/store';
-import { findRecipients } from '../push/queries';
 import { lockAlertsAbout, lockAlertsFor, type AlertRow } from './queries';
 import { storeAlerts } from './store';
 

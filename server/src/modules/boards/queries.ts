@@ -5,6 +5,7 @@ import type { ListQuery } from '@muster/domain/input/list';
 import { audiencesOf } from '@muster/domain/sync/audience';
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { toJsonRows, type Queryable } from '../../database/database';
+import { readablePage } from '../../database/readablePage';
 import type { Transaction } from '../../database/transaction';
 import type { Parting } from '../agreements/partners';
 import { sharedUnder } from '../conversations/partners';
@@ -39,19 +40,15 @@ export function lockPostsQuietSince(tx: Transaction, since: Date): Promise<Post[
     order by id for update`);
 }
 
-export function findPostsOf(
-  db: Queryable,
-  viewer: Viewer,
-  { scope, archived, cursor, limit }: PostQuery,
-): Promise<Post[]> {
-  const older = sql`and (active_at, id) < (select active_at, id from posts where id = ${cursor})`;
-  return db.all(sql`
-    select ${postColumns} from posts
-    where readers && ${audiencesOf(viewer)}
-      ${scope ? sql`and scope = ${scope}` : empty}
-      ${archived === undefined ? empty : sql`and archived = ${archived}`}
-      ${cursor ? older : empty}
-    order by active_at desc, id desc limit ${limit + 1}`);
+export function findPostsOf(db: Queryable, viewer: Viewer, query: PostQuery): Promise<Post[]> {
+  const listing = {
+    table: sql`posts`,
+    columns: postColumns,
+    keys: ['active_at', 'id'],
+    isReadable: sql`readers && ${audiencesOf(viewer)}`,
+    filters: { scope: query.scope, archived: query.archived },
+  };
+  return readablePage(db, listing, query);
 }
 
 /** False when the id is taken. */

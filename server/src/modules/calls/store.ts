@@ -5,10 +5,10 @@ import type { Channel } from '@muster/domain/chat/channel';
 import { readersOf } from '@muster/domain/conversations/readership';
 import type { Transaction } from '../../database/transaction';
 import type { Happening } from '../../reactions';
+import { hasRecipientBesides } from '../accounts/recipients';
 import { lockChannel } from '../chat/channelQueries';
 import { logCall } from '../chat/messages';
 import { publishTo, unpublish } from '../feed/publish';
-import { findRecipients } from '../push/queries';
 import {
   deleteCall,
   deleteSeats,
@@ -47,8 +47,7 @@ async function hasEveryoneDeclined(
   { channel, call }: LockedCall,
 ): Promise<boolean> {
   if (call.respondedIds.every((id) => id === call.authorId)) return false;
-  const members = await findRecipients(tx, readersOf(channel));
-  return members.every(({ id }) => call.respondedIds.includes(id));
+  return !(await hasRecipientBesides(tx, readersOf(channel), call.respondedIds));
 }
 
 async function reasonToEnd(

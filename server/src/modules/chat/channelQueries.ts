@@ -2,8 +2,9 @@ import type { Viewer } from '@muster/domain/accounts/roles';
 import type { Channel, ChannelQuery } from '@muster/domain/chat/channel';
 import { readersOf } from '@muster/domain/conversations/readership';
 import { audience, audiencesOf } from '@muster/domain/sync/audience';
-import sql, { empty, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { toJsonRows, type Queryable } from '../../database/database';
+import { readablePage } from '../../database/readablePage';
 import type { Transaction } from '../../database/transaction';
 import type { Parting } from '../agreements/partners';
 import { sharedUnder } from '../conversations/partners';
@@ -46,13 +47,16 @@ export function lockChannelsWithCards(tx: Transaction, objectIds: string[]): Pro
 export function findChannelsOf(
   db: Queryable,
   viewer: Viewer,
-  { closed, cursor, limit }: ChannelQuery,
+  query: ChannelQuery,
 ): Promise<Channel[]> {
-  const older = sql`and (created_at, id) < (select created_at, id from channels where id = ${cursor})`;
-  return db.all(sql`
-    select ${columns} from channels
-    where closed = ${closed} and readers && ${audiencesOf(viewer)} ${cursor ? older : empty}
-    order by created_at desc, id desc limit ${limit + 1}`);
+  const listing = {
+    table: sql`channels`,
+    columns,
+    keys: ['created_at', 'id'],
+    isReadable: sql`readers && ${audiencesOf(viewer)}`,
+    filters: { closed: query.closed },
+  };
+  return readablePage(db, listing, query);
 }
 
 /** False when the id is taken. */

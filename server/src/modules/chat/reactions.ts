@@ -6,11 +6,11 @@ import { audience } from '@muster/domain/sync/audience';
 import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from '../../database/transaction';
 import { idTaken } from '../../refusals';
+import { findRecipients } from '../accounts/recipients';
 import type { Parting } from '../agreements/partners';
 import { withdrawn } from '../conversations/partners';
 import { lockIncidentsWithRemovals } from '../incidents/queries';
 import type { Revision } from '../objects/store';
-import { findRecipients } from '../push/queries';
 import {
   lockChannel,
   lockChannelsWithCards,

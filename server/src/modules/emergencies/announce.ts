@@ -2,10 +2,10 @@ import type { User } from '@muster/domain/accounts/user';
 import { emergencyRecords, type Emergency } from '@muster/domain/emergencies/emergency';
 import { audience, type Audience } from '@muster/domain/sync/audience';
 import type { Transaction } from '../../database/transaction';
+import { findRecipients } from '../accounts/recipients';
 import { raiseAlert } from '../alerts/service';
 import { publish, unpublish } from '../feed/publish';
 import { fellowParticipantIds, findIncidentsUnderWay } from '../incidents/queries';
-import { findRecipients } from '../push/queries';
 import { addTimelineEntry, type TimelineEvent } from '../timeline/store';
 import { endedText, raisedText } from './wording';
 
@@ -31,7 +31,7 @@ async function addToTimelines(
   event: TimelineEvent,
 ): Promise<void> {
   for (const { id } of await findIncidentsUnderWay(tx, userId)) {
-    await addTimelineEntry(tx, id, { ...event, subject: displayName });
+    await addTimelineEntry(tx, id, { ...event, subject: displayName, namedId: userId });
   }
 }
 

@@ -2,12 +2,12 @@ import type { User } from '@muster/domain/accounts/user';
 import type { WholeIncident } from '@muster/domain/incidents/incident';
 import type { Transaction } from '../../database/transaction';
 import { conflict, invalid } from '../../refusals';
-import { partnerIdsOf } from '../agreements/partners';
+import { partnerIdsOf, type Parting } from '../agreements/partners';
 import { findDepartments } from '../organizations/queries';
 import { addTimelineEntry } from '../timeline/store';
 import { lockToRun } from './access';
 import { tellBroughtIn } from './notices';
-import { lockIncidentsBeyond } from './queries';
+import { lockIncidentsSharedUnder } from './queries';
 import { reviseIncident } from './store';
 
 async function nameOf(tx: Transaction, departmentId: string): Promise<string | undefined> {
@@ -37,15 +37,14 @@ async function withdraw(
   tx: Transaction,
   actor: User | null,
   before: WholeIncident,
-  keptIds: string[],
+  departmentId: string,
 ): Promise<void> {
-  for (const id of before.departmentIds.filter((each) => !keptIds.includes(each))) {
-    const subject = await nameOf(tx, id);
-    await addTimelineEntry(tx, before.id, { kind: 'department_removed', actor, subject });
-  }
+  if (!before.departmentIds.includes(departmentId)) return;
+  const subject = await nameOf(tx, departmentId);
+  await addTimelineEntry(tx, before.id, { kind: 'department_removed', actor, subject });
   await reviseIncident(tx, before, {
-    departmentIds: before.departmentIds.filter((id) => keptIds.includes(id)),
-    participants: before.participants.filter((person) => keptIds.includes(person.departmentId)),
+    departmentIds: before.departmentIds.filter((id) => id !== departmentId),
+    participants: before.participants.filter((person) => person.departmentId !== departmentId),
   });
 }
 
@@ -68,14 +67,12 @@ export async function removeDepartment(
   if (departmentId === incident.leadDeptId) {
     throw conflict('lead_department', 'The lead department stays on its incident.');
   }
-  const keptIds = incident.departmentIds.filter((each) => each !== departmentId);
-  await withdraw(tx, user, incident, keptIds);
+  await withdraw(tx, user, incident, departmentId);
 }
 
-/** Takes former partners off every incident that a department leads, closed ones too. */
-export async function withdrawFormerPartners(tx: Transaction, leadDeptId: string): Promise<void> {
-  const partnerIds = await partnerIdsOf(tx, leadDeptId);
-  for (const incident of await lockIncidentsBeyond(tx, leadDeptId, partnerIds)) {
-    await withdraw(tx, null, incident, partnerIds);
+/** Takes a former partner off every incident that a department leads, closed ones too. */
+export async function withdrawFormerPartner(tx: Transaction, parting: Parting): Promise<void> {
+  for (const incident of await lockIncidentsSharedUnder(tx, parting)) {
+    await withdraw(tx, null, incident, parting.formerPartnerId);
   }
 }

@@ -31,7 +31,12 @@ export async function admit(
   }
   const before = await bringIn(tx, actor, incident, member.departmentId);
   const subject = member.displayName;
-  await addTimelineEntry(tx, before.id, { kind: 'participant_added', actor, subject });
+  await addTimelineEntry(tx, before.id, {
+    kind: 'participant_added',
+    actor,
+    subject,
+    namedId: member.id,
+  });
   const participants = [...before.participants, participantSchema.parse(member)];
   const removedIds = before.removedIds.filter((id) => id !== member.id);
   return reviseIncident(tx, before, { participants, removedIds });
@@ -45,7 +50,12 @@ async function release(
 ): Promise<void> {
   const subject = before.participants.find(({ id }) => id === userId)?.displayName;
   if (subject === undefined) return;
-  await addTimelineEntry(tx, before.id, { kind: 'participant_removed', actor, subject });
+  await addTimelineEntry(tx, before.id, {
+    kind: 'participant_removed',
+    actor,
+    subject,
+    namedId: userId,
+  });
   const participants = before.participants.filter(({ id }) => id !== userId);
   const isTakenOff = actor !== null && actor.id !== userId;
   const removedIds = isTakenOff ? [...before.removedIds, userId] : before.removedIds;
@@ -98,7 +108,12 @@ export async function handOverCommand(
   if (commanderId === before.commanderId) return before;
   const subject = before.participants.find(({ id }) => id === commanderId)?.displayName;
   if (subject === undefined) throw invalid({ commanderId: 'Choose someone on this incident.' });
-  await addTimelineEntry(tx, before.id, { kind: 'commander_changed', actor, subject });
+  await addTimelineEntry(tx, before.id, {
+    kind: 'commander_changed',
+    actor,
+    subject,
+    namedId: commanderId,
+  });
   if (commanderId !== actor.id) await tellInCommand(tx, before, commanderId);
   return reviseIncident(tx, before, { commanderId });
 }

@@ -1,10 +1,12 @@
 import type { StaffUser } from '@muster/domain/accounts/user';
 import type { ObjectSharing } from '@muster/domain/incidents/access';
 import type { IncidentQuery, WholeIncident } from '@muster/domain/incidents/incident';
-import sql, { empty, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { toJsonRows, type Queryable } from '../../database/database';
+import { readablePage } from '../../database/readablePage';
 import type { Transaction } from '../../database/transaction';
 import { userColumns } from '../accounts/queries';
+import type { Parting } from '../agreements/partners';
 
 const columns = sql`
   id, org_id, number, title, severity, state, lat, lng, lead_dept_id, department_ids,
@@ -41,14 +43,16 @@ export async function fellowParticipantIds(db: Queryable, userId: string): Promi
 export function listVisibleIncidents(
   db: Queryable,
   { orgId, departmentId }: StaffUser,
-  { state, cursor, limit }: IncidentQuery,
+  query: IncidentQuery,
 ): Promise<WholeIncident[]> {
-  return db.all(sql`
-    select ${columns} from incidents
-    where (org_id = ${orgId} or department_ids @> array[${departmentId}::uuid])
-      ${state ? sql`and state = ${state}` : empty}
-      ${cursor ? sql`and seq < (select seq from incidents where id = ${cursor})` : empty}
-    order by seq desc limit ${limit + 1}`);
+  const listing = {
+    table: sql`incidents`,
+    columns,
+    keys: ['seq'],
+    isReadable: sql`(org_id = ${orgId} or department_ids @> array[${departmentId}::uuid])`,
+    filters: { state: query.state },
+  };
+  return readablePage(db, listing, query);
 }
 
 // Locks are taken in one order everywhere: user, object, incident, task.
@@ -78,13 +82,12 @@ export function lockIncidentsNaming(
   );
 }
 
-/** The incidents of a lead department in which someone other than its partners takes part. */
-export function lockIncidentsBeyond(
+export function lockIncidentsSharedUnder(
   tx: Transaction,
-  leadDeptId: string,
-  partnerIds: string[],
+  { departmentId, formerPartnerId }: Parting,
 ): Promise<WholeIncident[]> {
-  return lockWhere(tx, sql`lead_dept_id = ${leadDeptId} and not department_ids <@ ${partnerIds}`);
+  const bothSides = [departmentId, formerPartnerId];
+  return lockWhere(tx, sql`lead_dept_id = ${departmentId} and department_ids @> ${bothSides}`);
 }
 
 export function lockIncidentsWithRemovals(

@@ -10,7 +10,7 @@ import { restrictAlerts } from '../alerts/withdrawal';
 import { objectsChanged, type Revision } from '../objects/store';
 import { addTimelineEntry, publishTimeline } from '../timeline/store';
 import { warningAcknowledged } from '../warnings/service';
-import { withdrawFormerPartners } from './departments';
+import { withdrawFormerPartner } from './departments';
 import { followMember } from './participants';
 import { findIncidentsUnderWay, lockIncidentsNaming } from './queries';
 import {
@@ -67,7 +67,7 @@ export function keepIncidentsInStep({ db, jobs, reactions }: Context): void {
   reactions.on(objectsChanged, followObjects);
   reactions.on(warningAcknowledged, recordAcknowledgement);
   reactions.on(userChanged, (tx, { before, after }) => followMember(tx, before, after));
-  reactions.on(agreementEnded, (tx, { departmentId }) => withdrawFormerPartners(tx, departmentId));
+  reactions.on(agreementEnded, withdrawFormerPartner);
   reactions.on(incidentChanged, async (tx, revision) => {
     const { id, departmentIds } = revision.after;
     if (changesReaders(revision))

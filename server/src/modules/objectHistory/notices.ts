@@ -50,7 +50,7 @@ export async function noticeLostEdits(tx: Transaction, editor: User, edit: Edit)
       lostGeometry: lostShape ? edit.before.geometry : undefined,
       createdAt: edit.after.updatedAt,
     };
-    if (await insertNotice(tx, notice, userId)) {
+    if (await insertNotice(tx, notice, { userId, editorId: editor.id })) {
       await publishTo(tx, editNoticeRecords, notice, [audience.user(userId)]);
     }
   }

@@ -52,11 +52,12 @@ export function listLastEditors(
 export async function insertNotice(
   tx: Transaction,
   { id, objectId }: { id: string; objectId: string },
-  userId: string,
+  { userId, editorId }: { userId: string; editorId: string },
 ): Promise<boolean> {
   const inserted = await tx.first(sql`
-    insert into edit_notices (id, user_id, object_id)
-    select ${id}, users.id, objects.id from users join objects on owner_dept_id = department_id
+    insert into edit_notices (id, user_id, editor_id, object_id)
+    select ${id}, users.id, ${editorId}, objects.id
+    from users join objects on owner_dept_id = department_id
     where users.id = ${userId} and objects.id = ${objectId} returning id`);
   return inserted !== undefined;
 }

@@ -5,7 +5,7 @@ import type { LivePosition } from '@muster/domain/positions/position';
 import { audiencesOf } from '@muster/domain/sync/audience';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../database/database';
-import { pageById } from '../../database/paging';
+import { readablePage } from '../../database/readablePage';
 import type { Transaction } from '../../database/transaction';
 import { userColumns } from '../accounts/queries';
 
@@ -19,9 +19,9 @@ export const rostersUnderWay = sql`
 /** Who sees a row of `positions`: its audiences, and a person's fellow participants. */
 export function positionVisibleTo(viewer: Viewer): Sql {
   if (!isStaff(viewer)) return sql`false`;
-  return sql`(positions.audiences && ${audiencesOf(viewer)} or positions.subject_id in (
+  return sql`(audiences && ${audiencesOf(viewer)} or subject_id = any(array(
     select unnest(participant_ids) from (${rostersUnderWay}) as rosters
-    where ${viewer.id} = any(participant_ids)))`;
+    where ${viewer.id} = any(participant_ids))))`;
 }
 
 export function listVisiblePositions(
@@ -29,9 +29,13 @@ export function listVisiblePositions(
   viewer: Viewer,
   query: ListQuery,
 ): Promise<LivePosition[]> {
-  return db.all(sql`
-    select * from (select ${positionColumns} from positions where ${positionVisibleTo(viewer)}) seen
-    where ${pageById(query)}`);
+  const listing = {
+    table: sql`(select subject_id as id, * from positions) as positions`,
+    columns: positionColumns,
+    keys: ['id'],
+    isReadable: positionVisibleTo(viewer),
+  };
+  return readablePage(db, listing, query);
 }
 
 export function findPositions(db: Queryable, subjectIds: string[]): Promise<LivePosition[]> {

@@ -31,6 +31,7 @@ function positionOf(user: StaffUser, fix: Fix): PositionToSave {
     label: user.displayName,
     departmentId: user.departmentId,
     connectorId: null,
+    alertRadiusM: user.alertRadiusM,
     audiences: [
       audience.department(user.departmentId),
       audience.organizationDispatchers(user.orgId),
@@ -56,7 +57,8 @@ export async function reportPositions(
   });
 
   const reports: PositionReport[] = [];
-  for (const { audiences: _audiences, ...fix } of await savePositions(tx, positions)) {
+  for (const saved of await savePositions(tx, positions)) {
+    const { audiences: _audiences, alertRadiusM: _alertRadiusM, ...fix } = saved;
     const id = fix.subjectId;
     const user = users.get(id);
     if (user) reports.push({ user, fix, previous: latest.get(id) ?? null });
@@ -66,7 +68,7 @@ export async function reportPositions(
   return latest;
 }
 
-/** A marker takes its user's new name, and goes when they stop sharing or leave the department. */
+/** A marker follows its user's name and radius, and goes when they stop sharing or leave the department. */
 export async function followUserChange(
   tx: Transaction,
   { before, after }: { before: User; after: User },
@@ -74,7 +76,9 @@ export async function followUserChange(
   const staysOnMap =
     after.shareLocation && after.active && after.departmentId === before.departmentId;
   if (!staysOnMap || !isStaff(after)) return removePosition(tx, after.id);
-  if (after.displayName === before.displayName) return;
+  if (after.displayName === before.displayName && after.alertRadiusM === before.alertRadiusM) {
+    return;
+  }
 
   const [position] = await findPositions(tx, [after.id]);
   if (position) await savePositions(tx, [positionOf(after, position)]);

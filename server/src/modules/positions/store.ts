@@ -8,13 +8,17 @@ import type { Transaction } from '../../database/transaction';
 // Every write to positions comes through this file. Phones hear of it in their next frame.
 
 /** Residents see no position, whatever its audiences. */
-export type PositionToSave = Omit<LivePosition, 'id'> & { audiences: Audience[] };
+export type PositionToSave = Omit<LivePosition, 'id'> & {
+  audiences: Audience[];
+  /** Only a person has one. */
+  alertRadiusM?: number;
+};
 
 const KEPT_MS = DAY_MS;
 
 const savedColumns = sql`
   subject_id, subject_kind, label, department_id, connector_id, audiences, lat, lng, accuracy_m,
-  heading, recorded_at`;
+  heading, recorded_at, alert_radius_m`;
 
 function newestOfEach(positions: PositionToSave[]): PositionToSave[] {
   const newest = new Map<string, PositionToSave>();

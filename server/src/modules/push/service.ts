@@ -6,8 +6,8 @@ import { randomUUID } from 'node:crypto';
 import type { Database, Transaction } from '../../database/transaction';
 import { inChunks } from '../../inChunks';
 import { enqueue, type Job } from '../../jobs';
+import { findRecipients } from '../accounts/recipients';
 import { findAlerts } from '../alerts/queries';
-import { findRecipients } from './queries';
 import type { PushSender } from './sender';
 
 export interface Push extends Partial<PushData> {

@@ -46,6 +46,7 @@ export async function assignTask(
     kind: 'task_assigned',
     actor,
     value: task.assigneeName,
+    namedId: task.assigneeId,
     doneAt,
   });
   if (joined?.state === 'open') await activate(tx, joined);
@@ -60,7 +61,12 @@ export async function returnToDispatch(
   actor: User | null,
   task: Task,
 ): Promise<Task> {
-  await recordOnTimeline(tx, task, { kind: 'task_unassigned', actor, value: task.assigneeName });
+  await recordOnTimeline(tx, task, {
+    kind: 'task_unassigned',
+    actor,
+    value: task.assigneeName,
+    namedId: task.assigneeId,
+  });
   if (!actor) await tellDispatch(tx, task);
   return reviseTask(tx, task, assignmentTo(null));
 }

@@ -1,6 +1,7 @@
 import type { Task, TaskQuery } from '@muster/domain/tasks/task';
-import sql, { empty, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { toJsonRows, type Queryable } from '../../database/database';
+import { readablePage } from '../../database/readablePage';
 import type { Transaction } from '../../database/transaction';
 
 const columns = sql`
@@ -28,14 +29,16 @@ export function findVisibleTask(
 export function listVisibleTasks(
   db: Queryable,
   departmentId: string,
-  { incidentId, assigneeId, cursor, limit }: TaskQuery,
+  query: TaskQuery,
 ): Promise<Task[]> {
-  return db.all(sql`
-    select ${columns} from tasks where ${visibleTo(departmentId)}
-      ${incidentId ? sql`and incident_id = ${incidentId}` : empty}
-      ${assigneeId ? sql`and assignee_id = ${assigneeId}` : empty}
-      ${cursor ? sql`and seq < (select seq from tasks where id = ${cursor})` : empty}
-    order by seq desc limit ${limit + 1}`);
+  const listing = {
+    table: sql`tasks`,
+    columns,
+    keys: ['seq'],
+    isReadable: visibleTo(departmentId),
+    filters: { incident_id: query.incidentId, assignee_id: query.assigneeId },
+  };
+  return readablePage(db, listing, query);
 }
 
 export async function findReaderIds(db: Queryable, id: string): Promise<string[]> {

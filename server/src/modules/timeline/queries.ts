@@ -13,13 +13,16 @@ const columns = sql`
 
 const entries = sql`timeline_entries as entry left join objects on objects.id = entry.object_id`;
 
-export type EntryRow = Omit<TimelineEntry, 'seq'> & { actorId: string | null };
+export type EntryRow = Omit<TimelineEntry, 'seq'> & {
+  actorId: string | null;
+  namedId: string | null;
+};
 
 /** Does nothing when the id exists. */
 export async function insertEntry(tx: Transaction, entry: EntryRow): Promise<void> {
   const given = sql`
-    id, incident_id, kind, actor_id, actor_name, actor_dept_id, subject, value, object_id, done_at,
-    arrived_at`;
+    id, incident_id, kind, actor_id, actor_name, actor_dept_id, subject, value, named_id, object_id,
+    done_at, arrived_at`;
   await tx.run(sql`
     insert into timeline_entries (${given})
     select ${given} from json_populate_recordset(null::timeline_entries, ${toJsonRows([entry])})

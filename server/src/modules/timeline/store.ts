@@ -18,6 +18,8 @@ export interface TimelineEvent {
   actor: User | null;
   subject?: string;
   value?: string | null;
+  /** The user whose name is the value or, if there is none, the subject. */
+  namedId?: string | null;
   /** Hides the entry from those who cannot see this object. */
   objectId?: string;
   /** When a phone says that it was done, if that was before it arrived. */
@@ -50,7 +52,7 @@ export async function publishTimeline(tx: Transaction, incident: WholeIncident):
 export async function addTimelineEntry(
   tx: Transaction,
   incidentId: string,
-  { id = randomUUID(), kind, actor, subject, value, objectId, doneAt }: TimelineEvent,
+  { id = randomUUID(), kind, actor, subject, value, namedId, objectId, doneAt }: TimelineEvent,
 ): Promise<void> {
   const [incident] = await lockIncidents(tx, [incidentId]);
   if (!incident) throw new Error('A timeline entry needs an incident.');
@@ -63,6 +65,7 @@ export async function addTimelineEntry(
     actorDeptId: actor?.departmentId ?? null,
     subject: subject ?? null,
     value: value ?? null,
+    namedId: namedId ?? null,
     objectId: objectId ?? null,
     doneAt: plausibleTime(tx, incident.createdAt, doneAt),
     arrivedAt: tx.now.toISOString(),

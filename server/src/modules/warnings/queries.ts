@@ -25,9 +25,10 @@ function mayBeInRangeOf(hazardIds: string[]): Sql {
   const zones = sql`array(
     select st_translate(box_around(shape, hazard_radius_m), turn, 0)
     from objects, unnest(array[-360, 0, 360]) as turn where objects.id = any(${hazardIds}))`;
-  return sql`exists (
-    select from st_point(lng, lat, 4326) as spot
-    where box_around(spot, alert_radius_m) && any(${zones}))`;
+  // The first test is the indexed one, and the second the closer one.
+  return sql`
+    box_around(square, positions.alert_radius_m) && any(${zones})
+    and box_around(st_point(lng, lat, 4326), positions.alert_radius_m) && any(${zones})`;
 }
 
 function isPresent(now: Date): Sql {

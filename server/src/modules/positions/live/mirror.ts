@@ -1,6 +1,6 @@
-import type { Fix } from '@muster/domain/geometry/fix';
 import type { LatLng } from '@muster/domain/geometry/schema';
 import type { Subject } from '@muster/domain/positions/frame';
+import type { LivePosition } from '@muster/domain/positions/position';
 import { tileCentreOf } from '@muster/domain/positions/tiles';
 import type { Audience } from '@muster/domain/sync/audience';
 import { isDeepStrictEqual } from 'node:util';
@@ -13,7 +13,7 @@ export interface Tracked {
   /** The same object for as long as only the position changes. */
   subject: Subject;
   audiences: Audience[];
-  fix: Fix;
+  position: LivePosition;
   recordedAtMs: number;
   tileCentre: LatLng;
 }
@@ -30,8 +30,6 @@ export class Mirror {
   private snapshot: string | undefined;
   private lastKey = 0;
 
-  /** The positions that the last refresh brought. */
-  written: StoredPosition[] = [];
   /** The tiles that each subject left or entered at the last refresh. */
   changedTiles = new TileIndex();
   /** Those whose fellow participants changed at the last refresh. */
@@ -51,16 +49,6 @@ export class Mirror {
     return this.incidentsByUser.get(userId) ?? [];
   }
 
-  /** The rule of `positionVisibleTo`, for a member of staff. */
-  isSeenBy(userId: string, audiences: Set<Audience>, tracked: Tracked): boolean {
-    const isInAudience = tracked.audiences.some((name) => audiences.has(name));
-    return isInAudience || this.areFellows(userId, tracked.subject.subjectId);
-  }
-
-  private areFellows(userId: string, otherId: string): boolean {
-    return this.incidentIdsOf(userId).some((id) => this.incidentIdsOf(otherId).includes(id));
-  }
-
   async refresh(): Promise<void> {
     const news = await readNews(this.db, this.snapshot, this.tracked);
     const changed: Tracked[] = [];
@@ -76,7 +64,6 @@ export class Mirror {
       this.tracked.delete(id);
     }
     this.snapshot = news.snapshot;
-    this.written = news.written;
     this.regroup(new Map(news.rosters.map(({ id, participantIds }) => [id, participantIds])));
     this.changedTiles = this.byTile(changed);
     this.allTiles = undefined;
@@ -91,14 +78,14 @@ export class Mirror {
     return index;
   }
 
-  private track(position: StoredPosition, before: Tracked | undefined): Tracked {
-    const { subjectId, subjectKind, label, departmentId, connectorId, audiences } = position;
+  private track({ audiences, ...position }: StoredPosition, before: Tracked | undefined): Tracked {
+    const { subjectId, subjectKind, label, departmentId, connectorId } = position;
     const key = before?.subject.key ?? (this.lastKey += 1);
     const subject = { key, subjectId, subjectKind, label, departmentId, connectorId };
     return {
       subject: before && isDeepStrictEqual(before.subject, subject) ? before.subject : subject,
       audiences,
-      fix: position,
+      position,
       recordedAtMs: Date.parse(position.recordedAt),
       tileCentre: tileCentreOf(position),
     };

@@ -32,15 +32,19 @@ export class TileIndex {
     getOrAdd(row.tilesByLng, lng, (): Tile => ({ centre, ids: new Set() })).ids.add(id);
   }
 
-  idsIn(group: string, area: Bounds): string[] {
-    const [, south, , north] = area;
+  idsIn(groups: string[], area: Bounds): string[] {
     const found: string[] = [];
+    for (const group of groups) this.collect(group, area, found);
+    return found;
+  }
+
+  private collect(group: string, area: Bounds, found: string[]): void {
+    const [, south, , north] = area;
     for (const { lat, tilesByLng } of this.rowsByGroup.get(group)?.values() ?? []) {
       if (lat < south || lat > north) continue;
       for (const { centre, ids } of tilesByLng.values()) {
         if (hasTile(area, centre)) for (const id of ids) found.push(id);
       }
     }
-    return found;
   }
 }

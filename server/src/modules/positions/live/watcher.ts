@@ -1,15 +1,14 @@
 import type { Bounds } from '@muster/domain/geometry/bounds';
 import { positionFrameEvent, toMove, type PositionFrame } from '@muster/domain/positions/frame';
 import { hasTile } from '@muster/domain/positions/tiles';
-import { audiencesOf, type Audience } from '@muster/domain/sync/audience';
 import type { PhoneSocket } from '../../../realtime/realtime';
 import type { Mirror, Tracked } from './mirror';
+import { Sight } from './sight';
 
 /** One phone that watches some tiles, and what it has been shown. */
 export class Watcher {
   private readonly shown = new Map<string, Tracked>();
-  private readonly audiences: Set<Audience>;
-  private readonly userId: string;
+  private readonly sight: Sight;
   private isFresh = true;
   /** The latest changes are not enough to bring the phone up to date. */
   private isBehind = true;
@@ -19,8 +18,7 @@ export class Watcher {
     private readonly mirror: Mirror,
     private area: Bounds,
   ) {
-    this.audiences = new Set(audiencesOf(socket.data.user));
-    this.userId = socket.data.user.id;
+    this.sight = new Sight(mirror, socket.data.user);
   }
 
   moveTo(area: Bounds): void {
@@ -35,7 +33,7 @@ export class Watcher {
       this.isBehind = true;
       return;
     }
-    if (this.mirror.regroupedUserIds.has(this.userId)) this.isBehind = true;
+    if (this.mirror.regroupedUserIds.has(this.socket.data.user.id)) this.isBehind = true;
 
     const frame = this.nextFrame(now);
     this.isBehind = false;
@@ -49,9 +47,7 @@ export class Watcher {
     const frame: PositionFrame = { fresh: this.isFresh, subjects: [], moves: [], gone: [] };
     if (this.isBehind) for (const id of this.shown.keys()) this.addNews(frame, id, now);
     const tiles = this.isBehind ? this.mirror.tiles : this.mirror.changedTiles;
-    for (const group of [...this.audiences, ...this.mirror.incidentIdsOf(this.userId)]) {
-      for (const id of tiles.idsIn(group, this.area)) this.addNews(frame, id, now);
-    }
+    for (const id of this.sight.idsIn(tiles, this.area)) this.addNews(frame, id, now);
     return frame;
   }
 
@@ -65,15 +61,14 @@ export class Watcher {
       this.shown.delete(id);
     }
     if (!after) return;
-    const from = before?.subject === after.subject ? before.fix : undefined;
+    const from = before?.subject === after.subject ? before.position : undefined;
     if (!from) frame.subjects.push(after.subject);
-    frame.moves.push(toMove(after.subject.key, after.fix, now - after.recordedAtMs, from));
+    frame.moves.push(toMove(after.subject.key, after.position, now - after.recordedAtMs, from));
     this.shown.set(id, after);
   }
 
   private inSight(id: string): Tracked | undefined {
-    const tracked = this.mirror.get(id);
-    if (!tracked || !hasTile(this.area, tracked.tileCentre)) return undefined;
-    return this.mirror.isSeenBy(this.userId, this.audiences, tracked) ? tracked : undefined;
+    const tracked = this.sight.find(id);
+    return tracked && hasTile(this.area, tracked.tileCentre) ? tracked : undefined;
   }
 }
