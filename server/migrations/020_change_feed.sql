@@ -1,16 +1,19 @@
 -- Each record that phones keep, as each of its audiences sees it.
 create table published (
-  kind text not null,
+  kind text collate "C" not null,
   id uuid not null,
   audiences text[] not null,
   former_audiences text[] not null default '{}',
-  -- Its views, fullest first. Kept apart, a record can be sent as it is stored, without parsing it.
+  -- Its views, fullest first. Each record is JSON, kept as text that PostgreSQL need not parse.
   view_audiences json not null,
-  view_records json[] not null,
+  view_records text[] not null,
   urgent boolean not null,
+  -- Where it lies, so that a map view finds a record and its JSON in one row.
+  shape geometry (geometry, 4326),
   primary key (kind, id)
 );
 create index on published (kind) where urgent;
+create index on published using spgist (shape) where shape is not null;
 
 -- `audiences` holds who could see the record before the change or after it.
 -- A cursor carries the `stamp`, so a number reused after a restore is not mistaken for the original.

@@ -16,16 +16,21 @@ create table object_types (
 );
 create index on object_types (department_id);
 
+-- Keeps a type that an object has had from being deleted. A key on `objects` itself would be checked
+-- and indexed for each row of an import.
+create table used_types (id uuid primary key references object_types);
+
 create table objects (
   id uuid primary key,
-  type_id uuid not null references object_types,
+  type_id uuid not null,
   -- Departments and users are never deleted, so an import is spared checking them for each row.
   owner_dept_id uuid not null,
   title text not null,
   notes text not null,
   geometry json not null,
-  shape geometry (geometry, 4326) not null
-    generated always as (st_force2d(st_geomfromgeojson(geometry::text))) stored,
+  -- Only a hazard has it. A map view finds objects in `published`.
+  shape geometry (geometry, 4326) generated always as (
+    case when is_hazard then st_force2d(st_geomfromgeojson(geometry::text)) end) stored,
   props json not null,
   visibility text not null,
   shared_with uuid[] not null,
@@ -42,5 +47,3 @@ create table objects (
   updated_at timestamptz not null,
   deleted_at timestamptz
 );
-create index on objects using gist (shape);
-create index on objects (type_id);

@@ -50,6 +50,7 @@ create table import_chunks (
   spared integer,
   primary key (import_id, position)
 );
+alter table import_chunks alter created_ids set storage external;
 
 create table import_refusals (
   import_id uuid not null references imports on delete cascade,

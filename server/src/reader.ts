@@ -1,4 +1,4 @@
 import { worker } from 'workerpool';
-import { readerTasks } from './modules/sources/readerTasks';
+import { runTask } from './modules/sources/readerTasks';
 
-worker(readerTasks);
+worker({ runTask });

@@ -24,7 +24,7 @@ function toCamelCase(column: string): string {
 // An import converts the same few keys for each of its thousands of rows.
 const columnNames = new Map<string, string>();
 
-function toSnakeCase(key: string): string {
+export function toSnakeCase(key: string): string {
   const name =
     columnNames.get(key) ?? key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
   columnNames.set(key, name);

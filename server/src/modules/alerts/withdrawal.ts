@@ -51,6 +51,7 @@ function viewersOf(object: WholeObject | null): Audience[] {
 }
 
 export function narrowsAccess({ before, after }: Revision): boolean {
+  if (!before) return false;
   const viewers = viewersOf(after);
   return viewersOf(before).some((name) => !viewers.includes(name));
 }

@@ -1,3 +1,4 @@
+import type { Geometry } from '@muster/domain/geometry/schema';
 import type { Audience, View } from '@muster/domain/sync/audience';
 import type { RecordKind, SyncedRecord } from '@muster/domain/sync/feed';
 import sql, { type Sql } from 'sql-template-tag';
@@ -8,6 +9,8 @@ export interface Publication<Shape> {
   views: View<Shape>[];
   /** Comes in the very first page of a new copy. For the few records a phone cannot wait for. */
   urgent?: boolean;
+  /** For a record that is looked up by place. Left out, the record stays where it was. */
+  geometry?: Geometry;
 }
 
 async function logChanges(tx: Transaction, kind: string, write: Sql): Promise<void> {
@@ -17,25 +20,30 @@ async function logChanges(tx: Transaction, kind: string, write: Sql): Promise<vo
     select ${kind}, array_agg(id), array_agg(audiences::text) from changed having count(*) > 0`);
 }
 
+function lineOf({ id, views, urgent = false, geometry }: Publication<SyncedRecord>): string {
+  const audiences = views.map((view) => view.audiences);
+  return [
+    id,
+    urgent,
+    audiences.flat().join(),
+    JSON.stringify(audiences),
+    geometry ? JSON.stringify(geometry) : '',
+    ...views.map(({ record }) => JSON.stringify(record)),
+  ].join('\t');
+}
+
 /**
- * Inside a list, PostgreSQL would parse each record's JSON several times over. So records are sent
- * a line each, with tabs between their views: JSON text holds neither character.
+ * Inside a list, each record's JSON would be escaped and then parsed several times over. So records
+ * are sent a line each, with tabs between their cells: JSON text holds neither character.
  */
-function rowsOf(publications: Publication<SyncedRecord>[]): Sql {
-  const audiences = publications.map(({ views }) => views.map((view) => view.audiences));
-  const lines = publications.map(({ views }) =>
-    views.map(({ record }) => JSON.stringify(record)).join('\t'),
-  );
+function insertion(kind: string, publications: Publication<SyncedRecord>[]): Sql {
   return sql`
-    select id, urgent, string_to_array(audiences, ',') as audiences, view_audiences,
-      string_to_array(coalesce(line, ''), ${'\t'})::json[] as view_records
-    from unnest(
-      ${publications.map(({ id }) => id)}::uuid[],
-      ${publications.map(({ urgent = false }) => urgent)}::boolean[],
-      ${audiences.map((byView) => byView.flat().join())}::text[],
-      ${audiences.map((byView) => JSON.stringify(byView))}::json[],
-      string_to_array(${lines.join('\n')}, ${'\n'})
-    ) as sent (id, urgent, audiences, view_audiences, line)`;
+    insert into published (kind, id, urgent, audiences, view_audiences, shape, view_records)
+    select ${kind}, cell[1]::uuid, cell[2]::boolean, string_to_array(cell[3], ','), cell[4]::json,
+      st_force2d(st_geomfromgeojson(nullif(cell[5], ''))), cell[6:]
+    from (
+      select string_to_array(string_to_table(${publications.map(lineOf).join('\n')}, ${'\n'}), ${'\t'})
+    ) as sent (cell)`;
 }
 
 /**
@@ -52,16 +60,27 @@ export async function publish<Shape extends SyncedRecord>(
     tx,
     kind.name,
     sql`
-      insert into published (kind, id, audiences, view_audiences, view_records, urgent)
-      select ${kind.name}, id, audiences, view_audiences, view_records, urgent
-      from (${rowsOf(publications)}) as given
+      ${insertion(kind.name, publications)}
       on conflict (kind, id) do update set
         former_audiences = published.audiences, audiences = excluded.audiences,
         view_audiences = excluded.view_audiences, view_records = excluded.view_records,
-        urgent = excluded.urgent
+        urgent = excluded.urgent, shape = coalesce(excluded.shape, published.shape)
       where published.view_audiences::text <> excluded.view_audiences::text
-        or published.view_records::text[] <> excluded.view_records::text[]
+        or published.view_records <> excluded.view_records
       returning id, audiences || former_audiences as audiences`,
+  );
+}
+
+/** A quicker `publish`, for records that were only just made. */
+export async function publishNew<Shape extends SyncedRecord>(
+  tx: Transaction,
+  kind: RecordKind<Shape>,
+  publications: Publication<Shape>[],
+): Promise<void> {
+  await logChanges(
+    tx,
+    kind.name,
+    sql`${insertion(kind.name, publications)} returning id, audiences`,
   );
 }
 

@@ -4,8 +4,8 @@ import type { WholeObject } from '@muster/domain/objects/mapObject';
 import type { Sharing } from '@muster/domain/objects/visibility';
 import type { ObjectType } from '@muster/domain/objectTypes/objectType';
 import type { RowFault } from '@muster/domain/sources/faults';
-import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
+import { orderedId } from '../../database/orderedId';
 import type { Transaction } from '../../database/transaction';
 import { partnerIdsOf } from '../agreements/partners';
 import type { Item, Mapped } from '../sources/item';
@@ -18,6 +18,8 @@ export interface ImportRun {
   type: ObjectType;
   author: User;
   mapped: Mapped;
+  /** No file was imported as this type before, so no row can be known. */
+  isFirst: boolean;
 }
 
 export interface Chunk {
@@ -83,12 +85,14 @@ async function saveItems(tx: Transaction, run: ImportRun, items: Item[]): Promis
 
   function toObject({ item }: Match, before?: WholeObject): WholeObject {
     const { title, notes, geometry, props } = item;
-    const imported = { ...common, id: randomUUID(), title, notes, geometry, props, publicProps };
+    const imported = { ...common, id: orderedId(), title, notes, geometry, props, publicProps };
     return before ? overlay(before, imported, mapped) : imported;
   }
 
   const stamp = stampOf(mapped.fieldMap, [sharing, type.fields]);
-  const matches = await matchItems(tx, type.id, items);
+  const matches = run.isFirst
+    ? items.map((item) => ({ item }))
+    : await matchItems(tx, type.id, items);
   return saveMatches(tx, matches, {
     scopeId: type.id,
     stamp,

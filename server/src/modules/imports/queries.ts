@@ -2,6 +2,7 @@ import type { Geometry } from '@muster/domain/geometry/schema';
 import type { ImportSummary, RefusalQuery } from '@muster/domain/imports/import';
 import type { ListQuery } from '@muster/domain/input/list';
 import { limits } from '@muster/domain/limits';
+import { objectRecords } from '@muster/domain/objects/mapObject';
 import type { Sharing } from '@muster/domain/objects/visibility';
 import type { Fault, RowFault } from '@muster/domain/sources/faults';
 import type { FieldMap } from '@muster/domain/sources/fieldMap';
@@ -86,7 +87,8 @@ export function listImportsOf(
 
 export async function findExtent(db: Queryable, id: string): Promise<Geometry | null> {
   const { extent } = await db.one<{ extent: Geometry | null }>(sql`
-    select st_asgeojson(st_extent(shape))::json as extent from objects where id in (
+    select st_asgeojson(st_extent(shape))::json as extent from published
+    where kind = ${objectRecords.name} and id in (
       select unnest(created_ids) from import_chunks where import_id = ${id} limit ${limits.pageSize})`);
   return extent;
 }

@@ -13,6 +13,7 @@ import { SourceError } from '../sources/faults';
 import { type Mapping } from '../sources/item';
 import { unpack } from '../sources/packing';
 import { checkMapped, placeItems } from '../sources/placing';
+import { hasPresentRecords } from '../sources/queries';
 import type { Reader } from '../sources/reader';
 import { saveChunk, type ImportRun } from './chunks';
 import { loadFile } from './files';
@@ -76,7 +77,8 @@ async function importFile(db: Database, reader: Reader, order: ImportOrder): Pro
   const mapped = await reader('mapFile', await loadFile(db, file), fileMapping(order, type));
   await checkMapped(db, mapped);
   await setTotal(db, order.id, mapped.itemCount + mapped.refused.length);
-  await saveChunks(db, { order, type, author, mapped });
+  const isFirst = !(await hasPresentRecords(db, type.id));
+  await saveChunks(db, { order, type, author, mapped, isFirst });
 }
 
 /** Run again after a crash or an outage, it goes on from the chunks that are not yet saved. */

@@ -7,7 +7,7 @@ import type { Transaction } from '../../database/transaction';
 import { userChanged } from '../accounts/service';
 import { agreementEnded } from '../agreements/partners';
 import { restrictAlerts } from '../alerts/withdrawal';
-import { objectsChanged, type Revision } from '../objects/store';
+import { objectsChanged, type ObjectsChanged, type Revision } from '../objects/store';
 import { addTimelineEntry, publishTimeline } from '../timeline/store';
 import { warningAcknowledged } from '../warnings/service';
 import { withdrawFormerPartner } from './departments';
@@ -31,12 +31,12 @@ function eventOf({ before, after }: Revision): { kind: TimelineKind; objectId: s
 
 async function followObjects(
   tx: Transaction,
-  { actor, revisions }: { actor: User | null; revisions: Revision[] },
+  { actor, revisions, linkableIds }: ObjectsChanged,
 ): Promise<void> {
-  const ids = revisions.flatMap(({ before, after }) => (after ?? before)?.id ?? []);
+  if (linkableIds.length === 0) return;
   const events = revisions.flatMap((revision) => eventOf(revision) ?? []);
 
-  for (const incident of await lockIncidentsNaming(tx, ids)) {
+  for (const incident of await lockIncidentsNaming(tx, linkableIds)) {
     await publishIncident(tx, incident);
     await publishTimeline(tx, incident);
     if (incident.state === 'closed') continue;

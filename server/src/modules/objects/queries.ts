@@ -6,6 +6,7 @@ import {
   type ObjectQuery,
   type WholeObject,
 } from '@muster/domain/objects/mapObject';
+import { audience } from '@muster/domain/sync/audience';
 import sql, { join, type Sql } from 'sql-template-tag';
 import { alikeRows } from '../../database/alikeRows';
 import type { Queryable } from '../../database/database';
@@ -17,14 +18,11 @@ export const objectColumns = sql`
   hazard_radius_m, hazard_expires_at, source, connector_id, unverified, public_props, created_by,
   created_by_name, created_at, updated_at`;
 
-function isInside(departmentId: string | null | Sql): Sql {
-  return sql`(objects.owner_dept_id = ${departmentId} or ${departmentId} = any(objects.shared_with))`;
-}
-
 /** The visibility rule, for a department's id, a column that holds one, or a resident's null. */
 export function visibleTo(departmentId: string | null | Sql): Sql {
-  return sql`(
-    objects.deleted_at is null and (objects.visibility = 'public' or ${isInside(departmentId)}))`;
+  return sql`(objects.deleted_at is null and (
+    objects.visibility = 'public' or objects.owner_dept_id = ${departmentId}
+    or ${departmentId} = any(objects.shared_with)))`;
 }
 
 function within(bounds: Bounds): Sql {
@@ -40,14 +38,12 @@ export function listVisibleObjects(
   viewer: Viewer,
   query: ObjectQuery,
 ): Promise<{ id: string; json: string }[]> {
-  const viewNumber = sql`case when ${isInside(viewer.departmentId)} then 1 else 2 end`;
+  const department = viewer.departmentId && audience.department(viewer.departmentId);
+  const isInsider = sql`${department} = any(audiences)`;
   return db.all(sql`
-    select id, (
-      select view_records[${viewNumber}]::text from published
-      where kind = ${objectRecords.name} and published.id = objects.id) as json
-    from objects
-    where ${visibleTo(viewer.departmentId)} and ${query.bbox ? within(query.bbox) : sql`true`}
-      and ${pageById(query)}`);
+    select id, view_records[case when ${isInsider} then 1 else 2 end] as json from published
+    where kind = ${objectRecords.name} and (${isInsider} or ${audience.everyone} = any(audiences))
+      and ${query.bbox ? within(query.bbox) : sql`true`} and ${pageById(query)}`);
 }
 
 export function findObjects(db: Queryable, ids: string[]): Promise<WholeObject[]> {
@@ -55,7 +51,8 @@ export function findObjects(db: Queryable, ids: string[]): Promise<WholeObject[]
     select ${objectColumns} from objects where id = any(${ids}) and deleted_at is null`);
 }
 
-export function lockObjects(tx: Transaction, ids: string[]): Promise<WholeObject[]> {
+export async function lockObjects(tx: Transaction, ids: string[]): Promise<WholeObject[]> {
+  if (ids.length === 0) return [];
   return tx.all(sql`
     select ${objectColumns} from objects where id = any(${ids}) and deleted_at is null
     order by id for no key update`);
@@ -71,17 +68,31 @@ export function lockDeletedObject(
     for no key update`);
 }
 
-/** Returns the ids that were new. */
-export async function insertObjects(tx: Transaction, objects: WholeObject[]): Promise<Set<string>> {
-  const inserted = await tx.all<{ id: string }>(sql`
+function usingTypesOf(objects: WholeObject[]): Sql {
+  const typeIds = [...new Set(objects.map(({ typeId }) => typeId))];
+  return sql`
+    with used as (insert into used_types select unnest(${typeIds}::uuid[]) on conflict do nothing)`;
+}
+
+function insertion(objects: WholeObject[]): Sql {
+  return sql`
+    ${usingTypesOf(objects)}
     insert into objects (${objectColumns})
-    select ${objectColumns} from ${alikeRows(sql`objects`, objects)}
-    on conflict (id) do nothing returning id`);
-  return new Set(inserted.map(({ id }) => id));
+    select ${objectColumns} from ${alikeRows(sql`objects`, objects)}`;
+}
+
+export async function insertObjects(tx: Transaction, objects: WholeObject[]): Promise<void> {
+  await tx.run(insertion(objects));
+}
+
+/** False when the id exists. */
+export async function insertObject(tx: Transaction, object: WholeObject): Promise<boolean> {
+  return Boolean(await tx.first(sql`${insertion([object])} on conflict do nothing returning id`));
 }
 
 export async function updateObjects(tx: Transaction, objects: WholeObject[]): Promise<void> {
   await tx.run(sql`
+    ${usingTypesOf(objects)}
     update objects set (${objectColumns}) = (select ${objectColumns} from (select given.*) as one)
     from ${alikeRows(sql`objects`, objects)} as given
     where objects.id = given.id`);

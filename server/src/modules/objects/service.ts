@@ -18,7 +18,7 @@ import { noticeLostEdits } from '../objectHistory/notices';
 import { lockVisible } from './access';
 import { withAdditions } from './additions';
 import { findObjects, listVisibleObjects } from './queries';
-import { addObjects, removeObjects, reviseObjects } from './store';
+import { addObject, removeObjects, reviseObjects } from './store';
 import {
   checkProps,
   checkShape,
@@ -70,8 +70,7 @@ export async function createObject(
   await checkShape(tx, input);
   await checkSharing(tx, object);
 
-  const [added] = await addObjects(tx, user, [object]);
-  if (added) return added;
+  if (await addObject(tx, user, object)) return object;
 
   const [earlier] = await findObjects(tx, [object.id]);
   if (earlier?.createdBy !== user.id) throw idTaken();

@@ -1,12 +1,13 @@
 import type { User } from '@muster/domain/accounts/user';
-import { objectRecords, type WholeObject } from '@muster/domain/objects/mapObject';
+import { objectRecords, type MapObject, type WholeObject } from '@muster/domain/objects/mapObject';
 import { viewsOf } from '@muster/domain/objects/visibility';
+import type { Audience } from '@muster/domain/sync/audience';
 import type { Transaction } from '../../database/transaction';
 import type { Happening } from '../../reactions';
-import { publish, unpublish } from '../feed/publish';
+import { publish, publishNew, unpublish, type Publication } from '../feed/publish';
 import { revealType } from '../objectTypes/service';
 import { withAdditions } from './additions';
-import { insertObjects, markDeleted, unmarkDeleted, updateObjects } from './queries';
+import { insertObject, insertObjects, markDeleted, unmarkDeleted, updateObjects } from './queries';
 
 // Every write to objects comes through this file, which saves, publishes and announces it.
 // The caller has checked that the write is allowed.
@@ -21,46 +22,70 @@ export interface ObjectsChanged {
   /** Null when the server itself made the change. */
   actor: User | null;
   revisions: Revision[];
+  /** The objects that other records may link to: all but those made just now. */
+  linkableIds: string[];
   /** The objects are news to nobody, as those of an import are. */
   quiet?: boolean;
 }
 
 export const objectsChanged: Happening<ObjectsChanged> = { name: 'objects changed' };
 
-async function publishObjects(tx: Transaction, objects: WholeObject[]): Promise<void> {
-  const publications = objects.map((object) => ({
-    id: object.id,
-    typeId: object.typeId,
-    views: viewsOf(object),
-    urgent: object.isHazard,
-  }));
-  for (const typeId of new Set(objects.map((object) => object.typeId))) {
-    const audiences = publications
-      .filter((publication) => publication.typeId === typeId)
-      .flatMap(({ views }) => views.flatMap((view) => view.audiences));
-    await revealType(tx, typeId, [...new Set(audiences)]);
+type ObjectPublication = Publication<MapObject> & { typeId: string };
+
+function toPublication(object: WholeObject): ObjectPublication {
+  const { id, typeId, geometry, isHazard } = object;
+  return { id, typeId, geometry, views: viewsOf(object), urgent: isHazard };
+}
+
+async function revealTypes(tx: Transaction, publications: ObjectPublication[]): Promise<void> {
+  const viewersByType = new Map<string, Set<Audience>>();
+  for (const { typeId, views } of publications) {
+    const viewers = viewersByType.get(typeId) ?? new Set();
+    for (const { audiences } of views) audiences.forEach((name) => viewers.add(name));
+    viewersByType.set(typeId, viewers);
   }
-  await publish(tx, objectRecords, publications);
+  for (const [typeId, viewers] of viewersByType) await revealType(tx, typeId, [...viewers]);
 }
 
 /** Also for when only a field note or an attachment has changed. Hold the objects' locks. */
 export async function republishObjects(tx: Transaction, objects: WholeObject[]): Promise<void> {
-  await publishObjects(tx, await withAdditions(tx, objects));
+  const publications = (await withAdditions(tx, objects)).map(toPublication);
+  await revealTypes(tx, publications);
+  await publish(tx, objectRecords, publications);
 }
 
-/** Skips objects whose id exists, and returns those that it added. */
+async function introduce(
+  tx: Transaction,
+  objects: WholeObject[],
+  manner: Pick<ObjectsChanged, 'actor' | 'quiet'>,
+): Promise<void> {
+  const publications = objects.map(toPublication);
+  await revealTypes(tx, publications);
+  await publishNew(tx, objectRecords, publications);
+  const revisions = objects.map((after) => ({ before: null, after }));
+  await tx.announce(objectsChanged, { ...manner, revisions, linkableIds: [] });
+}
+
+/** False when its id exists, as it does in a replay. */
+export async function addObject(
+  tx: Transaction,
+  actor: User,
+  object: WholeObject,
+): Promise<boolean> {
+  const isNew = await insertObject(tx, object);
+  if (isNew) await introduce(tx, [object], { actor });
+  return isNew;
+}
+
+/** For objects whose ids the server has just made. */
 export async function addObjects(
   tx: Transaction,
   actor: User | null,
   objects: WholeObject[],
   { quiet }: Pick<ObjectsChanged, 'quiet'> = {},
-): Promise<WholeObject[]> {
-  const newIds = await insertObjects(tx, objects);
-  const added = objects.filter(({ id }) => newIds.has(id));
-  await publishObjects(tx, added);
-  const revisions = added.map((after) => ({ before: null, after }));
-  await tx.announce(objectsChanged, { actor, revisions, quiet });
-  return added;
+): Promise<void> {
+  await insertObjects(tx, objects);
+  await introduce(tx, objects, { actor, quiet });
 }
 
 export async function reviseObjects(
@@ -71,7 +96,7 @@ export async function reviseObjects(
   const objects = revisions.map(({ after }) => after);
   await updateObjects(tx, objects);
   await republishObjects(tx, objects);
-  await tx.announce(objectsChanged, { actor, revisions });
+  await tx.announce(objectsChanged, { actor, revisions, linkableIds: objects.map(({ id }) => id) });
 }
 
 export async function removeObjects(
@@ -83,7 +108,7 @@ export async function removeObjects(
   await markDeleted(tx, ids);
   await unpublish(tx, objectRecords, ids);
   const revisions = objects.map((before) => ({ before, after: null }));
-  await tx.announce(objectsChanged, { actor, revisions });
+  await tx.announce(objectsChanged, { actor, revisions, linkableIds: ids });
 }
 
 /** Brings deleted objects back as given, with their field notes and attachments. */
@@ -97,5 +122,5 @@ export async function restoreObjects(
   await updateObjects(tx, objects);
   await republishObjects(tx, objects);
   const revisions = objects.map((after) => ({ before: null, after }));
-  await tx.announce(objectsChanged, { actor, revisions });
+  await tx.announce(objectsChanged, { actor, revisions, linkableIds: ids });
 }

@@ -12,16 +12,13 @@ function stepsOf(report: StoredReport, { before, after }: Revision): StepKind[] 
   return isOpenReport(report) || steps.includes('made_hazard') ? steps : [];
 }
 
-export async function followObjects(tx: Transaction, { revisions }: ObjectsChanged): Promise<void> {
-  const byId = new Map<string, Revision>();
-  for (const revision of revisions) {
-    const object = revision.after ?? revision.before;
-    if (object?.source === 'user') byId.set(object.id, revision);
-  }
-  if (byId.size === 0) return;
-
-  for (const report of await lockReports(tx, [...byId.keys()])) {
-    const revision = byId.get(report.id);
+export async function followObjects(
+  tx: Transaction,
+  { revisions, linkableIds }: ObjectsChanged,
+): Promise<void> {
+  if (linkableIds.length === 0) return;
+  for (const report of await lockReports(tx, linkableIds)) {
+    const revision = revisions.find(({ before, after }) => (after ?? before)?.id === report.id);
     if (!revision) continue;
     const { ownerDeptId } = revision.after ?? report;
     await addSteps(tx, { ...report, ownerDeptId }, stepsOf(report, revision));

@@ -13,7 +13,7 @@ import type { Queryable } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
 import { forbidden, idTaken, invalid, notFound, tooManyCalls } from '../../refusals';
 import { lockUser } from '../accounts/queries';
-import { addObjects } from '../objects/store';
+import { addObject } from '../objects/store';
 import { findObjectType } from '../objectTypes/queries';
 import { findDepartments } from '../organizations/queries';
 import { findLatestReportsOf, findReport, saveReport } from './queries';
@@ -51,8 +51,8 @@ export async function createReport(
   }
 
   const report = { ...buildReport({ id, ...input }, type, tx.now), reporterId: user.id };
-  const [object] = await addObjects(tx, user, [objectOfReport(report, type, user.id)]);
-  if (!object) throw idTaken();
+  const object = objectOfReport(report, type, user.id);
+  if (!(await addObject(tx, user, object))) throw idTaken();
   await saveReport(tx, report);
   await publishReport(tx, report);
   await alertDispatchers(tx, object);

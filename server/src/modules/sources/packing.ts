@@ -1,9 +1,8 @@
 import { brotliCompressSync, brotliDecompressSync, constants } from 'node:zlib';
-import { CHUNK_SIZE } from '../../inChunks';
-import { type Item } from './item';
+import type { Item } from './item';
 
-// Detailed shapes and wide tables make for shorter chunks.
-const CHUNK_CHARACTERS = 500_000;
+// About 500 points. Larger chunks are saved no faster, and take more memory.
+const CHUNK_CHARACTERS = 125_000;
 const FASTEST = { params: { [constants.BROTLI_PARAM_QUALITY]: 0 } };
 
 /** Packs items into chunks as they come, since all of them at once would take many times the room. */
@@ -16,7 +15,7 @@ export class Packer {
     const json = JSON.stringify(item);
     this.waiting.push(json);
     this.characters += json.length;
-    if (this.waiting.length === CHUNK_SIZE || this.characters > CHUNK_CHARACTERS) this.closeChunk();
+    if (this.characters > CHUNK_CHARACTERS) this.closeChunk();
   }
 
   finish(): Uint8Array[] {

@@ -38,6 +38,13 @@ export function findKnownRecords(
     from (table by_key union table by_content) as known`);
 }
 
+export async function hasPresentRecords(db: Queryable, scopeId: string): Promise<boolean> {
+  return Boolean(
+    await db.first(sql`
+      select key from source_records where scope_id = ${scopeId} and gone_at is null limit 1`),
+  );
+}
+
 export async function saveSourceRows(
   tx: Transaction,
   scopeId: string,

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { pool as createPool, type Pool } from 'workerpool';
 import type { App, Context } from '../../context';
 import { faultIn, SourceError } from './faults';
-import type { ReaderTasks } from './readerTasks';
+import type { ReaderTasks, TaskAnswer } from './readerTasks';
 
 const PROCESS_COUNT = 2;
 const NODE_OPTIONS = [
@@ -12,7 +12,7 @@ const NODE_OPTIONS = [
   // Left to itself, V8 lets the heap grow to four times what is in use before it collects.
   '--heap-growing-percent=40',
 ];
-const LARGE_SOURCE_CHUNKS = 20;
+const MOST_IDLE_BYTES = 180 * 1024 * 1024;
 
 type Task = keyof ReaderTasks;
 type Result<Name extends Task> = Awaited<ReturnType<ReaderTasks[Name]>>;
@@ -21,12 +21,6 @@ export type Reader = <Name extends Task>(
   task: Name,
   ...input: Parameters<ReaderTasks[Name]>
 ) => Promise<Result<Name>>;
-
-function isLarge(result: Result<Task>): boolean {
-  return (
-    typeof result === 'object' && 'chunks' in result && result.chunks.length > LARGE_SOURCE_CHUNKS
-  );
-}
 
 /**
  * Reads in other processes, started on first use. So a large source stalls no request, and one that
@@ -52,10 +46,12 @@ export function startReader(app: App, { readerScript, log }: Context): Reader {
     await used.terminate();
   }
 
-  return async (task, ...input) => {
+  return async <Name extends Task>(task: Name, ...input: unknown[]): Promise<Result<Name>> => {
     try {
-      const result = await pool.exec(task, input).timeout(limits.readTimeMs);
-      if (isLarge(result)) await renewIfIdle();
+      const { result, memoryBytes }: TaskAnswer<Result<Name>> = await pool
+        .exec('runTask', [task, input])
+        .timeout(limits.readTimeMs);
+      if (memoryBytes > MOST_IDLE_BYTES) await renewIfIdle();
       return result;
     } catch (error) {
       const fault = faultIn(error);

@@ -43,3 +43,14 @@ export const readerTasks = {
 };
 
 export type ReaderTasks = typeof readerTasks;
+
+export interface TaskAnswer<Result = unknown> {
+  result: Result;
+  /** How large the process has grown. */
+  memoryBytes: number;
+}
+
+export async function runTask(task: keyof ReaderTasks, input: unknown[]): Promise<TaskAnswer> {
+  const result: unknown = await Reflect.apply(readerTasks[task], undefined, input);
+  return { result, memoryBytes: process.memoryUsage.rss() };
+}

@@ -6,8 +6,6 @@ export type Cell = string | number | boolean;
 /** A record's values by field name. Blank ones are left out. */
 export interface Fields {
   get: (name: string) => Cell | undefined;
-  has: (name: string) => boolean;
-  set: (name: string, cell: Cell) => void;
   forEach: (visit: (cell: Cell, name: string) => void) => void;
 }
 

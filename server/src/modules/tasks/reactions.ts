@@ -57,8 +57,8 @@ export function keepTasksInStep({ db, jobs, reactions }: Context): void {
   jobs.handle(archiveTaskJob, ({ id }) => db.transaction((tx) => archiveTasks(tx, [id])));
   reactions.on(incidentChanged, followIncident);
   reactions.on(userChanged, (tx, { before, after }) => followAssignee(tx, before, after));
-  reactions.on(objectsChanged, async (tx, { revisions }) => {
-    const ids = revisions.flatMap(({ before, after }) => (after ?? before)?.id ?? []);
-    for (const task of await lockTasksLinkedTo(tx, ids)) await publishTask(tx, task);
+  reactions.on(objectsChanged, async (tx, { linkableIds }) => {
+    if (linkableIds.length === 0) return;
+    for (const task of await lockTasksLinkedTo(tx, linkableIds)) await publishTask(tx, task);
   });
 }

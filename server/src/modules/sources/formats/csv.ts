@@ -1,20 +1,29 @@
 import Papa from 'papaparse';
 import { SourceError } from '../faults';
 import { isDegreesName } from '../mapping/names';
-import type { Source } from '../source';
+import type { Cell, Source } from '../source';
 import { decodeText } from './decode';
-import { HEADER_SEARCH_ROWS, headerScore, readTable } from './table';
+import { HEADER_SEARCH_ROWS, headerScore, Table } from './table';
 
 const { parse } = Papa;
 
 const DELIMITERS = [',', ';', '\t', '|'];
 
+function firstRows(text: string, delimiter?: string): string[][] {
+  // The fast mode would split the whole text into lines first.
+  return parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    preview: HEADER_SEARCH_ROWS,
+    fastMode: false,
+  }).data;
+}
+
 /** Title rows and decimal commas mislead Papa Parse's own guess, so the header decides first. */
 function findDelimiter(text: string): string | undefined {
-  const scores = DELIMITERS.map((delimiter) => {
-    const { data } = parse<string[]>(text, { delimiter, preview: HEADER_SEARCH_ROWS });
-    return Math.max(0, ...data.map(headerScore));
-  });
+  const scores = DELIMITERS.map((delimiter) =>
+    Math.max(0, ...firstRows(text, delimiter).map(headerScore)),
+  );
   const best = Math.max(...scores);
   if (best > 1) return DELIMITERS[scores.indexOf(best)];
   return parse(text, { preview: HEADER_SEARCH_ROWS, skipEmptyLines: 'greedy' }).meta.delimiter;
@@ -26,7 +35,7 @@ const SURE_DECIMAL_POINT = /^[-+−]?[\d,]+\.(\d{1,2}|\d{4,})$/;
 const COMMA_STYLE_NUMBER = /^[-+−]?(\d+|\d{1,3}(\.\d{3})+)(,\d+)?$/;
 
 /** Undefined when no number in the file tells. */
-function usesDecimalCommas({ records, columns = [] }: Source): boolean | undefined {
+function usesDecimalCommas({ records, columns }: Table): boolean | undefined {
   const degreeColumns = columns.filter(isDegreesName);
   let balance = 0;
   for (const { fields } of records) {
@@ -40,26 +49,34 @@ function usesDecimalCommas({ records, columns = [] }: Source): boolean | undefin
   return balance === 0 ? undefined : balance > 0;
 }
 
-function swapNumberMarks({ records }: Source): void {
-  for (const { fields } of records) {
-    fields.forEach((cell, name) => {
-      if (!COMMA_STYLE_NUMBER.test(String(cell))) return;
-      const swapped = String(cell).replace(/[.,]/g, (mark) => (mark === ',' ? '.' : ','));
-      fields.set(name, swapped);
-    });
-  }
+function swapNumberMarks(cell: Cell): Cell {
+  const text = String(cell);
+  if (!COMMA_STYLE_NUMBER.test(text)) return cell;
+  return text.replace(/[.,]/g, (mark) => (mark === ',' ? '.' : ','));
+}
+
+function parseTable(text: string): Table {
+  const delimiter = findDelimiter(text);
+  const table = new Table(firstRows(text, delimiter));
+  parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step({ data, errors }) {
+      const isBroken = errors.some(({ type }) => type === 'Quotes');
+      if (isBroken) throw new SourceError('bad_csv', table.rowCount + 1);
+      table.addRow(data);
+    },
+  });
+  return table;
 }
 
 export function readCsv(bytes: Uint8Array): Source {
   const text = decodeText(bytes).replace(/\r\n?/g, '\n');
   if (/^\s*(\{|\[\s*[{\]]|<\?xml)/.test(text)) throw new SourceError('wrong_format');
 
-  const { data, errors } = parse<string[]>(text, { delimiter: findDelimiter(text) });
-  const broken = errors.find(({ type }) => type === 'Quotes');
-  if (broken) throw new SourceError('bad_csv', (broken.row ?? 0) + 1);
-
-  const source = readTable(data);
-  const hasCommas = usesDecimalCommas(source);
-  if (hasCommas) swapNumberMarks(source);
-  return { ...source, hasDecimalPoints: hasCommas !== undefined };
+  const table = parseTable(text);
+  const { records, columns } = table;
+  const hasCommas = usesDecimalCommas(table);
+  if (hasCommas) for (const record of records) record.fields = record.fields.map(swapNumberMarks);
+  return { records, columns, hasDecimalPoints: hasCommas !== undefined };
 }

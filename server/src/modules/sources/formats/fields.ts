@@ -35,7 +35,7 @@ function collapse(value: unknown): unknown {
 
 /** Names each nested value by its path, as in `unit.name`. */
 export function toFields(tree: object): Fields {
-  const fields: Fields = new Map();
+  const fields = new Map<string, Cell>();
 
   function add(branch: object, path: string[]): void {
     if (path.length >= limits.inputDepth) throw new SourceError('too_complex');

@@ -1,9 +1,9 @@
 import { limits } from '@muster/domain/limits';
 import { SourceError } from '../faults';
 import { isLocationName } from '../mapping/names';
-import type { Cell, Source, SourceRecord } from '../source';
+import type { Cell, SourceRecord } from '../source';
 import { toCell, toFieldName } from './fields';
-import { TableRow } from './tableRow';
+import { TableRow, type Sheet } from './tableRow';
 
 /** Titles and notes may stand above a header, up to this many rows. */
 export const HEADER_SEARCH_ROWS = 30;
@@ -18,8 +18,7 @@ export function headerScore(row: unknown[]): number {
   return cells.some((cell) => isLocationName(String(cell))) ? cells.length : 0;
 }
 
-function findHeader(rows: unknown[][]): number {
-  const top = rows.slice(0, HEADER_SEARCH_ROWS);
+function findHeader(top: unknown[][]): number {
   const widest = Math.max(...top.map((row) => filledCells(row).length));
   const isWide = (row: unknown[]): boolean => filledCells(row).length > widest / 2;
   const isAllText = (row: unknown[]): boolean =>
@@ -42,31 +41,30 @@ function nameColumns(header: unknown[]): string[] {
   return names;
 }
 
-/** Undefined for an empty row. */
-function toRecord(
-  values: unknown[],
-  positions: Map<string, number>,
-  row: number,
-): SourceRecord | undefined {
-  const cells = values.map(toCell);
-  const width = cells.findLastIndex((cell) => cell !== undefined) + 1;
-  if (width === 0) return undefined;
-  // Its cells have shifted, so its coordinates cannot be trusted.
-  const fault = width > positions.size ? 'extra_cells' : undefined;
-  return { row, fields: new TableRow(positions, cells), fault };
-}
+/** Takes a table's rows one by one, from the very first, so that a large one is never held twice. */
+export class Table {
+  readonly columns: string[];
+  readonly records: (SourceRecord & { fields: TableRow })[] = [];
+  rowCount = 0;
+  private readonly headerRow: number;
+  private readonly sheet: Sheet;
 
-/** Empties `rows` as it goes, so that a large table is not held twice. */
-export function readTable(rows: unknown[][]): Source {
-  const headerIndex = findHeader(rows);
-  const columns = nameColumns(rows[headerIndex] ?? []);
-  const positions = new Map(columns.map((name, position) => [name, position]));
-  const records: SourceRecord[] = [];
-  for (let index = headerIndex + 1; index < rows.length; index += 1) {
-    const record = toRecord(rows[index] ?? [], positions, index + 1);
-    rows[index] = [];
-    if (record) records.push(record);
-    if (records.length > limits.importRecords) throw new SourceError('too_many_records');
+  constructor(firstRows: unknown[][]) {
+    const headerIndex = findHeader(firstRows.slice(0, HEADER_SEARCH_ROWS));
+    this.headerRow = headerIndex + 1;
+    this.columns = nameColumns(firstRows[headerIndex] ?? []);
+    this.sheet = { positions: new Map(this.columns.map((name, position) => [name, position])) };
   }
-  return { records, columns };
+
+  addRow(values: unknown[]): void {
+    this.rowCount += 1;
+    const cells = values.map((value) => toCell(value) ?? '');
+    const width = cells.findLastIndex((cell) => cell !== '') + 1;
+    if (width === 0 || this.rowCount <= this.headerRow) return;
+    if (this.records.length === limits.importRecords) throw new SourceError('too_many_records');
+
+    // Its cells have shifted, so its coordinates cannot be trusted.
+    const fault = width > this.columns.length ? 'extra_cells' : undefined;
+    this.records.push({ row: this.rowCount, fields: new TableRow(this.sheet, cells), fault });
+  }
 }

@@ -5,7 +5,7 @@ import { isLocationName } from '../mapping/names';
 import type { Source } from '../source';
 import { readFeatures } from './geojson';
 import { readKml } from './kml';
-import { readTable } from './table';
+import { Table } from './table';
 
 // The workbook and shapefile libraries are slow to load, so they wait until a file needs them.
 
@@ -29,13 +29,19 @@ function repack(files: Unzipped): Buffer {
   return Buffer.from(zipSync(files, { level: 0 }));
 }
 
+function readSheet(rows: unknown[][]): Source {
+  const table = new Table(rows);
+  for (const row of rows) table.addRow(row);
+  return { records: table.records, columns: table.columns };
+}
+
 export async function readWorkbook(bytes: Uint8Array): Promise<Source> {
   const { default: readWorkbookSheets } = await import('read-excel-file/node');
   const sheets = await readWorkbookSheets(repack(unzip(bytes, /\.(xml|rels)$/))).catch(() => {
     throw new SourceError('bad_workbook');
   });
   const tables = sheets
-    .map(({ sheet, data }) => ({ name: sheet, ...readTable(data) }))
+    .map(({ sheet, data }) => ({ name: sheet, ...readSheet(data) }))
     .filter(({ records }) => records.length > 0);
   const located = tables.filter(({ columns }) => columns?.some(isLocationName));
   if (located.length > 1) {

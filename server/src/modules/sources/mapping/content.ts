@@ -56,7 +56,7 @@ function fitText(cell: Cell, name: string, { kind }: Mapping): Cell {
 
 /** Any address in a camera's record may lead to its picture, which residents never see. */
 function withoutAddresses(fields: Fields): Fields {
-  const others: Fields = new Map();
+  const others = new Map<string, Cell>();
   fields.forEach((cell, name) => {
     if (!String(cell).includes('://')) others.set(name, cell);
   });

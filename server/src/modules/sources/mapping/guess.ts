@@ -10,14 +10,19 @@ import { findDateOrder } from './times';
 
 const EXAMPLE_COUNT = 20;
 
-export function examplesOf({ records, columns = [] }: Source): Examples {
-  const examples: Examples = new Map(columns.map((name) => [name, []]));
+export function examplesOf({ records, columns }: Source): Examples {
+  const examples: Examples = new Map(columns?.map((name) => [name, []]));
+  // Without a header, any record may bring a new field.
+  let wanted = columns ? columns.length * EXAMPLE_COUNT : Infinity;
   for (const { fields } of records) {
     fields.forEach((cell, name) => {
       const cells = examples.get(name) ?? [];
-      if (cells.length < EXAMPLE_COUNT) examples.set(name, [...cells, cell]);
+      if (cells.length === EXAMPLE_COUNT) return;
+      examples.set(name, [...cells, cell]);
+      wanted -= 1;
     });
     if (examples.size > limits.propCount) throw new SourceError('too_many_fields');
+    if (wanted === 0) break;
   }
   return examples;
 }
@@ -42,11 +47,17 @@ function usualNames(role: FieldRole, { kind, type }: Mapping): string[] {
 
 /** Most records have it, and no two share it. Reports may, unless they are of the same moment. */
 function identifies(name: string, { records }: Source, { kind, fieldMap }: Mapping): boolean {
-  const parts = mayRepeatIds(kind) ? [name, fieldMap.metric, fieldMap.time] : [name];
-  const ids = records
-    .filter(({ fields }) => fields.has(name))
-    .map(({ fields }) => parts.map((part) => fields.get(part ?? '')).join('\n'));
-  return ids.length > records.length / 2 && new Set(ids).size === ids.length;
+  const moment = mayRepeatIds(kind) ? [fieldMap.metric, fieldMap.time] : [];
+  const ids = new Set<string>();
+  for (const { fields } of records) {
+    const cell = fields.get(name);
+    if (cell === undefined) continue;
+    let id = String(cell);
+    for (const part of moment) id += `\n${fields.get(part ?? '')}`;
+    if (ids.has(id)) return false;
+    ids.add(id);
+  }
+  return ids.size > records.length / 2;
 }
 
 function guessRole(

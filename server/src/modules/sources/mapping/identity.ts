@@ -2,7 +2,7 @@ import { RowError } from '../faults';
 import type { Item, Mapping } from '../item';
 import type { Source, SourceRecord } from '../source';
 import { digest } from '../text';
-import { cellsOf, mayRepeatIds } from './guess';
+import { mayRepeatIds } from './guess';
 import { readLocation } from './location';
 import { plainName, ROW_NUMBER_NAMES } from './names';
 
@@ -13,16 +13,17 @@ const LONGEST_KEY = 300;
 
 /** Another file's row 1 is another thing, unless the admin says that the number identifies it. */
 function isGuessedRowNumber(
-  source: Source,
+  { records }: Source,
   { kind, fieldMap }: Mapping,
   isChosen: boolean,
 ): boolean {
-  if (kind !== 'file' || isChosen || !fieldMap.id) return false;
-  const numbers = cellsOf(source, fieldMap.id).map(Number);
-  const countsRows = numbers.every(
-    (number) => Number.isInteger(number) && number <= numbers.length,
-  );
-  return countsRows || ROW_NUMBER_NAMES.includes(plainName(fieldMap.id));
+  const { id } = fieldMap;
+  if (kind !== 'file' || isChosen || !id) return false;
+  const countsRows = ({ fields }: SourceRecord): boolean => {
+    const number = Number(fields.get(id) ?? 0);
+    return Number.isInteger(number) && number <= records.length;
+  };
+  return ROW_NUMBER_NAMES.includes(plainName(id)) || records.every(countsRows);
 }
 
 /** Returns a function to call once for each record, in order. */
@@ -50,6 +51,9 @@ export function createIdentifier(
       if (cell !== undefined) text += `\0${plain}=${cell}`;
     }
     const sum = digest(text);
+    if (fields.get(idField) !== undefined) return sum;
+
+    // Without an id, identical records are told apart by their order.
     const earlier = timesSeen.get(sum) ?? 0;
     timesSeen.set(sum, earlier + 1);
     return earlier === 0 ? sum : `${sum}.${earlier}`;
