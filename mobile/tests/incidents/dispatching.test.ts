@@ -1,5 +1,6 @@
 import { limits } from '@muster/domain/limits';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { agreeWithSheriff } from '../../../dev/testing/agreements';
 import { activeIncident, assignTask, openIncident } from '../../../dev/testing/incidents';
 import { fillIn, tap } from '../support/gestures';
@@ -13,6 +14,11 @@ const listedTitles = () =>
 
 function expectOnServer(path, fields) {
   return waitFor(async () => expect(await world.fireDispatch.get(path)).toMatchObject(fields));
+}
+
+async function saveWith(button) {
+  await tap(button);
+  await screen.findByRole('tab', { name: 'Overview' });
 }
 
 describe('the list', () => {
@@ -54,7 +60,7 @@ describe('a new incident', () => {
     const hazard = await addGasLeak(world, { visibility: 'public' });
     await startFrom(hazard);
 
-    await tap('Create incident');
+    await saveWith('Create incident');
 
     await expectOnServer('/incidents', {
       items: [{ title: hazard.title, objectIds: [hazard.id] }],
@@ -73,7 +79,7 @@ describe('a new incident', () => {
     await phone.device.map.longPress(metresAway(250));
     await tap(/incident$/i);
     await fillIn('Title', 'Crash');
-    await tap('Create incident');
+    await saveWith('Create incident');
 
     await expectOnServer('/incidents', { items: [metresAway(250)] });
   });
@@ -123,7 +129,7 @@ test('an edit keeps what another dispatcher changed meanwhile', async () => {
   await world.policeDispatch.patch(path, { severity: 3 });
 
   await fillIn('Title', 'Gas leak contained');
-  await tap('Save');
+  await saveWith('Save');
 
   await expectOnServer(path, { title: 'Gas leak contained', severity: 3 });
 });
@@ -213,6 +219,15 @@ test('the commander sees who has not answered the roll call', async () => {
 
   await screen.findByText(/^Roll call at/);
   expect(screen.getByRole('button', { name: /Patrol 12/ })).toHaveTextContent(/No answer/);
+});
+
+test('a link to an incident’s people turns to them while it is already open', async () => {
+  const { path } = await activeIncident(world);
+  await openApp(world, world.fireDispatch, path);
+
+  await act(async () => router.navigate(`${path}?tab=people`));
+
+  expect(screen.getByRole('tab', { name: 'People' })).toBeSelected();
 });
 
 test('an incident that phones no longer keep opens from the closed list', async () => {

@@ -92,13 +92,14 @@ test('a note written offline is pending, and joins the timeline on reconnecting'
   expect((await timelineOf(world.engine4, id)).at(-1).subject).toBe('Barriers are up.');
 });
 
-test('a note that was not saved is still there when its drawer is opened again', async () => {
-  const { path } = await activeIncident(world);
-  await openApp(world, world.patrol12, `${path}?tab=timeline`);
+test('a note that was not saved outlasts the app', async () => {
+  const timeline = `${(await activeIncident(world)).path}?tab=timeline`;
+  const phone = await openApp(world, world.patrol12, timeline);
   await tap('Add note');
   await fillIn('Note', 'Barriers are');
 
-  await tap('Close');
+  await phone.kill();
+  await phone.launch(timeline);
   await tap('Add note');
 
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Barriers are');
@@ -152,6 +153,16 @@ test('the screen stays awake from joining an active incident until it is resolve
 
   await world.fireDispatch.patch(path, { state: 'resolved' });
   await waitFor(() => expect(keepAwake.isAwake()).toBe(false));
+});
+
+test('someone who was taken off an incident is not offered to join it', async () => {
+  const { path } = await activeIncident(world);
+  await world.fireDispatch.delete(`${path}/participants/${world.patrol12.id}`);
+
+  await openApp(world, world.patrol12, path);
+
+  await screen.findByRole('button', { name: 'Add task' });
+  expect(screen.queryByRole('button', { name: /^(Join|More actions)$/ })).toBeNull();
 });
 
 test('a department that is taken off an incident is left with its outline at once', async () => {

@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@muster/domain/time';
 import { screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { startFeedServer } from '../../../dev/testing/feedServer';
 import { fillIn, tap } from '../support/gestures';
 import { openApp } from '../support/phone';
@@ -56,6 +57,17 @@ describe('importing a file', () => {
     await fillIn('Name or EPSG code', '3857');
     await tap('WGS 84 / Pseudo-Mercator');
     expect(await screen.findByText('1 record ready')).toBeOnTheScreen();
+  });
+
+  test('leads to the map, with nothing left behind it', async () => {
+    await previewFile(HYDRANTS);
+    await tap('Next');
+    await startImport();
+
+    await tap('Open the map');
+
+    expect(await screen.findByRole('tab', { name: 'Map' })).toBeSelected();
+    expect(router.canGoBack()).toBe(false);
   });
 
   test('can be undone', async () => {

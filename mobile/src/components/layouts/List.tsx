@@ -1,10 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
+import { t } from '@/configs/translations';
 import type { FetchedList } from '@/hooks/useFetchedList';
 import { useServices } from '@/hooks/useServices';
 import { spacing } from '@/styles/theme';
 import { ADD_BUTTON_SIZE } from '../ui/AddButton';
+import { Button } from '../ui/Button';
 import { Empty, Failed, Loading, type EmptyProps } from '../ui/Placeholders';
 
 interface Props<Item> extends Partial<Omit<FetchedList<Item>, 'items'>> {
@@ -21,6 +23,7 @@ export function List<Item extends { id: string }>({ ref, ...props }: Props<Item>
   const { items, renderItem, empty, header, isLoading, error, loadMore } = props;
   const { refresh = () => sync.catchUp() } = props;
   const [isRefreshing, setRefreshing] = useState(false);
+  const isCutShort = loadMore && error && items.length > 0;
 
   function pull(): void {
     setRefreshing(true);
@@ -40,6 +43,9 @@ export function List<Item extends { id: string }>({ ref, ...props }: Props<Item>
       keyExtractor={({ id }) => id}
       ListHeaderComponent={header}
       ListEmptyComponent={placeholder()}
+      ListFooterComponent={
+        isCutShort ? <Button variant="plain" label={t('common.moreFailed')} onPress={pull} /> : null
+      }
       refreshing={isRefreshing}
       onRefresh={pull}
       onEndReached={loadMore}

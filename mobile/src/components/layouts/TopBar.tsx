@@ -13,9 +13,16 @@ export interface TopBarProps {
   kind?: 'tab' | 'start' | 'page' | 'form';
   /** Icon buttons at the right. */
   actions?: ReactNode;
+  /** With several actions, a centred title would sit off the screen's centre. */
+  titleAlign?: 'center' | 'left';
 }
 
-export function TopBar({ title, kind = 'page', actions }: TopBarProps): ReactElement {
+export function TopBar({
+  title,
+  kind = 'page',
+  actions,
+  titleAlign = 'center',
+}: TopBarProps): ReactElement {
   return (
     <View style={styles.bar}>
       <View style={styles.side}>
@@ -27,10 +34,9 @@ export function TopBar({ title, kind = 'page', actions }: TopBarProps): ReactEle
       <Text
         variant="header"
         role="heading"
-        centered
         numberOfLines={2}
         maxFontSizeMultiplier={1.4}
-        style={styles.title}
+        style={[styles.title, { textAlign: titleAlign }]}
       >
         {title}
       </Text>
@@ -43,5 +49,5 @@ const styles = StyleSheet.create({
   bar: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
   side: { minWidth: TOUCH_SIZE, flexDirection: 'row' },
   actions: { justifyContent: 'flex-end' },
-  title: { flex: 1, lineHeight: 24 },
+  title: { flex: 1, paddingVertical: 6, lineHeight: 24 },
 });

@@ -6,6 +6,7 @@ import {
   spacing,
   themed,
   tint,
+  TOUCH_SIZE,
   useColors,
   type Tone,
 } from '@/styles/theme';
@@ -37,7 +38,12 @@ export function Banner({
   return (
     <View style={shape === 'floating' && styles.floating}>
       <View
-        style={[styles.banner, shape !== 'strip' && styles.card, { backgroundColor: tint(color) }]}
+        style={[
+          styles.banner,
+          shape !== 'strip' && styles.card,
+          action && styles.withAction,
+          { backgroundColor: tint(color) },
+        ]}
       >
         <Glyph size={18} weight="fill" color={color} />
         <Text variant="label" color={tone} aria-live="polite" style={styles.message}>
@@ -69,6 +75,8 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.raised,
     boxShadow: FLOATING_SHADOW,
   },
+  // A touch area cannot reach beyond its parent.
+  withAction: { minHeight: TOUCH_SIZE },
   message: { flex: 1, fontSize: 13 },
   action: { maxWidth: '40%' },
   actionLabel: { fontSize: 13, textDecorationLine: 'underline' },

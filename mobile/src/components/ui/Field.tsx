@@ -48,5 +48,6 @@ export const useFieldStyles = themed((colors) => ({
     outlineWidth: 1,
     outlineStyle: 'solid',
   },
+  readOnly: { borderColor: colors.tile, backgroundColor: colors.tile },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger },
 }));

@@ -40,6 +40,7 @@ export function TextField({
           fieldStyles.box,
           isFocused && fieldStyles.focused,
           !!error && fieldStyles.invalid,
+          input.readOnly && fieldStyles.readOnly,
           input.multiline && styles.multiline,
           style,
         ]}

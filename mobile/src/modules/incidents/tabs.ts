@@ -2,7 +2,7 @@ import type { WholeIncident } from '@muster/domain/incidents/incident';
 import type { ReactElement } from 'react';
 
 export const INCIDENT_TABS = ['overview', 'tasks', 'people', 'timeline'] as const;
-type IncidentTab = (typeof INCIDENT_TABS)[number];
+export type IncidentTab = (typeof INCIDENT_TABS)[number];
 
 export interface TabProps {
   incident: WholeIncident;

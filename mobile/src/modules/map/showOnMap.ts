@@ -28,6 +28,6 @@ export function showOnMap(services: Needs, target: MapTarget): void {
     selection: target.selection ?? null,
     destination: destinationOf(services, target),
   });
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate('/');
+  if (router.canDismiss()) router.dismissTo('/');
+  else router.navigate('/');
 }

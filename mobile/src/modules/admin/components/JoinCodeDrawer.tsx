@@ -74,7 +74,12 @@ export function JoinCodeDrawer({ joinCode, onRevoked, onClose }: Props): ReactEl
             onPress={share}
           />
           <ActionTile icon={CopyIcon} label={t('admin.joinCodes.copy')} onPress={copy} />
-          <ActionTile icon={ProhibitIcon} label={t('admin.joinCodes.revoke')} onPress={revoke} />
+          <ActionTile
+            icon={ProhibitIcon}
+            label={t('admin.joinCodes.revoke')}
+            busy={revocation.isPending}
+            onPress={revoke}
+          />
         </ActionTiles>
       </Group>
     </Drawer>

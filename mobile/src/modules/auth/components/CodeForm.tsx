@@ -48,7 +48,10 @@ export function CodeForm({ email, onChangeEmail }: Props): ReactElement {
           {t('auth.checkEmail')}
         </Text>
         <Text color="muted" centered>
-          {t('auth.codeSentTo', { email })}
+          {t('auth.codeSentTo')}
+        </Text>
+        <Text variant="button" centered>
+          {email}
         </Text>
       </Group>
       <TextField
@@ -56,7 +59,7 @@ export function CodeForm({ email, onChangeEmail }: Props): ReactElement {
         value={code}
         onChangeText={enter}
         error={error}
-        hint={resend.isSuccess ? t('auth.resent') : undefined}
+        hint={t(resend.isSuccess ? 'auth.resent' : 'auth.codeLasts')}
         keyboardType="number-pad"
         autoComplete="one-time-code"
         autoFocus

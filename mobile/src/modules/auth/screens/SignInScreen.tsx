@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenBackButton } from '@/hooks/useBackButton';
 import { spacing, themed, useTextScale } from '@/styles/theme';
 import { CodeForm } from '../components/CodeForm';
 import { EmailForm } from '../components/EmailForm';
@@ -16,6 +17,7 @@ export function SignInScreen(): ReactElement {
   const textScale = useTextScale();
   const [email, setEmail] = useState('');
   const [isCodeSent, setCodeSent] = useState(false);
+  useScreenBackButton(() => setCodeSent(false), isCodeSent);
 
   return (
     <KeyboardAwareScrollView

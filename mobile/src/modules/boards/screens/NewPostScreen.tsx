@@ -5,6 +5,7 @@ import { boardScopeSchema, newPostSchema, type BoardScope } from '@muster/domain
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { NotFoundScreen } from '@/components/layouts/NotFoundScreen';
 import { Screen } from '@/components/layouts/Screen';
 import { Button } from '@/components/ui/Button';
@@ -54,7 +55,13 @@ function NewPostForm({ author, board }: { author: StaffUser; board: BoardScope }
         error={departments.fieldState.error?.message}
       />
       <BoundTextField control={control} name="title" label={t('boards.titleField')} />
-      <BoundTextField multiline control={control} name="body" label={t('boards.bodyField')} />
+      <BoundTextField
+        multiline
+        control={control}
+        name="body"
+        label={t('boards.bodyField')}
+        style={styles.body}
+      />
     </Screen>
   );
 }
@@ -65,3 +72,5 @@ export function NewPostScreen(): ReactElement {
   if (!isStaff(me)) return <NotFoundScreen />;
   return <NewPostForm author={me} board={boardScopeSchema.catch('internal').parse(scope)} />;
 }
+
+const styles = StyleSheet.create({ body: { minHeight: 160 } });

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PhoneXIcon } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/configs/translations';
 import { spacing, themed, useColors } from '@/styles/theme';
-import { formatClock, formatDuration } from '@/utils/formatTime';
+import { formatClock } from '@/utils/formatTime';
 import { joinParts } from '@/utils/joinParts';
-import { CALL_ICONS, describePastCall } from '../wording';
+import { CALL_ICONS, describePastCall, formatElapsed } from '../wording';
 
 export function PastCallCard({ call, endedAt }: { call: PastCall; endedAt: string }): ReactElement {
   const { kind, durationMs } = call;
@@ -20,7 +21,10 @@ export function PastCallCard({ call, endedAt }: { call: PastCall; endedAt: strin
       <View style={styles.words}>
         <Text variant="label">{describePastCall(call)}</Text>
         <Text variant="detail" color="muted">
-          {joinParts(formatClock(endedAt), !isMissed && formatDuration(durationMs))}
+          {joinParts(
+            formatClock(endedAt),
+            !isMissed && t('calls.lasted', { time: formatElapsed(durationMs) }),
+          )}
         </Text>
       </View>
     </View>

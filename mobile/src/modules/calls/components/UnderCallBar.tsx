@@ -61,7 +61,7 @@ export function UnderCallBar({ children }: { children: ReactNode }): ReactElemen
   const lowered = useMemo(() => ({ ...insets, top: insets.top + TOUCH_SIZE }), [insets]);
 
   useEffect(() => () => hangUp(services), [services]);
-  useKeepAwake('video', dialled !== null && dialled.kind !== 'audio');
+  useKeepAwake('call', dialled !== null && dialled.kind !== 'audio');
   useTone(
     'ringback',
     useStored(lineStore, ({ line }) => isRingingOut(line)),

@@ -47,6 +47,7 @@ export function ConnectorActions({
           primary
           icon={PlayIcon}
           label={t('connectors.resume')}
+          busy={setPaused.isPending}
           onPress={() => setPaused.mutate(false)}
         />
       ) : (
@@ -55,11 +56,13 @@ export function ConnectorActions({
             primary
             icon={ArrowsClockwiseIcon}
             label={t('connectors.syncNow')}
+            busy={sync.isPending}
             onPress={sync.mutate}
           />
           <ActionTile
             icon={PauseIcon}
             label={t('connectors.pause')}
+            busy={setPaused.isPending}
             onPress={() => setPaused.mutate(true)}
           />
         </>
@@ -69,7 +72,12 @@ export function ConnectorActions({
         label={t('common.edit')}
         onPress={() => router.push(`/admin/connectors/${id}/edit`)}
       />
-      <ActionTile icon={TrashIcon} label={t('common.delete')} onPress={() => void askToDelete()} />
+      <ActionTile
+        icon={TrashIcon}
+        label={t('common.delete')}
+        busy={remove.isPending}
+        onPress={askToDelete}
+      />
     </ActionTiles>
   );
 }

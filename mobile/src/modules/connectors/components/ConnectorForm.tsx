@@ -1,11 +1,12 @@
 import type { Connector } from '@muster/domain/connectors/connector';
 import { isMovingKind } from '@muster/domain/connectors/kinds';
 import { useState, type ReactElement } from 'react';
+import type { NextButton } from '@/components/layouts/StepScreen';
 import { t } from '@/configs/translations';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { useServices } from '@/hooks/useServices';
 import { SharingStep } from '@/modules/sources/components/SharingStep';
-import { StepPage, type NextButton } from '@/modules/sources/components/StepPage';
+import { StepPage } from '@/modules/sources/components/StepPage';
 import { useSourceDraft } from '@/modules/sources/hooks/useSourceDraft';
 import { usePreview } from '@/modules/sources/hooks/usePreview';
 import {

@@ -1,6 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import type { z } from 'zod';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { PaperPlaneRightIcon } from '@/components/ui/icons';
 import { Input } from '@/components/ui/Input';
@@ -9,14 +8,10 @@ import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { radius, spacing, themed, TOUCH_SIZE, useColors } from '@/styles/theme';
 import { formatNumber } from '@/utils/formatNumber';
-import { useMessageDraft } from '../hooks/useMessageDraft';
+import { useMessageDraft, type DraftOptions } from '../hooks/useMessageDraft';
 
-interface Props {
-  subjectId: string;
+interface Props extends DraftOptions {
   label: string;
-  schema: z.ZodType<string>;
-  /** On false, the text returns to the box. */
-  onSend: (text: string) => Promise<boolean>;
   /** A button before the box. */
   leading?: ReactNode;
   /** Goes above the box. */
@@ -25,42 +20,29 @@ interface Props {
 
 const COUNT_FROM_LENGTH = 3500;
 
-export function Composer(props: Props): ReactElement {
-  const { subjectId, label, schema, onSend, leading, children } = props;
+export function Composer({ label, leading, children, ...options }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const [draft, setDraft] = useMessageDraft(subjectId);
-  const [error, setError] = useState<string>();
-
-  async function send(): Promise<void> {
-    const checked = schema.safeParse(draft.trim());
-    setError(checked.error?.issues[0]?.message);
-    if (!checked.success) return;
-    setDraft('');
-    if (!(await onSend(checked.data))) setDraft(draft);
-  }
+  const { text, error, setText, send } = useMessageDraft(options);
 
   return (
     <View style={styles.composer}>
       {children}
       {!!error && <ErrorText message={error} />}
-      {draft.length > COUNT_FROM_LENGTH && (
+      {text.length > COUNT_FROM_LENGTH && (
         <Text variant="detail" color="muted">
-          {t('chat.characters', { length: formatNumber(draft.length, 0) })}
+          {t('chat.characters', { length: formatNumber(text.length, 0) })}
         </Text>
       )}
       <View style={styles.row}>
         {!!leading && <View style={styles.leading}>{leading}</View>}
         <Input
           multiline
-          numberOfLines={draft === '' ? 1 : undefined}
+          numberOfLines={text === '' ? 1 : undefined}
           aria-label={label}
           placeholder={label}
-          value={draft}
-          onChangeText={(text) => {
-            setDraft(text);
-            setError(undefined);
-          }}
+          value={text}
+          onChangeText={setText}
           style={styles.input}
         />
         <Tappable aria-label={t('chat.send')} onPress={send} style={styles.send}>

@@ -1,8 +1,6 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
 import { t } from '@/configs/translations';
-import { onForeground } from '@/services/foreground';
+import { useIsOnScreen } from '@/hooks/useIsOnScreen';
 import { useChangeMark, type Subject } from './useReadMarks';
 
 interface Shown extends Subject {
@@ -14,15 +12,12 @@ interface Shown extends Subject {
 /** Marks what a screen shows as read, but only while someone can be looking at it. */
 export function useMarkRead({ name, lastSeq, isUnread, ...subject }: Shown): void {
   const changeMark = useChangeMark(subject);
-  const isFocused = useIsFocused();
+  const isOnScreen = useIsOnScreen();
   const markRead = useEffectEvent((readSeq: number) => {
-    if (!isUnread || AppState.currentState === 'background') return;
-    changeMark(t('chat.markRead', { name }), { readSeq });
+    if (isUnread) changeMark(t('chat.markRead', { name }), { readSeq });
   });
 
   useEffect(() => {
-    if (!isFocused) return;
-    markRead(lastSeq);
-    return onForeground(() => markRead(lastSeq));
-  }, [isFocused, lastSeq]);
+    if (isOnScreen) markRead(lastSeq);
+  }, [isOnScreen, lastSeq]);
 }

@@ -1,18 +1,20 @@
 import type { WholeIncident } from '@muster/domain/incidents/incident';
 import { isUnderWay } from '@muster/domain/incidents/states';
-import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import type { NavigationProp } from 'expo-router/react-navigation';
+import type { ReactElement } from 'react';
 import { Group } from '@/components/layouts/Group';
 import { Screen } from '@/components/layouts/Screen';
 import { UnderlinedTabs } from '@/components/layouts/UnderlinedTabs';
 import { t } from '@/configs/translations';
-import { useMayRun } from '../hooks/useIncidentParts';
-import { INCIDENT_TABS } from '../tabs';
+import { useMayRun } from '../hooks/useIncidentRights';
+import { INCIDENT_TABS, type IncidentTab } from '../tabs';
 import { IncidentMenu } from './IncidentMenu';
 import { IncidentSummary } from './IncidentSummary';
 import { IncidentTiles } from './IncidentTiles';
 import { OverviewTab } from './overview/OverviewTab';
-import { ResolvedButtons, WorkButtons } from './overview/WorkButtons';
+import { ResolvedButtons } from './overview/ResolvedButtons';
+import { WorkButtons } from './overview/WorkButtons';
 import { PeopleButtons } from './people/PeopleButtons';
 import { PeopleTab } from './people/PeopleTab';
 import { TasksTab } from './TasksTab';
@@ -27,8 +29,11 @@ const TAB_BODIES = {
 };
 
 export function IncidentDetail({ incident }: { incident: WholeIncident }): ReactElement {
+  // The tab lives in the route, so that a notification can turn to one while the screen is open.
   const asked = useLocalSearchParams<{ tab?: string }>().tab;
-  const [tab, setTab] = useState(INCIDENT_TABS.find((each) => each === asked) ?? 'overview');
+  const tab = INCIDENT_TABS.find((each) => each === asked) ?? 'overview';
+  const navigation = useNavigation<NavigationProp<{ incident: { tab: IncidentTab } }>>();
+  const setTab = (next: IncidentTab): void => navigation.setParams({ tab: next });
   const mayRun = useMayRun(incident);
   const TabBody = TAB_BODIES[tab];
 

@@ -2,16 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { toLatLng, toPosition } from '@muster/domain/geometry/distance';
 import type { LatLng } from '@muster/domain/geometry/schema';
 import type { Sketch } from '@muster/domain/geometry/sketch';
-import { newIncidentSchema, SEVERITIES, type NewIncident } from '@muster/domain/incidents/incident';
+import { newIncidentSchema, type NewIncident } from '@muster/domain/incidents/incident';
 import type { Href } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { ConnectionBanner } from '@/components/layouts/ConnectionBanner';
-import { Screen } from '@/components/layouts/Screen';
-import { Steps } from '@/components/layouts/Steps';
-import { Button } from '@/components/ui/Button';
-import { ChoiceCard } from '@/components/ui/ChoiceCard';
-import { Field } from '@/components/ui/Field';
+import { StepScreen } from '@/components/layouts/StepScreen';
 import { BoundTextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/Toasts';
 import { t } from '@/configs/translations';
@@ -20,7 +16,7 @@ import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { ShapeEditor } from '@/modules/map/components/ShapeEditor';
 import { palette } from '@/modules/map/drawing/palette';
 import type { Api } from '@/services/api';
-import { severityLabel } from '../labels';
+import { SeverityField } from './SeverityField';
 
 const detailsSchema = newIncidentSchema.pick({ title: true, severity: true });
 type Details = Pick<NewIncident, 'title' | 'severity'>;
@@ -66,20 +62,18 @@ export function IncidentForm({ title, saveLabel, details, place, ...props }: Pro
     saving.mutate({ ...values, ...toLatLng(corner) }, { onSuccess: () => leave(props.leadsTo) });
   });
 
-  const steps = [t('incidents.form.place'), t('incidents.form.details')];
   return (
-    <Screen
-      kind="form"
+    <StepScreen
       title={title}
       body={isPlacing ? 'fixed' : 'padded'}
       banner={<ConnectionBanner offlineMessage={t('incidents.form.offline')} />}
-      top={<Steps labels={steps} current={isPlacing ? 0 : 1} onReturn={() => setPlacing(true)} />}
-      footer={
-        isPlacing ? (
-          <Button grow label={t('common.next')} onPress={finishPlacing} />
-        ) : (
-          <Button grow label={saveLabel} busy={saving.isPending} onPress={submit} />
-        )
+      labels={[t('incidents.form.place'), t('incidents.form.details')]}
+      step={isPlacing ? 0 : 1}
+      onReturn={() => setPlacing(true)}
+      next={
+        isPlacing
+          ? { label: t('common.next'), onPress: finishPlacing }
+          : { label: saveLabel, busy: saving.isPending, onPress: submit }
       }
     >
       {isPlacing ? (
@@ -92,19 +86,10 @@ export function IncidentForm({ title, saveLabel, details, place, ...props }: Pro
             label={t('incidents.form.title')}
             hint={t('incidents.form.titleHint')}
           />
-          <Field label={t('incidents.form.severity')}>
-            {SEVERITIES.map((level) => (
-              <ChoiceCard
-                key={level}
-                title={severityLabel(level)}
-                checked={level === severity.value}
-                onPress={() => severity.onChange(level)}
-              />
-            ))}
-          </Field>
+          <SeverityField value={severity.value} onChange={severity.onChange} />
           {props.children}
         </>
       )}
-    </Screen>
+    </StepScreen>
   );
 }

@@ -7,13 +7,14 @@ import { t } from '@/configs/translations';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useMe } from '@/hooks/useMe';
 import { useIncidentActions } from '../hooks/useIncidentActions';
-import { useMayRun } from '../hooks/useIncidentParts';
+import { useMayJoin, useMayRun } from '../hooks/useIncidentRights';
 import { PersonPicker } from './PersonPicker';
 
 export function IncidentMenu({ incident }: { incident: WholeIncident }): ReactElement {
   const me = useMe();
   const confirm = useConfirm();
   const mayRun = useMayRun(incident);
+  const mayJoin = useMayJoin(incident);
   const actions = useIncidentActions(incident.id);
   const [isPickingCommander, setPickingCommander] = useState(false);
 
@@ -37,13 +38,17 @@ export function IncidentMenu({ incident }: { incident: WholeIncident }): ReactEl
       label: t('incidents.people.changeCommander'),
       onPress: () => setPickingCommander(true),
     },
-    incident.participantIds.includes(me.id)
-      ? { icon: SignOutIcon, label: t('incidents.leave'), destructive: true, onPress: leave }
-      : {
-          icon: SignInIcon,
-          label: t('incidents.join'),
-          onPress: () => actions.add('participants', me.id),
-        },
+    incident.participantIds.includes(me.id) && {
+      icon: SignOutIcon,
+      label: t('incidents.leave'),
+      destructive: true,
+      onPress: leave,
+    },
+    mayJoin && {
+      icon: SignInIcon,
+      label: t('incidents.join'),
+      onPress: () => actions.add('participants', me.id),
+    },
   ];
 
   return (

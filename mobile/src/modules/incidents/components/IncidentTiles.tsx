@@ -55,7 +55,8 @@ export function IncidentTiles({ incident, onRollCalled }: Props): ReactElement {
         <ActionTile
           icon={HandWavingIcon}
           label={t('incidents.rollCall.title')}
-          onPress={() => void callRoll()}
+          busy={actions.isBusy}
+          onPress={callRoll}
         />
       )}
     </ActionTiles>

@@ -1,11 +1,9 @@
-import { mayRunIncident } from '@muster/domain/incidents/access';
-import type { Incident, WholeIncident } from '@muster/domain/incidents/incident';
+import type { WholeIncident } from '@muster/domain/incidents/incident';
 import { rollCallRecords, type RollCall } from '@muster/domain/incidents/rollCall';
 import { objectRecords, type MapObject } from '@muster/domain/objects/mapObject';
 import { taskRecords, type Task } from '@muster/domain/tasks/task';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { useMe } from '@/hooks/useMe';
 import { useRecords } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 import { sortTasks } from '@/modules/tasks/sortTasks';
@@ -31,8 +29,4 @@ export function useLinkedObjects({ objectIds }: WholeIncident): Local<MapObject>
     ids.flatMap((id) => records.get(objectRecords, id) ?? []),
   );
   return useSyncExternalStore(subscribe, () => read(objectIds));
-}
-
-export function useMayRun(incident: Incident): boolean {
-  return mayRunIncident(useMe(), incident) && incident.state !== 'closed';
 }

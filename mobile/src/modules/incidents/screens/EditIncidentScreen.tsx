@@ -5,7 +5,7 @@ import { RecordLoader } from '@/components/layouts/RecordLoader';
 import { t } from '@/configs/translations';
 import { changedFields } from '../changedFields';
 import { IncidentForm } from '../components/IncidentForm';
-import { useMayRun } from '../hooks/useIncidentParts';
+import { useMayRun } from '../hooks/useIncidentRights';
 
 function EditIncident({ incident }: { incident: Incident }): ReactElement {
   const [{ id, title, severity, lat, lng }] = useState(incident);

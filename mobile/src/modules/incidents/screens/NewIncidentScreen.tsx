@@ -1,8 +1,7 @@
 import { canDispatch } from '@muster/domain/accounts/roles';
-import { latLngSchema, type LatLng } from '@muster/domain/geometry/schema';
 import { isSeenBy } from '@muster/domain/incidents/access';
 import { anchorsOf } from '@muster/domain/map/anchors';
-import { objectRecords, type MapObject } from '@muster/domain/objects/mapObject';
+import { objectRecords } from '@muster/domain/objects/mapObject';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { NotFoundScreen } from '@/components/layouts/NotFoundScreen';
@@ -14,22 +13,17 @@ import { t } from '@/configs/translations';
 import { useSisterDepartments } from '@/hooks/useDepartments';
 import { useMe } from '@/hooks/useMe';
 import { useRecord } from '@/hooks/useRecords';
+import { useRoutePlace } from '@/hooks/useRoutePlace';
 import { useServices } from '@/hooks/useServices';
 import { toggled } from '@/utils/toggled';
 import { IncidentForm } from '../components/IncidentForm';
 
-type Params = { lat?: string; lng?: string; objectId?: string };
-
-function placeFrom({ lat = '', lng = '' }: Params, object?: MapObject): LatLng | undefined {
-  const given = latLngSchema.safeParse({ lat: parseFloat(lat), lng: parseFloat(lng) }).data;
-  return given ?? (object && anchorsOf(object.geometry)[0]);
-}
-
 export function NewIncidentScreen(): ReactElement {
   const me = useMe();
   const { device } = useServices();
-  const params = useLocalSearchParams<Params>();
-  const object = useRecord(objectRecords, params.objectId);
+  const { objectId } = useLocalSearchParams<{ objectId?: string }>();
+  const object = useRecord(objectRecords, objectId);
+  const place = useRoutePlace() ?? (object && anchorsOf(object.geometry)[0]);
   const neighbours = useSisterDepartments();
   // The same id on every try, so that a lost answer cannot open a second incident.
   const [id] = useState(() => device.randomId());
@@ -45,7 +39,7 @@ export function NewIncidentScreen(): ReactElement {
       title={t('incidents.new')}
       saveLabel={t('incidents.form.create')}
       details={{ title: lendsTitle ? object.title : '', severity: object?.isHazard ? 2 : 3 }}
-      place={placeFrom(params, object)}
+      place={place}
       save={(api, values) => api.post('/incidents', { ...values, id, objectIds, departmentIds })}
       leadsTo={`/incidents/${id}`}
     >

@@ -7,19 +7,21 @@ import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useDepartmentName } from '@/hooks/useDepartments';
 import { useMe } from '@/hooks/useMe';
+import { useOrganization } from '@/hooks/useOrganization';
 import { spacing } from '@/styles/theme';
 import { joinParts } from '@/utils/joinParts';
 
 export function WhoAmI(): ReactElement {
   const { displayName, role, departmentId, shareLocation } = useMe();
   const nameOf = useDepartmentName();
+  const city = useOrganization()?.name;
   return (
     <View style={styles.row}>
       <InitialsTile name={displayName} />
       <View style={styles.names}>
         <Text variant="header">{displayName}</Text>
         <Text variant="detail" color="muted">
-          {joinParts(t(`roles.${role}`), nameOf(departmentId))}
+          {joinParts(t(`roles.${role}`), departmentId ? nameOf(departmentId) : city)}
         </Text>
       </View>
       {shareLocation && (

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { BoundTextField } from '@/components/ui/TextField';
+import { BoundTextField, TextField } from '@/components/ui/TextField';
 import { t } from '@/configs/translations';
 import { fieldDraftSchema, fieldKindSchema, isNumeric, type FieldDraft } from '../fieldDraft';
 import { NumberRules } from './NumberRules';
@@ -27,7 +27,7 @@ export function FieldDrawer({ title, draft, isSaved, onDone, onClose }: Props): 
     defaultValues: draft,
   });
   const { value: kind, onChange: setKind } = useController({ control, name: 'kind' }).field;
-  const kinds = (isSaved ? [kind] : fieldKindSchema.options).map((value) => ({
+  const kinds = fieldKindSchema.options.map((value) => ({
     value,
     label: t(`objectTypes.fields.kinds.${value}`),
   }));
@@ -40,12 +40,18 @@ export function FieldDrawer({ title, draft, isSaved, onDone, onClose }: Props): 
     >
       <Group gap="lg">
         <BoundTextField control={control} name="title" label={t('objectTypes.fields.label')} />
-        <Field
-          label={t('objectTypes.fields.kind')}
-          hint={isSaved ? t('objectTypes.fields.kindIsFixed') : undefined}
-        >
-          <Chips options={kinds} chosen={[kind]} onPress={setKind} />
-        </Field>
+        {isSaved ? (
+          <TextField
+            readOnly
+            label={t('objectTypes.fields.kind')}
+            hint={t('objectTypes.fields.kindIsFixed')}
+            value={t(`objectTypes.fields.kinds.${kind}`)}
+          />
+        ) : (
+          <Field label={t('objectTypes.fields.kind')}>
+            <Chips options={kinds} chosen={[kind]} onPress={setKind} />
+          </Field>
+        )}
         {isNumeric(kind) && (
           <NumberRules control={control} isUnitFixed={isSaved && draft.unit !== ''} />
         )}

@@ -1,9 +1,10 @@
 import type { ForwardMove } from '@muster/domain/tasks/rules';
 import type { Task } from '@muster/domain/tasks/task';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { t } from '@/configs/translations';
 import { useSave } from '@/hooks/useOutbox';
+import { useTimeout } from '@/hooks/useTimeout';
 import { moveTask } from '../writes';
 
 // Done cannot be undone, and it takes Start's place, so a double tap must not reach it.
@@ -19,11 +20,7 @@ export function MoveButton({ task, to, isMain }: Props): ReactElement {
   const save = useSave();
   const [wasJustTapped, setJustTapped] = useState(false);
 
-  useEffect(() => {
-    if (!wasJustTapped) return;
-    const timer = setTimeout(() => setJustTapped(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [wasJustTapped]);
+  useTimeout(wasJustTapped, DOUBLE_TAP_MS, () => setJustTapped(false));
 
   function move(): void {
     setJustTapped(true);

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@muster/domain/time';
 import { useState, type ReactElement } from 'react';
+import { useTimeout } from '@/hooks/useTimeout';
 import { SILENCE_MS } from '../hooks/useSignal';
-import { useTimeout } from '../hooks/useTimeout';
 import { StateBadge } from './StateBadge';
 import { Still } from './Still';
 import type { PictureProps } from './Stream';

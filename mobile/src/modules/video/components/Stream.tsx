@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import type { Fit } from '@/device/video/types';
 import { useServices } from '@/hooks/useServices';
+import { useTimeout } from '@/hooks/useTimeout';
 import { SILENCE_MS } from '../hooks/useSignal';
-import { useTimeout } from '../hooks/useTimeout';
 import { StateBadge } from './StateBadge';
 
 export interface PictureProps {

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@muster/domain/time';
 import { useState } from 'react';
-import { useTimeout } from './useTimeout';
+import { useTimeout } from '@/hooks/useTimeout';
 
 /** With no new picture for this long a source counts as dead, so a frozen one never passes for live. */
 export const SILENCE_MS = 20 * SECOND_MS;

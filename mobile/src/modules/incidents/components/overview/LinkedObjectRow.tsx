@@ -19,7 +19,7 @@ import { useMe } from '@/hooks/useMe';
 import { ObjectRow } from '@/modules/objects/components/ObjectRow';
 import { joinNames } from '@/utils/joinNames';
 import { useIncidentActions } from '../../hooks/useIncidentActions';
-import { useMayRun } from '../../hooks/useIncidentParts';
+import { useMayRun } from '../../hooks/useIncidentRights';
 import { RowWithControl } from '../RowWithControl';
 
 interface Props {

@@ -3,25 +3,20 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { t } from '@/configs/translations';
-import { useConfirm } from '@/hooks/useConfirm';
 import { useMe } from '@/hooks/useMe';
 import { useIncidentActions } from '../../hooks/useIncidentActions';
-import { useMayRun } from '../../hooks/useIncidentParts';
+import { useMayJoin, useMayRun } from '../../hooks/useIncidentRights';
 import { DismissDrawer } from './DismissDrawer';
 import { ResolveDrawer } from './ResolveDrawer';
 
-interface Props {
-  incident: WholeIncident;
-}
-
 /** The footer of an incident that is open or active. */
-export function WorkButtons({ incident }: Props): ReactElement {
+export function WorkButtons({ incident }: { incident: WholeIncident }): ReactElement {
   const me = useMe();
   const mayRun = useMayRun(incident);
   const actions = useIncidentActions(incident.id);
   const [open, setOpen] = useState<'resolve' | 'dismiss' | null>(null);
   const ending = incident.state === 'open' ? 'dismiss' : 'resolve';
-  const mayJoin = !mayRun && ![...incident.participantIds, ...incident.removedIds].includes(me.id);
+  const mayJoin = useMayJoin(incident) && !mayRun;
 
   return (
     <>
@@ -49,38 +44,6 @@ export function WorkButtons({ incident }: Props): ReactElement {
       )}
       {open === 'resolve' && <ResolveDrawer incident={incident} onClose={() => setOpen(null)} />}
       {open === 'dismiss' && <DismissDrawer incident={incident} onClose={() => setOpen(null)} />}
-    </>
-  );
-}
-
-export function ResolvedButtons({ incident }: Props): ReactElement {
-  const confirm = useConfirm();
-  const actions = useIncidentActions(incident.id);
-
-  async function close(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('incidents.closeTitle', { title: incident.title }),
-      message: t('incidents.closeMessage'),
-      action: t('incidents.close'),
-    });
-    if (isConfirmed) await actions.change({ state: 'closed' });
-  }
-
-  return (
-    <>
-      <Button
-        grow
-        variant="outline"
-        label={t('incidents.close')}
-        disabled={actions.isBusy}
-        onPress={() => void close()}
-      />
-      <Button
-        grow
-        label={t('incidents.reopen')}
-        disabled={actions.isBusy}
-        onPress={() => actions.change({ state: 'active' })}
-      />
     </>
   );
 }
