@@ -34,6 +34,11 @@ create table messages (
 create index on messages (object_id) where object_id is not null;
 create index on messages (author_id);
 
+-- Each message of a large incident names a thousand readers, and random ids do not repay compressing.
+alter table published alter audiences set storage external, alter view_audiences set storage external;
+alter table changes alter audiences set storage external;
+alter table socket_io_attachments alter payload set storage external;
+
 create table message_photos (
   message_id uuid primary key references messages,
   content bytea not null

@@ -9,13 +9,16 @@ import type { Transaction } from '../../database/transaction';
 import type { Parting } from '../agreements/partners';
 import { sharedUnder } from '../conversations/partners';
 
-const columns = sql`
-  id, name, scope, org_id, owner_dept_id, department_ids, member_ids, dispatcher_ids, created_by,
-  created_at, closed`;
+const plainColumns = sql`
+  id, name, scope, org_id, owner_dept_id, department_ids, dispatcher_ids, created_by, created_at,
+  closed`;
+// The driver reads a thousand members far faster as JSON than as an array.
+const columns = sql`${plainColumns}, to_json(member_ids) as member_ids`;
+const savedColumns = sql`${plainColumns}, member_ids, readers`;
 
 function rowOf(channel: Channel): Sql {
   const json = toJsonRows([{ ...channel, readers: readersOf(channel) }]);
-  return sql`select ${columns}, readers from json_populate_recordset(null::channels, ${json})`;
+  return sql`select ${savedColumns} from json_populate_recordset(null::channels, ${json})`;
 }
 
 export function findChannel(db: Queryable, id: string): Promise<Channel | undefined> {
@@ -62,12 +65,12 @@ export function findChannelsOf(
 /** False when the id is taken. */
 export async function insertChannel(tx: Transaction, channel: Channel): Promise<boolean> {
   const inserted = await tx.first(sql`
-    insert into channels (${columns}, readers) ${rowOf(channel)}
+    insert into channels (${savedColumns}) ${rowOf(channel)}
     on conflict do nothing returning id`);
   return inserted !== undefined;
 }
 
 export function updateChannel(tx: Transaction, channel: Channel): Promise<void> {
   return tx.run(sql`
-    update channels set (${columns}, readers) = (${rowOf(channel)}) where id = ${channel.id}`);
+    update channels set (${savedColumns}) = (${rowOf(channel)}) where id = ${channel.id}`);
 }
