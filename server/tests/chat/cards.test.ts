@@ -39,6 +39,14 @@ test('a reader who cannot see the object gets the words and no trace of it', asy
   expect(everything).not.toMatch(new RegExp(`${object.id}|${object.title}`));
 });
 
+test('a dispatcher who reads along by name gets no card of an object that they cannot see', async () => {
+  const { channelId } = await postCard();
+
+  await world.fireDispatch.delete(`/incidents/${channelId}/participants/${world.patrol12.id}`);
+
+  expect(await historyOf(world.policeDispatch, channelId)).toMatchObject([{ objectId: null }]);
+});
+
 test('a card appears once its object is shared', async () => {
   const { object } = await postCard();
 

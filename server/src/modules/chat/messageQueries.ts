@@ -1,4 +1,3 @@
-import type { Channel } from '@muster/domain/chat/channel';
 import type { Message, MessageQuery } from '@muster/domain/chat/message';
 import sql, { empty } from 'sql-template-tag';
 import { toJsonRows, type Queryable } from '../../database/database';
@@ -50,13 +49,13 @@ export function insertMessage(tx: Transaction, message: Message): Promise<Messag
     on conflict (id) do nothing returning ${columns}`);
 }
 
-export async function findMembersIn(
+export async function findUsersIn(
   db: Queryable,
-  { memberIds }: Channel,
+  userIds: string[],
   departmentIds: string[],
 ): Promise<string[]> {
-  const members = await db.all<{ id: string }>(sql`
-    select id from users where id = any(${memberIds}) and department_id = any(${departmentIds})
+  const users = await db.all<{ id: string }>(sql`
+    select id from users where id = any(${userIds}) and department_id = any(${departmentIds})
     order by id`);
-  return members.map(({ id }) => id);
+  return users.map(({ id }) => id);
 }

@@ -6,7 +6,7 @@ import type { WholeObject } from '@muster/domain/objects/mapObject';
 import type { Queryable } from '../../database/database';
 import type { Publication } from '../feed/publish';
 import { findObjects } from '../objects/queries';
-import { findMembersIn } from './messageQueries';
+import { findUsersIn } from './messageQueries';
 
 /** The part of a channel that may see an object. A public channel has no parts. */
 async function narrowTo(
@@ -17,7 +17,13 @@ async function narrowTo(
   if (everyReaderSees(channel, object)) return channel;
   if (channel.scope === 'public') return null;
   const departmentIds = channel.departmentIds.filter((id) => isSeenBy(id, object));
-  return { ...channel, departmentIds, memberIds: await findMembersIn(db, channel, departmentIds) };
+  const { memberIds, dispatcherIds } = channel;
+  return {
+    ...channel,
+    departmentIds,
+    memberIds: await findUsersIn(db, memberIds, departmentIds),
+    dispatcherIds: dispatcherIds && (await findUsersIn(db, dispatcherIds, departmentIds)),
+  };
 }
 
 /** Each message as its readers see it. One who may not see a card's object gets only the words. */
