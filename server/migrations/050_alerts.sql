@@ -6,6 +6,7 @@ create table alerts (
   lat double precision,
   lng double precision,
   ref_id uuid,
+  ref_kind text,
   link text,
   urgent boolean not null,
   audiences text[] not null,

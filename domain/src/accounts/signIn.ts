@@ -19,9 +19,14 @@ export const codeRequestSchema = z.object({
 });
 export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
-export const signInSchema = z.object({
+/** Proves that the caller reads an address's mail. */
+export const mailedCodeSchema = z.object({
   email: emailSchema,
   code: z.string('Enter the code from the email.').trim().min(1).max(32),
+});
+export type MailedCode = z.infer<typeof mailedCodeSchema>;
+
+export const signInSchema = mailedCodeSchema.extend({
   joinCode: joinCodeTextSchema.optional(),
   deviceName: z.string().trim().max(80).optional(),
 });

@@ -56,6 +56,17 @@ test('a wrong code gives an error beside the field', async () => {
   expect(await screen.findByText('That code is wrong or has expired.')).toBeVisible();
 });
 
+test('a deactivated member, who cannot sign in, can still delete their account', async () => {
+  await world.fireAdmin.patch(`/members/${world.engine4.id}`, { active: false });
+  await signIn(world.engine4.email);
+
+  await tap('Delete account');
+  await tap('Delete');
+
+  expect(await screen.findByText('Your account was deleted.')).toBeVisible();
+  expect(JSON.stringify(await world.fireAdmin.get('/members'))).not.toContain(world.engine4.email);
+});
+
 test('a new code can be sent', async () => {
   await askForCode(world.engine4.email);
 

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { addPost } from '../../../dev/testing/conversations';
 import { formWith, tinyJpeg } from '../../../dev/testing/uploads';
-import { aHydrant, metresAway, setUpWorld } from '../support/world';
+import { addGasLeak, aHydrant, metresAway, setUpWorld } from '../support/world';
+import { alertsOf, beAt } from '../warnings/support';
 
 const world = setUpWorld();
 
@@ -52,4 +53,14 @@ test('an incident cannot take over a department’s channel through its id', asy
   const opening = CREATES.incident(world.sheriffAdmin, world.fireAdmin.departmentId);
 
   await expect(opening).rejects.toMatchObject({ code: 'id_taken' });
+});
+
+test('an incident with a hazard’s id cannot withdraw that hazard’s warnings', async () => {
+  const { id } = await addGasLeak(world);
+  await beAt(world.engine4, 0);
+  await CREATES.incident(world.policeAdmin, id);
+
+  await world.policeAdmin.put(`/incidents/${id}/departments/${world.worksAdmin.departmentId}`);
+
+  expect(await alertsOf(world.engine4)).toMatchObject([{ kind: 'proximity', refId: id }]);
 });

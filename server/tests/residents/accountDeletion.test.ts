@@ -89,6 +89,19 @@ test('the same address starts anew, with no reports', async () => {
   expect((await returned.get('/reports')).items).toEqual([]);
 });
 
+test('a deactivated member deletes their account with a mailed code', async () => {
+  const { id, email } = world.engine4;
+  await world.fireAdmin.patch(`/members/${id}`, { active: false });
+  await world.anonymous.post('/auth/request', { email });
+
+  await world.anonymous.post('/auth/delete-account', {
+    email,
+    code: await world.mailedCode(email),
+  });
+
+  expect(await tablesHolding(email)).toEqual([]);
+});
+
 test('the last admin is refused', async () => {
   await expect(world.fireAdmin.delete('/me')).rejects.toMatchObject({ code: 'last_admin' });
 });

@@ -1,9 +1,27 @@
+import { mailedCodeSchema } from '@muster/domain/accounts/signIn';
+import { limits } from '@muster/domain/limits';
 import type { App, Context } from '../../context';
-import { deleteAccount } from './service';
+import { withMailedCode } from '../auth/service';
+import { deleteAccount, deleteAccountAt } from './service';
 
-export function registerAccountDeletion(app: App, { db }: Context): void {
+export function registerAccountDeletion(app: App, context: Context): void {
   app.delete('/me', { schema: { summary: 'Delete my account' } }, async ({ user }, reply) => {
-    await db.transaction((tx) => deleteAccount(tx, user));
+    await context.db.transaction((tx) => deleteAccount(tx, user));
     return reply.code(204).send();
   });
+
+  app.post(
+    '/auth/delete-account',
+    {
+      config: { anonymous: true, rateLimit: { max: limits.signInCallsPerNetworkMinute } },
+      schema: {
+        summary: 'Delete my account with a sign-in code, as a deactivated member must',
+        body: mailedCodeSchema,
+      },
+    },
+    async ({ body }, reply) => {
+      await withMailedCode(context, body, (tx) => deleteAccountAt(tx, body.email));
+      return reply.code(204).send();
+    },
+  );
 }

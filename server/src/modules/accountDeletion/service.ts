@@ -2,6 +2,7 @@ import { isLastAdmin } from '@muster/domain/accounts/member';
 import type { User } from '@muster/domain/accounts/user';
 import type { Transaction } from '../../database/transaction';
 import { conflict } from '../../refusals';
+import { findUserByEmail } from '../accounts/queries';
 import { changeUser } from '../accounts/service';
 import { withdrawAlerts } from '../alerts/withdrawal';
 import { lockLiveEmergenciesOf } from '../emergencies/queries';
@@ -39,7 +40,12 @@ export async function deleteAccount(tx: Transaction, user: User): Promise<void> 
     followedTypeIds: [],
   });
   await endSessionsOf(tx, user.id);
-  await withdrawAlerts(tx, await deleteEmergenciesOf(tx, user.id));
+  await withdrawAlerts(tx, 'emergency', await deleteEmergenciesOf(tx, user.id));
   await eraseName(tx, user.id);
   await deletePersonalRows(tx, user);
+}
+
+export async function deleteAccountAt(tx: Transaction, email: string): Promise<void> {
+  const user = await findUserByEmail(tx, email);
+  if (user) await deleteAccount(tx, user);
 }

@@ -9,14 +9,21 @@ import type { Transaction } from '../../database/transaction';
 
 export type AlertRow = SharedAlert & { audiences: Audience[] };
 
+/** Clients choose ids, so records of two kinds may have the same one. */
+export type RefKind =
+  'object' | 'incident' | 'task' | 'channel' | 'emergency' | 'publicAlert' | 'connector';
+
 const sharedColumns = sql`id, kind, text, lat, lng, ref_id, link, urgent, created_at`;
 const rowColumns = sql`${sharedColumns}, audiences`;
 
-/** An alert that exists keeps its time and its place in the list. */
-export function saveAlerts(tx: Transaction, alerts: AlertRow[]): Promise<AlertRow[]> {
+/** An alert that exists keeps its subject, its time and its place in the list. */
+export function saveAlerts(
+  tx: Transaction,
+  alerts: (AlertRow & { refKind?: RefKind })[],
+): Promise<AlertRow[]> {
   return tx.all(sql`
-    insert into alerts (${rowColumns})
-    select ${rowColumns} from json_populate_recordset(null::alerts, ${toJsonRows(alerts)})
+    insert into alerts (${rowColumns}, ref_kind)
+    select ${rowColumns}, ref_kind from json_populate_recordset(null::alerts, ${toJsonRows(alerts)})
     on conflict (id) do update set
       text = excluded.text, lat = excluded.lat, lng = excluded.lng, link = excluded.link,
       urgent = excluded.urgent, audiences = excluded.audiences
@@ -27,9 +34,14 @@ export function findAlerts(db: Queryable, ids: string[]): Promise<AlertRow[]> {
   return db.all(sql`select ${rowColumns} from alerts where id = any(${ids}) order by seq`);
 }
 
-export function lockAlertsAbout(tx: Transaction, refIds: string[]): Promise<AlertRow[]> {
+export function lockAlertsAbout(
+  tx: Transaction,
+  refKind: RefKind,
+  refIds: string[],
+): Promise<AlertRow[]> {
   return tx.all(sql`
-    select ${rowColumns} from alerts where ref_id = any(${refIds}) order by id for update`);
+    select ${rowColumns} from alerts where ref_kind = ${refKind} and ref_id = any(${refIds})
+    order by id for update`);
 }
 
 export function lockAlertsFor(tx: Transaction, recipient: Audience): Promise<AlertRow[]> {

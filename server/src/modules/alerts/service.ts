@@ -29,6 +29,7 @@ import {
   insertReading,
   listAlertsOf,
   type AlertRow,
+  type RefKind,
 } from './queries';
 import { storeAlerts } from './store';
 
@@ -39,6 +40,8 @@ export interface NewAlert {
   to: Audience[];
   text: Translated<AlertText>;
   refId?: string;
+  /** What `refId` names, if not an object. */
+  refKind?: RefKind;
   link?: string;
   place?: LatLng | null;
   urgent?: boolean;
@@ -53,7 +56,7 @@ interface Announcement {
 
 export const announceAlertsJob: Job<Announcement> = { name: 'announce_alerts' };
 
-function toRow(alert: NewAlert, now: Date): AlertRow {
+function toRow(alert: NewAlert, now: Date): AlertRow & { refKind: RefKind } {
   return {
     id: alert.id ?? randomUUID(),
     kind: alert.kind,
@@ -61,6 +64,7 @@ function toRow(alert: NewAlert, now: Date): AlertRow {
     lat: alert.place?.lat ?? null,
     lng: alert.place?.lng ?? null,
     refId: alert.refId ?? null,
+    refKind: alert.refKind ?? 'object',
     link: alert.link ?? null,
     urgent: alert.urgent ?? false,
     audiences: [...new Set(alert.to)],

@@ -1,12 +1,11 @@
 import type { User } from '@muster/domain/accounts/user';
-import type { AlertKind } from '@muster/domain/alerts/alert';
 import type { WholeObject } from '@muster/domain/objects/mapObject';
 import { viewsOf } from '@muster/domain/objects/visibility';
 import { audience, audiencesOf, type Audience } from '@muster/domain/sync/audience';
 import type { Transaction } from '../../database/transaction';
 import { findRecipients } from '../accounts/recipients';
 import type { Revision } from '../objects/store';
-import { lockAlertsAbout, lockAlertsFor, type AlertRow } from './queries';
+import { lockAlertsAbout, lockAlertsFor, type AlertRow, type RefKind } from './queries';
 import { storeAlerts } from './store';
 
 function takeFrom(tx: Transaction, alerts: AlertRow[], losers: Audience[]): Promise<void> {
@@ -23,21 +22,23 @@ function recipientsOf(alerts: AlertRow[]): Audience[] {
 }
 
 /** Takes back every alert about these records. */
-export async function withdrawAlerts(tx: Transaction, refIds: string[]): Promise<void> {
-  const alerts = await lockAlertsAbout(tx, refIds);
+export async function withdrawAlerts(
+  tx: Transaction,
+  refKind: RefKind,
+  refIds: string[],
+): Promise<void> {
+  const alerts = await lockAlertsAbout(tx, refKind, refIds);
   await takeFrom(tx, alerts, recipientsOf(alerts));
 }
 
 /** Takes the alerts about a record from each audience with a member who is not among its viewers. */
 export async function restrictAlerts(
   tx: Transaction,
+  refKind: RefKind,
   refId: string,
   viewers: Audience[],
-  onlyKind?: AlertKind,
 ): Promise<void> {
-  const alerts = (await lockAlertsAbout(tx, [refId])).filter(
-    ({ kind }) => !onlyKind || kind === onlyKind,
-  );
+  const alerts = await lockAlertsAbout(tx, refKind, [refId]);
   const memberships = (await findRecipients(tx, recipientsOf(alerts))).map(audiencesOf);
   const maySee = (held: Audience[]): boolean => held.some((name) => viewers.includes(name));
   const ofViewers = new Set([...viewers, ...memberships.filter(maySee).flat()]);
@@ -63,10 +64,10 @@ export async function followObjectAccess(tx: Transaction, revisions: Revision[])
   }
   if (narrowed.size === 0) return;
 
-  const alerts = await lockAlertsAbout(tx, [...narrowed.keys()]);
+  const alerts = await lockAlertsAbout(tx, 'object', [...narrowed.keys()]);
   const alertedIds = new Set(alerts.map(({ refId }) => refId));
   for (const [id, viewers] of narrowed) {
-    if (alertedIds.has(id)) await restrictAlerts(tx, id, viewers);
+    if (alertedIds.has(id)) await restrictAlerts(tx, 'object', id, viewers);
   }
 }
 

@@ -2,7 +2,7 @@ import { codeRequestSchema, signedInSchema, signInSchema } from '@muster/domain/
 import { limits } from '@muster/domain/limits';
 import { z } from 'zod';
 import type { App, Context } from '../../context';
-import { mailSignInCode, signIn } from './service';
+import { mailSignInCode, signIn, withMailedCode } from './service';
 import { endSession, pruneSessions } from './sessions';
 import { pruneSignInCodes } from './signInCodes';
 
@@ -38,7 +38,7 @@ export function registerAuth(app: App, context: Context): void {
         response: { 200: signedInSchema },
       },
     },
-    ({ body }) => signIn(context, body),
+    ({ body }) => withMailedCode(context, body, (tx) => signIn(tx, body)),
   );
 
   app.post(

@@ -1,4 +1,4 @@
-import { SIGN_IN_CODE_LENGTH, type SignIn } from '@muster/domain/accounts/signIn';
+import { SIGN_IN_CODE_LENGTH, type MailedCode } from '@muster/domain/accounts/signIn';
 import { limits } from '@muster/domain/limits';
 import { createHmac, randomInt } from 'node:crypto';
 import sql from 'sql-template-tag';
@@ -40,7 +40,7 @@ export async function withdrawSignInCode(db: Queryable, id: number): Promise<voi
 export async function spendSignInCode(
   tx: Transaction,
   secret: string,
-  { email, code }: SignIn,
+  { email, code }: MailedCode,
 ): Promise<boolean> {
   const latest = await tx.first<{ codeHash: string }>(sql`
     update sign_in_codes set tries_left = tries_left - 1

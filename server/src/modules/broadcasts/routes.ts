@@ -43,6 +43,6 @@ export function registerBroadcasts(app: App, context: Context): void {
   reactions.on(callStarted, announceBroadcast);
   reactions.on(seatsDropped, cutOff);
   reactions.on(channelChanged, (tx, channel) =>
-    restrictAlerts(tx, channel.id, readersOf(channel), 'broadcast'),
+    restrictAlerts(tx, 'channel', channel.id, readersOf(channel)),
   );
 }

@@ -34,7 +34,7 @@ export async function announceBroadcast(
     urgent: false,
     createdAt: call.startedAt,
   };
-  await raiseAlerts(tx, [{ ...alert, to, text }], { push: false });
+  await raiseAlerts(tx, [{ ...alert, refKind: 'channel', to, text }], { push: false });
   await sendPush(tx, {
     ...pushDataOf(alert),
     tag: call.id,

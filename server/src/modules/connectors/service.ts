@@ -118,7 +118,7 @@ export async function deleteConnector(tx: Transaction, user: User, id: string): 
   await forgetScope(tx, id);
   await removeConnectorPositions(tx, id);
   await removeVideoSources(tx, id);
-  await withdrawAlerts(tx, [id]);
+  await withdrawAlerts(tx, 'connector', [id]);
   await deleteConnectorRow(tx, id);
   await unpublish(tx, connectorRecords, [id]);
   await recordAudit(tx, { departmentId, action: 'deleted', actorId: user.id, subject: name });

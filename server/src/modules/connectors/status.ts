@@ -43,6 +43,7 @@ export async function recordFailure(
     to: [audience.admins(after.departmentId)],
     text: outageAlert(after.name),
     refId: after.id,
+    refKind: 'connector',
     link: `/admin/connectors/${after.id}`,
   });
 }

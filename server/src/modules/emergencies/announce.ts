@@ -48,6 +48,7 @@ export async function announceRaised(
     to: await findHelpers(tx, emergency),
     text: raisedText(displayName),
     refId: id,
+    refKind: 'emergency',
     link: `/emergencies/${id}`,
     urgent: true,
   });
@@ -65,6 +66,7 @@ export async function announceEnded(
     to: await findHelpers(tx, emergency),
     text: endedText(emergency.displayName, actor.displayName),
     refId: emergency.id,
+    refKind: 'emergency',
   });
   await addToTimelines(tx, emergency, { kind: 'emergency_cancelled', actor });
 }

@@ -10,7 +10,14 @@ export function alertAbout(
   alert: Pick<NewAlert, 'to' | 'text' | 'urgent' | 'link'>,
 ): Promise<void> {
   const link = `/incidents/${id}`;
-  return raiseAlert(tx, { kind: 'incident', refId: id, link, place: { lat, lng }, ...alert });
+  return raiseAlert(tx, {
+    kind: 'incident',
+    refId: id,
+    refKind: 'incident',
+    link,
+    place: { lat, lng },
+    ...alert,
+  });
 }
 
 export function tellBroughtIn(

@@ -71,6 +71,6 @@ export function keepIncidentsInStep({ db, jobs, reactions }: Context): void {
   reactions.on(incidentChanged, async (tx, revision) => {
     const { id, departmentIds } = revision.after;
     if (changesReaders(revision))
-      await restrictAlerts(tx, id, departmentIds.map(audience.department));
+      await restrictAlerts(tx, 'incident', id, departmentIds.map(audience.department));
   });
 }

@@ -34,6 +34,7 @@ async function announce(tx: Transaction, record: PublicAlert): Promise<void> {
   await raiseAlert(tx, {
     id: alertId,
     refId: alertId,
+    refKind: 'publicAlert',
     kind: 'broadcast',
     to: audiences,
     text: issuedText(record),
@@ -69,7 +70,7 @@ export async function endPublicAlert(tx: Transaction, id: string): Promise<boole
   const alert = await markEnded(tx, id);
   if (!alert) return false;
   await unpublish(tx, publicAlertRecords, [id]);
-  await withdrawAlerts(tx, [alert.alertId]);
+  await withdrawAlerts(tx, 'publicAlert', [alert.alertId]);
   return true;
 }
 
@@ -83,5 +84,6 @@ export async function withdrawPublicAlert(tx: Transaction, user: User, id: strin
     to: [audience.community(alert.orgId)],
     text: withdrawnText(alert),
     refId: alert.alertId,
+    refKind: 'publicAlert',
   });
 }

@@ -15,6 +15,7 @@ function tell(tx: Transaction, to: Audience, task: Task, news: News): Promise<vo
     text: { en: { title: en, body: task.title }, es: { title: es, body: task.title } },
     // A department that leaves an incident loses the alerts that refer to it.
     refId: task.incidentId ?? task.id,
+    refKind: task.incidentId ? 'incident' : 'task',
     link: `/tasks/${task.id}`,
   });
 }

@@ -32,6 +32,8 @@ async function aDevice(fire) {
   return { params: { id, deviceId: fire.keep(items[0]).id } };
 }
 
+const leavingByCode = async (fire) => signingIn({ ...fire, admin: await fire.addResponder() });
+
 async function signingIn({ admin: { email }, server, mailedCode }) {
   await server.anonymous.post('/auth/request', { email });
   const code = await mailedCode(email);
@@ -56,6 +58,7 @@ export const accountRows = [
   ['GET /health', OK, OK, OK],
   ['POST /auth/request', OK, OK, OK, ({ admin }) => ({ body: { email: admin.email } })],
   ['POST /auth/verify', 401, 401, 401, signingIn],
+  ['POST /auth/delete-account', 401, 401, 401, leavingByCode],
   ['POST /auth/sign-out', 401, OK, OK],
   ['GET /me', 401, OK, OK],
   ['PATCH /me', 401, OK, OK, sending({ alertRadiusM: 800 })],

@@ -8,8 +8,9 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { currentLanguage, t } from '@/configs/translations';
 import { useServices } from '@/hooks/useServices';
-import { describeFailure } from '@/services/failure';
+import { CallFailure, describeFailure } from '@/services/failure';
 import { fonts } from '@/styles/theme';
+import { DeleteAccountButton } from './DeleteAccountButton';
 
 interface Props {
   email: string;
@@ -33,6 +34,8 @@ export function CodeForm({ email, onChangeEmail }: Props): ReactElement {
     mutationFn: () => api.post('/auth/request', { email, language: currentLanguage() }),
     onSuccess: () => setCode(''),
   });
+  const isDeactivated =
+    signIn.error instanceof CallFailure && signIn.error.problem?.code === 'deactivated';
 
   // A pasted code may bring spaces or the words around it.
   function enter(text: string): void {
@@ -72,6 +75,9 @@ export function CodeForm({ email, onChangeEmail }: Props): ReactElement {
         disabled={code.length < SIGN_IN_CODE_LENGTH}
         onPress={() => signIn.mutate(code)}
       />
+      {isDeactivated && code === signIn.variables && (
+        <DeleteAccountButton email={email} code={code} onDeleted={onChangeEmail} />
+      )}
       <View style={styles.links}>
         <Button variant="plain" label={t('auth.changeEmail')} onPress={onChangeEmail} />
         <Button
