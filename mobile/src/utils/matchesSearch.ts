@@ -1,6 +1,6 @@
-/** Whether every word that was typed is found in one of the texts, in any letter case. */
+import { isFoundBy } from '@muster/domain/map/search';
+
+/** Whether every word that was typed is found in one of the texts, whatever its case and accents. */
 export function matchesSearch(search: string, ...texts: string[]): boolean {
-  const haystack = texts.join(' ').toLowerCase();
-  const words = search.toLowerCase().split(/\s+/);
-  return words.every((word) => haystack.includes(word));
+  return search.trim() === '' || isFoundBy(search, texts.join(' '));
 }

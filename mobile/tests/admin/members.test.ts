@@ -26,6 +26,15 @@ test('a search narrows the members', async () => {
   expect(screen.queryByText('Engine 4')).toBeNull();
 });
 
+test('a search finds a name whatever its accents', async () => {
+  await world.ladder2.patch('/me', { displayName: 'Camión 2' });
+  await openApp(world, world.fireAdmin, '/admin/members');
+
+  await fillIn(/^Search by name/, 'camion');
+
+  expect(await screen.findByText('Camión 2')).toBeVisible();
+});
+
 test('an admin makes a responder a dispatcher', async () => {
   await openMember(world.engine4);
 
