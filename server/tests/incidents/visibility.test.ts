@@ -138,6 +138,16 @@ test('a deleted object leaves its incident and its task without the link', async
   expect(await copyOf(world.engine4, taskRecords)).toMatchObject([{ objectId: null }]);
 });
 
+test('undoing an object’s deletion gives its incident and its task the link back', async () => {
+  const { preplan } = await incidentWithPreplan();
+  await world.fireDispatch.delete(`/objects/${preplan.id}`);
+
+  await world.fireDispatch.post(`/objects/${preplan.id}/restore`);
+
+  expect(await copyOf(world.engine4, incidentRecords)).toMatchObject([{ objectIds: [preplan.id] }]);
+  expect(await copyOf(world.engine4, taskRecords)).toMatchObject([{ objectId: preplan.id }]);
+});
+
 test('another jurisdiction cannot be brought in without an agreement', async () => {
   const { path } = await activeIncident(world);
 
