@@ -27,6 +27,8 @@ create index on posts (author_id);
 create table replies (
   id uuid primary key,
   parent_id uuid not null references posts on delete cascade,
+  scope text not null,
+  title text not null,
   author_id uuid not null references users,
   author_name text not null,
   author_dept_id uuid not null references departments,

@@ -3,6 +3,7 @@ import { idSchema, instantSchema } from '../input/fields';
 import { roleSchema } from './roles';
 import { userSchema, type Member } from './user';
 
+/** A member as their own department's admins see them. */
 export const memberSchema = userSchema.pick({
   id: true,
   email: true,
@@ -10,6 +11,8 @@ export const memberSchema = userSchema.pick({
   role: true,
   departmentId: true,
   active: true,
+  shareLocation: true,
+  alertRadiusM: true,
 });
 export type ManagedMember = z.infer<typeof memberSchema>;
 

@@ -20,14 +20,14 @@ export type BoardScope = z.infer<typeof boardScopeSchema>;
 
 const entrySchema = bylineSchema.extend({
   id: idSchema,
+  scope: boardScopeSchema,
+  title: z.string(),
   body: z.string(),
   createdAt: instantSchema,
 });
 
 export const postSchema = entrySchema.extend({
   ...readershipSchema.shape,
-  scope: boardScopeSchema,
-  title: z.string(),
   /** Only a reply has one. */
   parentId: z.null(),
   pinned: z.boolean(),
@@ -41,6 +41,7 @@ export const postSchema = entrySchema.extend({
 });
 export type Post = z.infer<typeof postSchema>;
 
+/** Its scope and title are those of its post. */
 export const replySchema = entrySchema.extend({ parentId: idSchema });
 export type Reply = z.infer<typeof replySchema>;
 
@@ -66,10 +67,13 @@ export type PostQuery = z.infer<typeof postQuerySchema>;
 export const postRecords: RecordKind<Post> = { name: 'post' };
 export const replyRecords: RecordKind<Reply> = { name: 'reply' };
 
-export function buildPost(
-  input: NewPost,
-  { id, author, now }: { id: string; author: StaffUser; now: Date },
-): Post {
+interface Origin {
+  id: string;
+  author: StaffUser;
+  now: Date;
+}
+
+export function buildPost(input: NewPost, { id, author, now }: Origin): Post {
   return {
     id,
     scope: input.scope,
@@ -85,6 +89,14 @@ export function buildPost(
     activeAt: now.toISOString(),
     archived: false,
   };
+}
+
+export function buildReply(
+  { id: parentId, scope, title }: Post,
+  body: string,
+  { id, author, now }: Origin,
+): Reply {
+  return { id, parentId, scope, title, body, ...bylineOf(author), createdAt: now.toISOString() };
 }
 
 export function mayPin(viewer: Viewer, post: Post): boolean {

@@ -33,6 +33,22 @@ test('a post that starts a thread has no parent', async () => {
   expect(await world.engine4.get(`/posts/${id}`)).toMatchObject({ parentId: null });
 });
 
+test('a reply has the scope and title of its post', async () => {
+  const { id, scope, title } = await addPost(world.engine4);
+
+  const reply = await world.ladder2.post(`/posts/${id}/replies`, { body: 'Noted.' });
+
+  expect(reply).toMatchObject({ parentId: id, scope, title });
+});
+
+test('an admin’s list of members says who shares their location', async () => {
+  const { id } = await world.engine4.patch('/me', { shareLocation: true, alertRadiusM: 500 });
+
+  expect((await world.fireAdmin.get('/members')).items).toContainEqual(
+    expect.objectContaining({ id, shareLocation: true, alertRadiusM: 500 }),
+  );
+});
+
 test('a list pages through the caller’s few records behind many of someone else’s', async () => {
   const addTask = (caller, title) => caller.post('/tasks', { title });
   await addTask(world.patrol12, 'Older');

@@ -1,12 +1,12 @@
 import type { StaffUser } from '@muster/domain/accounts/user';
 import {
   buildPost,
+  buildReply,
   postRecords,
   replyRecords,
   type NewPost,
   type Post,
 } from '@muster/domain/boards/post';
-import { bylineOf } from '@muster/domain/conversations/readership';
 import { t } from '@/configs/translations';
 import { effect, type Write } from '@/store/outbox/write';
 
@@ -21,8 +21,7 @@ export function addPost(id: string, author: StaffUser, input: NewPost): Write {
 }
 
 export function addReply(id: string, author: StaffUser, post: Post, body: string): Write {
-  const createdAt = new Date().toISOString();
-  const reply = { id, parentId: post.id, ...bylineOf(author), body, createdAt };
+  const reply = buildReply(post, body, { id, author, now: new Date() });
   return {
     label: t('boards.replyTo', { title: post.title }),
     text: body,

@@ -14,7 +14,8 @@ const savedColumns = sql`
   id, scope, org_id, owner_dept_id, department_ids, author_id, author_name, author_dept_id, title,
   body, pinned, reply_count, last_seq, created_at, active_at, archived`;
 const postColumns = sql`${savedColumns}, null as parent_id`;
-const replyColumns = sql`id, parent_id, author_id, author_name, author_dept_id, body, created_at`;
+const replyColumns = sql`
+  id, parent_id, scope, title, author_id, author_name, author_dept_id, body, created_at`;
 
 function rowOf(post: Post): Sql {
   const json = toJsonRows([{ ...post, readers: readersOf(post) }]);

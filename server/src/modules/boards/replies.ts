@@ -1,6 +1,11 @@
 import type { User } from '@muster/domain/accounts/user';
-import { replyRecords, type NewReply, type Post, type Reply } from '@muster/domain/boards/post';
-import { bylineOf } from '@muster/domain/conversations/readership';
+import {
+  buildReply,
+  replyRecords,
+  type NewReply,
+  type Post,
+  type Reply,
+} from '@muster/domain/boards/post';
 import { toList, type List, type ListQuery } from '@muster/domain/input/list';
 import { randomUUID } from 'node:crypto';
 import type { Queryable } from '../../database/database';
@@ -49,9 +54,8 @@ export async function createReply(
   { id = randomUUID(), body }: NewReply,
 ): Promise<Reply> {
   const before = await lockAsReader(tx, user, parentId);
-  const byline = bylineOf(requireStaff(user));
-  const createdAt = tx.now.toISOString();
-  const reply = await insertReply(tx, { id, parentId, ...byline, body, createdAt });
+  const origin = { id, author: requireStaff(user), now: tx.now };
+  const reply = await insertReply(tx, buildReply(before, body, origin));
   if (!reply) {
     const earlier = await findReply(tx, id);
     if (earlier?.authorId !== user.id || earlier.parentId !== parentId) throw idTaken();

@@ -5,7 +5,9 @@ import type { Queryable } from '../../database/database';
 import { pageById } from '../../database/paging';
 import type { Transaction } from '../../database/transaction';
 
-const members = sql`select id, email, display_name, role, department_id, active from users`;
+const members = sql`
+  select id, email, display_name, role, department_id, active, share_location, alert_radius_m
+  from users`;
 
 export function listMembers(
   db: Queryable,
