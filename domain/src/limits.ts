@@ -35,6 +35,10 @@ export const limits = {
   timelineEntriesOnPhone: 100,
   finishedWorkOnPhoneMs: 3 * DAY_MS,
 
+  reportsPerHour: 10,
+  photosPerReport: 4,
+  appletsPerDepartment: 100,
+
   iconBytes: 256 * KB,
   attachmentBytes: 25 * MB,
   imagePixels: 100_000_000,
@@ -57,6 +61,8 @@ export const limits = {
   signInCallsPerNetworkMinute: 600,
   callsPerSessionMinute: 60_000,
   joinTriesPerMinute: 10,
+  iconUploadsPerMinute: 120,
+  routesPerMinute: 600,
   sessionIdleMs: 30 * DAY_MS,
   joinCodeDays: 90,
   changeRetentionMs: 30 * DAY_MS,

@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { idSchema } from '../input/fields';
 import type { RecordKind } from '../sync/feed';
 
-export const APPLETS_PER_DEPARTMENT = 100;
-
 /** A department's switch for one applet. Only the app knows which applets exist. */
 export const appletSettingSchema = z.object({
   id: idSchema,

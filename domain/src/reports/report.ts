@@ -2,15 +2,13 @@ import { z } from 'zod';
 import { toPosition } from '../geometry/distance';
 import { latLngSchema } from '../geometry/schema';
 import { idSchema, instantSchema, notesSchema } from '../input/fields';
+import { limits } from '../limits';
 import { buildObject } from '../objects/editing';
 import type { WholeObject } from '../objects/mapObject';
 import type { ObjectType } from '../objectTypes/objectType';
 import type { RecordKind } from '../sync/feed';
 import { HOUR_MS } from '../time';
 import { reportStepSchema } from './steps';
-
-export const REPORTS_PER_HOUR = 10;
-export const PHOTOS_PER_REPORT = 4;
 
 export const newReportSchema = latLngSchema.extend({
   id: idSchema.optional(),
@@ -49,7 +47,7 @@ export const myReportRecords: RecordKind<Report> = { name: 'myReport' };
 
 export function mayReportAgain(earlier: readonly { createdAt: string }[], now: number): boolean {
   const recent = earlier.filter(({ createdAt }) => now - Date.parse(createdAt) < HOUR_MS);
-  return recent.length < REPORTS_PER_HOUR;
+  return recent.length < limits.reportsPerHour;
 }
 
 export function buildReport(input: Required<NewReport>, type: ObjectType, now: Date): Report {

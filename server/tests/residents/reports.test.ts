@@ -1,4 +1,5 @@
-import { myReportRecords, REPORTS_PER_HOUR } from '@muster/domain/reports/report';
+import { limits } from '@muster/domain/limits';
+import { myReportRecords } from '@muster/domain/reports/report';
 import { DAY_MS, HOUR_MS } from '@muster/domain/time';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
@@ -78,13 +79,13 @@ test('a report that is sent twice alerts once', async () => {
 });
 
 test('the hourly limit holds for reports sent at once', async () => {
-  const outcomes = await reportMany(REPORTS_PER_HOUR + 2);
+  const outcomes = await reportMany(limits.reportsPerHour + 2);
 
   expect(outcomes.flatMap(({ reason }) => reason?.status ?? [])).toEqual([429, 429]);
 });
 
 test('the limit lifts after an hour', async () => {
-  await reportMany(REPORTS_PER_HOUR);
+  await reportMany(limits.reportsPerHour);
 
   await world.passTime(HOUR_MS);
 

@@ -1,10 +1,10 @@
 import type { User } from '@muster/domain/accounts/user';
 import {
   appletRecords,
-  APPLETS_PER_DEPARTMENT,
   type AppletSetting,
   type AppletSwitch,
 } from '@muster/domain/applets/applet';
+import { limits } from '@muster/domain/limits';
 import { audience } from '@muster/domain/sync/audience';
 import sql from 'sql-template-tag';
 import type { Transaction } from '../../database/transaction';
@@ -22,7 +22,7 @@ export async function switchApplet(
   const others = await tx.one<{ count: number }>(
     sql`select count(*) from applets where department_id = ${departmentId} and key <> ${key}`,
   );
-  if (others.count >= APPLETS_PER_DEPARTMENT) {
+  if (others.count >= limits.appletsPerDepartment) {
     throw conflict('too_many_applets', 'A department has at most 100 applets.');
   }
 

@@ -3,7 +3,6 @@ import { limits } from '@muster/domain/limits';
 import type { AttachmentKind } from '@muster/domain/objects/attachment';
 import type { WholeObject } from '@muster/domain/objects/mapObject';
 import { mayAttach, mayCurate } from '@muster/domain/objects/permissions';
-import { PHOTOS_PER_REPORT } from '@muster/domain/reports/report';
 import type { Queryable } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
 import { conflict, forbidden, idTaken, invalid, notFound } from '../../refusals';
@@ -73,7 +72,7 @@ export async function addAttachment(
   if (attached.length >= limits.attachmentsPerObject) {
     throw conflict('too_many_attachments', 'An object holds at most 100 photos and documents.');
   }
-  if (user.role === 'resident' && attached.length >= PHOTOS_PER_REPORT) {
+  if (user.role === 'resident' && attached.length >= limits.photosPerReport) {
     throw conflict('too_many_attachments', 'A report holds at most 4 photos.');
   }
   if (!(await insertAttachment(tx, address, upload, user.id))) throw idTaken();

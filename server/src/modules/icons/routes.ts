@@ -1,4 +1,5 @@
 import { idParamsSchema, idSchema } from '@muster/domain/input/fields';
+import { limits } from '@muster/domain/limits';
 import { z } from 'zod';
 import type { App, Context } from '../../context';
 import { writeOnce } from '../../http/writeOnce';
@@ -8,13 +9,11 @@ import { requireAdmin } from '../auth/permissions';
 import { drawIcon } from './drawIcon';
 import { findIcon, insertIcon, pruneUnusedIcons } from './queries';
 
-const UPLOADS_PER_MINUTE = 120;
-
 export function registerIcons(app: App, { db, clock, jobs }: Context): void {
   app.post(
     '/icons',
     {
-      config: { rateLimit: { max: UPLOADS_PER_MINUTE } },
+      config: { rateLimit: { max: limits.iconUploadsPerMinute } },
       schema: {
         summary: 'Upload a PNG or SVG as `file`. Its id serves as a type’s iconKey',
         consumes: ['multipart/form-data'],

@@ -1,5 +1,6 @@
 import type { ListQuery } from '@muster/domain/input/list';
-import { REPORTS_PER_HOUR, type Report } from '@muster/domain/reports/report';
+import { limits } from '@muster/domain/limits';
+import { type Report } from '@muster/domain/reports/report';
 import { isOpenReport } from '@muster/domain/reports/steps';
 import sql from 'sql-template-tag';
 import { toJsonRows, type Queryable } from '../../database/database';
@@ -28,7 +29,7 @@ export function listReportsOf(db: Queryable, userId: string, query: ListQuery): 
 export function findLatestReportsOf(db: Queryable, userId: string): Promise<Report[]> {
   return db.all(sql`
     select ${columns} from reports where reporter_id = ${userId}
-    order by created_at desc limit ${REPORTS_PER_HOUR}`);
+    order by created_at desc limit ${limits.reportsPerHour}`);
 }
 
 export async function saveReport(tx: Transaction, report: StoredReport): Promise<void> {

@@ -1,5 +1,4 @@
 import { limits } from '@muster/domain/limits';
-import { PHOTOS_PER_REPORT } from '@muster/domain/reports/report';
 import type { ReactElement } from 'react';
 import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/Toasts';
@@ -15,9 +14,9 @@ export function ReportDetails({ draft, update, isResumed }: ReportDrafting): Rea
   const services = useServices();
 
   function add(photo: LocalFile): void {
-    if (photos.length < PHOTOS_PER_REPORT) return update({ photos: [...photos, photo] });
+    if (photos.length < limits.photosPerReport) return update({ photos: [...photos, photo] });
     keptFiles(services).discard(photo);
-    showToast(t('reports.form.photoLimit', { count: PHOTOS_PER_REPORT }), { tone: 'info' });
+    showToast(t('reports.form.photoLimit', { count: limits.photosPerReport }), { tone: 'info' });
   }
 
   return (

@@ -1,6 +1,7 @@
+import { limits } from '@muster/domain/limits';
 import { departmentRecords } from '@muster/domain/organizations/department';
 import { objectTypeRecords } from '@muster/domain/objectTypes/objectType';
-import { mayReportAgain, myReportRecords, REPORTS_PER_HOUR } from '@muster/domain/reports/report';
+import { mayReportAgain, myReportRecords } from '@muster/domain/reports/report';
 import type { ReactElement } from 'react';
 import { HourglassMediumIcon, ShapesIcon } from '@/components/ui/icons';
 import { Empty, Loading } from '@/components/ui/Placeholders';
@@ -31,7 +32,7 @@ export function ReportTypes({ draft, update }: ReportDrafting): ReactElement {
     return (
       <Empty
         icon={HourglassMediumIcon}
-        title={t('reports.form.tooMany', { count: REPORTS_PER_HOUR })}
+        title={t('reports.form.tooMany', { count: limits.reportsPerHour })}
         message={t('reports.form.tooManyMessage')}
       />
     );
