@@ -1,8 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { routingQueue } from 'expo-router/build/global-state/routingQueue';
 import { renderRouter } from 'expo-router/testing-library';
 import { join } from 'node:path';
-import { useLayoutEffect } from 'react';
 import { Toast } from 'toastify-react-native';
 import { ServicesContext } from '@/hooks/useServices';
 import { createServices, type Services } from '@/services/services';
@@ -16,16 +15,9 @@ import { storeSession } from '../../../dev/testing/storeSession';
 const ROUTES_FOLDER = join(__dirname, '../../app');
 const phones: Phone[] = [];
 
-const liveRouter = { ...router };
-const deadRouter = Object.fromEntries(Object.keys(router).map((method) => [method, () => {}]));
-
-/**
- * The router is global, and saves calls made while no app is mounted for the next one. So it ends
- * with the app, as on a phone, or an answer that came late would steer the next test's app.
- */
-function AppProcess({ services, children }) {
-  useLayoutEffect(() => () => void Object.assign(router, deadRouter), []);
-  return <ServicesContext value={services}>{children}</ServicesContext>;
+/** The router keeps its queue in a global, so the last app's late calls would steer the next. */
+function dropQueuedNavigation() {
+  routingQueue.queue = [];
 }
 
 // The library can lose track of a toast's timer, which then keeps Jest's worker from exiting.
@@ -47,10 +39,10 @@ export class Phone {
   /** Starts the app with its screens, at a route. */
   async launch(route = '/') {
     const { services } = this;
-    Object.assign(router, liveRouter);
+    dropQueuedNavigation();
     const view = renderRouter(ROUTES_FOLDER, {
       initialUrl: route,
-      wrapper: ({ children }) => <AppProcess services={services}>{children}</AppProcess>,
+      wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
     });
     jest.useRealTimers();
     this.stop = view.unmount;
