@@ -36,6 +36,7 @@ import { registerRollCalls } from './modules/rollCalls/routes';
 import { registerRouting } from './modules/routing/routes';
 import { registerSensors } from './modules/sensors/routes';
 import { registerTasks } from './modules/tasks/routes';
+import { registerTimeline } from './modules/timeline/routes';
 import { registerWarnings } from './modules/warnings/routes';
 
 export async function buildApp(
@@ -66,6 +67,7 @@ export async function buildApp(
   registerWarnings(app, context);
   registerEmergencies(app, context);
   registerIncidents(app, context);
+  registerTimeline(app, context);
   registerTasks(app, context);
   registerRollCalls(app, context);
   registerChat(app, context);

@@ -3,7 +3,7 @@ import type { Staff, Viewer } from '../accounts/roles';
 import type { StaffUser } from '../accounts/user';
 import { idSchema } from '../input/fields';
 import { limits } from '../limits';
-import { audience, audiencesOf, type Audience, type View } from '../sync/audience';
+import { audience, isAmong, type Audience, type View } from '../sync/audience';
 
 export const readershipSchema = z.object({
   orgId: idSchema,
@@ -51,8 +51,7 @@ export function readersOf(readership: Readership): Audience[] {
 }
 
 export function mayRead(viewer: Viewer, readership: Readership): boolean {
-  const readers = readersOf(readership);
-  return audiencesOf(viewer).some((held) => readers.includes(held));
+  return isAmong(viewer, readersOf(readership));
 }
 
 export const bylineSchema = z.object({

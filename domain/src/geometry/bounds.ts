@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { numbersIn } from '../input/fields';
 import { latitudeSchema, longitudeSchema } from './schema';
 
 /** West is greater than east when the box crosses the antimeridian. */
@@ -13,7 +14,7 @@ function isInOrder([west, south, east, north]: Bounds): boolean {
 
 export const boundsTextSchema = z
   .string()
-  .transform((text) => text.split(',').map((part) => (part.trim() ? Number(part) : NaN)))
+  .transform(numbersIn)
   .pipe(
     z
       .tuple([longitudeSchema, latitudeSchema, longitudeSchema, latitudeSchema], ORDER)

@@ -29,3 +29,8 @@ export const nameSchema = textUpTo(limits.nameLength).min(1, 'Enter a name.');
 export const notesSchema = textUpTo(limits.notesLength);
 
 export const idParamsSchema = z.object({ id: idSchema });
+
+/** Reads "1,2,3". A blank part is no number, where `Number` would make it zero. */
+export function numbersIn(text: string): number[] {
+  return text.split(',').map((part) => (part.trim() ? Number(part) : NaN));
+}

@@ -1,6 +1,7 @@
-import { canDispatch, type Viewer } from '../accounts/roles';
+import type { Viewer } from '../accounts/roles';
 import { audience, audiencesOf, pickView, type Audience, type View } from '../sync/audience';
 import type { MapObject, WholeObject } from './mapObject';
+import { mayCurate } from './permissions';
 
 export type Sharing = Pick<WholeObject, 'ownerDeptId' | 'visibility' | 'sharedWith'>;
 export type SharingChoice = Omit<Sharing, 'ownerDeptId'>;
@@ -47,6 +48,11 @@ export function viewsOf(object: WholeObject): View<MapObject>[] {
   return [whole, { audiences: [audience.everyone], record: publicViewOf(object) }];
 }
 
+/** All who see any of it. A deleted object, given as null, has none. */
+export function viewersOf(object: WholeObject | null): Audience[] {
+  return object ? viewsOf(object).flatMap(({ audiences }) => audiences) : [];
+}
+
 export function objectAsSeenBy(viewer: Viewer, object: WholeObject): MapObject | null {
   return pickView(viewsOf(object), audiencesOf(viewer));
 }
@@ -56,7 +62,5 @@ export function isWhole(object: MapObject): object is WholeObject {
 }
 
 export function mayChangeObject(viewer: Viewer, object: MapObject): boolean {
-  return (
-    object.source === 'user' && viewer.departmentId === object.ownerDeptId && canDispatch(viewer)
-  );
+  return object.source === 'user' && mayCurate(viewer, object);
 }

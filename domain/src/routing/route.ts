@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { latitudeSchema, longitudeSchema } from '../geometry/schema';
-import { idSchema } from '../input/fields';
+import { idSchema, numbersIn } from '../input/fields';
 
 const PLACE = 'Give a place as latitude,longitude.';
 
 const placeTextSchema = z
   .string(PLACE)
-  .transform((text) => text.split(',').map((part) => (part.trim() ? Number(part) : NaN)))
+  .transform(numbersIn)
   .pipe(z.tuple([latitudeSchema, longitudeSchema], PLACE))
   .transform(([lat, lng]) => ({ lat, lng }));
 

@@ -29,6 +29,10 @@ export function audiencesOf(viewer: Viewer): Audience[] {
   return audiences;
 }
 
+export function isAmong(viewer: Viewer, audiences: Audience[]): boolean {
+  return audiencesOf(viewer).some((held) => audiences.includes(held));
+}
+
 /** What some audiences get to see of a record. */
 export interface View<Shape> {
   audiences: Audience[];

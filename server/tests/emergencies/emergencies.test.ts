@@ -6,6 +6,7 @@ import { fixAt, raiseEmergency } from '../../../dev/testing/positions';
 import { copyOf } from '../support/feed';
 import { whoWasPushed } from '../support/pushes';
 import { metresAway, setUpWorld } from '../support/world';
+import { alertTitlesOf } from '../warnings/support';
 
 const world = setUpWorld();
 const emergenciesOn = (caller) => copyOf(caller, emergencyRecords);
@@ -115,6 +116,15 @@ test('fellow participants lose it when the incident is resolved', async () => {
 
   expect(await emergenciesOn(world.fireDispatch)).toEqual([]);
   expect(await emergenciesOn(world.policeDispatch)).toHaveLength(1);
+});
+
+test('someone who leaves the incident loses its alert', async () => {
+  const { path } = await activeIncident(world);
+  await raiseEmergency(world.fireDispatch);
+
+  await world.patrol12.delete(`${path}/participants/${world.patrol12.id}`);
+
+  expect(await alertTitlesOf(world.patrol12)).toEqual(['New task']);
 });
 
 test('the incident’s timeline records its start and its end', async () => {

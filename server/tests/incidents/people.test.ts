@@ -93,9 +93,14 @@ test('a deactivated commander leaves the incident without one', async () => {
   });
 });
 
-test('a responder calls the roll only when in command', async () => {
+test('a responder cannot call the roll', async () => {
   const { path } = await activeIncident(world);
+
   await expect(world.patrol12.post(`${path}/roll-calls`)).rejects.toMatchObject({ status: 403 });
+});
+
+test('a responder who is in command calls the roll', async () => {
+  const { path } = await activeIncident(world);
 
   await world.fireDispatch.patch(path, { commanderId: world.patrol12.id });
 

@@ -61,12 +61,17 @@ test('a department that takes no part sees only the outline', async () => {
   expect(await copyOf(world.worksDispatch, incidentRecords)).toEqual([fetched]);
 });
 
-test('a department that takes no part gets neither tasks nor timeline', async () => {
-  const { path, task } = await activeIncident(world);
+test('a department that takes no part gets no tasks', async () => {
+  const { task } = await activeIncident(world);
 
   await expect(world.worksDispatch.get(`/tasks/${task.id}`)).rejects.toMatchObject({ status: 404 });
-  await expect(world.worksDispatch.get(`${path}/timeline`)).rejects.toMatchObject({ status: 404 });
   expect(await copyOf(world.worksDispatch, taskRecords)).toEqual([]);
+});
+
+test('a department that takes no part gets no timeline', async () => {
+  const { path } = await activeIncident(world);
+
+  await expect(world.worksDispatch.get(`${path}/timeline`)).rejects.toMatchObject({ status: 404 });
   expect(await copyOf(world.worksDispatch, timelineRecords)).toEqual([]);
 });
 

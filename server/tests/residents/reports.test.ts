@@ -162,13 +162,29 @@ test('a hazard cannot be hidden', async () => {
   await expect(decide(report, 'hide')).rejects.toMatchObject({ code: 'still_a_hazard' });
 });
 
-test('the department that is handed a report takes the owner’s place', async () => {
+async function reportHandedToFire() {
   const report = await reportWire(world);
-
   await decide(report, 'hand_over', { departmentId: world.fireAdmin.departmentId });
+  return report;
+}
+
+test('the department that is handed a report is alerted', async () => {
+  await reportHandedToFire();
 
   expect(await alertTitles(world.fireDispatch)).toEqual(['Resident report: Downed wire']);
-  await world.fireDispatch.patch(`/objects/${report.id}`, { title: 'Wire on a shed' });
+});
+
+test('the department that is handed a report may edit it', async () => {
+  const { id } = await reportHandedToFire();
+
+  const edited = await world.fireDispatch.patch(`/objects/${id}`, { title: 'Wire on a shed' });
+
+  expect(edited.title).toBe('Wire on a shed');
+});
+
+test('the department that handed a report over no longer decides on it', async () => {
+  const report = await reportHandedToFire();
+
   await expect(decide(report, 'verify')).rejects.toMatchObject({ status: 403 });
 });
 

@@ -1,6 +1,6 @@
 import { mailedCodeSchema } from '@muster/domain/accounts/signIn';
-import { limits } from '@muster/domain/limits';
 import type { App, Context } from '../../context';
+import { signInConfig } from '../auth/routes';
 import { withMailedCode } from '../auth/service';
 import { deleteAccount, deleteAccountAt } from './service';
 
@@ -13,7 +13,7 @@ export function registerAccountDeletion(app: App, context: Context): void {
   app.post(
     '/auth/delete-account',
     {
-      config: { anonymous: true, rateLimit: { max: limits.signInCallsPerNetworkMinute } },
+      config: signInConfig,
       schema: {
         summary: 'Delete my account with a sign-in code, as a deactivated member must',
         body: mailedCodeSchema,

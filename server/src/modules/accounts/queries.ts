@@ -1,4 +1,4 @@
-import type { User } from '@muster/domain/accounts/user';
+import type { StaffUser, User } from '@muster/domain/accounts/user';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
@@ -38,4 +38,10 @@ export async function updateUser(tx: Transaction, user: User): Promise<void> {
       active = ${user.active}, language = ${user.language}, share_location = ${user.shareLocation},
       alert_radius_m = ${user.alertRadiusM}, followed_type_ids = ${user.followedTypeIds}
     where id = ${user.id}`);
+}
+
+/** Keeps the member from leaving until the transaction ends. */
+export function lockActiveMember(tx: Transaction, id: string): Promise<StaffUser | undefined> {
+  return tx.first(sql`
+    select ${userColumns} from users where id = ${id} and active and role <> 'resident' for share`);
 }

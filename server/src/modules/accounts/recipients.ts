@@ -8,12 +8,13 @@ type Recipient = Viewer & { language: Language };
 
 /** `audiencesOf`, turned around: true of the active users who are in any of the audiences. */
 function isIn(audiences: Audience[]): Sql {
-  const wanted = new Set(audiences);
-  if (wanted.has(audience.everyone)) return sql`active`;
+  if (audiences.includes(audience.everyone)) return sql`active`;
 
-  const ids = audiences.flatMap((name) => name.split(':')[1] ?? []);
-  const idsOf = (kind: (id: string) => Audience): string[] =>
-    ids.filter((id) => wanted.has(kind(id)));
+  function idsOf(kind: (id: string) => Audience): string[] {
+    const prefix = kind('');
+    return audiences.flatMap((name) => (name.startsWith(prefix) ? name.slice(prefix.length) : []));
+  }
+
   const dispatches = sql`role in ('dispatcher', 'admin')`;
   return sql`active and (
     id = any(${idsOf(audience.user)})

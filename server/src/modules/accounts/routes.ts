@@ -19,6 +19,6 @@ export function registerAccounts(app: App, { db }: Context): void {
         response: { 200: userSchema },
       },
     },
-    (request) => writeOnce(db, request, (tx) => changeProfile(tx, request.user, request.body)),
+    (request) => writeOnce(db, request, (tx) => changeProfile(tx, request.user.id, request.body)),
   );
 }

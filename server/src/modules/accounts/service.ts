@@ -13,7 +13,17 @@ import { publish, publishTo, unpublish } from '../feed/publish';
 import { findOrganization } from '../organizations/queries';
 import { findUserByEmail, insertResident, lockUser, updateUser } from './queries';
 
-export const userChanged: Happening<{ before: User; after: User }> = { name: 'user changed' };
+export interface UserRevision {
+  before: User;
+  after: User;
+}
+
+export const userChanged: Happening<UserRevision> = { name: 'user changed' };
+
+/** They were deactivated, or are no longer in the department that they were in. */
+export function hasLeft({ before, after }: UserRevision): boolean {
+  return !after.active || after.departmentId !== before.departmentId;
+}
 
 async function publishUser(tx: Transaction, user: User): Promise<void> {
   await publishTo(tx, accountRecords, user, [audience.user(user.id)]);
@@ -52,13 +62,15 @@ export async function changeUser(
 
 export async function changeProfile(
   tx: Transaction,
-  user: User,
+  id: string,
   change: ProfileChange,
 ): Promise<User> {
+  // A resident may have joined a department since their request was authenticated.
+  const user = await lockUser(tx, id);
   if (change.shareLocation && !isStaff(user)) throw forbidden('Residents do not share a location.');
   if (change.orgId && change.orgId !== user.orgId) {
     if (isStaff(user)) throw forbidden('Staff belong to their department’s organization.');
     if (!(await findOrganization(tx, change.orgId))) throw invalid({ orgId: 'Choose a city.' });
   }
-  return changeUser(tx, user.id, change.displayName ? { ...change, isNamed: true } : change);
+  return changeUser(tx, id, change.displayName ? { ...change, isNamed: true } : change);
 }

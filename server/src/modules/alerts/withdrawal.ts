@@ -1,9 +1,8 @@
-import type { User } from '@muster/domain/accounts/user';
-import type { WholeObject } from '@muster/domain/objects/mapObject';
-import { viewsOf } from '@muster/domain/objects/visibility';
+import { viewersOf } from '@muster/domain/objects/visibility';
 import { audience, audiencesOf, type Audience } from '@muster/domain/sync/audience';
 import type { Transaction } from '../../database/transaction';
 import { findRecipients } from '../accounts/recipients';
+import type { UserRevision } from '../accounts/service';
 import type { Revision } from '../objects/store';
 import { lockAlertsAbout, lockAlertsFor, type AlertRow, type RefKind } from './queries';
 import { storeAlerts } from './store';
@@ -47,10 +46,6 @@ export async function restrictAlerts(
   await takeFrom(tx, alerts, losers);
 }
 
-function viewersOf(object: WholeObject | null): Audience[] {
-  return object ? viewsOf(object).flatMap(({ audiences }) => audiences) : [];
-}
-
 export function narrowsAccess({ before, after }: Revision): boolean {
   if (!before) return false;
   const viewers = viewersOf(after);
@@ -74,7 +69,7 @@ export async function followObjectAccess(tx: Transaction, revisions: Revision[])
 /** What a member was told in person stays behind when they leave their department. */
 export async function followMembership(
   tx: Transaction,
-  { before, after }: { before: User; after: User },
+  { before, after }: UserRevision,
 ): Promise<void> {
   if (!before.departmentId || before.departmentId === after.departmentId) return;
   const leaver = audience.user(after.id);

@@ -65,7 +65,7 @@ function registerKind(app: App, db: Database, kind: AttachmentKind): void {
 export function registerAttachments(app: App, { db, jobs, clock }: Context): void {
   registerKind(app, db, 'photos');
   registerKind(app, db, 'documents');
-  jobs.hourly('purge-attachments', () =>
+  jobs.hourly('purge_attachments', () =>
     purgeAttachments(db, new Date(clock.now().getTime() - limits.deletionUndoMs)),
   );
 }

@@ -1,8 +1,8 @@
-import type { User } from '@muster/domain/accounts/user';
 import type { Visibility, WholeObject } from '@muster/domain/objects/mapObject';
 import type { AuditAction } from '@muster/domain/organizations/audit';
 import type { Transaction } from '../../database/transaction';
-import type { Revision } from '../objects/store';
+import type { UserRevision } from '../accounts/service';
+import type { ObjectsChanged, Revision } from '../objects/store';
 import { recordAudit, recordBulkAudit, type Deed } from './record';
 
 const SHARING_ACTIONS: Record<Visibility, AuditAction> = {
@@ -36,7 +36,7 @@ function deedOf({ before, after }: Revision): Deed | null {
 /** Logs what staff share and delete. What feeds and residents bring is not the department's doing. */
 export async function auditObjects(
   tx: Transaction,
-  { actor, revisions }: { actor: User | null; revisions: Revision[] },
+  { actor, revisions }: ObjectsChanged,
 ): Promise<void> {
   if (!actor?.departmentId) return;
   const totals = new Map<string, Deed>();
@@ -51,10 +51,7 @@ export async function auditObjects(
 }
 
 /** An admin's changes to a member are logged where they are made, which knows who made them. */
-export async function auditMove(
-  tx: Transaction,
-  { before, after }: { before: User; after: User },
-): Promise<void> {
+export async function auditMove(tx: Transaction, { before, after }: UserRevision): Promise<void> {
   if (before.departmentId === after.departmentId) return;
   const { id: memberId, departmentId, role } = after;
   await recordAudit(tx, { departmentId: before.departmentId, action: 'member_left', memberId });

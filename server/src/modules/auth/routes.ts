@@ -6,7 +6,10 @@ import { mailSignInCode, signIn, withMailedCode } from './service';
 import { endSession, pruneSessions } from './sessions';
 import { pruneSignInCodes } from './signInCodes';
 
-const config = { anonymous: true, rateLimit: { max: limits.signInCallsPerNetworkMinute } };
+export const signInConfig = {
+  anonymous: true,
+  rateLimit: { max: limits.signInCallsPerNetworkMinute },
+};
 const emptySchema = z.object({});
 
 export function registerAuth(app: App, context: Context): void {
@@ -15,7 +18,7 @@ export function registerAuth(app: App, context: Context): void {
   app.post(
     '/auth/request',
     {
-      config,
+      config: signInConfig,
       schema: {
         summary: 'Mail a sign-in code',
         body: codeRequestSchema,
@@ -31,7 +34,7 @@ export function registerAuth(app: App, context: Context): void {
   app.post(
     '/auth/verify',
     {
-      config,
+      config: signInConfig,
       schema: {
         summary: 'Trade a sign-in code for a session',
         body: signInSchema,

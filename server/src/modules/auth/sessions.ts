@@ -93,3 +93,9 @@ export async function pruneSessions(db: Queryable, now: Date): Promise<void> {
     sql`delete from sessions where last_seen_at < ${now}::timestamptz - interval '1 year'`,
   );
 }
+
+export async function endSessionsOf(tx: Transaction, userId: string): Promise<void> {
+  await tx.run(
+    sql`update sessions set ended_at = ${tx.now} where user_id = ${userId} and ended_at is null`,
+  );
+}

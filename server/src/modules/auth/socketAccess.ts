@@ -1,5 +1,5 @@
 import { sessionLostEvent } from '@muster/domain/accounts/signIn';
-import { audiencesOf } from '@muster/domain/sync/audience';
+import { audience, audiencesOf } from '@muster/domain/sync/audience';
 import { SECOND_MS } from '@muster/domain/time';
 import { isDeepStrictEqual } from 'node:util';
 import type { Context } from '../../context';
@@ -24,7 +24,7 @@ function enforce(socket: PhoneSocket, session: Session | undefined): void {
 /** Keeps open sockets in step with their sessions and their users' rights. */
 export async function watchSocketAccess(context: Context): Promise<() => Promise<void>> {
   const { db, clock, realtime, settings, log } = context;
-  const openSockets = (): PhoneSocket[] => [...realtime.io.sockets.sockets.values()];
+  const namespace = realtime.io.sockets;
 
   async function recheck(sockets: PhoneSocket[]): Promise<void> {
     if (sockets.length === 0) return;
@@ -40,10 +40,11 @@ export async function watchSocketAccess(context: Context): Promise<() => Promise
   }
 
   function recheckUser(userId: string): void {
-    void recheck(openSockets().filter((socket) => socket.data.user.id === userId));
+    const socketIds = [...(namespace.adapter.rooms.get(audience.user(userId)) ?? [])];
+    void recheck(socketIds.flatMap((id) => namespace.sockets.get(id) ?? []));
   }
 
-  const recheckAll = (): void => void recheck(openSockets());
+  const recheckAll = (): void => void recheck([...namespace.sockets.values()]);
 
   const stopListening = await listenToDatabase(
     settings.DATABASE_URL,

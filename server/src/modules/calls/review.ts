@@ -5,6 +5,7 @@ import { SECOND_MS } from '@muster/domain/time';
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/transaction';
 import { enqueue, type Job } from '../../jobs';
+import { repeatEvery } from '../../repeatEvery';
 import { findSessionsById, isLive } from '../auth/sessions';
 import { findAllCalls, findSeats, markSeen, type CallRow, type SeatRow } from './queries';
 import { seatsHeldBy, tellSeats, type Leaver } from './rooms';
@@ -56,16 +57,11 @@ export async function makeRound(context: Context): Promise<void> {
   for (const { id } of calls) await reviewCall(context, id);
 }
 
-/** A timer and not a job, since a job that a dead process held stays locked for hours. */
+/** A timer and not a job, since every process must vouch for its own seats. */
 export function keepMakingRounds(context: Context): () => Promise<void> {
-  let round: Promise<void> | undefined;
-  const timer = setInterval(() => {
-    round ??= makeRound(context)
-      .catch((error) => context.log.warn(error, 'Could not review the calls'))
-      .finally(() => (round = undefined));
-  }, PERIOD_MS);
-  return async () => {
-    clearInterval(timer);
-    await round;
-  };
+  return repeatEvery(
+    PERIOD_MS,
+    () => makeRound(context),
+    (error) => context.log.warn(error, 'Could not review the calls'),
+  );
 }

@@ -7,9 +7,11 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from '../../database/transaction';
 import { idTaken } from '../../refusals';
 import { findRecipients } from '../accounts/recipients';
+import type { UserRevision } from '../accounts/service';
 import type { Parting } from '../agreements/partners';
 import { withdrawn } from '../conversations/partners';
 import { lockIncidentsWithRemovals } from '../incidents/queries';
+import type { IncidentRevision } from '../incidents/store';
 import type { Revision } from '../objects/store';
 import {
   lockChannel,
@@ -46,7 +48,7 @@ async function nameDispatchers(
 
 export async function followIncident(
   tx: Transaction,
-  { before, after }: { before: WholeIncident | null; after: WholeIncident },
+  { before, after }: IncidentRevision,
 ): Promise<void> {
   const channel = channelOf(after);
   if (!before) {
@@ -59,7 +61,7 @@ export async function followIncident(
 
 export async function followDispatchers(
   tx: Transaction,
-  { before, after }: { before: User; after: User },
+  { before, after }: UserRevision,
 ): Promise<void> {
   const deskOf = (user: User): string | null =>
     user.active && canDispatch(user) ? user.departmentId : null;
@@ -74,10 +76,7 @@ export async function followDispatchers(
 }
 
 /** A closed incident keeps its participants on record, but one who leaves may not read on. */
-export async function dropLeaver(
-  tx: Transaction,
-  { before, after }: { before: User; after: User },
-): Promise<void> {
+export async function dropLeaver(tx: Transaction, { before, after }: UserRevision): Promise<void> {
   if (before.departmentId === after.departmentId) return;
   for (const channel of await lockClosedChannelsOf(tx, after.id)) {
     const memberIds = channel.memberIds.filter((id) => id !== after.id);

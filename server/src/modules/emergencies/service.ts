@@ -5,13 +5,14 @@ import {
   type Emergency,
   type EmergencyCall,
 } from '@muster/domain/emergencies/emergency';
-import type { WholeIncident } from '@muster/domain/incidents/incident';
 import { noLaterThan } from '@muster/domain/positions/position';
-import { audiencesOf } from '@muster/domain/sync/audience';
+import { isAmong } from '@muster/domain/sync/audience';
 import type { Transaction } from '../../database/transaction';
 import { forbidden, idTaken, notFound } from '../../refusals';
+import { restrictAlerts } from '../alerts/withdrawal';
 import { requireStaff } from '../auth/permissions';
 import { lockIncidentsOfUser } from '../incidents/queries';
+import type { IncidentRevision } from '../incidents/store';
 import { announceEnded, announceRaised, findViewers, publishEmergency } from './announce';
 import {
   findEmergency,
@@ -70,10 +71,7 @@ export async function takeCall(
 
 async function lockVisibleEmergency(tx: Transaction, user: User, id: string): Promise<Emergency> {
   const found = await findEmergency(tx, id);
-  const viewers = found ? await findViewers(tx, found) : [];
-  if (!found || !audiencesOf(user).some((name) => viewers.includes(name))) {
-    throw notFound('emergency');
-  }
+  if (!found || !isAmong(user, await findViewers(tx, found))) throw notFound('emergency');
   await lockIncidentsOfUser(tx, found.userId);
   return lockEmergency(tx, id);
 }
@@ -96,10 +94,11 @@ export async function endEmergency(tx: Transaction, user: User, id: string): Pro
 /** Someone who joins an incident sees its emergencies, and someone who leaves no longer does. */
 export async function followParticipants(
   tx: Transaction,
-  { before, after }: { before: WholeIncident | null; after: WholeIncident },
+  { before, after }: IncidentRevision,
 ): Promise<void> {
   const userIds = [...(before?.participantIds ?? []), ...after.participantIds];
   for (const emergency of await lockLiveEmergenciesOf(tx, userIds)) {
     await publishEmergency(tx, emergency);
+    await restrictAlerts(tx, 'emergency', emergency.id, await findViewers(tx, emergency));
   }
 }

@@ -3,11 +3,13 @@ import { participantSchema, type WholeIncident } from '@muster/domain/incidents/
 import { limits } from '@muster/domain/limits';
 import type { Transaction } from '../../database/transaction';
 import { conflict, forbidden, invalid, notFound } from '../../refusals';
+import { lockActiveMember } from '../accounts/queries';
+import { hasLeft, type UserRevision } from '../accounts/service';
 import { addTimelineEntry } from '../timeline/store';
 import { lockForWork, lockToRun } from './access';
 import { bringIn } from './departments';
 import { tellAdded, tellInCommand } from './notices';
-import { lockActiveMember, lockIncidentsOfUser } from './queries';
+import { lockIncidentsOfUser } from './queries';
 import { reviseIncident } from './store';
 
 /** Another jurisdiction's people are known only once their own dispatchers have added them. */
@@ -118,15 +120,11 @@ export async function handOverCommand(
   return reviseIncident(tx, before, { commanderId });
 }
 
-export function hasLeft(before: User, after: User): boolean {
-  return !after.active || after.departmentId !== before.departmentId;
-}
-
-export async function followMember(tx: Transaction, before: User, after: User): Promise<void> {
-  const { id, displayName } = after;
-  if (hasLeft(before, after)) {
+export async function followMember(tx: Transaction, revision: UserRevision): Promise<void> {
+  const { id, displayName } = revision.after;
+  if (hasLeft(revision)) {
     for (const incident of await lockIncidentsOfUser(tx, id)) await release(tx, null, incident, id);
-  } else if (displayName !== before.displayName) {
+  } else if (displayName !== revision.before.displayName) {
     for (const incident of await lockIncidentsOfUser(tx, id)) {
       const participants = incident.participants.map((person) =>
         person.id === id ? { ...person, displayName } : person,

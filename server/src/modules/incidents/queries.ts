@@ -5,7 +5,6 @@ import sql, { type Sql } from 'sql-template-tag';
 import { toJsonRows, type Queryable } from '../../database/database';
 import { readablePage } from '../../database/readablePage';
 import type { Transaction } from '../../database/transaction';
-import { userColumns } from '../accounts/queries';
 import type { Parting } from '../agreements/partners';
 
 const columns = sql`
@@ -95,12 +94,6 @@ export function lockIncidentsWithRemovals(
   departmentIds: string[],
 ): Promise<WholeIncident[]> {
   return lockWhere(tx, sql`department_ids && ${departmentIds} and removed_ids <> '{}'`);
-}
-
-/** Keeps the member from leaving until the transaction ends. */
-export function lockActiveMember(tx: Transaction, id: string): Promise<StaffUser | undefined> {
-  return tx.first(sql`
-    select ${userColumns} from users where id = ${id} and active and role <> 'resident' for share`);
 }
 
 export async function issueNumber(tx: Transaction, orgId: string): Promise<string> {

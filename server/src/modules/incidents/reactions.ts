@@ -66,7 +66,7 @@ export function keepIncidentsInStep({ db, jobs, reactions }: Context): void {
 
   reactions.on(objectsChanged, followObjects);
   reactions.on(warningAcknowledged, recordAcknowledgement);
-  reactions.on(userChanged, (tx, { before, after }) => followMember(tx, before, after));
+  reactions.on(userChanged, followMember);
   reactions.on(agreementEnded, withdrawFormerPartner);
   reactions.on(incidentChanged, async (tx, revision) => {
     const { id, departmentIds } = revision.after;

@@ -10,7 +10,6 @@ import { listSchemaOf } from '@muster/domain/input/list';
 import type { App, Context } from '../../context';
 import type { Transaction } from '../../database/transaction';
 import { writeOnce } from '../../http/writeOnce';
-import { registerTimeline } from '../timeline/routes';
 import { addDepartment, removeDepartment } from './departments';
 import { linkObject, shareWithIncident, unlinkObject } from './links';
 import { addParticipant, removeParticipant } from './participants';
@@ -73,7 +72,6 @@ const itemRoutes: ItemRoute[] = [
 export function registerIncidents(app: App, context: Context): void {
   const { db } = context;
   keepIncidentsInStep(context);
-  registerTimeline(app, context);
 
   app.get(
     '/incidents',

@@ -60,9 +60,3 @@ export function findOpenSession(
   return db.first(sql`
     select device_name from sessions where id = ${id} and user_id = ${userId} and ended_at is null`);
 }
-
-export async function endSessionsOf(tx: Transaction, userId: string): Promise<void> {
-  await tx.run(
-    sql`update sessions set ended_at = ${tx.now} where user_id = ${userId} and ended_at is null`,
-  );
-}

@@ -12,10 +12,9 @@ import { conflict, forbidden, notFound } from '../../refusals';
 import { changeUser } from '../accounts/service';
 import { recordAudit } from '../audit/record';
 import { requireAdmin } from '../auth/permissions';
-import { endSession } from '../auth/sessions';
+import { endSession, endSessionsOf } from '../auth/sessions';
 import { lockDepartment } from '../organizations/queries';
 import {
-  endSessionsOf,
   findActiveAdmins,
   findMember,
   findOpenSession,

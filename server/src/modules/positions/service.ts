@@ -1,10 +1,11 @@
 import { isStaff } from '@muster/domain/accounts/roles';
-import type { StaffUser, User } from '@muster/domain/accounts/user';
+import type { StaffUser } from '@muster/domain/accounts/user';
 import type { Fix } from '@muster/domain/geometry/fix';
 import type { LivePosition } from '@muster/domain/positions/position';
 import { audience } from '@muster/domain/sync/audience';
 import type { Transaction } from '../../database/transaction';
 import type { Happening } from '../../reactions';
+import { hasLeft, type UserRevision } from '../accounts/service';
 import { findPositions, lockSharingUsers } from './queries';
 import { removePosition, savePositions, type PositionToSave } from './store';
 
@@ -69,13 +70,10 @@ export async function reportPositions(
 }
 
 /** A marker follows its user's name and radius, and goes when they stop sharing or leave the department. */
-export async function followUserChange(
-  tx: Transaction,
-  { before, after }: { before: User; after: User },
-): Promise<void> {
-  const staysOnMap =
-    after.shareLocation && after.active && after.departmentId === before.departmentId;
-  if (!staysOnMap || !isStaff(after)) return removePosition(tx, after.id);
+export async function followUserChange(tx: Transaction, revision: UserRevision): Promise<void> {
+  const { before, after } = revision;
+  if (hasLeft(revision) || !after.shareLocation || !isStaff(after))
+    return removePosition(tx, after.id);
   if (after.displayName === before.displayName && after.alertRadiusM === before.alertRadiusM) {
     return;
   }

@@ -1,6 +1,6 @@
 import { aboutObject } from '@muster/domain/alerts/subject';
 import type { WholeObject } from '@muster/domain/objects/mapObject';
-import { viewsOf } from '@muster/domain/objects/visibility';
+import { viewersOf } from '@muster/domain/objects/visibility';
 import {
   myReportRecords,
   reportProgressRecords,
@@ -25,8 +25,7 @@ export async function publishReport(tx: Transaction, stored: StoredReport): Prom
 
   const [object] = await findObjects(tx, [report.id]);
   if (!object) return unpublish(tx, reportProgressRecords, [report.id]);
-  const viewers = viewsOf(object).flatMap(({ audiences }) => audiences);
-  await publishTo(tx, reportProgressRecords, reportProgressSchema.parse(report), viewers);
+  await publishTo(tx, reportProgressRecords, reportProgressSchema.parse(report), viewersOf(object));
 }
 
 /** Tells the reporter of the last one. The caller holds the report's lock. */

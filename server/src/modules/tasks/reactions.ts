@@ -1,11 +1,9 @@
-import type { User } from '@muster/domain/accounts/user';
 import type { WholeIncident } from '@muster/domain/incidents/incident';
 import { isOpenTask } from '@muster/domain/tasks/rules';
 import type { Task } from '@muster/domain/tasks/task';
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/transaction';
-import { userChanged } from '../accounts/service';
-import { hasLeft } from '../incidents/participants';
+import { hasLeft, userChanged, type UserRevision } from '../accounts/service';
 import { changesReaders, incidentChanged, type IncidentRevision } from '../incidents/store';
 import { objectsChanged } from '../objects/store';
 import { returnToDispatch } from './assignment';
@@ -44,8 +42,9 @@ async function followIncident(tx: Transaction, revision: IncidentRevision): Prom
   for (const task of tasks.filter(isOpenTask)) await settleOpenTask(tx, task, incident);
 }
 
-async function followAssignee(tx: Transaction, before: User, after: User): Promise<void> {
-  const isGone = hasLeft(before, after);
+async function followAssignee(tx: Transaction, revision: UserRevision): Promise<void> {
+  const { before, after } = revision;
+  const isGone = hasLeft(revision);
   if (!isGone && after.displayName === before.displayName) return;
   for (const task of (await lockTasksOfAssignee(tx, after.id)).filter(isOpenTask)) {
     if (isGone) await returnToDispatch(tx, null, task);
@@ -56,7 +55,7 @@ async function followAssignee(tx: Transaction, before: User, after: User): Promi
 export function keepTasksInStep({ db, jobs, reactions }: Context): void {
   jobs.handle(archiveTaskJob, ({ id }) => db.transaction((tx) => archiveTasks(tx, [id])));
   reactions.on(incidentChanged, followIncident);
-  reactions.on(userChanged, (tx, { before, after }) => followAssignee(tx, before, after));
+  reactions.on(userChanged, followAssignee);
   reactions.on(objectsChanged, async (tx, { linkableIds }) => {
     if (linkableIds.length === 0) return;
     for (const task of await lockTasksLinkedTo(tx, linkableIds)) await publishTask(tx, task);

@@ -10,6 +10,7 @@ import type { Transaction } from '../../database/transaction';
 import type { Happening } from '../../reactions';
 import { forbidden, notFound } from '../../refusals';
 import { lockUser } from '../accounts/queries';
+import { hasLeft, type UserRevision } from '../accounts/service';
 import { markRead, raiseAlerts } from '../alerts/service';
 import { holdObject } from './hazardQueries';
 import { findWarning, findWarningsBefore, findWarningsOf, type WarningRow } from './queries';
@@ -69,10 +70,10 @@ export async function reportWarning(
 /** A member who leaves their department may no longer see the hazards that they were warned of. */
 export async function forgetLeaversWarnings(
   tx: Transaction,
-  { before, after }: { before: User; after: User },
+  revision: UserRevision,
 ): Promise<void> {
-  if (after.active && before.departmentId === after.departmentId) return;
-  await removeWarnings(tx, await findWarningsOf(tx, [after.id]));
+  if (!hasLeft(revision)) return;
+  await removeWarnings(tx, await findWarningsOf(tx, [revision.after.id]));
 }
 
 export async function pruneWarnings(tx: Transaction): Promise<void> {

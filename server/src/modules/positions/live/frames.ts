@@ -3,6 +3,7 @@ import { tilesIn } from '@muster/domain/positions/tiles';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Context } from '../../../context';
 import type { PhoneSocket } from '../../../realtime/realtime';
+import { repeatEvery } from '../../../repeatEvery';
 import { Listener } from './listener';
 import { Mirror } from './mirror';
 import { Watcher } from './watcher';
@@ -15,7 +16,6 @@ export class Frames {
   private readonly watchers = new Map<PhoneSocket, Watcher>();
   private readonly listeners = new Map<PhoneSocket, Listener>();
   private readonly mirror: Mirror;
-  private round: Promise<void> | undefined;
 
   constructor(private readonly context: Context) {
     this.mirror = new Mirror(context.db);
@@ -39,15 +39,11 @@ export class Frames {
 
   /** Sends until the returned function is called. */
   start(): () => Promise<void> {
-    const timer = setInterval(() => {
-      this.round ??= this.sendRound()
-        .catch((error: unknown) => this.context.log.warn(error, 'Could not read the positions'))
-        .finally(() => (this.round = undefined));
-    }, this.context.positionFrameMs);
-    return async () => {
-      clearInterval(timer);
-      await this.round;
-    };
+    return repeatEvery(
+      this.context.positionFrameMs,
+      () => this.sendRound(),
+      (error) => this.context.log.warn(error, 'Could not read the positions'),
+    );
   }
 
   private async sendRound(): Promise<void> {
