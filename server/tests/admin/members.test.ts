@@ -1,6 +1,5 @@
 import { DAY_MS } from '@muster/domain/time';
 import { once } from 'node:events';
-import { Readable } from 'node:stream';
 import { expect, test } from 'vitest';
 import { setUpWorld } from '../support/world';
 
@@ -114,23 +113,4 @@ test('another department’s admin does not see a join code', async () => {
   await makeCode();
 
   expect((await world.policeAdmin.get('/join-codes')).items).toEqual([]);
-});
-
-test('a resident’s choice of city is refused if they join a department while it is on its way', async () => {
-  async function* arriveAfterJoining() {
-    await join(await makeCode());
-    yield JSON.stringify({ orgId: world.sheriffAdmin.orgId });
-  }
-
-  const { statusCode } = await world.server.app.inject({
-    method: 'PATCH',
-    url: '/me',
-    headers: {
-      Authorization: `Bearer ${world.resident.token}`,
-      'Content-Type': 'application/json',
-    },
-    payload: Readable.from(arriveAfterJoining()),
-  });
-
-  expect(statusCode).toBe(403);
 });

@@ -1,4 +1,6 @@
 import type { User } from '@muster/domain/accounts/user';
+import { SECOND_MS } from '@muster/domain/time';
+import type { FastifyRequest } from 'fastify';
 import type { App, Context } from '../../context';
 import { whileRunning } from '../../lifecycle';
 import { toRefusal } from '../../refusals';
@@ -13,21 +15,32 @@ declare module 'fastify' {
   interface FastifyRequest {
     user: User;
     sessionId: string;
+    identifiedAtMs: number;
   }
 }
+
+const SLOW_BODY_MS = SECOND_MS;
 
 /** Every socket, and every route that does not opt out, needs a live session. */
 export function requireSessions(app: App, context: Context): void {
   const { db, clock, realtime, log } = context;
 
-  app.decorateRequest('user');
-  app.decorateRequest('sessionId', '');
-  app.addHook('onRequest', async (request) => {
+  async function identify(request: FastifyRequest): Promise<void> {
     if (request.routeOptions.config.anonymous) return;
     const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
     const { user, sessionId } = await authenticate(db, token, clock.now());
     request.user = user;
     request.sessionId = sessionId;
+    request.identifiedAtMs = clock.now().getTime();
+  }
+
+  app.decorateRequest('user');
+  app.decorateRequest('sessionId', '');
+  app.decorateRequest('identifiedAtMs', 0);
+  app.addHook('onRequest', identify);
+  // A body may take minutes to arrive, in which its sender may have been demoted or signed out.
+  app.addHook('preHandler', async (request) => {
+    if (clock.now().getTime() - request.identifiedAtMs > SLOW_BODY_MS) await identify(request);
   });
 
   realtime.io.use(async (socket, next) => {
