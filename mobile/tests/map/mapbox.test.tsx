@@ -56,8 +56,6 @@ const source = (props) => (
   <nativeMap.Source id="test" level="zones" data={POINT} layers={zoneLayers} {...props} />
 );
 
-beforeEach(() => jest.clearAllMocks());
-
 test('nothing that needs the token happens until it is set', async () => {
   RNMBXModule.setAccessToken.mockReturnValueOnce(new Promise(() => {}));
 
@@ -68,10 +66,11 @@ test('nothing that needs the token happens until it is set', async () => {
   expect(RNMBXModule.setTelemetryEnabled).not.toHaveBeenCalled();
 });
 
-test('telemetry is turned off', async () => {
+test('telemetry is turned off once, however many maps are shown', async () => {
+  await showMap();
   await showMap();
 
-  expect(RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
+  expect(RNMBXModule.setTelemetryEnabled.mock.calls).toEqual([[false]]);
 });
 
 test('the logo and the attribution are kept', async () => {

@@ -29,13 +29,21 @@ function styleUrlOf(style: BaseStyle): string {
   return JSON.stringify({ ...style, glyphs: GLYPHS_URL });
 }
 
-// On Android a map view crashes without the token, and turning telemetry off makes such a view.
+let isTelemetryOff = false;
+
+/** On Android each call makes a hidden map view, which needs the token and is never destroyed. */
+function turnTelemetryOffOnce(): void {
+  if (!isTelemetryOff) setTelemetryEnabled(false);
+  isTelemetryOff = true;
+}
+
+// On Android a map view crashes without the token.
 function useIsAuthorized(): boolean {
   const [isAuthorized, setAuthorized] = useState(false);
   useEffect(() => {
     async function authorize(): Promise<void> {
       await setAccessToken(process.env.EXPO_PUBLIC_MAPBOX_TOKEN ?? null);
-      setTelemetryEnabled(false);
+      turnTelemetryOffOnce();
       setAuthorized(true);
     }
     void authorize();
