@@ -81,6 +81,18 @@ test('a hazard that appears later offers to update the route', async () => {
   expect(screen.queryByText(/^Hazards have changed/)).toBeNull();
 });
 
+test('an update that fails says so, and takes the outdated route away', async () => {
+  const phone = await openAKilometreAway(TO_CENTRE);
+  await screen.findByText(SUMMARY);
+  await addGasLeak(world);
+  phone.link.failRequests('GET /route');
+
+  await tap('Update');
+
+  await screen.findByText('Route unavailable');
+  expect(phone.device.map.features('route')).toEqual([]);
+});
+
 test('a failure says "Route unavailable"', async () => {
   const phone = await openApp(world, world.engine4, TO_CENTRE);
   phone.link.failRequests('GET /route');

@@ -1,11 +1,9 @@
 import { toPosition } from '@muster/domain/geometry/distance';
-import { objectRecords } from '@muster/domain/objects/mapObject';
 import type { Line } from '@muster/domain/routing/route';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/configs/translations';
 import type { MapLayer } from '@/device/map/types';
-import { useRecords } from '@/hooks/useRecords';
 import { DrawnObjects } from '@/modules/map/components/DrawnObjects';
 import { LocateButton } from '@/modules/map/components/LocateButton';
 import { MapCanvas, type MapHandle } from '@/modules/map/components/MapCanvas';
@@ -13,16 +11,14 @@ import { MapMarkers } from '@/modules/map/components/MapMarkers';
 import { MapSource } from '@/modules/map/components/MapSource';
 import { MyPosition } from '@/modules/map/components/MyPosition';
 import { collection, feature, pointAt } from '@/modules/map/drawing/geoJson';
+import { ROUND_LINE } from '@/modules/map/drawing/objects';
 import { palette } from '@/modules/map/drawing/palette';
+import { useHazards } from '@/modules/map/hooks/useHazards';
 import { spacing } from '@/styles/theme';
 import { endAt, type Ends } from '../hooks/useEnds';
 
 function stroke(color: string, width: number): MapLayer {
-  return {
-    type: 'line',
-    layout: { 'line-cap': 'round', 'line-join': 'round' },
-    paint: { 'line-color': color, 'line-width': width },
-  };
+  return { type: 'line', layout: ROUND_LINE, paint: { 'line-color': color, 'line-width': width } };
 }
 
 const LINE_LAYERS = [stroke(palette.white, 10), stroke(palette.me, 6)];
@@ -31,8 +27,7 @@ export function RouteMap({ ends, line }: { ends: Ends; line: Line | undefined })
   const { from, to, picking, setEnd } = ends;
   // The handle changes with the map's size, so the route is framed again when the panel grows.
   const [map, setMap] = useState<MapHandle | null>(null);
-  const objects = useRecords(objectRecords);
-  const hazards = useMemo(() => objects.filter(({ isHazard }) => isHazard), [objects]);
+  const hazards = useHazards();
   const drawnLine = useMemo(() => collection(line ? [feature(line)] : []), [line]);
   const markers = useMemo(
     () =>

@@ -13,11 +13,12 @@ export interface PlannedRoute {
 }
 
 export function usePlannedRoute({ from, to }: Ends): PlannedRoute {
-  const { api } = useServices();
+  const { api, queries } = useServices();
   const hazardVersions = useHazards().map(({ id, updatedAt }) => `${id} ${updatedAt}`);
   const params = { from: `${from?.lat},${from?.lng}`, to: `${to?.lat},${to?.lng}` };
-  const { data, error, refetch } = useQuery({
-    queryKey: ['/route', params],
+  const queryKey = ['/route', params];
+  const { data, error } = useQuery({
+    queryKey,
     queryFn: async ({ signal }) => ({
       route: (await api.get<Route>('/route', { params, signal })).data,
       knownVersions: new Set(hazardVersions),
@@ -31,6 +32,7 @@ export function usePlannedRoute({ from, to }: Ends): PlannedRoute {
     route: data?.route,
     error,
     isOutdated: !!data && hazardVersions.some((version) => !data.knownVersions.has(version)),
-    planAgain: () => void refetch(),
+    // The old route goes at once, so that it is not taken for the answer if planning fails.
+    planAgain: () => void queries.resetQueries({ queryKey }),
   };
 }
