@@ -1,5 +1,6 @@
 import { objectRecords } from '@muster/domain/objects/mapObject';
 import { waitFor } from '@testing-library/react-native';
+import { editObject } from '@/modules/objects/writes';
 import { runApp } from '../support/phone';
 import { addGasLeak, addHydrant, setUpWorld } from '../support/world';
 import { queueHydrant } from '../sync/support';
@@ -67,6 +68,22 @@ test('work left unsent goes from a pocket once the network returns', async () =>
   await carryTo(phone, 210);
 
   expect((await world.fireDispatch.get('/objects')).items).toMatchObject([{ title: 'H-1' }]);
+});
+
+test('a hazard that was cleared from a pocket warns when someone marks it again', async () => {
+  const leak = await addGasLeak(world);
+  const phone = await runApp(world, world.fireDispatch);
+  await phone.goOffline();
+  await phone.services.outbox.add(editObject(leak, { isHazard: false }, leak.updatedAt));
+  await pocket(phone);
+  await phone.goOnline();
+  await carryTo(phone, 5000);
+
+  await world.fireAdmin.patch(`/objects/${leak.id}`, { isHazard: true });
+  passMinutes(2);
+  await carryTo(phone, 200);
+
+  expect(soundsOf(phone)).toEqual([DANGER]);
 });
 
 test('a car that crosses a small zone between two runs of the task is warned', async () => {

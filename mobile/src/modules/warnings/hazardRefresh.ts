@@ -5,6 +5,7 @@ import type { Core } from '@/services/core';
 import { CallFailure } from '@/services/failure';
 import type { Services } from '@/services/services';
 import { freshnessStore } from '@/store/connection';
+import type { OutboxEntry } from '@/store/outbox/entry';
 import { refreshStore } from './stores';
 
 // Half of the promised minute, so that one failed call does not break the promise.
@@ -35,13 +36,20 @@ function forFirstShelf({ copy }: Core, change: Change): Change[] {
   return [{ ...change, record }];
 }
 
+/** A sent write still lies over its record, where it would hide what others have changed since. */
+function settle({ outbox }: Core, sent: OutboxEntry[], changes: Change[]): Promise<void> {
+  const settled = sent.filter(({ subjectId }) => changes.some(({ id }) => id === subjectId));
+  return outbox.remove(settled.map(({ id }) => id));
+}
+
 /** Returns whether more pages follow. The copy keeps its cursor, so the app later reads all it skipped. */
 async function pullPage(services: Services): Promise<boolean> {
-  const { api, copy, stores, sync, account } = services;
+  const { api, copy, stores, sync, account, outbox } = services;
   const progress = stores.get(refreshStore);
   const { cursor: ownCursor, startedFrom } = progress.getState();
   const copyCursor = copy.cursor ?? '';
   const userId = account.user?.id;
+  const sent = outbox.entries.filter(({ state }) => state === 'sent');
 
   const params = { cursor: startedFrom === copyCursor ? ownCursor : copyCursor };
   const { data: page } = await api.get<FeedPage>('/changes', { params, timeout: REFRESH_MS });
@@ -52,6 +60,7 @@ async function pullPage(services: Services): Promise<boolean> {
   if (!page.more) progress.setState({ refreshedAt: Date.now() });
   copy.apply({ ...page, changes, cursor });
   await copy.save();
+  await settle(services, sent, changes);
   progress.setState({ cursor: page.cursor, startedFrom: cursor });
   return page.more;
 }
