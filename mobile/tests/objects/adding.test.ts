@@ -264,6 +264,17 @@ test('an area with only two corners is offered again after a restart', async () 
   expect(await sentBy(world, phone)).toMatchObject([{ geometry: { type: 'Polygon' } }]);
 });
 
+test('the form cannot be saved without a photo that is still being prepared', async () => {
+  const phone = await openMap(world, world.engine4);
+  jest.spyOn(phone.device.photos, 'pick').mockReturnValue(new Promise(() => {}));
+  await startAdding('Hydrant');
+  await tap('Add photo');
+
+  await tap('Take a photo');
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
 test('a refused camera leads to Settings', async () => {
   const phone = await openMap(world, world.engine4);
   phone.device.photos.cameraPermission = 'denied';

@@ -12,6 +12,7 @@ import { VisibilityPicker } from '@/modules/sharing/components/VisibilityPicker'
 import { myLocationStore } from '@/store/myLocation';
 import { pointSketch, withHazard, withTypeDefaults } from '../draft';
 import type { Drafting } from '../hooks/useObjectDraft';
+import type { PhotoPicker } from '../hooks/usePhotoPicker';
 import type { Problems } from '../problems';
 import { DetailsStep } from './DetailsStep';
 import { HazardFields } from './HazardFields';
@@ -23,6 +24,7 @@ interface Props {
   drafting: Drafting;
   type: ObjectType | undefined;
   problems: Problems;
+  photoPicker: PhotoPicker;
 }
 
 function noTypes(isAdmin: boolean): EmptyProps {
@@ -33,7 +35,7 @@ function noTypes(isAdmin: boolean): EmptyProps {
 }
 
 /** Connects the step that the draft has reached to that draft. */
-export function CurrentStep({ drafting, type, problems }: Props): ReactElement {
+export function CurrentStep({ drafting, type, problems, photoPicker }: Props): ReactElement {
   const { draft, update, isResumed } = drafting;
   const { stores } = useServices();
   const me = useMe();
@@ -90,6 +92,7 @@ export function CurrentStep({ drafting, type, problems }: Props): ReactElement {
     case 'photo':
       return (
         <PhotoStep
+          picker={photoPicker}
           photos={draft.newPhotos}
           isResumed={isResumed}
           onAdd={(photo) => update(({ newPhotos }) => ({ newPhotos: [...newPhotos, photo] }))}

@@ -12,6 +12,7 @@ import { useRecord } from '@/hooks/useRecords';
 import { PublicPreview } from '@/modules/sharing/components/PublicPreview';
 import { STEPS, type Draft } from '../draft';
 import { useObjectDraft } from '../hooks/useObjectDraft';
+import { usePhotoPicker } from '../hooks/usePhotoPicker';
 import { useSaveDraft } from '../hooks/useSaveDraft';
 import { detailProblems, placeProblem, type Problems } from '../problems';
 import { CurrentStep } from './CurrentStep';
@@ -34,6 +35,7 @@ export function ObjectForm({ fresh }: { fresh: Draft }): ReactElement {
   const { draft, update, isResumed, startOver } = drafting;
   const type = useRecord(objectTypeRecords, draft.typeId);
   const { isSaving, submit, preview } = useSaveDraft(drafting, type);
+  const photoPicker = usePhotoPicker();
   const [showsProblems, setShowsProblems] = useState(false);
   const current = STEPS.indexOf(draft.step);
 
@@ -62,7 +64,7 @@ export function ObjectForm({ fresh }: { fresh: Draft }): ReactElement {
       key="save"
       grow
       label={t('common.save')}
-      busy={isSaving}
+      busy={isSaving || photoPicker.isPicking}
       onPress={() => ifStepIsSound(submit)}
     />
   );
@@ -109,6 +111,7 @@ export function ObjectForm({ fresh }: { fresh: Draft }): ReactElement {
     >
       <CurrentStep
         drafting={drafting}
+        photoPicker={photoPicker}
         type={type}
         problems={showsProblems ? problemsOfStep(draft, type) : {}}
       />

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { ActionTile, ActionTiles } from '@/components/ui/ActionTiles';
 import { CameraIcon, ImagesIcon } from '@/components/ui/icons';
 import { Empty, Loading } from '@/components/ui/Placeholders';
@@ -7,10 +7,11 @@ import type { LocalFile } from '@/device/files/types';
 import type { PhotoSource } from '@/device/photos/types';
 import { useServices } from '@/hooks/useServices';
 import { PickedPhotos } from '@/modules/attachments/components/PickedPhotos';
-import { usePickPhoto } from '@/modules/attachments/hooks/usePickPhoto';
 import { keptFiles } from '@/services/keptFiles';
+import type { PhotoPicker } from '../hooks/usePhotoPicker';
 
 interface Props {
+  picker: PhotoPicker;
   photos: LocalFile[];
   onAdd: (photo: LocalFile) => void;
   onRemove: (photo: LocalFile) => void;
@@ -18,10 +19,9 @@ interface Props {
   isResumed: boolean;
 }
 
-export function PhotoStep({ photos, onAdd, onRemove, isResumed }: Props): ReactElement {
+export function PhotoStep({ picker, photos, onAdd, onRemove, isResumed }: Props): ReactElement {
   const services = useServices();
-  const pickPhoto = usePickPhoto();
-  const [isPicking, setPicking] = useState(false);
+  const { isPicking } = picker;
 
   const recover = useEffectEvent(async () => {
     const photo = await services.device.photos.recover();
@@ -32,10 +32,7 @@ export function PhotoStep({ photos, onAdd, onRemove, isResumed }: Props): ReactE
   }, [isResumed, services]);
 
   async function pick(source: PhotoSource): Promise<void> {
-    if (isPicking) return;
-    setPicking(true);
-    const photo = await pickPhoto(source);
-    setPicking(false);
+    const photo = await picker.pick(source);
     if (photo) onAdd(photo);
   }
 

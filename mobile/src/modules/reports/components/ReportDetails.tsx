@@ -6,10 +6,17 @@ import { t } from '@/configs/translations';
 import type { LocalFile } from '@/device/files/types';
 import { useServices } from '@/hooks/useServices';
 import { PhotoStep } from '@/modules/objectForm/components/PhotoStep';
+import type { PhotoPicker } from '@/modules/objectForm/hooks/usePhotoPicker';
 import { keptFiles } from '@/services/keptFiles';
 import type { ReportDrafting } from '../hooks/useReportDraft';
 
-export function ReportDetails({ draft, update, isResumed }: ReportDrafting): ReactElement {
+interface Props {
+  drafting: ReportDrafting;
+  photoPicker: PhotoPicker;
+}
+
+export function ReportDetails({ drafting, photoPicker }: Props): ReactElement {
+  const { draft, update, isResumed } = drafting;
   const { notes, photos } = draft;
   const services = useServices();
 
@@ -30,6 +37,7 @@ export function ReportDetails({ draft, update, isResumed }: ReportDrafting): Rea
         onChangeText={(text) => update({ notes: text })}
       />
       <PhotoStep
+        picker={photoPicker}
         photos={photos}
         isResumed={isResumed}
         onAdd={add}

@@ -10,6 +10,7 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useRecord } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 import { PlaceStep } from '@/modules/objectForm/components/PlaceStep';
+import { usePhotoPicker } from '@/modules/objectForm/hooks/usePhotoPicker';
 import { findSimilar } from '../findSimilar';
 import { REPORT_STEPS, useReportDraft } from '../hooks/useReportDraft';
 import { useSendReport } from '../hooks/useSendReport';
@@ -24,6 +25,7 @@ export function ReportForm({ startAt }: { startAt: LatLng | undefined }): ReactE
   const drafting = useReportDraft(startAt);
   const { draft, update } = drafting;
   const { isSaving, send } = useSendReport(drafting);
+  const photoPicker = usePhotoPicker();
   const [similar, setSimilar] = useState<MapObject[]>([]);
   const type = useRecord(objectTypeRecords, draft.typeId);
   const [place] = draft.sketch?.corners.map(toLatLng) ?? [];
@@ -46,7 +48,7 @@ export function ReportForm({ startAt }: { startAt: LatLng | undefined }): ReactE
   const next: NextButton = {
     label: step === 'details' ? sendLabel : t('common.next'),
     disabled: !place,
-    busy: isSaving,
+    busy: isSaving || photoPicker.isPicking,
     onPress: proceed,
   };
 
@@ -74,7 +76,7 @@ export function ReportForm({ startAt }: { startAt: LatLng | undefined }): ReactE
           marker={{ icon: type.iconKey, color: type.color }}
         />
       )}
-      {step === 'details' && <ReportDetails {...drafting} />}
+      {step === 'details' && <ReportDetails drafting={drafting} photoPicker={photoPicker} />}
       {similar.length > 0 && (
         <SimilarDrawer objects={similar} onContinue={goToDetails} onClose={() => setSimilar([])} />
       )}
