@@ -58,3 +58,8 @@ export type BuiltInIconKey = (typeof builtInIconKeys)[number];
 export function isBuiltInIcon(key: string): key is BuiltInIconKey {
   return builtInIconKeys.some((builtIn) => builtIn === key);
 }
+
+/** Any other name draws as the built-in icon that one of its words names, or else as a pin. */
+export function nearestBuiltInIcon(key: string): BuiltInIconKey {
+  return [key, ...key.split('-')].find(isBuiltInIcon) ?? 'map-pin';
+}

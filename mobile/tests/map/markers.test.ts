@@ -30,6 +30,18 @@ test('a tapped marker is drawn selected and opens its sheet', async () => {
   expect(sheetOf('Hydrant H-1')).toBeVisible();
 });
 
+test.each([
+  ['tree-evergreen', 'tree'],
+  ['hazard', 'map-pin'],
+])('a type whose icon is called %s draws as %s', async (iconKey, icon) => {
+  await world.fireAdmin.patch(`/object-types/${world.types.hydrant.id}`, { iconKey });
+  await addHydrant(world);
+
+  const { map } = await openMap(world);
+
+  expect(map.markers()).toMatchObject([{ icon }]);
+});
+
 test('Android’s Back closes the sheet', async () => {
   await addHydrant(world);
   const { map } = await openMap(world);

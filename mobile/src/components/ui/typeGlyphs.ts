@@ -1,4 +1,4 @@
-import { isBuiltInIcon, type BuiltInIconKey } from '@muster/domain/objectTypes/icons';
+import { nearestBuiltInIcon, type BuiltInIconKey } from '@muster/domain/objectTypes/icons';
 import {
   AmbulanceIcon,
   BarricadeIcon,
@@ -109,5 +109,5 @@ const GLYPHS: Record<BuiltInIconKey, Icon> = {
 };
 
 export function glyphFor(iconKey: string): Icon {
-  return isBuiltInIcon(iconKey) ? GLYPHS[iconKey] : MapPinIcon;
+  return GLYPHS[nearestBuiltInIcon(iconKey)];
 }

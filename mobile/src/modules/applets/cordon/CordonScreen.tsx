@@ -8,7 +8,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useRecord } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 import { useUnits } from '@/hooks/useUnits';
-import { palette } from '@/modules/map/drawing/palette';
+import { HAZARD_LOOK } from '@/modules/map/drawing/marker';
 import { ObjectForm } from '@/modules/objectForm/components/ObjectForm';
 import { PlaceStep } from '@/modules/objectForm/components/PlaceStep';
 import { withHazard, type Draft } from '@/modules/objectForm/draft';
@@ -60,12 +60,7 @@ function ZoneSteps({ onDrawn }: { onDrawn: (hazard: Draft) => void }): ReactElem
           />
         </>
       ) : (
-        <PlaceStep
-          kinds={['point']}
-          value={sketch}
-          onChange={setSketch}
-          marker={{ icon: 'hazard', color: palette.hazard }}
-        />
+        <PlaceStep kinds={['point']} value={sketch} onChange={setSketch} marker={HAZARD_LOOK} />
       )}
     </StepScreen>
   );

@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 import { t } from '@/configs/translations';
-import { palette } from '../drawing/palette';
+import { PIN_LOOK } from '../drawing/marker';
 import { useSelection } from '../hooks/useSelection';
 import { MapMarkers } from './MapMarkers';
 
-const PIN = { id: 'pin', icon: 'map-pin', color: palette.cluster, isSelected: true };
+const PIN = { ...PIN_LOOK, id: 'pin', isSelected: true };
 
 export function DroppedPin(): ReactElement {
   const selection = useSelection();

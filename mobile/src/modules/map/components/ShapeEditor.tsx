@@ -21,9 +21,8 @@ import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { spacing, themed } from '@/styles/theme';
 import { pointAt } from '../drawing/geoJson';
-import type { Marker } from '../drawing/marker';
+import { PIN_LOOK, type MarkerLook } from '../drawing/marker';
 import { zoneLayers } from '../drawing/objects';
-import { palette } from '../drawing/palette';
 import { useSketching } from '../hooks/useSketching';
 import { sketchHint } from '../sketchHint';
 import { LocateButton } from './LocateButton';
@@ -38,13 +37,12 @@ interface Props {
   onChange: (sketch: Sketch) => void;
   kinds?: readonly SketchKind[];
   /** How a point is drawn. */
-  marker?: Pick<Marker, 'icon' | 'color'>;
+  marker?: MarkerLook;
   /** Draws a danger zone around the shape. */
   zoneRadiusM?: number;
 }
 
 const KIND_ICONS = { point: MapPinIcon, line: LineSegmentsIcon, polygon: PolygonIcon };
-const PIN = { icon: 'map-pin', color: palette.cluster };
 
 /** A map on which to place a point, or draw a line or an area. It fills its parent. */
 export function ShapeEditor(props: Props): ReactElement {
@@ -52,7 +50,7 @@ export function ShapeEditor(props: Props): ReactElement {
     value,
     onChange,
     kinds = sketchKinds,
-    marker: { icon, color } = PIN,
+    marker: { icon, color } = PIN_LOOK,
     zoneRadiusM,
   } = props;
   const styles = useStyles();

@@ -7,7 +7,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { t } from '@/configs/translations';
 import { spacing } from '@/styles/theme';
-import type { Marker } from '../drawing/marker';
+import type { MarkerLook } from '../drawing/marker';
 import type { SpotEntry } from '../hooks/useMarkerTaps';
 import { TypeTile } from './TypeIcon';
 
@@ -18,7 +18,7 @@ interface Props {
   onClose: () => void;
 }
 
-function MarkerTile({ icon, color }: Pick<Marker, 'icon' | 'color'>): ReactElement {
+function MarkerTile({ icon, color }: MarkerLook): ReactElement {
   if (icon === 'incident') return <IconTile icon={SirenIcon} color="text" />;
   if (icon === 'person') return <IconTile icon={UserIcon} color="info" />;
   return <TypeTile type={{ iconKey: icon, color }} isHazard={icon === 'hazard'} />;

@@ -1,5 +1,3 @@
-import { isBuiltInIcon } from '@muster/domain/objectTypes/icons';
-import type { ObjectType } from '@muster/domain/objectTypes/objectType';
 import { Image } from 'expo-image';
 import { createElement, type ReactElement } from 'react';
 import { WarningIcon } from '@/components/ui/icons';
@@ -7,12 +5,8 @@ import { IconTile, Tile } from '@/components/ui/IconTile';
 import { glyphFor } from '@/components/ui/typeGlyphs';
 import { useServices } from '@/hooks/useServices';
 import { useIsDark } from '@/styles/theme';
-import { palette } from '../drawing/palette';
+import { markerLookOf, type TypeLook } from '../drawing/marker';
 import { isUploadedIcon, uploadedIconUrl } from '../drawing/uploadedIcons';
-
-type TypeLook = Pick<ObjectType, 'iconKey' | 'color'>;
-
-const UNKNOWN: TypeLook = { iconKey: 'map-pin', color: palette.unknownType };
 
 /** A type's colour is chosen to carry a white glyph, so on a dark ground it is mixed with white. */
 function lightened(color: string): string {
@@ -26,16 +20,17 @@ interface Props {
   size?: number;
 }
 
-export function TypeIcon({ type: { iconKey, color } = UNKNOWN, size = 24 }: Props): ReactElement {
+export function TypeIcon({ type, size = 24 }: Props): ReactElement {
+  const { icon, color } = markerLookOf(type);
   const { apiUrl } = useServices().device;
   const isDark = useIsDark();
 
-  if (!isBuiltInIcon(iconKey) && isUploadedIcon(iconKey)) {
-    const source = { uri: uploadedIconUrl(apiUrl, iconKey) };
+  if (isUploadedIcon(icon)) {
+    const source = { uri: uploadedIconUrl(apiUrl, icon) };
     return <Image source={source} contentFit="contain" style={{ width: size, height: size }} />;
   }
   const shown = isDark ? lightened(color) : color;
-  return createElement(glyphFor(iconKey), { size, weight: 'fill', color: shown });
+  return createElement(glyphFor(icon), { size, weight: 'fill', color: shown });
 }
 
 /** The tile that leads an object's row. */

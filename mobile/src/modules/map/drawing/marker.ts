@@ -1,7 +1,8 @@
 import type { LatLng } from '@muster/domain/geometry/schema';
+import { nearestBuiltInIcon } from '@muster/domain/objectTypes/icons';
+import type { ObjectType } from '@muster/domain/objectTypes/objectType';
 import type { Feature } from 'geojson';
 import { feature, pointAt } from './geoJson';
-import { MARKER_ASSETS } from './markerAssets';
 import { palette } from './palette';
 import { isUploadedIcon } from './uploadedIcons';
 
@@ -9,7 +10,7 @@ export interface Marker extends LatLng {
   id: string;
   /** Its name in the list of markers that share a spot. */
   title: string;
-  /** A type's `iconKey`, or `person`, `hazard` (a diamond) or `incident` (a square). */
+  /** From `markerLookOf`, or `person`, `hazard` (a diamond) or `incident` (a square). */
   icon: string;
   color: string;
   /** Written under it. */
@@ -21,6 +22,20 @@ export interface Marker extends LatLng {
   heading?: number | null;
 }
 
+export type MarkerLook = Pick<Marker, 'icon' | 'color'>;
+
+export type TypeLook = Pick<ObjectType, 'iconKey' | 'color'>;
+
+export const HAZARD_LOOK: MarkerLook = { icon: 'hazard', color: palette.hazard };
+export const PIN_LOOK: MarkerLook = { icon: 'map-pin', color: palette.cluster };
+
+/** Whatever name a type gives its icon, its objects never pass for a hazard, an incident or a person. */
+export function markerLookOf(type: TypeLook | undefined): MarkerLook {
+  if (!type) return { icon: 'map-pin', color: palette.unknownType };
+  const { iconKey, color } = type;
+  return { icon: isUploadedIcon(iconKey) ? iconKey : nearestBuiltInIcon(iconKey), color };
+}
+
 /** A base map has images of its own, some with names such as `hospital`. */
 export function imageName(icon: string): string {
   return `muster-${icon}`;
@@ -28,13 +43,9 @@ export function imageName(icon: string): string {
 
 /** An uploaded icon has its own colours, so it lies on white and the ring takes the type's. */
 function faceOf({ icon, color }: Marker): object {
-  if (Object.hasOwn(MARKER_ASSETS, icon)) {
-    return { image: imageName(icon), fill: color, edge: palette.white };
-  }
-  if (isUploadedIcon(icon)) {
-    return { image: imageName('disc'), fill: palette.white, edge: color, upload: imageName(icon) };
-  }
-  return { image: imageName('map-pin'), fill: color, edge: palette.white };
+  return isUploadedIcon(icon)
+    ? { image: imageName('disc'), fill: palette.white, edge: color, upload: imageName(icon) }
+    : { image: imageName(icon), fill: color, edge: palette.white };
 }
 
 const LONGEST_LABEL = 36;

@@ -10,7 +10,7 @@ import type { MapLayer } from '@/device/map/types';
 import { readingLabel } from '@/modules/sensors/readingLabel';
 import type { Local } from '@/store/records';
 import { feature } from './geoJson';
-import { labelFor, type Marker } from './marker';
+import { HAZARD_LOOK, labelFor, markerLookOf, type Marker } from './marker';
 import { palette } from './palette';
 
 // Buffering a long line is slow, and a record is replaced whenever it changes.
@@ -33,14 +33,15 @@ export function objectMarker(
   type: ObjectType | undefined,
 ): Marker {
   const sensor = sensorOf(object);
+  const { icon, color } = markerLookOf(type);
   const isAlarming = sensor && isPastThreshold(sensor);
   return {
     id: object.id,
     lat,
     lng,
     title: object.title,
-    icon: type?.iconKey ?? 'map-pin',
-    color: isAlarming ? palette.hazard : (type?.color ?? palette.unknownType),
+    icon,
+    color: isAlarming ? palette.hazard : color,
     label: sensor ? readingLabel(sensor) : undefined,
     isUnsent: object.pendingLocal,
   };
@@ -48,7 +49,7 @@ export function objectMarker(
 
 export function hazardMarker(hazard: Local<MapObject>, place: LatLng): Marker {
   const marker = objectMarker(hazard, place, undefined);
-  return { ...marker, icon: 'hazard', color: palette.hazard, label: labelFor(hazard.title) };
+  return { ...marker, ...HAZARD_LOOK, label: labelFor(hazard.title) };
 }
 
 export function shapeFeature(
@@ -56,7 +57,7 @@ export function shapeFeature(
   type: ObjectType | undefined,
   isSelected: boolean,
 ): Feature {
-  const color = type?.color ?? palette.unknownType;
+  const { color } = markerLookOf(type);
   return feature(object.geometry, { id: object.id, color, isSelected });
 }
 

@@ -8,6 +8,7 @@ import { useSisterDepartments } from '@/hooks/useDepartments';
 import { useMe } from '@/hooks/useMe';
 import { useRecords } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
+import { HAZARD_LOOK, markerLookOf } from '@/modules/map/drawing/marker';
 import { VisibilityPicker } from '@/modules/sharing/components/VisibilityPicker';
 import { myLocationStore } from '@/store/myLocation';
 import { pointSketch, withHazard, withTypeDefaults } from '../draft';
@@ -67,7 +68,7 @@ export function CurrentStep({ drafting, type, problems, photoPicker }: Props): R
           value={draft.sketch}
           onChange={(sketch) => update({ sketch })}
           original={draft.original}
-          marker={{ icon: draft.isHazard ? 'hazard' : type.iconKey, color: type.color }}
+          marker={draft.isHazard ? HAZARD_LOOK : markerLookOf(type)}
           zoneRadiusM={draft.isHazard ? draft.hazardRadiusM : undefined}
           error={problems.geometry}
         />

@@ -2,11 +2,9 @@ import { departmentRecords, type Discipline } from '@muster/domain/organizations
 import type { LivePosition } from '@muster/domain/positions/position';
 import { useMemo } from 'react';
 import { useRecords } from '@/hooks/useRecords';
-import type { Marker } from '@/modules/map/drawing/marker';
+import type { MarkerLook } from '@/modules/map/drawing/marker';
 
-type Look = Pick<Marker, 'icon' | 'color'>;
-
-const VEHICLES: Record<Discipline, Look> = {
+const VEHICLES: Record<Discipline, MarkerLook> = {
   fire: { icon: 'fire-truck', color: '#B5470F' },
   police: { icon: 'police-car', color: '#1B5FA8' },
   ems: { icon: 'ambulance', color: '#0F7A5A' },
@@ -16,7 +14,7 @@ const VEHICLES: Record<Discipline, Look> = {
 };
 
 /** The colour tells the discipline, and the glyph a person from a vehicle or a drone. */
-export function useLookOf(): (position: LivePosition) => Look {
+export function useLookOf(): (position: LivePosition) => MarkerLook {
   const departments = useRecords(departmentRecords);
   return useMemo(() => {
     const disciplines = new Map(departments.map(({ id, discipline }) => [id, discipline]));

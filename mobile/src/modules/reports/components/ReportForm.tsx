@@ -9,6 +9,7 @@ import { t } from '@/configs/translations';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useRecord } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
+import { markerLookOf } from '@/modules/map/drawing/marker';
 import { PlaceStep } from '@/modules/objectForm/components/PlaceStep';
 import { usePhotoPicker } from '@/modules/objectForm/hooks/usePhotoPicker';
 import { findSimilar } from '../findSimilar';
@@ -73,7 +74,7 @@ export function ReportForm({ startAt }: { startAt: LatLng | undefined }): ReactE
           kinds={['point']}
           value={draft.sketch}
           onChange={(sketch) => update({ sketch })}
-          marker={{ icon: type.iconKey, color: type.color }}
+          marker={markerLookOf(type)}
         />
       )}
       {step === 'details' && <ReportDetails drafting={drafting} photoPicker={photoPicker} />}

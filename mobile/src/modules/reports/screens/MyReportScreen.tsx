@@ -15,7 +15,7 @@ import { ObjectPhotos } from '@/modules/attachments/components/ObjectPhotos';
 import { MapMarkers } from '@/modules/map/components/MapMarkers';
 import { MapPicture } from '@/modules/map/components/MapPicture';
 import { pointAt } from '@/modules/map/drawing/geoJson';
-import { palette } from '@/modules/map/drawing/palette';
+import { markerLookOf } from '@/modules/map/drawing/marker';
 import type { Local } from '@/store/records';
 import { EmergencyCall } from '../components/EmergencyCall';
 import { ReportSteps } from '../components/ReportSteps';
@@ -24,10 +24,9 @@ function MyReport({ report }: { report: Local<Report> }): ReactElement {
   const { id, typeId, title, notes, lat, lng, steps, pendingLocal } = report;
   const object = useRecord(objectRecords, id);
   const type = useRecord(objectTypeRecords, typeId);
-  const { iconKey: icon = 'map-pin', color = palette.unknownType } = type ?? {};
   const markers = useMemo(
-    () => [{ id, lat, lng, title, icon, color }],
-    [id, lat, lng, title, icon, color],
+    () => [{ id, lat, lng, title, ...markerLookOf(type) }],
+    [id, lat, lng, title, type],
   );
 
   return (

@@ -9,7 +9,7 @@ import { MapCanvas } from '@/modules/map/components/MapCanvas';
 import { MapMarkers } from '@/modules/map/components/MapMarkers';
 import { MapSource } from '@/modules/map/components/MapSource';
 import { collection, feature } from '@/modules/map/drawing/geoJson';
-import { palette } from '@/modules/map/drawing/palette';
+import { markerLookOf } from '@/modules/map/drawing/marker';
 import { radius } from '@/styles/theme';
 
 export type MarkerLook = Pick<ObjectType, 'iconKey' | 'color'>;
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function PreviewMap({ samples, look }: Props): ReactElement {
-  const { iconKey: icon = 'map-pin', color = palette.unknownType } = look ?? {};
+  const { icon, color } = markerLookOf(look);
   const markers = useMemo(
     () =>
       samples.flatMap(({ row, title, geometry }) =>
