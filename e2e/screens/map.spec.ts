@@ -89,6 +89,9 @@ test('drawing an area', async ({ world, openPhone }) => {
   await page.getByRole('radio', { name: 'Area' }).click();
   await page.mouse.click(290, 400);
   await page.mouse.click(280, 540);
+  await page.mouse.down();
+  await page.mouse.move(140, 620, { steps: 10 });
+  await page.mouse.up();
   await page.mouse.click(290, 400);
   await capture(page, 'map-shape-editor');
 });

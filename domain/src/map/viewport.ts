@@ -12,6 +12,12 @@ export interface Size {
   height: number;
 }
 
+/** In points on the screen, rightwards and downwards. */
+export interface Offset {
+  x: number;
+  y: number;
+}
+
 /** How many points of each edge of the map lie under bars and sheets. */
 export type Covered = Partial<Record<'top' | 'right' | 'bottom' | 'left', number>>;
 
@@ -56,8 +62,21 @@ export function unproject({ x, y }: Flat): LatLng {
 
 /** How far apart two places are on the screen. */
 export function pointsBetween(from: LatLng, to: LatLng, zoom: number): number {
+  const { x, y } = offsetBetween(from, to, zoom);
+  return Math.hypot(x, y);
+}
+
+/** How far right of `from` and below it a place lies on the screen. */
+export function offsetBetween(from: LatLng, to: LatLng, zoom: number): Offset {
   const [a, b] = [project(from), project(to)];
-  return Math.hypot(a.x - b.x, a.y - b.y) * worldPointsAt(zoom);
+  const theShortWayRound = b.x - a.x - Math.round(b.x - a.x);
+  return { x: theShortWayRound * worldPointsAt(zoom), y: (b.y - a.y) * worldPointsAt(zoom) };
+}
+
+export function placeAtOffset(from: LatLng, offset: Offset, zoom: number): LatLng {
+  const { x, y } = project(from);
+  const world = worldPointsAt(zoom);
+  return unproject({ x: x + offset.x / world, y: y + offset.y / world });
 }
 
 function boundsAround({ x, y }: Flat, halfWidth: number, halfHeight: number): Bounds {

@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { metresBetween, toLatLng } from '@muster/domain/geometry/distance';
+import { act, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { fillIn, tap } from '../support/gestures';
 import { openApp } from '../support/phone';
 import { metresAway, pointAt, setUpWorld } from '../support/world';
@@ -141,6 +143,22 @@ test('a long press starts the object where it was pressed', async () => {
   for (const control of ['Add object', 'Hydrant', 'Next', 'Save']) await tap(control);
 
   expect(await sentBy(world, phone)).toMatchObject([{ geometry: pointAt(metresAway(200)) }]);
+});
+
+test('a dragged pin is saved where it was dropped', async () => {
+  const phone = await openMap(world, world.engine4);
+  await tap('Add object');
+  await tap('Hydrant');
+
+  // At the zoom of a street, a point on the screen is 0.9 m of this town.
+  act(() =>
+    fireGestureHandler(getByGestureTestId('grip-0'), [{ translationX: 100, translationY: 0 }]),
+  );
+  await tap('Next');
+  await tap('Save');
+
+  const [{ geometry }] = await sentBy(world, phone);
+  expect(metresBetween(toLatLng(geometry.coordinates), metresAway(130, 30))).toBeLessThan(1);
 });
 
 test('without a position, the form asks for a place', async () => {

@@ -27,6 +27,7 @@ import { CanvasContext, ViewportContext, type MapHandle } from '../hooks/useCanv
 import { useMapImages } from '../hooks/useMapImages';
 import { useMarkerTaps } from '../hooks/useMarkerTaps';
 import { baseMapStore } from '../stores';
+import { Grips, type Draggable } from './Grips';
 import { NoMap } from './NoMap';
 import { SpotDrawer } from './SpotDrawer';
 
@@ -38,6 +39,7 @@ interface Props extends FirstView {
   interactive?: boolean;
   /** Sends taps on markers and shapes to `onPress` too, as a drawing tool needs. */
   capturesTaps?: boolean;
+  draggable?: Draggable;
   creditsAt?: MapViewProps['creditsAt'];
   onPress?: (place: LatLng, zoom: number) => void;
   onLongPress?: (place: LatLng) => void;
@@ -81,6 +83,8 @@ export function MapCanvas({ ref, ...props }: Props): ReactElement {
     return () => clearTimeout(timer);
   }, [viewport]);
 
+  const press = (place: LatLng): void => props.onPress?.(wrapped(place), handle.camera().zoom);
+
   if (!map.isAvailable) return <NoMap />;
   return (
     <View
@@ -95,7 +99,7 @@ export function MapCanvas({ ref, ...props }: Props): ReactElement {
         interactive={interactive}
         creditsAt={creditsAt}
         onMove={(moved) => onMove({ ...wrapped(moved), zoom: moved.zoom })}
-        onPress={(place) => props.onPress?.(wrapped(place), handle.camera().zoom)}
+        onPress={press}
         onLongPress={(place) => props.onLongPress?.(wrapped(place))}
         onStyleFailed={() => setBaseMap({ hasFailed: true })}
       >
@@ -103,6 +107,7 @@ export function MapCanvas({ ref, ...props }: Props): ReactElement {
           <ViewportContext value={viewport}>{props.children}</ViewportContext>
         </CanvasContext>
       </map.View>
+      {props.draggable && <Grips {...props.draggable} camera={camera} size={size} onTap={press} />}
       {spot && <SpotDrawer entries={spot} onClose={closeSpot} />}
     </View>
   );

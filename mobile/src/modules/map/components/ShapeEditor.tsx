@@ -7,7 +7,7 @@ import {
 } from '@muster/domain/geometry/sketch';
 import { zoneAround } from '@muster/domain/map/zone';
 import { useMemo, useRef, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chips } from '@/components/ui/Chips';
 import { IconButton } from '@/components/ui/IconButton';
 import {
@@ -19,7 +19,7 @@ import {
 } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
-import { spacing, themed } from '@/styles/theme';
+import { spacing } from '@/styles/theme';
 import { pointAt } from '../drawing/geoJson';
 import { PIN_LOOK, type MarkerLook } from '../drawing/marker';
 import { zoneLayers } from '../drawing/objects';
@@ -53,7 +53,7 @@ export function ShapeEditor(props: Props): ReactElement {
     marker: { icon, color } = PIN_LOOK,
     zoneRadiusM,
   } = props;
-  const styles = useStyles();
+
   const map = useRef<MapHandle>(null);
   const sketching = useSketching(value, onChange);
 
@@ -64,7 +64,7 @@ export function ShapeEditor(props: Props): ReactElement {
 
   const pins = useMemo(
     () =>
-      value.corners.slice(0, 1).map((corner) => ({
+      sketching.sketch.corners.slice(0, 1).map((corner) => ({
         ...toLatLng(corner),
         id: 'pin',
         title: '',
@@ -72,7 +72,7 @@ export function ShapeEditor(props: Props): ReactElement {
         color,
         isSelected: true,
       })),
-    [value, icon, color],
+    [sketching.sketch, icon, color],
   );
   const corners = { type: 'MultiPoint' as const, coordinates: value.corners };
 
@@ -99,6 +99,7 @@ export function ShapeEditor(props: Props): ReactElement {
           ref={map}
           fit={zone ?? (value.corners.length > 0 ? corners : null)}
           capturesTaps
+          draggable={sketching.corners}
           onPress={sketching.tap}
         >
           {zone && <MapSource id="sketch-zone" level="zones" data={zone} layers={zoneLayers} />}
@@ -140,8 +141,8 @@ export function ShapeEditor(props: Props): ReactElement {
   );
 }
 
-const useStyles = themed(() => ({
+const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   buttons: { position: 'absolute', right: spacing.lg, bottom: spacing.lg, gap: spacing.md },
-}));
+});

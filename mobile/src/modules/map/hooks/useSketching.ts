@@ -10,11 +10,12 @@ import {
 } from '@muster/domain/geometry/sketch';
 import { pointsBetween } from '@muster/domain/map/viewport';
 import { useState } from 'react';
-
-const CORNER_REACH_POINTS = 20;
+import { GRIP_RADIUS, type Draggable } from '../components/Grips';
 
 export interface Sketching {
+  /** With a corner that is being dragged at the finger. */
   sketch: Sketch;
+  corners: Draggable;
   /** The corner that was picked up, which the next tap puts down. */
   heldIndex: number | null;
   canUndo: boolean;
@@ -29,14 +30,16 @@ export interface Sketching {
   startOver: (sketch: Sketch) => void;
 }
 
-/** Drawing by taps alone, which works with one gloved hand and never fights the map's panning. */
+/** A corner is moved by dragging it, or by two taps, which is easier in gloves. */
 export function useSketching(sketch: Sketch, onChange: (sketch: Sketch) => void): Sketching {
   const [history, setHistory] = useState<Sketch[]>([]);
   const [heldIndex, setHeldIndex] = useState<number | null>(null);
+  const [midDrag, setMidDrag] = useState<Sketch | null>(null);
 
   function change(changed: Sketch, past: Sketch[] = [...history, sketch]): void {
     setHistory(past);
     setHeldIndex(null);
+    setMidDrag(null);
     onChange(changed);
   }
 
@@ -50,8 +53,7 @@ export function useSketching(sketch: Sketch, onChange: (sketch: Sketch) => void)
   function tap(place: LatLng, zoom: number): void {
     const gaps = sketch.corners.map((corner) => pointsBetween(place, toLatLng(corner), zoom));
     const smallestGap = Math.min(...gaps);
-    if (sketch.kind === 'point' || heldIndex !== null || smallestGap > CORNER_REACH_POINTS)
-      put(place);
+    if (sketch.kind === 'point' || heldIndex !== null || smallestGap > GRIP_RADIUS) put(place);
     else setHeldIndex(gaps.indexOf(smallestGap));
   }
 
@@ -62,7 +64,12 @@ export function useSketching(sketch: Sketch, onChange: (sketch: Sketch) => void)
   }
 
   return {
-    sketch,
+    sketch: midDrag ?? sketch,
+    corners: {
+      places: sketch.corners.map(toLatLng),
+      onDrag: (index, place) => setMidDrag(withCornerMoved(sketch, index, toPosition(place))),
+      onDrop: (index, place) => change(withCornerMoved(sketch, index, toPosition(place))),
+    },
     heldIndex,
     canUndo: history.length > 0 || (sketch.kind !== 'point' && sketch.corners.length > 0),
     tap,

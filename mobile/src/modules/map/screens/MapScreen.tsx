@@ -78,6 +78,7 @@ export function MapScreen(): ReactElement {
         <MapCanvas
           ref={map}
           capturesTaps={isMeasuring}
+          draggable={isMeasuring ? measuring.sketching.corners : undefined}
           creditsAt={creditsAt}
           onPress={isMeasuring ? measuring.sketching.tap : () => select(null)}
           onLongPress={isMeasuring ? undefined : dropPin}
