@@ -5,3 +5,6 @@ Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeEle
 
 // A browser has no Android Back button, and react-native-web logs an error for each listener.
 BackHandler.addEventListener = () => ({ remove: () => {} });
+
+// A phone's multiline input grows with its text, and a browser's does so only when asked.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');

@@ -1,6 +1,6 @@
 import { fixAt, raiseEmergency } from '../../dev/testing/positions';
 import { capture } from '../support/capture';
-import { expect, metresAway, test } from '../support/test';
+import { addGasLeak, expect, metresAway, pointAt, test } from '../support/test';
 
 test.use({ demo: true });
 
@@ -77,4 +77,8 @@ test('route', async ({ world, openPhone }) => {
   const page = await openPhone(world.fireDispatch, { route, position });
   await expect(page.getByText(/Enters a danger zone/)).toBeVisible();
   await captureMap(page, 'route', 'route-ends');
+
+  await addGasLeak(world, { title: 'Second leak', geometry: pointAt(metresAway(-150, -550)) });
+  await expect(page.getByText(/^Hazards have changed/)).toBeVisible();
+  await capture(page, 'route-outdated');
 });

@@ -7,6 +7,12 @@ const IN_THE_DANGER_ZONE = metresAway(-200, -141);
 const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 const openTab = (page, name) => page.getByRole('tab', { name }).last().click();
 
+async function openHydrant(page) {
+  await press(page, 'Search the map');
+  await page.getByRole('textbox', { name: 'Search the map' }).fill('hydrant 018');
+  await press(page, /Hydrant H-0186/);
+}
+
 for (const size of ['small', 'tablet']) {
   test.describe(`on a ${size} screen`, () => {
     test.use({ demo: true, device: DEVICES[size] });
@@ -20,9 +26,7 @@ for (const size of ['small', 'tablet']) {
       await press(page, 'Acknowledge');
       await capture(page, `${size}-map`);
 
-      await press(page, 'Search the map');
-      await page.getByRole('textbox', { name: 'Search the map' }).fill('hydrant 018');
-      await press(page, /Hydrant H-0186/);
+      await openHydrant(page);
       await capture(page, `${size}-object`);
       await press(page, 'Close');
 
@@ -44,6 +48,9 @@ for (const size of ['small', 'tablet']) {
       await expect(page.getByText(/^Location is off/)).toBeVisible();
       await page.waitForFunction(() => window.musterMap?.hasImage('muster-hazard'));
       await capture(page, `${size}-responder-map`);
+
+      await openHydrant(page);
+      await capture(page, `${size}-responder-object`);
 
       await openTab(page, 'Tasks');
       await capture(page, `${size}-tasks`);

@@ -15,7 +15,7 @@ export function formatHazard(
   return joinParts(
     hazardRadiusM > 0
       ? t('objects.dangerZone', { radius: formatDistance(hazardRadiusM, units) })
-      : t('objects.hazard'),
+      : t('objects.zoneAsDrawn'),
     hazardExpiresAt
       ? t('objects.until', { moment: formatMoment(hazardExpiresAt) })
       : t('objects.untilCleared'),

@@ -9,16 +9,18 @@ import { IS_AREA } from '../drawing/objects';
 import { palette } from '../drawing/palette';
 import { MapSource } from './MapSource';
 
-const LAYERS: MapLayer[] = [
+const UNCERTAINTY: MapLayer[] = [
   { type: 'fill', filter: IS_AREA, paint: { 'fill-color': palette.me, 'fill-opacity': 0.1 } },
   {
     type: 'circle',
     filter: ['!', IS_AREA],
     paint: { 'circle-radius': 22, 'circle-color': palette.me, 'circle-opacity': 0.2 },
   },
+];
+
+const DOT: MapLayer[] = [
   {
     type: 'circle',
-    filter: ['!', IS_AREA],
     paint: {
       'circle-radius': 8,
       'circle-color': palette.me,
@@ -35,11 +37,18 @@ export function MyPosition(): ReactElement {
     myLocationStore,
     useShallow(({ fix }) => fix && { lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM }),
   );
-  const data = useMemo(() => {
-    if (!spot) return collection([]);
-    const point = pointAt(spot);
-    return collection([feature(zoneAround(point, spot.accuracyM)), feature(point)]);
-  }, [spot]);
+  const dot = useMemo(() => collection(spot ? [feature(pointAt(spot))] : []), [spot]);
+  const uncertainty = useMemo(
+    () =>
+      collection(spot ? [feature(zoneAround(pointAt(spot), spot.accuracyM)), ...dot.features] : []),
+    [spot, dot],
+  );
 
-  return <MapSource id="me" level="me" data={data} layers={LAYERS} />;
+  // The circle lies under the markers, whose colours it would otherwise muddy.
+  return (
+    <>
+      <MapSource id="me-uncertainty" level="shapes" data={uncertainty} layers={UNCERTAINTY} />
+      <MapSource id="me" level="me" data={dot} layers={DOT} />
+    </>
+  );
 }

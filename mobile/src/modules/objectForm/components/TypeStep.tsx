@@ -1,3 +1,4 @@
+import { isStaff } from '@muster/domain/accounts/roles';
 import { categorySchema, type ObjectType } from '@muster/domain/objectTypes/objectType';
 import { useState, type ReactElement } from 'react';
 import { Group } from '@/components/layouts/Group';
@@ -7,6 +8,7 @@ import { Empty, type EmptyProps } from '@/components/ui/Placeholders';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { t } from '@/configs/translations';
+import { useMe } from '@/hooks/useMe';
 import { useUnits } from '@/hooks/useUnits';
 import { TypeTile } from '@/modules/map/components/TypeIcon';
 import { formatDistance } from '@/utils/formatDistance';
@@ -21,9 +23,10 @@ interface Props {
   empty: EmptyProps;
 }
 
-/** The given types by category, hazards first. */
+/** Staff get the types by category, hazards first. A resident's report has neither category nor zone. */
 export function TypeStep({ types, chosenId, onChoose, empty }: Props): ReactElement {
   const units = useUnits();
+  const isForStaff = isStaff(useMe());
   const [search, setSearch] = useState('');
   if (types.length === 0) return <Empty {...empty} />;
 
@@ -38,8 +41,21 @@ export function TypeStep({ types, chosenId, onChoose, empty }: Props): ReactElem
     .filter(({ members }) => members.length > 0);
 
   function zoneOf({ category, hazardRadiusM }: ObjectType): string | undefined {
-    if (category !== 'hazard') return undefined;
+    if (category !== 'hazard' || !isForStaff) return undefined;
     return t('objects.dangerZone', { radius: formatDistance(hazardRadiusM, units) });
+  }
+
+  function card(type: ObjectType): ReactElement {
+    return (
+      <ChoiceCard
+        key={type.id}
+        leading={<TypeTile type={type} />}
+        title={type.name}
+        detail={zoneOf(type)}
+        checked={type.id === chosenId}
+        onPress={() => onChoose(type)}
+      />
+    );
   }
 
   return (
@@ -47,22 +63,17 @@ export function TypeStep({ types, chosenId, onChoose, empty }: Props): ReactElem
       {types.length > MOST_WITHOUT_SEARCH && (
         <SearchField label={t('objects.form.searchTypes')} value={search} onChange={setSearch} />
       )}
-      {groups.map(({ category, members }) => (
-        <Group key={category}>
-          <SectionTitle title={t(`categories.${category}`)} />
-          {members.map((type) => (
-            <ChoiceCard
-              key={type.id}
-              leading={<TypeTile type={type} />}
-              title={type.name}
-              detail={zoneOf(type)}
-              checked={type.id === chosenId}
-              onPress={() => onChoose(type)}
-            />
-          ))}
-        </Group>
-      ))}
-      {groups.length === 0 && (
+      {isForStaff ? (
+        groups.map(({ category, members }) => (
+          <Group key={category}>
+            <SectionTitle title={t(`categories.${category}`)} />
+            {members.map(card)}
+          </Group>
+        ))
+      ) : (
+        <Group>{matches.map(card)}</Group>
+      )}
+      {matches.length === 0 && (
         <Empty icon={MagnifyingGlassIcon} title={t('objects.form.noMatch')} />
       )}
     </>

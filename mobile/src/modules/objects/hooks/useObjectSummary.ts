@@ -6,8 +6,8 @@ import { useRecord } from '@/hooks/useRecords';
 import { joinParts } from '@/utils/joinParts';
 
 /** "Hydrant · Fire · 140 m northwest" */
-export function useObjectSummary({ typeId, ownerDeptId, geometry }: MapObject): string {
+export function useObjectSummary({ title, typeId, ownerDeptId, geometry }: MapObject): string {
   const type = useRecord(objectTypeRecords, typeId);
   const nameOf = useDepartmentName();
-  return joinParts(type?.name, nameOf(ownerDeptId), useWayTo(geometry));
+  return joinParts(type?.name !== title && type?.name, nameOf(ownerDeptId), useWayTo(geometry));
 }

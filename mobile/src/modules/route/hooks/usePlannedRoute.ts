@@ -1,7 +1,9 @@
 import type { Route } from '@muster/domain/routing/route';
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from '@/hooks/useServices';
+import { useStored } from '@/hooks/useStored';
 import { useHazards } from '@/modules/map/hooks/useHazards';
+import { connectionStore } from '@/store/connection';
 import type { Ends } from './useEnds';
 
 export interface PlannedRoute {
@@ -15,6 +17,8 @@ export interface PlannedRoute {
 export function usePlannedRoute({ from, to }: Ends): PlannedRoute {
   const { api, queries } = useServices();
   const hazardVersions = useHazards().map(({ id, updatedAt }) => `${id} ${updatedAt}`);
+  // The hazards that a starting app is about to receive are no news to the server.
+  const isStarting = useStored(connectionStore, ({ status }) => status === 'connecting');
   const params = { from: `${from?.lat},${from?.lng}`, to: `${to?.lat},${to?.lng}` };
   const queryKey = ['/route', params];
   const { data, error } = useQuery({
@@ -23,7 +27,7 @@ export function usePlannedRoute({ from, to }: Ends): PlannedRoute {
       route: (await api.get<Route>('/route', { params, signal })).data,
       knownVersions: new Set(hazardVersions),
     }),
-    enabled: !!from && !!to,
+    enabled: !!from && !!to && !isStarting,
     // A route from an earlier visit knows nothing of the hazards since.
     gcTime: 0,
   });
