@@ -22,14 +22,24 @@ export function AlarmCard(props: Props): ReactElement {
     <View style={styles.card}>
       <View style={styles.header}>
         <Glyph size={28} weight="fill" color={colors.onColor} />
-        <Text variant="header" color="onColor" role="heading" style={styles.title}>
+        <Text
+          variant="header"
+          color="onColor"
+          role="heading"
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {title}
         </Text>
       </View>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        persistentScrollbar
+        contentContainerStyle={styles.body}
+      >
         {children}
-        <View style={styles.buttons}>{buttons}</View>
       </ScrollView>
+      <View style={styles.buttons}>{buttons}</View>
     </View>
   );
 }
@@ -55,6 +65,12 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.alarm,
   },
   title: { flex: 1 },
-  body: { gap: spacing.xs, padding: spacing.lg },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+  body: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
 }));

@@ -1,5 +1,5 @@
 import { hasAcknowledged } from '@muster/domain/emergencies/emergency';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
@@ -13,11 +13,12 @@ import { MyEmergencyCard } from './MyEmergencyCard';
 function OthersEmergencies(): ReactElement | null {
   const me = useMe();
   const emergencies = useOthersEmergencies();
+  const isOnTheirScreen = usePathname().startsWith('/emergencies/');
   const unseen = emergencies.find((emergency) => !hasAcknowledged(me, emergency));
   if (unseen) return <IncomingEmergencyCard key={unseen.id} emergency={unseen} />;
 
   const [newest] = emergencies;
-  if (!newest) return null;
+  if (!newest || isOnTheirScreen) return null;
   return (
     <AlarmPill
       label={t('emergency.live', { name: newest.displayName, count: emergencies.length })}

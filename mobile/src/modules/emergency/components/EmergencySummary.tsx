@@ -18,7 +18,9 @@ export function EmergencySummary({ emergency }: { emergency: Emergency }): React
   const where = fix ? way : t('emergency.positionUnknown');
   return (
     <View>
-      <Text variant="heading">{t('emergency.needsHelp', { name: displayName })}</Text>
+      <Text variant="heading" maxFontSizeMultiplier={1.5}>
+        {t('emergency.needsHelp', { name: displayName })}
+      </Text>
       <Text variant="label" color="muted">
         {joinParts(nameOf(departmentId), formatAge(raisedAt, now), where)}
       </Text>

@@ -5,7 +5,6 @@ import {
 } from '@muster/domain/emergencies/emergency';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Group } from '@/components/layouts/Group';
 import { Screen } from '@/components/layouts/Screen';
 import { ActionTile, ActionTiles } from '@/components/ui/ActionTiles';
@@ -22,14 +21,15 @@ import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { useRecord } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 import { useStored } from '@/hooks/useStored';
-import { MapCanvas } from '@/modules/map/components/MapCanvas';
+import { DrawnObjects } from '@/modules/map/components/DrawnObjects';
+import { MapPicture } from '@/modules/map/components/MapPicture';
 import { MyPosition } from '@/modules/map/components/MyPosition';
 import { pointAt } from '@/modules/map/drawing/geoJson';
+import { useHazards } from '@/modules/map/hooks/useHazards';
 import { showOnMap } from '@/modules/map/showOnMap';
 import { FixFacts } from '@/modules/positions/components/FixFacts';
 import { RouteToPlaceTile } from '@/modules/route/components/RouteTile';
 import { connectionStore } from '@/store/connection';
-import { spacing } from '@/styles/theme';
 import { EmergenciesLayer } from '../components/EmergenciesLayer';
 import { EmergencySummary } from '../components/EmergencySummary';
 import { useOthersEmergencies } from '../hooks/useEmergencies';
@@ -71,39 +71,37 @@ function EndButton({ emergency: { id, displayName } }: { emergency: Emergency })
 
 function Details({ emergency }: { emergency: Emergency }): ReactElement {
   const services = useServices();
-  const { id, fix, displayName } = emergency;
+  const hazards = useHazards();
+  const { fix, displayName } = emergency;
   return (
-    <>
+    <Group inset gap="md">
       {fix && (
-        <View style={styles.map}>
-          <MapCanvas key={id} fit={pointAt(fix)}>
-            <MyPosition />
-            <EmergenciesLayer />
-          </MapCanvas>
-        </View>
+        <MapPicture fit={pointAt(fix)} height={260}>
+          <DrawnObjects id="hazards" objects={hazards} />
+          <MyPosition />
+          <EmergenciesLayer />
+        </MapPicture>
       )}
-      <Group inset gap="md">
-        <EmergencySummary emergency={emergency} />
-        {fix ? (
-          <>
-            <ActionTiles>
-              <RouteToPlaceTile place={fix} title={displayName} />
-              <ActionTile
-                icon={MapTrifoldIcon}
-                label={t('emergency.showOnMap')}
-                onPress={() => showOnMap(services, { place: fix })}
-              />
-            </ActionTiles>
-            <FixFacts fix={fix} />
-          </>
-        ) : (
-          <Text>{t('emergency.useRadio')}</Text>
-        )}
-        <Text variant="label" color="muted">
-          {whoHasSeen(emergency)}
-        </Text>
-      </Group>
-    </>
+      <EmergencySummary emergency={emergency} />
+      {fix ? (
+        <>
+          <ActionTiles>
+            <RouteToPlaceTile place={fix} title={displayName} />
+            <ActionTile
+              icon={MapTrifoldIcon}
+              label={t('emergency.showOnMap')}
+              onPress={() => showOnMap(services, { place: fix })}
+            />
+          </ActionTiles>
+          <FixFacts fix={fix} />
+        </>
+      ) : (
+        <Text>{t('emergency.useRadio')}</Text>
+      )}
+      <Text variant="label" color="muted">
+        {whoHasSeen(emergency)}
+      </Text>
+    </Group>
   );
 }
 
@@ -133,5 +131,3 @@ export function EmergencyScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ map: { height: 280, marginVertical: spacing.sm } });

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { radius } from '@/styles/theme';
 import { MapCanvas, type MapHandle } from './MapCanvas';
 
-/** A small, still map inside a page, which keeps a shape in view. */
-export function MapPicture({
-  fit,
-  children,
-}: {
+interface Props {
   fit: Geometry;
+  height?: number;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** A small, still map inside a page, which keeps a shape in view. */
+export function MapPicture({ fit, height = 180, children }: Props): ReactElement {
   const map = useRef<MapHandle>(null);
   const shown = useRef(fit);
   useEffect(() => {
@@ -20,7 +20,7 @@ export function MapPicture({
   }, [fit]);
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { height }]}>
       <MapCanvas ref={map} fit={fit} interactive={false}>
         {children}
       </MapCanvas>
@@ -29,5 +29,5 @@ export function MapPicture({
 }
 
 const styles = StyleSheet.create({
-  frame: { height: 200, overflow: 'hidden', borderRadius: radius.sheet },
+  frame: { overflow: 'hidden', borderRadius: radius.sheet },
 });
