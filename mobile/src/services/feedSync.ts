@@ -6,6 +6,7 @@ import { coalesce } from '@/utils/coalesce';
 import type { Core } from './core';
 import { onForeground } from './foreground';
 import { connectedEvent, disconnectedEvent } from './socket';
+import { stopAll } from './subscriptions';
 
 // Some networks block WebSockets. The feed then arrives over HTTP.
 const POLL_MS = 4 * SECOND_MS;
@@ -82,7 +83,7 @@ export function startFeedSync({ device, stores, api, socket, copy, outbox }: Cor
     socket.close();
   }
 
-  const subscriptions = [
+  const unsubscribe = stopAll(
     socket.on(feedPageEvent, (page) => {
       accept(page);
       if (page.more) void catchUp();
@@ -91,7 +92,7 @@ export function startFeedSync({ device, stores, api, socket, copy, outbox }: Cor
     socket.on(disconnectedEvent, () => catchUpIn(backoffMs(failures))),
     device.network.watch((hasNetwork) => (hasNetwork ? catchUp() : goOffline())),
     onForeground(catchUp),
-  ];
+  );
   void catchUp();
 
   return {
@@ -99,7 +100,7 @@ export function startFeedSync({ device, stores, api, socket, copy, outbox }: Cor
     stop() {
       stopping.abort();
       clearTimeout(timer);
-      for (const unsubscribe of subscriptions) unsubscribe();
+      unsubscribe();
       socket.close();
     },
   };

@@ -5,6 +5,7 @@ import { coalesce } from '@/utils/coalesce';
 import type { Core } from './core';
 import { CallFailure, describeFailure, isRefusal } from './failure';
 import { connectedEvent } from './socket';
+import { onConnectionChange, stopAll } from './subscriptions';
 import { upload } from './upload';
 
 const SERVER_ERRORS_BEFORE_PARKING = 5;
@@ -97,15 +98,15 @@ function startLane(core: Core, pickNext: PickNext, catchUp: () => void): () => v
     void drain();
   }
 
-  const subscriptions = [
+  const unsubscribe = stopAll(
     outbox.store.subscribe(drain),
-    connection.subscribe((now, before) => now.status !== before.status && resume()),
+    onConnectionChange(core, resume),
     socket.on(connectedEvent, resume),
-  ];
+  );
   return () => {
     isStopped = true;
     clearTimeout(pause);
-    for (const unsubscribe of subscriptions) unsubscribe();
+    unsubscribe();
   };
 }
 

@@ -1,9 +1,10 @@
 import { cameraStore } from '@/store/camera';
-import { connectionStore, freshnessStore } from '@/store/connection';
+import { freshnessStore } from '@/store/connection';
 import { sessionStore } from '@/store/session';
 import { onForeground } from './foreground';
 import { keptFiles } from './keptFiles';
 import { oncePerApp, type Services } from './services';
+import { onReconnect, stopAll } from './subscriptions';
 
 type Load = (services: Services) => Promise<void>;
 
@@ -56,16 +57,14 @@ function keepInTouch({ stores, sync, account, device, queries }: Services): () =
 
   followSession();
   account.endRetiredSession();
-  const subscriptions = [
+  const unsubscribe = stopAll(
     session.subscribe(followSession),
     device.network.watch(() => account.endRetiredSession()),
     onForeground(() => account.endRetiredSession()),
-    stores.get(connectionStore).subscribe((now, before) => {
-      if (now.status === 'online' && before.status === 'offline') void queries.invalidateQueries();
-    }),
-  ];
+    onReconnect({ stores }, () => queries.invalidateQueries()),
+  );
   return () => {
-    for (const unsubscribe of subscriptions) unsubscribe();
+    unsubscribe();
     sync.stop();
   };
 }

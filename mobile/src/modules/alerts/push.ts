@@ -2,6 +2,7 @@ import type { PushStatus } from '@muster/domain/alerts/push';
 import { onLanguageChange, t } from '@/configs/translations';
 import type { Core } from '@/services/core';
 import { onForeground } from '@/services/foreground';
+import { onConnectionChange, stopAll } from '@/services/subscriptions';
 import { connectionStore } from '@/store/connection';
 import type { StoreDefinition } from '@/store/stores';
 
@@ -40,10 +41,9 @@ export function keepRegisteredForPush(core: Core): () => void {
   }
 
   void registerIfOnline();
-  const subscriptions = [
+  return stopAll(
     onLanguageChange(nameChannels),
     onForeground(registerIfOnline),
-    connection.subscribe((now, before) => now.status !== before.status && registerIfOnline()),
-  ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    onConnectionChange(core, registerIfOnline),
+  );
 }

@@ -10,6 +10,7 @@ import { t } from '@/configs/translations';
 import { isRefusal } from '@/services/failure';
 import { currentUser } from '@/services/profile';
 import { oncePerApp, type Services } from '@/services/services';
+import { stopAll } from '@/services/subscriptions';
 import { connectionStore } from '@/store/connection';
 import { myLocationStore } from '@/store/myLocation';
 import type { StoreDefinition } from '@/store/stores';
@@ -75,17 +76,17 @@ class EmergencyCaller {
   start(): () => void {
     const { stores, records } = this.services;
     const timer = setInterval(this.sendNews, RETRY_MS);
-    const subscriptions = [
+    const unsubscribe = stopAll(
       stores.get(myLocationStore).subscribe(({ fix }) => fix && void this.offer(fix)),
       stores.get(connectionStore).subscribe((now, before) => {
         if (now.status === 'online' && before.status !== 'online') this.askWhetherOver();
       }),
       records.subscribe(emergencyRecords, () => this.askWhetherOver()),
-    ];
+    );
     this.askWhetherOver();
     return () => {
       clearInterval(timer);
-      for (const unsubscribe of subscriptions) unsubscribe();
+      unsubscribe();
     };
   }
 

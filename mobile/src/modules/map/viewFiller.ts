@@ -2,7 +2,8 @@ import { accountRecords } from '@muster/domain/accounts/user';
 import type { List } from '@muster/domain/input/list';
 import { objectRecords, type MapObject } from '@muster/domain/objects/mapObject';
 import { oncePerApp } from '@/services/services';
-import { connectionStore, freshnessStore, type FreshnessState } from '@/store/connection';
+import { onConnectionChange } from '@/services/subscriptions';
+import { freshnessStore, type FreshnessState } from '@/store/connection';
 import { coalesce } from '@/utils/coalesce';
 import { viewportStore } from './stores';
 
@@ -61,6 +62,6 @@ export const keepViewFilled = oncePerApp(({ api, copy, records, stores }) => {
     }
   });
   freshness.subscribe((now, before) => isIncomplete(now) !== isIncomplete(before) && fill());
-  stores.get(connectionStore).subscribe((now, before) => now.status !== before.status && fill());
+  onConnectionChange({ stores }, fill);
   stores.get(viewportStore).subscribe(fill);
 });

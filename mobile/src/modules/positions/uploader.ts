@@ -2,7 +2,7 @@ import type { Fix } from '@muster/domain/geometry/fix';
 import { isUploadDue, MOVING_UPLOAD_MS } from '@muster/domain/positions/uploadRule';
 import { currentUser } from '@/services/profile';
 import { oncePerApp, type Services } from '@/services/services';
-import { connectionStore } from '@/store/connection';
+import { onConnectionChange } from '@/services/subscriptions';
 import { sessionStore } from '@/store/session';
 
 /** Sends fixes over HTTP, which also works in the background. None is ever queued. */
@@ -18,9 +18,7 @@ class PositionUploader {
         now?.shareLocation === before?.shareLocation && now?.departmentId === before?.departmentId;
       if (!isSameMarker) this.lastSent = null;
     });
-    services.stores.get(connectionStore).subscribe((now, before) => {
-      if (now.status !== before.status) this.failedAt = 0;
-    });
+    onConnectionChange(services, () => (this.failedAt = 0));
   }
 
   /** Takes every fix, and sends those that are due while sharing is on. It never rejects. */

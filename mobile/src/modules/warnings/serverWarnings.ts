@@ -2,8 +2,7 @@ import { objectRecords } from '@muster/domain/objects/mapObject';
 import { MINUTE_MS } from '@muster/domain/time';
 import { isLiveHazard } from '@muster/domain/warnings/hazard';
 import { isNewsTo, withServerWarning } from '@muster/domain/warnings/merge';
-import { acknowledge, warningRecords } from '@muster/domain/warnings/warning';
-import { markRead } from '@/modules/alerts/feed';
+import { warningRecords } from '@muster/domain/warnings/warning';
 import type { Services } from '@/services/services';
 import { myWarningOf, saveWarnings, type HazardWarning } from './myWarnings';
 import { warningReporter } from './reporter';
@@ -35,18 +34,4 @@ export function compareWithServer(services: Services): void {
   }
   void soundWarnings(services, news);
   warningReporter(services).add(behindIds);
-}
-
-/** Takes the warnings as the user saw them, so one that escalated under their thumb stays open. */
-export function acknowledgeWarnings(services: Services, seen: HazardWarning[]): void {
-  const { notifications, reportError } = services.device;
-  const acknowledged = seen.flatMap(({ warning }) => {
-    const current = myWarningOf(services, warning.hazardId);
-    return current?.soundedAt === warning.soundedAt ? acknowledge(current, Date.now()) : [];
-  });
-  const alertIds = acknowledged.map(({ id }) => id);
-  saveWarnings(services, acknowledged);
-  markRead(services, alertIds);
-  for (const { hazardId } of acknowledged) notifications.dismiss(hazardId).catch(reportError);
-  compareWithServer(services);
 }

@@ -2,6 +2,7 @@ import { AppState, Linking } from 'react-native';
 import { t } from '@/configs/translations';
 import { onForeground } from '@/services/foreground';
 import { oncePerApp, type Services } from '@/services/services';
+import { stopAll } from '@/services/subscriptions';
 import { myLocationStore } from '@/store/myLocation';
 import { sessionStore } from '@/store/session';
 import { coalesce } from '@/utils/coalesce';
@@ -67,7 +68,7 @@ export function keepTracking(services: Services): () => void {
   const { update } = tracker(services);
   stopTrackingAtSignOut(services);
   void update();
-  const subscriptions = [
+  return stopAll(
     onForeground(update),
     stores.get(warningChoicesStore).subscribe(update),
     stores
@@ -76,8 +77,7 @@ export function keepTracking(services: Services): () => void {
     stores
       .get(sessionStore)
       .subscribe((now, before) => now.needsSetUp !== before.needsSetUp && update()),
-  ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  );
 }
 
 /** Shows the system's prompt, or its Settings once it will no longer ask. Explain why first. */

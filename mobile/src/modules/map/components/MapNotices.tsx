@@ -11,7 +11,7 @@ import { useOutboxEntries } from '@/hooks/useOutbox';
 import { useServices } from '@/hooks/useServices';
 import { useSetStored, useStored } from '@/hooks/useStored';
 import { unsentHazardIds } from '@/modules/objects/unsent';
-import { connectionStore } from '@/store/connection';
+import { onReconnect } from '@/services/subscriptions';
 import { myLocationStore } from '@/store/myLocation';
 import { useHazards } from '../hooks/useHazards';
 import { isHiddenBy } from '../layerRule';
@@ -39,17 +39,13 @@ function LocationNotice(): ReactElement | null {
 }
 
 function BaseMapNotice(): ReactElement | null {
-  const { stores } = useServices();
+  const services = useServices();
   const hasFailed = useStored(baseMapStore, (state) => state.hasFailed);
   const setBaseMap = useSetStored(baseMapStore);
 
   useEffect(
-    () =>
-      stores.get(connectionStore).subscribe((now, before) => {
-        if (now.status === 'online' && before.status === 'offline')
-          setBaseMap({ hasFailed: false });
-      }),
-    [stores, setBaseMap],
+    () => onReconnect(services, () => setBaseMap({ hasFailed: false })),
+    [services, setBaseMap],
   );
 
   if (!hasFailed) return null;

@@ -1,7 +1,7 @@
 import { isStaff } from '@muster/domain/accounts/roles';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from '@/components/layouts/ConnectionBanner';
 import { MagnifyingGlassIcon } from '@/components/ui/icons';
@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
 import { AlertsBell } from '@/modules/alerts/components/AlertsBell';
-import { spacing, themed, useColors } from '@/styles/theme';
+import { spacing, useColors } from '@/styles/theme';
 import { useFloatingStyles } from './floatingStyles';
 
 interface Props {
@@ -21,7 +21,6 @@ interface Props {
 
 /** Lies over the home map, inside the safe area, and starts with the search bar. */
 export function MapOverlay({ left, children }: Props): ReactElement {
-  const styles = useStyles();
   const floating = useFloatingStyles();
   const colors = useColors();
   const me = useMe();
@@ -54,7 +53,7 @@ export function MapOverlay({ left, children }: Props): ReactElement {
   );
 }
 
-const useStyles = themed(() => ({
+const styles = StyleSheet.create({
   overlay: { position: 'absolute', bottom: spacing.lg, gap: 6, pointerEvents: 'box-none' },
   search: { flex: 1 },
-}));
+});

@@ -7,6 +7,7 @@ import { useEffect, useState } from 'react';
 import { Dimensions } from 'react-native';
 import { useServices } from '@/hooks/useServices';
 import type { Services } from '@/services/services';
+import { stopAll } from '@/services/subscriptions';
 import { cameraStore } from '@/store/camera';
 import { freshnessStore } from '@/store/connection';
 import { myLocationStore } from '@/store/myLocation';
@@ -54,11 +55,10 @@ export function useFirstCamera(): Camera | null {
   useEffect(() => {
     if (camera) return;
     const lookAgain = (): void => setCamera(findFirstCamera(services));
-    const subscriptions = [
+    return stopAll(
       services.stores.get(freshnessStore).subscribe(lookAgain),
       services.stores.get(myLocationStore).subscribe(lookAgain),
-    ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    );
   }, [camera, services]);
 
   return camera;

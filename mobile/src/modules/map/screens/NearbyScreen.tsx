@@ -14,13 +14,11 @@ import { GpsSlashIcon, MapPinIcon } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useDepartmentName } from '@/hooks/useDepartments';
+import { useIsCopying } from '@/hooks/useFreshness';
 import { useIsCopyLoaded } from '@/hooks/useIsCopyLoaded';
 import { useServices } from '@/hooks/useServices';
-import { useStored } from '@/hooks/useStored';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { useUnits } from '@/hooks/useUnits';
 import { ObjectRow } from '@/modules/objects/components/ObjectRow';
-import { freshnessStore } from '@/store/connection';
 import { formatWayTo } from '@/utils/formatDistance';
 import { formatNumber } from '@/utils/formatNumber';
 import { nearbySorts, useNearby, type NearbyItem, type NearbySort } from '../hooks/useNearby';
@@ -65,9 +63,8 @@ export function NearbyScreen(): ReactElement {
   const units = useUnits();
   const unit = LARGE_UNITS[units];
   const { origin, isMe } = useOrigin();
-  const isCaughtUp = useStored(freshnessStore, (freshness) => freshness.isCaughtUp);
+  const isCopying = useIsCopying();
   const isLoaded = useIsCopyLoaded();
-  const isOffline = useIsOffline();
   const [reach, setReach] = useState(1);
   const [sort, setSort] = useState<NearbySort>('hazardsFirst');
   const [filters, setFilters] = useState<Filters<FilterKey>>({});
@@ -120,7 +117,7 @@ export function NearbyScreen(): ReactElement {
       />
       <List
         items={items}
-        isLoading={!isLoaded || (!isCaughtUp && !isOffline)}
+        isLoading={!isLoaded || isCopying}
         renderItem={renderItem}
         empty={{
           icon: MapPinIcon,

@@ -1,5 +1,5 @@
 import { t } from '@/configs/translations';
-import { useConfirm } from '@/hooks/useConfirm';
+import { discardQuestion, useConfirm } from '@/hooks/useConfirm';
 import { useServices } from '@/hooks/useServices';
 import { keptFiles } from '@/services/keptFiles';
 import { draftsStore, routeOf, type Draft } from '../draft';
@@ -15,12 +15,8 @@ export function useClearLeftDraft(): (prepared: Draft) => Promise<boolean> {
     const left = store.getState()[route];
     if (!left) return true;
 
-    const isConfirmed = await confirm({
-      title: t('common.discardTitle'),
-      message: t('objects.form.unsaved', { title: left.title }),
-      action: t('common.discard'),
-    });
-    if (!isConfirmed) return false;
+    const message = t('objects.form.unsaved', { title: left.title });
+    if (!(await confirm({ ...discardQuestion(), message }))) return false;
     for (const photo of left.newPhotos) keptFiles(services).discard(photo);
     store.setState({ [route]: undefined });
     return true;

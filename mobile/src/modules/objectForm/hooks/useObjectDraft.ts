@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { t } from '@/configs/translations';
-import { useConfirm } from '@/hooks/useConfirm';
+import { discardQuestion, useConfirm } from '@/hooks/useConfirm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useServices } from '@/hooks/useServices';
 import { keptFiles } from '@/services/keptFiles';
@@ -51,12 +50,7 @@ export function useObjectDraft(fresh: Draft): Drafting {
     update: (change) =>
       setDraft((now) => ({ ...now, ...(typeof change === 'function' ? change(now) : change) })),
     async startOver() {
-      const isConfirmed = await confirm({
-        title: t('common.discardTitle'),
-        message: t('common.discardMessage'),
-        action: t('common.discard'),
-      });
-      if (!isConfirmed) return;
+      if (!(await confirm(discardQuestion()))) return;
       discardPhotos();
       setDraft(fresh);
       setResumed(false);

@@ -48,7 +48,7 @@ export function EditNotices({ object }: { object: MapObject }): ReactElement[] {
 
 const useStyles = themed((colors) => ({
   card: {
-    gap: spacing.xs,
+    gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radius.card,
     backgroundColor: tint(colors.pending),

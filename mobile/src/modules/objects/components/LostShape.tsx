@@ -2,12 +2,10 @@ import type { Geometry } from '@muster/domain/geometry/schema';
 import type { MapObject } from '@muster/domain/objects/mapObject';
 import { isWhole } from '@muster/domain/objects/visibility';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { t } from '@/configs/translations';
 import { DrawnObjects } from '@/modules/map/components/DrawnObjects';
-import { MapCanvas } from '@/modules/map/components/MapCanvas';
-import { radius, spacing } from '@/styles/theme';
+import { MapPicture } from '@/modules/map/components/MapPicture';
 import { useChangeObject } from '../hooks/useChangeObject';
 import { useMayEdit } from '../hooks/useMayEdit';
 import { dismissNotice } from '../writes';
@@ -25,11 +23,9 @@ export function LostShape({ object, noticeId, geometry }: Props): ReactElement {
   const drawn = useMemo(() => [{ ...object, geometry }], [object, geometry]);
   return (
     <>
-      <View style={styles.map}>
-        <MapCanvas fit={geometry} interactive={false}>
-          <DrawnObjects id="lost" objects={drawn} />
-        </MapCanvas>
-      </View>
+      <MapPicture fit={geometry} height={140}>
+        <DrawnObjects id="lost" objects={drawn} />
+      </MapPicture>
       {mayEdit && isWhole(object) && (
         <Button
           variant="outline"
@@ -40,7 +36,3 @@ export function LostShape({ object, noticeId, geometry }: Props): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { height: 140, marginVertical: spacing.xs, overflow: 'hidden', borderRadius: radius.card },
-});

@@ -1,5 +1,7 @@
+import { toLatLng } from '@muster/domain/geometry/distance';
 import { areaM2, lengthM } from '@muster/domain/geometry/measure';
 import type { Geometry } from '@muster/domain/geometry/schema';
+import { formatCoordinates } from '@muster/domain/map/coordinates';
 import type { MapObject } from '@muster/domain/objects/mapObject';
 import type { ReactElement } from 'react';
 import { FactRow } from '@/components/ui/FactRow';
@@ -14,8 +16,7 @@ function ShapeFact({ geometry }: { geometry: Geometry }): ReactElement | null {
   const units = useUnits();
   switch (geometry.type) {
     case 'Point': {
-      const [lng, lat] = geometry.coordinates;
-      const value = `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+      const value = formatCoordinates(toLatLng(geometry.coordinates));
       return <FactRow label={t('objects.fact.coordinates')} value={value} />;
     }
     case 'LineString':

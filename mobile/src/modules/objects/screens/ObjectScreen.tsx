@@ -9,10 +9,10 @@ import { t } from '@/configs/translations';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { DrawnObjects } from '@/modules/map/components/DrawnObjects';
-import { MapCanvas } from '@/modules/map/components/MapCanvas';
+import { MapPicture } from '@/modules/map/components/MapPicture';
 import { extentOf } from '@/modules/map/drawing/objects';
 import { showOnMap } from '@/modules/map/showOnMap';
-import { radius, spacing } from '@/styles/theme';
+import { spacing } from '@/styles/theme';
 import { goBack } from '@/utils/goBack';
 import { MissingObject } from '../components/MissingObject';
 import { ObjectBody } from '../components/ObjectBody';
@@ -41,10 +41,10 @@ function ObjectDetail({ object }: { object: MapObject }): ReactElement {
         />
       }
     >
-      <View style={styles.map}>
-        <MapCanvas key={object.updatedAt} fit={extentOf(object, now)} interactive={false}>
+      <View>
+        <MapPicture fit={extentOf(object, now)}>
           <DrawnObjects id="detail" objects={drawn} />
-        </MapCanvas>
+        </MapPicture>
         <View style={styles.mapButton}>
           <IconButton floating icon={ArrowsOutIcon} {...toMap} />
         </View>
@@ -65,6 +65,5 @@ export function ObjectScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 180, overflow: 'hidden', borderRadius: radius.sheet },
   mapButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

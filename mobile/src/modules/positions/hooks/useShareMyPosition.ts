@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useServices } from '@/hooks/useServices';
+import { stopAll } from '@/services/subscriptions';
 import { connectionStore } from '@/store/connection';
 import { myLocationStore } from '@/store/myLocation';
 import { sessionStore } from '@/store/session';
@@ -18,11 +19,10 @@ export function useShareMyPosition(): void {
     }
 
     offerNewest();
-    const subscriptions = [
+    return stopAll(
       stores.get(myLocationStore).subscribe(offerNewest),
       stores.get(sessionStore).subscribe(offerNewest),
       stores.get(connectionStore).subscribe(offerNewest),
-    ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    );
   }, [services]);
 }

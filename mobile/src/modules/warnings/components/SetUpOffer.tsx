@@ -6,11 +6,10 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
-import { useSave } from '@/hooks/useOutbox';
 import { useServices } from '@/hooks/useServices';
 import { useSetStored, useStored } from '@/hooks/useStored';
+import { useChangeProfile } from '@/modules/settings/hooks/useChangeProfile';
 import { askForLocation } from '@/services/myLocation';
-import { changeProfile } from '@/services/profile';
 import type { Services } from '@/services/services';
 import { myLocationStore } from '@/store/myLocation';
 import { sessionStore } from '@/store/session';
@@ -28,7 +27,7 @@ async function allowLocationAlways(services: Services): Promise<void> {
 function SetUpDrawer(): ReactElement {
   const services = useServices();
   const me = useMe();
-  const save = useSave();
+  const change = useChangeProfile();
   const setSession = useSetStored(sessionStore);
   const choose = useSetStored(warningChoicesStore);
   const [offersSharing] = useState(isStaff(me) && !me.shareLocation);
@@ -41,7 +40,7 @@ function SetUpDrawer(): ReactElement {
   const requests: Record<Step, () => Promise<unknown>> = {
     location: () => allowLocationAlways(services),
     notifications: () => askFor(services, 'notifications'),
-    sharing: () => save(changeProfile(me, { shareLocation: true })),
+    sharing: () => change({ shareLocation: true }),
   };
 
   function finish(): void {

@@ -4,26 +4,25 @@ import { ShieldCheckIcon } from '@/components/ui/icons';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
-import { useSave } from '@/hooks/useOutbox';
 import { useSetStored, useStored } from '@/hooks/useStored';
-import { changeProfile } from '@/services/profile';
+import { useChangeProfile } from '@/modules/settings/hooks/useChangeProfile';
 import { warningChoicesStore } from '../stores';
 
 /** Stops background tracking and location sharing together, which also takes the marker off the map. */
 export function ShiftSwitch(): ReactElement {
   const me = useMe();
-  const save = useSave();
+  const change = useChangeProfile();
   const { inBackground, isSharingPaused } = useStored(warningChoicesStore, (state) => state);
   const choose = useSetStored(warningChoicesStore);
 
   async function startShift(): Promise<void> {
     choose({ inBackground: true, isSharingPaused: false });
-    if (isSharingPaused) await save(changeProfile(me, { shareLocation: true }));
+    if (isSharingPaused) await change({ shareLocation: true });
   }
 
   async function endShift(): Promise<void> {
     choose({ inBackground: false, isSharingPaused: me.shareLocation });
-    if (me.shareLocation) await save(changeProfile(me, { shareLocation: false }));
+    if (me.shareLocation) await change({ shareLocation: false });
   }
 
   function detail(): string {

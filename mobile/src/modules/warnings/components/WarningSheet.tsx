@@ -10,9 +10,9 @@ import { useMyFix } from '@/hooks/useMyFix';
 import { useServices } from '@/hooks/useServices';
 import { OpenIncidentButton } from '@/modules/incidents/components/OpenIncidentButton';
 import { FLOATING_SHADOW, radius, spacing, themed, useColors, useIsCramped } from '@/styles/theme';
+import { acknowledgeWarnings } from '../acknowledgeWarnings';
 import { useWithHazards } from '../hooks/useOpenWarnings';
 import { mostPressingFirst } from '../myWarnings';
-import { acknowledgeWarnings } from '../serverWarnings';
 import { WarningItem } from './WarningItem';
 
 function headlineOf({ whereabouts, level }: Warning, count: number): string {
