@@ -10,10 +10,10 @@ describe('a first look', () => {
   test('a new organization is told how to add an object', async () => {
     await openApp(world, world.fireAdmin);
 
-    expect(screen.getByText('No objects yet — tap + to add one.')).toBeVisible();
+    expect(await screen.findByText('No objects yet — tap + to add one.')).toBeVisible();
   });
 
-  test('a resident has no add button', async () => {
+  test('a resident is not offered to add an object', async () => {
     await openApp(world, world.resident);
 
     expect(screen.queryByRole('button', { name: 'Add object' })).toBeNull();
@@ -36,20 +36,29 @@ describe('a first look', () => {
     await screen.findByText('Use your location');
     await tap('Continue');
 
-    expect(screen.queryByText(/^Location is off/)).toBeNull();
+    await waitFor(() => expect(screen.queryByText(/^Location is off/)).toBeNull());
   });
 
-  test('without a Mapbox token the app says so, and search still opens the sheet', async () => {
-    await addHydrant(world);
+  async function launchWithoutToken() {
     const phone = await newPhone(world, world.engine4);
     phone.device.map.isAvailable = false;
     await phone.launch();
+  }
+
+  test('without a Mapbox token the app says so', async () => {
+    await launchWithoutToken();
+
+    expect(await screen.findByText(/built without a Mapbox token/)).toBeVisible();
+  });
+
+  test('without a Mapbox token search still opens the sheet', async () => {
+    await addHydrant(world);
+    await launchWithoutToken();
 
     await tap('Search the map');
     await fillIn('Search the map', 'h-1');
     await tap(/Hydrant H-1/);
 
-    expect(screen.getByText(/built without a Mapbox token/)).toBeVisible();
     expect(screen.getByRole('heading', { name: 'Hydrant H-1' })).toBeVisible();
   });
 

@@ -1,13 +1,15 @@
 import { MINUTE_MS, SECOND_MS } from '@muster/domain/time';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { layersStore } from '@/modules/map/stores';
 import { fixAt, sharePosition } from '../../../dev/testing/positions';
+import { lookAt } from '../map/support';
+import { setUpAppState } from '../support/appState';
 import { tap } from '../support/gestures';
 import { newPhone, openApp } from '../support/phone';
 import { addHydrant, metresAway, setUpWorld } from '../support/world';
 
 const world = setUpWorld();
+const moveApp = setUpAppState();
 
 const reportsOf = ({ link }) => link.requests.filter((request) => request === 'POST /positions');
 const positionsOnServer = async () => (await world.fireDispatch.get('/positions')).items;
@@ -96,13 +98,11 @@ describe('the map', () => {
   });
 
   test('a marker fades and shows its age after 5 minutes with no event', async () => {
-    const listening = jest.spyOn(AppState, 'addEventListener');
-    listening.mockClear();
     const phone = await mapShowingEngine4();
     await phone.goOffline();
 
     const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 7.2 * MINUTE_MS);
-    await act(async () => listening.mock.calls.forEach(([, listener]) => listener('active')));
+    await moveApp('active');
     clock.mockRestore();
 
     expect(markersOn(phone)).toMatchObject([{ label: 'Engine 4 · 7 min ago', isFaded: true }]);
@@ -139,6 +139,8 @@ describe('the map', () => {
     const phone = await newPhone(world, world.fireDispatch);
     const drawing = jest.spyOn(phone.device.map, 'Source');
     await phone.launch();
+    await phone.synced();
+    await lookAt(phone, { ...metresAway(0), zoom: 15 });
     await waitFor(() => expect(markersOn(phone)).toHaveLength(1));
     drawing.mockClear();
 

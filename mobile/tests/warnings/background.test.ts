@@ -146,8 +146,16 @@ describe('the notice that warnings have stopped', () => {
   });
 });
 
-test('a resident is warned of a public hazard and never of an internal one', async () => {
-  await addGasLeak(world, { title: 'Armed suspect' });
+test('a hazard that the user may not see never warns them', async () => {
+  await addGasLeak(world);
+  const phone = await phoneInPocket(world, world.resident);
+
+  await carryTo(phone, 200);
+
+  expect(soundsOf(phone)).toEqual([]);
+});
+
+test('a resident is warned of a public hazard', async () => {
   await addGasLeak(world, { visibility: 'public', notes: 'Keep away.' });
   const phone = await phoneInPocket(world, world.resident);
 
