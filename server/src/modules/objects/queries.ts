@@ -1,16 +1,8 @@
-import type { Viewer } from '@muster/domain/accounts/roles';
-import { splitAtAntimeridian, type Bounds } from '@muster/domain/geometry/bounds';
 import type { Geometry } from '@muster/domain/geometry/schema';
-import {
-  objectRecords,
-  type ObjectQuery,
-  type WholeObject,
-} from '@muster/domain/objects/mapObject';
-import { audience } from '@muster/domain/sync/audience';
-import sql, { join, type Sql } from 'sql-template-tag';
+import type { WholeObject } from '@muster/domain/objects/mapObject';
+import sql, { type Sql } from 'sql-template-tag';
 import { alikeRows } from '../../database/alikeRows';
 import type { Queryable } from '../../database/database';
-import { pageById } from '../../database/paging';
 import type { Transaction } from '../../database/transaction';
 
 export const objectColumns = sql`
@@ -23,27 +15,6 @@ export function visibleTo(departmentId: string | null | Sql): Sql {
   return sql`(objects.deleted_at is null and (
     objects.visibility = 'public' or objects.owner_dept_id = ${departmentId}
     or ${departmentId} = any(objects.shared_with)))`;
-}
-
-function within(bounds: Bounds): Sql {
-  const boxes = splitAtAntimeridian(bounds).map(
-    (box) => sql`st_intersects(shape, st_makeenvelope(${join(box)}, 4326))`,
-  );
-  return sql`(${join(boxes, ' or ')})`;
-}
-
-/** Each as the JSON that `viewsOf` published: first the whole object, then its public view. */
-export function listVisibleObjects(
-  db: Queryable,
-  viewer: Viewer,
-  query: ObjectQuery,
-): Promise<{ id: string; json: string }[]> {
-  const department = viewer.departmentId && audience.department(viewer.departmentId);
-  const isInsider = sql`${department} = any(audiences)`;
-  return db.all(sql`
-    select id, view_records[case when ${isInsider} then 1 else 2 end] as json from published
-    where kind = ${objectRecords.name} and (${isInsider} or ${audience.everyone} = any(audiences))
-      and ${query.bbox ? within(query.bbox) : sql`true`} and ${pageById(query)}`);
 }
 
 export function findObjects(db: Queryable, ids: string[]): Promise<WholeObject[]> {

@@ -9,11 +9,12 @@ import {
 } from '@muster/domain/objects/mapObject';
 import type { App, Context } from '../../context';
 import { writeOnce } from '../../http/writeOnce';
+import { listObjectsAsJson } from './listing';
 import { restoreObject } from './restoring';
-import { changeObject, createObject, deleteObject, getObject, listObjectsAsJson } from './service';
+import { changeObject, createObject, deleteObject, getObject } from './service';
 
 export function registerObjects(app: App, { db }: Context): void {
-  app.get<{ Querystring: ObjectQuery; Reply: string }>(
+  app.get<{ Querystring: ObjectQuery; Reply: Buffer }>(
     '/objects',
     {
       schema: {
@@ -24,7 +25,7 @@ export function registerObjects(app: App, { db }: Context): void {
     },
     async ({ user, query }, reply) => {
       const json = await listObjectsAsJson(db, user, query);
-      return reply.type('application/json').send(json);
+      return reply.type('application/json; charset=utf-8').send(json);
     },
   );
 

@@ -1,11 +1,9 @@
 import type { User } from '@muster/domain/accounts/user';
-import { toList } from '@muster/domain/input/list';
 import { applyChange, buildObject } from '@muster/domain/objects/editing';
 import type {
   MapObject,
   NewObject,
   ObjectEdit,
-  ObjectQuery,
   WholeObject,
 } from '@muster/domain/objects/mapObject';
 import { mayChangeObject, objectAsSeenBy } from '@muster/domain/objects/visibility';
@@ -17,7 +15,7 @@ import { requireStaff } from '../auth/permissions';
 import { noticeLostEdits } from '../objectHistory/notices';
 import { lockVisible } from './access';
 import { withAdditions } from './additions';
-import { findObjects, listVisibleObjects } from './queries';
+import { findObjects } from './queries';
 import { addObject, removeObjects, reviseObjects } from './store';
 import {
   checkProps,
@@ -27,17 +25,6 @@ import {
   requireOwnType,
   requireTypeAfterEdit,
 } from './validation';
-
-/** A `List` as JSON. Parsing thousands of objects only to write them out again takes far longer. */
-export async function listObjectsAsJson(
-  db: Queryable,
-  user: User,
-  query: ObjectQuery,
-): Promise<string> {
-  const { items, nextCursor } = toList(await listVisibleObjects(db, user, query), query.limit);
-  const objects = items.map(({ json }) => json).join(',');
-  return `{"items":[${objects}],"nextCursor":${JSON.stringify(nextCursor)}}`;
-}
 
 export async function getObject(db: Queryable, user: User, id: string): Promise<MapObject> {
   const [object] = await withAdditions(db, await findObjects(db, [id]));
