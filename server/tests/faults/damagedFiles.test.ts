@@ -5,6 +5,8 @@ import { tinyJpeg } from '../../../dev/testing/uploads';
 import { cleanPhoto } from '../../src/modules/attachments/cleanPhoto';
 import { drawIcon } from '../../src/modules/icons/drawIcon';
 import { SourceError } from '../../src/modules/sources/faults';
+import { readFile } from '../../src/modules/sources/formats/file';
+import { mapSource } from '../../src/modules/sources/mapping/mapSource';
 import { readerTasks } from '../../src/modules/sources/readerTasks';
 import { Refusal } from '../../src/refusals';
 import { ICON } from '../access/table/accounts';
@@ -31,7 +33,8 @@ async function expectReadOrRefused(content, read, count) {
 }
 
 test.each(Object.keys(FILES))('a damaged %s is read or refused', async (name) => {
-  const read = (bytes) => readerTasks.mapFile({ name, bytes }, { ...mapping, kind: 'file' });
+  const read = async (bytes) =>
+    mapSource(await readFile({ name, bytes }), { ...mapping, kind: 'file' });
 
   await expectReadOrRefused(FILES[name], read, 100);
 });

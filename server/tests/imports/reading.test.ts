@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
+import { readFile } from '../../src/modules/sources/formats/file';
+import { mapSource } from '../../src/modules/sources/mapping/mapSource';
 import { unpack } from '../../src/modules/sources/packing';
-import { readerTasks } from '../../src/modules/sources/readerTasks';
 import { shpOfPoint, UTM_14N, workbookOf, zipOf } from './fixtures';
 
 const type = {
@@ -10,8 +11,8 @@ const type = {
 const MILL_STREET = { type: 'Point', coordinates: [-96.6998, 40.8112] };
 
 async function read(content, name = 'hydrants.csv', fieldMap = {}) {
-  const mapped = await readerTasks
-    .mapFile({ name, bytes: Buffer.from(content) }, { kind: 'file', fieldMap, type })
+  const mapped = await readFile({ name, bytes: Buffer.from(content) }, fieldMap.recordsPath)
+    .then((source) => mapSource(source, { kind: 'file', fieldMap, type }))
     .catch(({ fault }) => ({ fault, chunks: [] }));
   return { ...mapped, items: mapped.chunks.flatMap(unpack) };
 }

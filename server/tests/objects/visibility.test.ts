@@ -1,7 +1,8 @@
 import { objectRecords } from '@muster/domain/objects/mapObject';
+import sql from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
 import { viewOf, visibilityCases } from '../../../domain/tests/objects/visibilityCases';
-import { listVisibleObjects } from '../../src/modules/objects/queries';
+import { visibleTo } from '../../src/modules/objects/queries';
 import { copyOf, followFeed } from '../support/feed';
 import { addHydrant, setUpWorld } from '../support/world';
 
@@ -25,7 +26,9 @@ describe.each(visibilityCases)('$viewer and a $visibility object of Fire', (row)
   test('the SQL rule agrees', async () => {
     await addObject();
 
-    const rows = await listVisibleObjects(world.server.context.db, viewer(), { limit: 10 });
+    const rows = await world.server.context.db.all(
+      sql`select id from objects where ${visibleTo(viewer().departmentId)}`,
+    );
 
     expect(rows).toHaveLength(row.sees === 'none' ? 0 : 1);
   });

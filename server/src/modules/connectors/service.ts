@@ -135,9 +135,7 @@ export async function testConnector(
   const saved = input.id ? requireOwn(admin, await findConnector(db, input.id)) : undefined;
   const draft = applySettings(saved ?? blankConnector(admin, input), input, settings.SECRET_KEY);
   const { typeId } = draft;
-  const type = typeId
-    ? await db.transaction((tx) => requireOwnType(tx, admin.departmentId, typeId))
-    : undefined;
+  const type = typeId ? await requireOwnType(db, admin.departmentId, typeId) : undefined;
   return previewSource(db, () => readFeed(context, reader, { ...draft, cursor: null }, type), {
     repairs: true,
   });

@@ -40,10 +40,13 @@ export async function requireFile(
   return file;
 }
 
-export async function loadFile(db: Queryable, { id, name }: ImportFile): Promise<NamedFile> {
-  const parts = await db.all<{ content: Buffer }>(sql`
-    select content from import_file_parts where file_id = ${id} order by position`);
-  return { name, bytes: Buffer.concat(parts.map(({ content }) => content)) };
+export async function* partsOf(db: Queryable, id: string): AsyncGenerator<Buffer> {
+  for (let start = 0; ; start += PART_BYTES) {
+    const part = await db.first<{ content: Buffer }>(sql`
+      select content from import_file_parts where file_id = ${id} and position = ${start}`);
+    if (!part) return;
+    yield part.content;
+  }
 }
 
 export async function pruneFiles(db: Queryable, now: Date): Promise<void> {

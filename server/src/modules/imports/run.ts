@@ -1,5 +1,3 @@
-import type { NewImport } from '@muster/domain/imports/import';
-import type { ObjectType } from '@muster/domain/objectTypes/objectType';
 import type { Fault } from '@muster/domain/sources/faults';
 import { SECOND_MS } from '@muster/domain/time';
 import type { Context } from '../../context';
@@ -10,14 +8,13 @@ import { toRefusal } from '../../refusals';
 import { findUser } from '../accounts/queries';
 import { findObjectType } from '../objectTypes/queries';
 import { SourceError } from '../sources/faults';
-import { type Mapping } from '../sources/item';
 import { unpack } from '../sources/packing';
 import { checkMapped, placeItems } from '../sources/placing';
 import { hasPresentRecords } from '../sources/queries';
 import type { Reader } from '../sources/reader';
 import { saveChunk, type ImportRun } from './chunks';
-import { loadFile } from './files';
 import { endImport, findRunningImport, setTotal, type ImportOrder } from './queries';
+import { fileMapping, mapUploadedFile } from './reading';
 
 export const importJob: Job<{ id: string }> = { name: 'import_file' };
 
@@ -30,19 +27,6 @@ const jobKeyOf = (id: string): string => `import ${id}`;
 export function scheduleImport(tx: Transaction, id: string, delayMs: number = 0): Promise<void> {
   const runAt = new Date(tx.now.getTime() + delayMs);
   return enqueue(tx, importJob, { id }, { runAt, key: jobKeyOf(id) });
-}
-
-export function fileMapping(
-  { mapping, visibility }: Pick<NewImport, 'mapping' | 'visibility'>,
-  type: ObjectType,
-): Mapping {
-  return {
-    kind: 'file',
-    fieldMap: mapping,
-    type,
-    isPublic: visibility === 'public',
-    isHazard: false,
-  };
 }
 
 async function saveChunks(db: Database, run: ImportRun): Promise<void> {
@@ -74,7 +58,7 @@ async function importFile(db: Database, reader: Reader, order: ImportOrder): Pro
   if (!type || !author) throw new SourceError('server_error');
 
   const file = { id: order.fileId, name: order.fileName };
-  const mapped = await reader('mapFile', await loadFile(db, file), fileMapping(order, type));
+  const mapped = await mapUploadedFile(db, reader, file, fileMapping(order, type));
   await checkMapped(db, mapped);
   await setTotal(db, order.id, mapped.itemCount + mapped.refused.length);
   const isFirst = !(await hasPresentRecords(db, type.id));

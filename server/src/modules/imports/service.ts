@@ -13,15 +13,16 @@ import { sharingAfter } from '@muster/domain/objects/editing';
 import type { Preview } from '@muster/domain/sources/preview';
 import { randomUUID } from 'node:crypto';
 import type { Queryable } from '../../database/database';
-import type { Database, Transaction } from '../../database/transaction';
+import type { Transaction } from '../../database/transaction';
 import { conflict, idTaken, notFound } from '../../refusals';
 import { checkSharing, requireOwnType } from '../objects/validation';
 import { previewSource } from '../sources/preview';
 import type { Reader } from '../sources/reader';
 import { faultMessage, refusalReason } from '../sources/wording';
-import { loadFile, requireFile } from './files';
+import { requireFile } from './files';
 import { findExtent, findImport, insertImport, listRefusalsOf } from './queries';
-import { fileMapping, scheduleImport } from './run';
+import { fileMapping, mapUploadedFile } from './reading';
+import { scheduleImport } from './run';
 import { startUndo } from './undo';
 
 async function requireImport(db: Queryable, admin: StaffUser, id: string): Promise<ImportSummary> {
@@ -55,17 +56,16 @@ export async function getImport(db: Queryable, admin: StaffUser, id: string): Pr
 }
 
 export async function previewImport(
-  db: Database,
+  db: Queryable,
   reader: Reader,
   admin: StaffUser,
   fileId: string,
   input: NewImport,
 ): Promise<Preview> {
-  const file = await loadFile(db, await requireFile(db, admin, fileId));
-  const type = await db.transaction((tx) => requireOwnType(tx, admin.departmentId, input.typeId));
-  return previewSource(db, () => reader('mapFile', file, fileMapping(input, type)), {
-    repairs: false,
-  });
+  const file = await requireFile(db, admin, fileId);
+  const type = await requireOwnType(db, admin.departmentId, input.typeId);
+  const mapping = fileMapping(input, type);
+  return previewSource(db, () => mapUploadedFile(db, reader, file, mapping), { repairs: false });
 }
 
 export async function startImport(

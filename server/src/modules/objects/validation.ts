@@ -3,6 +3,7 @@ import { sharingProblem, type Sharing } from '@muster/domain/objects/visibility'
 import { propProblems, propsSchema } from '@muster/domain/objectTypes/fields';
 import type { ObjectType } from '@muster/domain/objectTypes/objectType';
 import { z } from 'zod';
+import type { Queryable } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
 import { parseInput } from '../../http/input';
 import { invalid } from '../../refusals';
@@ -13,11 +14,11 @@ import { findShapeFault } from './queries';
 const mergedPropsSchema = z.object({ props: propsSchema });
 
 export async function requireOwnType(
-  tx: Transaction,
+  db: Queryable,
   departmentId: string,
   typeId: string,
 ): Promise<ObjectType> {
-  const type = await findObjectType(tx, typeId);
+  const type = await findObjectType(db, typeId);
   if (type?.departmentId !== departmentId) {
     throw invalid({ typeId: 'Choose one of your department’s types.' });
   }

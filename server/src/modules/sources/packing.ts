@@ -3,7 +3,7 @@ import type { Item } from './item';
 
 // About 500 points. Larger chunks are saved no faster, and take more memory.
 const CHUNK_CHARACTERS = 125_000;
-const FASTEST = { params: { [constants.BROTLI_PARAM_QUALITY]: 0 } };
+const FAST = { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } };
 
 /** Packs items into chunks as they come, since all of them at once would take many times the room. */
 export class Packer {
@@ -24,7 +24,7 @@ export class Packer {
   }
 
   private closeChunk(): void {
-    this.chunks.push(brotliCompressSync(`[${this.waiting.join()}]`, FASTEST));
+    this.chunks.push(brotliCompressSync(`[${this.waiting.join()}]`, FAST));
     this.waiting = [];
     this.characters = 0;
   }

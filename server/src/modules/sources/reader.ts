@@ -27,14 +27,13 @@ export type Reader = <Name extends Task>(
  * exhausts memory or time takes only its reader down.
  */
 export function startReader(app: App, { readerScript, log }: Context): Reader {
-  const newPool = (minWorkers: number): Pool =>
+  const newPool = (): Pool =>
     createPool(fileURLToPath(readerScript), {
       workerType: 'process',
-      minWorkers,
       maxWorkers: PROCESS_COUNT,
       forkOpts: { serialization: 'advanced', execArgv: NODE_OPTIONS },
     });
-  let pool = newPool(0);
+  let pool = newPool();
   app.addHook('onClose', async () => void (await pool.terminate(true)));
 
   /** An idle process keeps the memory that a large source made it take. */
@@ -42,7 +41,7 @@ export function startReader(app: App, { readerScript, log }: Context): Reader {
     const used = pool;
     const { activeTasks, pendingTasks } = used.stats();
     if (activeTasks + pendingTasks > 0) return;
-    pool = newPool(1);
+    pool = newPool();
     await used.terminate();
   }
 

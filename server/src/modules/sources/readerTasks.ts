@@ -1,13 +1,14 @@
 import type { FeedFormat } from '@muster/domain/connectors/kinds';
+import { readFileSync } from 'node:fs';
 import { firstArcgisPage } from './formats/arcgis';
 import { readPage, readPages, type FeedReading } from './formats/feed';
-import { readFile, type NamedFile } from './formats/file';
+import { readFile } from './formats/file';
 import { firstMastodonPage } from './formats/mastodon';
 import { firstSensorThingsPage } from './formats/sensorThings';
 import { firstSocrataPage } from './formats/socrata';
 import type { Mapped, Mapping } from './item';
 import { mapSource } from './mapping/mapSource';
-import type { Page } from './source';
+import type { Page, Source } from './source';
 
 const FIRST_PAGES: Partial<Record<FeedFormat, typeof firstMastodonPage>> = {
   arcgis: firstArcgisPage,
@@ -22,10 +23,19 @@ interface PageOutline {
   cursor?: string;
 }
 
+interface FileOnDisk {
+  name: string;
+  path: string;
+}
+
+function openFile({ name, path }: FileOnDisk, { fieldMap }: Mapping): Promise<Source> {
+  return readFile({ name, bytes: readFileSync(path) }, fieldMap.recordsPath);
+}
+
 /** All that the reader's process does. It has no database and makes no requests. */
 export const readerTasks = {
-  async mapFile(file: NamedFile, mapping: Mapping): Promise<Mapped> {
-    return mapSource(await readFile(file, mapping.fieldMap.recordsPath), mapping);
+  async mapFile(file: FileOnDisk, mapping: Mapping): Promise<Mapped> {
+    return mapSource(await openFile(file, mapping), mapping);
   },
 
   firstPage(format: FeedFormat, endpoint: string, cursor: string | null): string {
