@@ -195,8 +195,11 @@ describe('a CAP warning', () => {
     expect(await titlesOf(world.engine4)).toEqual(['Tornado']);
   });
 
-  test('with no shape alerts dispatch once, naming the area', async () => {
-    await connect(message({ shape: '' }), settings);
+  test.each([
+    ['no shape', ''],
+    ['an outline that encloses nothing', '<polygon>40,-97 41,-97 42,-97 40,-97</polygon>'],
+  ])('with %s alerts dispatch once, naming the area', async (_what, shape) => {
+    await connect(message({ shape }), settings);
     await poll();
     expect(await alertsOf(world.fireDispatch)).toMatchObject([
       { title: 'Official warning: Tornado', body: 'Prairie County' },

@@ -62,6 +62,11 @@ describe('an import', () => {
     expect((await world.recordings()).pushes).toEqual([]);
   });
 
+  test('is refused for an archived type', async () => {
+    await world.fireAdmin.patch(`/object-types/${world.types.hydrant.id}`, { archived: true });
+    await expect(postFile(world, HYDRANTS)).rejects.toHaveProperty('fields.typeId');
+  });
+
   test('is for admins only', async () => {
     await expect(postFile(world, HYDRANTS, { caller: world.fireDispatch })).rejects.toMatchObject({
       status: 403,

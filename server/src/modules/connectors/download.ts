@@ -2,7 +2,7 @@ import type { FeedFormat } from '@muster/domain/connectors/kinds';
 import { limits } from '@muster/domain/limits';
 import { create, isAxiosError, type AxiosResponse } from 'axios';
 import { globalHttpAgent, globalHttpsAgent } from 'request-filtering-agent';
-import { orFault, SourceError } from '../sources/faults';
+import { deniesAccess, orFault, SourceError } from '../sources/faults';
 import { withDefaults } from '../sources/formats/address';
 import { headersFor, type Secrets } from './secrets';
 
@@ -76,7 +76,7 @@ export async function download(
   for (let redirects = 0; redirects <= MOST_REDIRECTS; redirects += 1) {
     const { status, headers, data } = await request(new URL(address), access, budget);
     if (status < 300) return { bytes: data, address };
-    if ([401, 403, 498, 499].includes(status)) throw new SourceError('access_denied');
+    if (deniesAccess(status)) throw new SourceError('access_denied');
     if (status >= 400 || !headers.location) throw new SourceError('http_error', status);
     address = resolveLink(String(headers.location), address);
   }

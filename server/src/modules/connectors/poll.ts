@@ -1,45 +1,20 @@
-import type { Fault } from '@muster/domain/sources/faults';
-import { addSeconds } from 'date-fns/addSeconds';
+import type { Fault, RowFault } from '@muster/domain/sources/faults';
 import type { Context } from '../../context';
 import type { Database, Transaction } from '../../database/transaction';
-import { cancelJob, enqueue, type Job } from '../../jobs';
 import { findObjectType } from '../objectTypes/queries';
 import { SourceError } from '../sources/faults';
+import { staffTitleOf, type Item, type Notice } from '../sources/item';
 import { unpack } from '../sources/packing';
 import { checkMapped, placeItems } from '../sources/placing';
 import type { Reader } from '../sources/reader';
 import { findConnector, lockConnector, type StoredConnector } from './queries';
 import { readFeed } from './readFeed';
 import { applyItems, removeMissing, type Poll, type Seen } from './results/apply';
+import { pollJob, scheduleNextPoll } from './schedule';
 import { recordFailure, recordSuccess } from './status';
-
-const pollJob: Job<{ id: string }> = { name: 'poll_connector' };
 
 // A quiet feed's one record may lack a location. When this many all fail, the feed itself is broken.
 const ENOUGH_TO_JUDGE = 10;
-
-const jobKeyOf = (id: string): string => `poll ${id}`;
-
-/** A connector has one waiting poll at most, and its polls never overlap. */
-function oneAtATime(id: string): { key: string; queue: string } {
-  return { key: jobKeyOf(id), queue: jobKeyOf(id) };
-}
-
-export function schedulePoll(tx: Transaction, id: string): Promise<void> {
-  return enqueue(tx, pollJob, { id }, oneAtATime(id));
-}
-
-export function cancelPoll(tx: Transaction, id: string): Promise<void> {
-  return cancelJob(tx, jobKeyOf(id));
-}
-
-/** A poll that an admin asked for meanwhile is not put off. */
-async function scheduleNextPoll(tx: Transaction, id: string, startedAt: Date): Promise<void> {
-  const connector = await lockConnector(tx, id);
-  if (!connector || connector.paused) return;
-  const runAt = addSeconds(startedAt, connector.pollSec);
-  await enqueue(tx, pollJob, { id }, { ...oneAtATime(id), runAt, keepsWaitingTime: true });
-}
 
 /** Does nothing, and returns false, once the connector has been changed, paused or deleted. */
 function whileUnchanged(
@@ -61,9 +36,19 @@ function checkUsable({ connector, feed }: Poll): void {
   throw new SourceError(lacksLocations ? 'no_location_fields' : 'nothing_usable');
 }
 
+/** Dispatch must hear of an official warning even when its shape is past mending. */
+function noticesAmong(items: Item[], refused: RowFault[]): Notice[] {
+  const rows = new Set(refused.map(({ row }) => row));
+  return items.flatMap((item) =>
+    item.warning && rows.has(item.row)
+      ? { ...item.warning, key: item.key, title: staffTitleOf(item) }
+      : [],
+  );
+}
+
 async function saveFeed(db: Database, poll: Poll): Promise<void> {
   const { connector, feed } = poll;
-  const seen: Seen = { keys: [], videoIds: [] };
+  const seen: Seen = { keys: [], videoIds: [], notices: [...feed.notices] };
   const placing = { epsg: feed.epsg, repairs: true };
   let refusedCount = feed.refused.length;
 
@@ -71,6 +56,7 @@ async function saveFeed(db: Database, poll: Poll): Promise<void> {
     const listed = unpack(chunk);
     const { items, refused } = await placeItems(db, listed, placing);
     refusedCount += refused.length;
+    seen.notices.push(...noticesAmong(listed, refused));
     seen.keys.push(...listed.map(({ key }) => key));
     const isSaved = await whileUnchanged(db, connector, async (tx) => {
       seen.videoIds.push(...(await applyItems(tx, poll, items)));

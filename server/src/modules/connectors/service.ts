@@ -21,7 +21,6 @@ import { removeConnectorPositions } from '../positions/store';
 import { previewSource } from '../sources/preview';
 import { forgetScope, listPresentRecords } from '../sources/queries';
 import type { Reader } from '../sources/reader';
-import { cancelPoll, schedulePoll } from './poll';
 import {
   deleteConnectorRow,
   findConnector,
@@ -33,6 +32,7 @@ import {
 import { readFeed } from './readFeed';
 import { hideRecords } from './results/objects';
 import { removeVideoSources } from './results/videos';
+import { cancelPoll, schedulePoll } from './schedule';
 import { applySettings, blankConnector, checkSettings } from './settings';
 import { reviseConnector } from './sharing';
 import { publishConnector, toConnector } from './views';
@@ -55,8 +55,9 @@ async function auditSharing(
   const goesPublic = after.visibility === 'public' && before.visibility !== 'public';
   if (goesPublic) await recordAudit(tx, { ...deed, action: 'made_public' });
   if (added.length > 0) await recordAudit(tx, { ...deed, action: 'shared', departmentIds: added });
-  if (removed.length > 0)
+  if (removed.length > 0) {
     await recordAudit(tx, { ...deed, action: 'unshared', departmentIds: removed });
+  }
 }
 
 export async function getConnector(db: Queryable, user: User, id: string): Promise<Connector> {

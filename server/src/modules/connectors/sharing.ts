@@ -4,6 +4,7 @@ import type { Transaction } from '../../database/transaction';
 import { inChunks } from '../../inChunks';
 import type { Parting } from '../agreements/partners';
 import { lockObjects } from '../objects/queries';
+import { sharingWithin } from '../objects/sharing';
 import { reviseObjects } from '../objects/store';
 import { showConnectorPositionsTo } from '../positions/store';
 import { clearStamps, listPresentRecords } from '../sources/queries';
@@ -19,9 +20,8 @@ function showsPublicLess(before: StoredConnector, after: StoredConnector): boole
 }
 
 function narrowed(object: WholeObject, allowedIds: string[], leavesPublic: boolean): WholeObject {
-  const sharedWith = object.sharedWith.filter((id) => allowedIds.includes(id));
   const visibility = leavesPublic ? 'department' : object.visibility;
-  return { ...object, ...sharingAfter({ ...object, visibility }, { sharedWith }) };
+  return { ...object, ...sharingWithin({ ...object, visibility }, allowedIds) };
 }
 
 /** Access is withdrawn at once, even while the feed is down. The next poll grants what is new. */

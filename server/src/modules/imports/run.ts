@@ -12,7 +12,8 @@ import { unpack } from '../sources/packing';
 import { checkMapped, placeItems } from '../sources/placing';
 import { hasPresentRecords } from '../sources/queries';
 import type { Reader } from '../sources/reader';
-import { saveChunk, type ImportRun } from './chunks';
+import { saveChunk } from './chunks';
+import type { ImportRun } from './items';
 import { endImport, findRunningImport, setTotal, type ImportOrder } from './queries';
 import { fileMapping, mapUploadedFile } from './reading';
 

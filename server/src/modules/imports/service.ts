@@ -15,7 +15,7 @@ import { randomUUID } from 'node:crypto';
 import type { Queryable } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
 import { conflict, idTaken, notFound } from '../../refusals';
-import { checkSharing, requireOwnType } from '../objects/validation';
+import { checkSharing, refuseArchived, requireOwnType } from '../objects/validation';
 import { previewSource } from '../sources/preview';
 import type { Reader } from '../sources/reader';
 import { faultMessage, refusalReason } from '../sources/wording';
@@ -75,7 +75,7 @@ export async function startImport(
   { id = randomUUID(), typeId, mapping, ...chosen }: NewImport,
 ): Promise<Import> {
   const { departmentId } = admin;
-  await requireOwnType(tx, departmentId, typeId);
+  refuseArchived(await requireOwnType(tx, departmentId, typeId));
   const sharing = sharingAfter({ ...chosen, ownerDeptId: departmentId }, chosen);
   await checkSharing(tx, { ...sharing, ownerDeptId: departmentId });
 

@@ -6,9 +6,10 @@ import { enqueue, type Job } from '../../jobs';
 import { findUser } from '../accounts/queries';
 import { partnerIdsOf } from '../agreements/partners';
 import { lockObjects } from '../objects/queries';
+import { sharingWithin } from '../objects/sharing';
 import { removeObjects, reviseObjects } from '../objects/store';
 import { clearStamps } from '../sources/queries';
-import { withinPartners, type Replaced } from './chunks';
+import type { Replaced } from './chunks';
 
 export const undoJob: Job<{ id: string; actorId: string }> = { name: 'undo_import' };
 
@@ -48,7 +49,7 @@ async function undoChunk(
   // An object gets its earlier `updatedAt` back too, so the import before can be undone in turn.
   const revisions = untouched.flatMap((before) => {
     const object = earlier.get(before.id)?.object;
-    return object ? { before, after: { ...object, ...withinPartners(object, partnerIds) } } : [];
+    return object ? { before, after: { ...object, ...sharingWithin(object, partnerIds) } } : [];
   });
   await reviseObjects(tx, actor, revisions);
   await clearStamps(

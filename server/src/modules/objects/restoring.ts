@@ -8,6 +8,7 @@ import { partnerIdsOf } from '../agreements/partners';
 import { insertHistory } from '../objectHistory/queries';
 import { lockDeletedObject } from './queries';
 import { getObject, lockForChange } from './service';
+import { sharingWithin } from './sharing';
 import { restoreObjects } from './store';
 
 /** Undoes a deletion. For an object that is not deleted, it changes nothing. */
@@ -16,9 +17,8 @@ export async function restoreObject(tx: Transaction, user: User, id: string): Pr
   const deleted = await lockDeletedObject(tx, id, since);
   if (deleted && mayChangeObject(user, deleted)) {
     // An agreement may have ended meanwhile.
-    const partnerIds = await partnerIdsOf(tx, deleted.ownerDeptId);
-    const sharedWith = deleted.sharedWith.filter((each) => partnerIds.includes(each));
-    await restoreObjects(tx, user, [applyChange(deleted, { sharedWith }, tx.now)]);
+    const sharing = sharingWithin(deleted, await partnerIdsOf(tx, deleted.ownerDeptId));
+    await restoreObjects(tx, user, [applyChange(deleted, sharing, tx.now)]);
     await insertHistory(tx, user, [{ objectId: id, action: 'restored' }]);
   }
   await lockForChange(tx, user, id);

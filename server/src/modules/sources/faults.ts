@@ -55,3 +55,8 @@ export function orFault<Result>(code: FaultCode, read: () => Result): Result {
     throw error instanceof SourceError ? error : new SourceError(code);
   }
 }
+
+/** HTTP's own codes, and ArcGIS's for a token that is invalid or missing. */
+export function deniesAccess(status: number): boolean {
+  return [401, 403, 498, 499].includes(status);
+}

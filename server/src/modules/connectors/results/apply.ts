@@ -2,8 +2,8 @@ import { isEventKind, isMovingKind } from '@muster/domain/connectors/kinds';
 import type { ObjectType } from '@muster/domain/objectTypes/objectType';
 import type { Transaction } from '../../../database/transaction';
 import { removeConnectorPositions } from '../../positions/store';
-import { recordReadings } from '../../sensors/service';
-import type { Item } from '../../sources/item';
+import { recordReadings } from '../../sensors/recording';
+import type { Item, Notice } from '../../sources/item';
 import { listPresentRecords, type PresentRecord } from '../../sources/queries';
 import type { StoredConnector } from '../queries';
 import type { Feed } from '../readFeed';
@@ -23,6 +23,7 @@ export interface Poll {
 export interface Seen {
   keys: string[];
   videoIds: string[];
+  notices: Notice[];
 }
 
 /** Makes of the items what the connector's kind stands for. Returns their video sources' ids. */
@@ -69,8 +70,8 @@ export async function removeMissing(
     return seen.keys.length;
   }
 
-  await announceNotices(tx, connector, feed.notices);
-  const listed = new Set([...listedKeys, ...feed.notices.map(({ key }) => noticeKeyOf(key))]);
+  await announceNotices(tx, connector, seen.notices);
+  const listed = new Set([...listedKeys, ...seen.notices.map(({ key }) => noticeKeyOf(key))]);
   const hasLeft = (record: PresentRecord): boolean =>
     isEventKind(kind) ? isPastKeeping(record, tx.now) : !listed.has(record.key);
   const present = await listPresentRecords(tx, id);

@@ -4,13 +4,13 @@ import type { ObjectType } from '@muster/domain/objectTypes/objectType';
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { min } from 'date-fns/min';
-import { randomUUID } from 'node:crypto';
+import { orderedId } from '../../../database/orderedId';
 import type { Transaction } from '../../../database/transaction';
 import { inChunks } from '../../../inChunks';
 import { lockObjects } from '../../objects/queries';
 import { removeObjects } from '../../objects/store';
 import { withSensorProps } from '../../sensors/props';
-import { type Item } from '../../sources/item';
+import type { Item } from '../../sources/item';
 import { markGone, type PresentRecord } from '../../sources/queries';
 import { matchItems, saveMatches, stampOf, type Match, type Saved } from '../../sources/save';
 import type { StoredConnector } from '../queries';
@@ -50,7 +50,7 @@ function toObject(match: Match, poll: ObjectPoll, now: Date, before?: WholeObjec
   const object: WholeObject = {
     ...before,
     ...hazardOf(match, poll, now),
-    id: known?.objectId ?? randomUUID(),
+    id: known?.objectId ?? orderedId(),
     typeId: type.id,
     ownerDeptId: connector.departmentId,
     title: item.title,

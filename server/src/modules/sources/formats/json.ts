@@ -1,4 +1,4 @@
-import { SourceError } from '../faults';
+import { deniesAccess, SourceError } from '../faults';
 import type { Source } from '../source';
 import { isEsriJson, readEsriFeatures } from './arcgis';
 import { isTree, listOf, textOf, treeOf } from './decode';
@@ -21,7 +21,7 @@ export function refuseErrorBody(json: unknown): void {
   const hasFailed = success === false || ok === false || /^(error|fail)/i.test(textOf(status));
   if (!stated && !hasFailed) return;
 
-  const isAboutAccess = [401, 403, 498, 499].includes(Number(treeOf(stated).code));
+  const isAboutAccess = deniesAccess(Number(treeOf(stated).code));
   const words = wordsOf(stated) || wordsOf(json);
   throw new SourceError(isAboutAccess ? 'access_denied' : 'feed_error', words);
 }
