@@ -21,6 +21,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // React records a stack for every element, and Jest makes each 100 frames deep.
 Error.stackTraceLimit = 10;
 
+// React reads the time for every component, and the preset's mock would record each call.
+performance.now = Date.now;
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // The server's answers arrive when they will, so no test can wrap them in `act`.
