@@ -1,5 +1,6 @@
 import { addEmptyOrganization } from '../../dev/testing/newOrganization';
 import { capture } from '../support/capture';
+import { press } from '../support/press';
 import { expect, test } from '../support/test';
 
 test.use({ demo: true });
@@ -7,8 +8,6 @@ test.use({ demo: true });
 const STANDPIPE = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24">
   <path d="M12 22V12M12 12 6 6M12 12l6-6" stroke="#B3261E" stroke-width="5" stroke-linecap="round"/>
 </svg>`;
-
-const press = (page, name) => page.getByRole('button', { name }).last().click();
 
 test('members and join codes', async ({ world, openPhone }) => {
   const page = await openPhone(world.fireAdmin, { route: '/admin' });

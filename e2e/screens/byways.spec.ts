@@ -39,6 +39,7 @@ test('an admin’s', async ({ world, openPhone }) => {
 
   await captureEach(page, {
     'public-alerts': '/public-alerts',
+    'admin-type-new': '/admin/types/new',
     'connector-edit': `/admin/connectors/${id}/edit`,
   });
 });

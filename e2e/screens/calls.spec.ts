@@ -29,6 +29,22 @@ test('a call', async ({ world, openPhone }) => {
   await capture(dispatch, 'call-history');
 });
 
+test('a call that interrupts a drawer', async ({ world, openPhone }) => {
+  const admin = await openPhone(world.fireAdmin, { route: '/admin/organization' });
+  await press(admin, /^Emergency number/);
+  await admin.getByLabel('Phone number').fill('112');
+  const caller = await openChat(openPhone, world.fireDispatch, world.fireAdmin.departmentId);
+
+  await press(caller, 'Audio call');
+  await press(admin, 'Accept');
+  await expect(admin.getByRole('dialog')).toBeHidden();
+  await capture(admin, 'call-audio');
+
+  await press(admin, 'Hang up');
+  await expect(admin.getByLabel('Phone number')).toHaveValue('112');
+  await capture(admin, 'admin-emergency-number');
+});
+
 test('a broadcast', async ({ world, openPhone }) => {
   const channelId = await openIncidentChat(world);
   const host = await goLive(openPhone, world.fireDispatch, 'Gas main strike on Mill Street');

@@ -1,11 +1,10 @@
 import { tinyJpeg } from '../../dev/testing/uploads';
 import { GAS_STRIKE_INCIDENT_ID } from '../../dev/town/incidents';
 import { capture } from '../support/capture';
+import { press } from '../support/press';
 import { expect, test } from '../support/test';
 
 test.use({ demo: true });
-
-const press = (page, name) => page.getByRole('button', { name }).last().click();
 
 test('chats', async ({ world, openPhone }) => {
   const page = await openPhone(world.fireDispatch, { route: '/chat' });

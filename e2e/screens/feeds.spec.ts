@@ -1,17 +1,17 @@
+import { startFeedServer } from '../../dev/testing/feedServer';
 import { capture } from '../support/capture';
+import { press } from '../support/press';
 import { expect, metresAway, test } from '../support/test';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true }).last();
-
 async function choose(page, field, option) {
-  await button(page, field).click();
-  await page.getByRole('radio', { name: option, exact: true }).click();
+  await press(page, field);
+  await press(page, option, 'radio');
 }
 
 async function previewFile(page, content) {
-  await button(page, 'Import a file').click();
+  await press(page, 'Import a file');
   const chooser = page.waitForEvent('filechooser');
-  await button(page, 'File').click();
+  await press(page, 'File');
   await (
     await chooser
   ).setFiles({
@@ -36,25 +36,28 @@ test('importing a file', async ({ world, openPhone }) => {
   );
   await capture(page, 'import-file');
 
-  await button(page, 'Next').click();
+  await press(page, 'Next');
   await expect(page.getByText('24 records ready')).toBeVisible();
   await capture(page, 'import-columns');
 
-  await button(page, 'Next').click();
+  await press(page, 'Next');
   await page.getByRole('radio', { name: 'Public' }).click();
   await page.getByRole('checkbox', { name: 'Name' }).click();
   await capture(page, 'import-sharing');
 
-  await button(page, 'Import').click();
+  await press(page, 'Import');
   await expect(page.getByText('Row 26')).toBeVisible();
   await capture(page, 'import-result');
+
+  await press(page, 'Back');
+  await capture(page, 'imports');
 });
 
 test('picking a coordinate system', async ({ world, openPhone }) => {
   const page = await openPhone(world.fireAdmin, { route: '/admin/imports' });
   await previewFile(page, 'X,Y\n2553000,373000');
-  await button(page, 'Next').click();
-  await button(page, 'Coordinate system').click();
+  await press(page, 'Next');
+  await press(page, 'Coordinate system');
   await page.getByLabel('Name or EPSG code').click();
   await page.getByLabel('Name or EPSG code').fill('nad83 nebraska feet');
   await capture(page, 'import-system');
@@ -66,6 +69,38 @@ test('no connectors', async ({ world, openPhone }) => {
   await capture(page, 'connectors-empty');
 });
 
+test('what a connector’s form warns of', async ({ world, openPhone }) => {
+  const feed = await startFeedServer('<html>Sign in</html>');
+  const page = await openPhone(world.fireAdmin, { route: '/admin/connectors/new' });
+  await press(page, 'Drones', 'radio');
+  await press(page, 'Next');
+  await page.getByLabel('Name', { exact: true }).fill('Fire drones');
+  await page.getByLabel('Feed address').fill(feed.url);
+  await press(page, 'Test');
+  await expect(page.getByText('Continue anyway')).toBeVisible();
+  await capture(page, 'connector-failed-test');
+
+  feed.serve([
+    { id: 1, name: 'Drone 1', stream_url: 'https://a:b@video.test/1', ...metresAway(0) },
+  ]);
+  await press(page, 'Back');
+  await press(page, 'Test');
+  await expect(page.getByText(/video address with a password/)).toBeVisible();
+  await capture(page, 'connector-locked-video');
+
+  await press(page, 'Next');
+  await press(page, 'Public', 'radio');
+  await capture(page, 'connector-staff-only');
+  await feed.close();
+});
+
+test('placing a social feed', async ({ world, openPhone }) => {
+  const page = await openPhone(world.fireAdmin, { route: '/admin/connectors/new' });
+  await press(page, 'Social posts', 'radio');
+  await press(page, 'Next');
+  await capture(page, 'connector-place');
+});
+
 test.describe('in the demo town', () => {
   test.use({ demo: true });
 
@@ -74,13 +109,13 @@ test.describe('in the demo town', () => {
     await page.getByRole('radio', { name: 'Sensors' }).click();
     await capture(page, 'connector-kind');
 
-    await button(page, 'Next').click();
+    await press(page, 'Next');
     await page.getByLabel('Name', { exact: true }).fill('Canal gauges');
     await page.getByLabel('Feed address').fill(`${world.url}/demo-feeds/gauges`);
     await choose(page, 'Object type', 'River gauge');
     await capture(page, 'connector-address');
 
-    await button(page, 'Test').click();
+    await press(page, 'Test');
     await expect(page.getByText('3 records ready')).toBeVisible();
     await capture(page, 'connector-fields');
 
@@ -99,6 +134,8 @@ test.describe('in the demo town', () => {
 
     await page.getByText('River gauges').click();
     await capture(page, 'connector');
+    await press(page, 'Pause');
+    await expect(page.getByRole('button', { name: 'Resume' })).toBeVisible();
 
     const { items } = await world.worksAdmin.get('/objects?limit=5000');
     const gauge = items.find(({ title }) => title === 'Ferry landing gauge');

@@ -1,14 +1,13 @@
+import { openIncident } from '../../dev/testing/incidents';
 import { raiseEmergency } from '../../dev/testing/positions';
 import { GAS_STRIKE_INCIDENT_ID } from '../../dev/town/incidents';
 import { capture } from '../support/capture';
+import { press } from '../support/press';
 import { expect, test } from '../support/test';
 
 test.use({ demo: true });
 
 const GAS_STRIKE = `/incidents/${GAS_STRIKE_INCIDENT_ID}`;
-
-const press = (page, name, role = 'button') =>
-  page.getByRole(role, { name, exact: true }).last().click();
 
 test('the incident list', async ({ world, openPhone }) => {
   const page = await openPhone(world.worksDispatch, { route: '/incidents' });
@@ -47,6 +46,28 @@ test('an incident', async ({ world, openPhone }) => {
   await capture(page, 'incident-note');
 });
 
+test('the end of an incident', async ({ world, openPhone }) => {
+  const { id } = await openIncident(world, { title: 'Smoke on Canal Street' });
+  const page = await openPhone(world.fireDispatch, { route: `/incidents/${id}` });
+  await press(page, 'Link an object');
+  await page.getByLabel('Search objects').fill('theatre');
+  await capture(page, 'incident-link');
+  await press(page, 'Close');
+
+  await press(page, 'Dismiss');
+  await capture(page, 'incident-dismiss');
+
+  await press(page, 'Dismiss');
+  await expect(page.getByText(/^Dismissed/)).toBeVisible();
+  await capture(page, 'incident-closed');
+});
+
+test('another department’s incident', async ({ world, openPhone }) => {
+  const page = await openPhone(world.worksDispatch, { route: GAS_STRIKE });
+  await expect(page.getByText('Your department is not on this incident')).toBeVisible();
+  await capture(page, 'incident-outline');
+});
+
 test('a roll call', async ({ world, openPhone }) => {
   const { id } = await world.fireDispatch.post(`${GAS_STRIKE}/roll-calls`);
   await world.gasCrew2.put(`${GAS_STRIKE}/roll-calls/${id}/answer`, { status: 'help' });
@@ -57,6 +78,8 @@ test('a roll call', async ({ world, openPhone }) => {
   });
   await expect(commander.getByText(/^Roll call at/)).toBeVisible();
   await capture(commander, 'incident-people');
+  await press(commander, 'Departments');
+  await capture(commander, 'incident-departments');
 
   const crew = await openPhone(world.engine4, { route: '/tasks' });
   await expect(crew.getByRole('alertdialog')).toBeVisible();

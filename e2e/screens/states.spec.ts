@@ -1,13 +1,12 @@
 import { addEmptyOrganization } from '../../dev/testing/newOrganization';
 import { capture } from '../support/capture';
 import { DEVICES } from '../support/devices';
+import { press } from '../support/press';
 import { addGasLeak, expect, metresAway, test } from '../support/test';
 import { visit } from '../support/visit';
 
 const LONGEST_TITLE =
   'High-pressure gas main struck by an excavator outside the Cedar Bend Consolidated Elementary School, by the north doors';
-
-const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 
 test('empty lists', async ({ world, openPhone }) => {
   const page = await openPhone(await addEmptyOrganization(world), { route: '/incidents' });
@@ -45,6 +44,13 @@ test('loading, failed and offline', async ({ world, openPhone }) => {
   await expect(page.getByText('Save task')).toBeHidden();
   await visit(page, '/sync');
   await capture(page, 'offline-sync');
+});
+
+test('a link that is meant for another role', async ({ world, openPhone }) => {
+  const { id } = await addGasLeak(world, { visibility: 'public' });
+  const page = await openPhone(world.resident, { route: `/objects/${id}/history`, position: null });
+  await expect(page.getByText('Go back')).toBeVisible();
+  await capture(page, 'refused');
 });
 
 test.describe('on a small phone', () => {

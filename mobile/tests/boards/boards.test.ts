@@ -86,13 +86,19 @@ test('an author removes their post', async () => {
   expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
 });
 
-test('a resident reads only public posts, and cannot reply', async () => {
+test('a resident reads only public posts', async () => {
   await addPost(world.engine4);
   await addPost(world.engine4, { scope: 'public', title: 'Open house' });
   await openApp(world, world.resident, '/public-boards');
-  expect(screen.queryByText('Hose testing')).toBeNull();
 
-  await tap(/Open house/);
+  expect(await screen.findByText('Open house')).toBeOnTheScreen();
+  expect(screen.queryByText('Hose testing')).toBeNull();
+});
+
+test('a resident cannot reply', async () => {
+  const { id } = await addPost(world.engine4, { scope: 'public', title: 'Open house' });
+
+  await openApp(world, world.resident, `/boards/${id}`);
 
   await screen.findByRole('heading', { name: 'Open house' });
   expect(screen.queryByLabelText('Reply')).toBeNull();

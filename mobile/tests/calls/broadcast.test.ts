@@ -58,11 +58,16 @@ test('leaving the framing step releases the camera', async () => {
   expect(device.camera.isOpen()).toBe(false);
 });
 
-test('going live hands the camera to WebRTC and keeps the screen awake', async () => {
-  const { camera, webrtc, keepAwake } = await goLive();
+test('going live hands the camera to WebRTC', async () => {
+  const { camera, webrtc } = await goLive();
 
   expect(camera.isOpen()).toBe(false);
   expect(webrtc.capturing()).toEqual(['audio', 'video']);
+});
+
+test('going live keeps the screen awake', async () => {
+  const { keepAwake } = await goLive();
+
   expect(keepAwake.isAwake()).toBe(true);
 });
 

@@ -1,9 +1,11 @@
 import { SEAT_GRACE_MS } from '@muster/domain/calls/signalling';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { REDIAL_AFTER_MS } from '@/modules/calls/peers/link';
 import { disconnectedEvent } from '@/services/socket';
 import { openGroup } from '../../../dev/testing/conversations';
 import { tap } from '../support/gestures';
 import { openApp } from '../support/phone';
+import { holdTimer } from '../support/timers';
 import { addGasLeak, setUpWorld } from '../support/world';
 import { walkTo } from '../warnings/support';
 import { dialFrom, inVideoCall } from './support';
@@ -12,7 +14,7 @@ const world = setUpWorld();
 
 const openFireChat = () => openApp(world, world.engine4, `/chat/${world.engine4.departmentId}`);
 
-test('a declined call stops ringing, and can still be joined from the channel', async () => {
+test('a declined call stops ringing', async () => {
   const { device } = await openFireChat();
   await dialFrom(world, world.ladder2);
   await screen.findByText('Video call from Ladder 2');
@@ -20,8 +22,15 @@ test('a declined call stops ringing, and can still be joined from the channel', 
 
   await tap('Decline');
   expect([...device.webrtc.tones]).toEqual([]);
+});
+
+test('a declined call can still be joined from the channel', async () => {
+  await openFireChat();
+  await dialFrom(world, world.ladder2);
+  await tap('Decline');
 
   await tap('Join');
+
   expect(await screen.findByLabelText('Video of Ladder 2')).toBeOnTheScreen();
 });
 
@@ -125,9 +134,13 @@ test('a connection that fails is replaced', async () => {
   const { webrtc, ladder } = await inVideoCall(world);
   const connections = [...webrtc.openConnections(), ...ladder.webrtc.openConnections()];
 
-  await act(async () => connections.forEach((connection) => connection.become('failed')));
-
+  const redial = await holdTimer(REDIAL_AFTER_MS, () =>
+    act(async () => connections.forEach((connection) => connection.become('failed'))),
+  );
   expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+
+  await redial();
+
   expect(await screen.findByLabelText('Video of Ladder 2')).toBeOnTheScreen();
 });
 
@@ -162,14 +175,12 @@ describe('the camera and the microphone are released', () => {
     const disconnected = new Promise((resolve) =>
       phone.services.socket.on(disconnectedEvent, resolve),
     );
-    // Fake timers would stall the real sockets, so the grace period's timer is run by hand.
-    const setTimer = jest.spyOn(globalThis, 'setTimeout');
-    phone.link.cut();
-    await disconnected;
-    const [giveUp] = setTimer.mock.calls.findLast(([, ms]) => ms === SEAT_GRACE_MS);
-    setTimer.mockRestore();
+    const endGrace = await holdTimer(SEAT_GRACE_MS, () => {
+      phone.link.cut();
+      return disconnected;
+    });
 
-    await act(async () => giveUp());
+    await endGrace();
 
     expect(await screen.findByText('Connection lost')).toBeOnTheScreen();
     await expectReleased(webrtc);

@@ -59,6 +59,7 @@ test('a responder adds a task for themselves offline', async () => {
   await tap('New task');
   await fillIn('Title', 'Refuel');
   await tap('Save task');
+  await screen.findByText('Pending');
   await phone.reconnect();
 
   expect((await world.fireDispatch.get('/tasks')).items).toMatchObject([

@@ -1,10 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { REFRESH_MS } from '@/modules/video/components/Stills';
 import { startFeedServer } from '../../../dev/testing/feedServer';
 import { dialFrom, inVideoCall } from '../calls/support';
 import { setUpAppState } from '../support/appState';
 import { fillIn, tap } from '../support/gestures';
 import { openApp } from '../support/phone';
+import { holdTimer } from '../support/timers';
 import { metresAway, setUpWorld } from '../support/world';
 
 const world = setUpWorld();
@@ -126,6 +128,13 @@ describe('stills', () => {
   const still = () => screen.getByTestId('still');
   const address = () => still().props.source[0].uri;
 
+  async function showUntilDue() {
+    const refresh = await holdTimer(REFRESH_MS, () =>
+      fireEvent(still(), 'load', { nativeEvent: {} }),
+    );
+    await refresh();
+  }
+
   test('take over from a stream that dies', async () => {
     const phone = await openWall([aCamera(1, { image_url: STILL })]);
     await screen.findByText('Live');
@@ -138,9 +147,9 @@ describe('stills', () => {
     await screen.findByText('Connecting');
     const first = address();
 
-    fireEvent(still(), 'load', { nativeEvent: {} });
+    await showUntilDue();
 
-    await waitFor(() => expect(address()).not.toBe(first));
+    expect(address()).not.toBe(first);
   });
 
   test('at a signed address are fetched afresh without changing it', async () => {
@@ -149,9 +158,9 @@ describe('stills', () => {
     await screen.findByText('Connecting');
     const first = still().props.source;
 
-    fireEvent(still(), 'load', { nativeEvent: {} });
+    await showUntilDue();
 
-    await waitFor(() => expect(still().props.source).not.toEqual(first));
+    expect(still().props.source).not.toEqual(first);
     expect(address()).toBe(signed);
   });
 });
@@ -163,6 +172,17 @@ test('a broadcast joins the wall as one of the four', async () => {
 
   expect(await screen.findByLabelText('Video of Fire dispatch')).toBeOnTheScreen();
   await expectPlaying(phone, [2, 3, 4]);
+});
+
+test('closing a camera during a video call leaves the screen awake', async () => {
+  await connect([aCamera(1)]);
+  const { phone } = await inVideoCall(world, '/video');
+  await tap('Back');
+  await tap('Watch Camera 1 full screen');
+
+  await tap('Close');
+
+  expect(phone.device.keepAwake.isAwake()).toBe(true);
 });
 
 test('no player starts during a call', async () => {

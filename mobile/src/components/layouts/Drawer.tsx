@@ -7,7 +7,7 @@ import { discardQuestion, useConfirm } from '@/hooks/useConfirm';
 import { spacing } from '@/styles/theme';
 import { IconButton } from '../ui/IconButton';
 import { XIcon } from '../ui/icons';
-import { Text } from '../ui/Text';
+import { RecordTitle } from '../ui/RecordTitle';
 import { OnTypedContext } from '../ui/TextField';
 import { DrawerSheet } from './DrawerSheet';
 
@@ -57,9 +57,7 @@ export function Drawer({
         style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
       >
         <View style={styles.titleRow}>
-          <Text variant="heading" role="heading" style={styles.title}>
-            {title}
-          </Text>
+          <RecordTitle title={title} role="heading" style={styles.title} />
           <IconButton icon={XIcon} color="muted" label={t('common.close')} onPress={close} />
         </View>
         <OnTypedContext value={() => setTyped(true)}>{children}</OnTypedContext>

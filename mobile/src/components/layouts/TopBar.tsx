@@ -13,16 +13,11 @@ export interface TopBarProps {
   kind?: 'tab' | 'start' | 'page' | 'form';
   /** Icon buttons at the right. */
   actions?: ReactNode;
-  /** With several actions, a centred title would sit off the screen's centre. */
-  titleAlign?: 'center' | 'left';
+  /** Sets the title smaller and at the left, to make room for several actions. */
+  isCrowded?: boolean;
 }
 
-export function TopBar({
-  title,
-  kind = 'page',
-  actions,
-  titleAlign = 'center',
-}: TopBarProps): ReactElement {
+export function TopBar({ title, kind = 'page', actions, isCrowded }: TopBarProps): ReactElement {
   return (
     <View style={styles.bar}>
       <View style={styles.side}>
@@ -32,11 +27,12 @@ export function TopBar({
         {kind === 'form' && <IconButton icon={XIcon} label={t('common.close')} onPress={goBack} />}
       </View>
       <Text
-        variant="header"
+        variant={isCrowded ? 'rowTitle' : 'header'}
         role="heading"
+        centered={!isCrowded}
         numberOfLines={2}
         maxFontSizeMultiplier={1.4}
-        style={[styles.title, { textAlign: titleAlign }]}
+        style={styles.title}
       >
         {title}
       </Text>
@@ -49,5 +45,5 @@ const styles = StyleSheet.create({
   bar: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
   side: { minWidth: TOUCH_SIZE, flexDirection: 'row' },
   actions: { justifyContent: 'flex-end' },
-  title: { flex: 1, paddingVertical: 6, lineHeight: 24 },
+  title: { flex: 1, paddingVertical: spacing.xs },
 });

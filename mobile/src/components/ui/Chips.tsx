@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { radius, spacing, themed, TOUCH_SIZE, useColors } from '@/styles/theme';
-import { CheckIcon, PlusIcon } from './icons';
 import type { Option } from './option';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -26,11 +25,9 @@ export function Chips<Value>({
   const colors = useColors();
   return (
     <View style={styles.group}>
-      {options.map(({ value, label, icon }) => {
+      {options.map(({ value, label, icon: Glyph }) => {
         const isChosen = chosen.includes(value);
         const color = isChosen ? 'onAction' : 'text';
-        const tick = isChosen ? CheckIcon : PlusIcon;
-        const Glyph = icon ?? (role === 'checkbox' && tick);
         return (
           <Tappable
             key={String(value)}

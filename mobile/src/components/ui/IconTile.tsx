@@ -23,12 +23,17 @@ export function IconTile({
   );
 }
 
+/** A unit keeps its number: "Patrol 12" is P12, as P1 would be another unit. */
+function initialOf(word: string): string | undefined {
+  return /^\d{1,3}$/.test(word) ? word : [...word][0];
+}
+
 export function InitialsTile({ name }: { name: string }): ReactElement {
   const styles = useStyles();
-  const initials = name.split(/\s+/, 2).map(([letter]) => letter);
+  const initials = name.split(/\s+/, 2).map(initialOf);
   return (
     <View style={[styles.tile, styles.round]} aria-hidden>
-      <Text variant="rowTitle" color="action" maxFontSizeMultiplier={1.2}>
+      <Text variant="rowTitle" color="action" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {initials.join('').toUpperCase()}
       </Text>
     </View>

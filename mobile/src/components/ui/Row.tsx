@@ -16,46 +16,55 @@ interface Props {
   leading?: ReactNode;
   /** Takes the place of the caret that a row with `onPress` has. */
   trailing?: ReactNode;
+  /** A button of its own, which a screen reader could not reach inside a row with `onPress`. */
+  control?: ReactNode;
   /** Goes under the text, as pills do. */
   children?: ReactNode;
   onPress?: () => void;
 }
 
 /** A flat list row that runs from edge to edge. */
-export function Row({ icon, iconColor, leading, trailing, onPress, ...text }: Props): ReactElement {
+export function Row(props: Props): ReactElement {
+  const { icon, iconColor, leading, trailing, control, onPress, ...text } = props;
   const styles = useStyles();
   const colors = useColors();
-  const wraps = useIsCramped() && !!trailing;
-  const rowStyle = [styles.row, wraps && styles.wrapping];
-  const content = (
+  const isCramped = useIsCramped();
+  const wraps = isCramped && !!trailing;
+  const bodyStyle = [styles.body, !isCramped && styles.fill, wraps && styles.wrapping];
+  const caret = onPress && !control && <CaretRightIcon size={18} color={colors.muted} />;
+  const body = (
     <>
       {leading ?? (icon && <IconTile icon={icon} color={iconColor} />)}
       <TitleAndDetail {...text} />
-      {trailing ? (
-        <View style={wraps ? styles.under : styles.trailing}>{trailing}</View>
-      ) : (
-        onPress && <CaretRightIcon size={18} color={colors.muted} />
-      )}
+      {trailing ? <View style={wraps ? styles.under : styles.trailing}>{trailing}</View> : caret}
     </>
   );
-  if (!onPress) return <View style={rowStyle}>{content}</View>;
+
   return (
-    <Tappable onPress={() => onPress()} style={rowStyle}>
-      {content}
-    </Tappable>
+    <View style={[styles.row, !isCramped && styles.sideBySide]}>
+      {onPress ? (
+        <Tappable onPress={() => onPress()} style={bodyStyle}>
+          {body}
+        </Tappable>
+      ) : (
+        <View style={bodyStyle}>{body}</View>
+      )}
+      {!!control && <View style={isCramped ? styles.controlUnder : styles.control}>{control}</View>}
+    </View>
   );
 }
 
 const useStyles = themed((colors) => ({
-  row: {
+  row: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  body: {
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
   },
   wrapping: { flexWrap: 'wrap', rowGap: spacing.xs },
   under: {
@@ -66,4 +75,6 @@ const useStyles = themed((colors) => ({
     gap: spacing.sm,
   },
   trailing: { maxWidth: '42%', alignItems: 'flex-end', gap: spacing.xs },
+  control: { maxWidth: '42%', marginLeft: -spacing.sm, paddingRight: spacing.lg },
+  controlUnder: { alignSelf: 'flex-end', paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 }));

@@ -1,6 +1,7 @@
 import type { Post } from '@muster/domain/boards/post';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { RecordTitle } from '@/components/ui/RecordTitle';
 import { Text } from '@/components/ui/Text';
 import { useByline } from '@/modules/conversations/hooks/useWording';
 import { spacing, themed } from '@/styles/theme';
@@ -12,9 +13,7 @@ export function PostBody({ post }: { post: Post }): ReactElement {
   return (
     <View style={useStyles().post}>
       <View>
-        <Text variant="heading" role="heading">
-          {post.title}
-        </Text>
+        <RecordTitle title={post.title} role="heading" />
         <Text variant="detail" color="muted">
           {joinParts(useByline(post), formatMoment(post.createdAt))}
         </Text>

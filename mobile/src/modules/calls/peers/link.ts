@@ -20,7 +20,7 @@ export interface Feed {
 }
 
 const CONNECT_WITHIN_MS = 15 * SECOND_MS;
-const REDIAL_AFTER_MS = 3 * SECOND_MS;
+export const REDIAL_AFTER_MS = 3 * SECOND_MS;
 
 function describeMedia(connection: Connection, { sends, receives }: LinkSetup): void {
   for (const kind of ['audio', 'video']) {

@@ -43,7 +43,7 @@ export function Room({ channel, objectId }: Props): ReactElement {
   return (
     <Screen
       title={name}
-      titleAlign="left"
+      isCrowded
       body="fixed"
       banner={<ConnectionBanner offlineMessage={offlineMessage} />}
       top={

@@ -4,10 +4,9 @@ import type { Department } from '@muster/domain/organizations/department';
 import type { ReactElement } from 'react';
 import { Group } from '@/components/layouts/Group';
 import { Chips } from '@/components/ui/Chips';
+import { DepartmentChips } from '@/components/ui/DepartmentChips';
 import { Field } from '@/components/ui/Field';
 import { t } from '@/configs/translations';
-import { useDepartmentName } from '@/hooks/useDepartments';
-import { toggled } from '@/utils/toggled';
 import { WhoReads } from './WhoReads';
 
 interface Props<Scope> {
@@ -25,7 +24,6 @@ export function ReadershipPicker<Scope extends Readership['scope']>(
   props: Props<Scope>,
 ): ReactElement {
   const { author, scopes, partners, scope, departmentIds, error, onScope, onDepartments } = props;
-  const nameOf = useDepartmentName();
   const offered = scopes.filter((each) => each !== 'cross_agency' || partners.length > 0);
 
   return (
@@ -39,11 +37,10 @@ export function ReadershipPicker<Scope extends Readership['scope']>(
       </Field>
       {scope === 'cross_agency' && (
         <Field label={t('chat.readers.partners')} error={error}>
-          <Chips
-            role="checkbox"
-            options={partners.map(({ id }) => ({ value: id, label: nameOf(id) }))}
-            chosen={departmentIds}
-            onPress={(id) => onDepartments(toggled(departmentIds, id))}
+          <DepartmentChips
+            offeredIds={partners.map(({ id }) => id)}
+            chosenIds={departmentIds}
+            onChange={onDepartments}
           />
         </Field>
       )}

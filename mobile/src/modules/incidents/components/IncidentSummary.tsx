@@ -3,6 +3,7 @@ import type { Incident } from '@muster/domain/incidents/incident';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Group } from '@/components/layouts/Group';
+import { RecordTitle } from '@/components/ui/RecordTitle';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useDepartmentName } from '@/hooks/useDepartments';
@@ -35,9 +36,7 @@ export function IncidentSummary({ incident }: { incident: Incident }): ReactElem
   return (
     <Group>
       <View>
-        <Text variant="heading" role="heading">
-          {incident.title}
-        </Text>
+        <RecordTitle title={incident.title} role="heading" />
         <Text variant="detail" color="muted">
           {byline}
         </Text>

@@ -5,8 +5,7 @@ import { objectRecords, type MapObject } from '@muster/domain/objects/mapObject'
 import { objectTypeRecords } from '@muster/domain/objectTypes/objectType';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Drawer } from '@/components/layouts/Drawer';
-import { SearchField } from '@/components/ui/SearchField';
+import { SearchDrawer } from '@/components/layouts/SearchDrawer';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useRecords } from '@/hooks/useRecords';
@@ -43,8 +42,11 @@ export function ObjectPicker({ title, near, exceptIds, onPick, onClose }: Props)
   const found = useFoundObjects(text, near ?? origin).filter(({ id }) => !exceptIds?.includes(id));
 
   return (
-    <Drawer title={title ?? t('incidents.links.add')} onClose={onClose}>
-      <SearchField label={t('incidents.links.search')} value={search} onChange={setSearch} />
+    <SearchDrawer
+      title={title ?? t('incidents.links.add')}
+      search={{ label: t('incidents.links.search'), value: search, onChange: setSearch }}
+      onClose={onClose}
+    >
       <View style={styles.rows}>
         {found.slice(0, MOST_SHOWN).map((object) => (
           <ObjectRow
@@ -62,7 +64,7 @@ export function ObjectPicker({ title, near, exceptIds, onPick, onClose }: Props)
           {t(text ? 'incidents.links.noMatch' : 'incidents.links.noneNearby')}
         </Text>
       )}
-    </Drawer>
+    </SearchDrawer>
   );
 }
 

@@ -8,9 +8,8 @@ import { isOpenTask } from '@muster/domain/tasks/rules';
 import { taskRecords } from '@muster/domain/tasks/task';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { Drawer } from '@/components/layouts/Drawer';
+import { SearchDrawer } from '@/components/layouts/SearchDrawer';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
-import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useDepartmentName } from '@/hooks/useDepartments';
@@ -82,8 +81,11 @@ export function PersonPicker({
   }
 
   return (
-    <Drawer title={title} onClose={onClose}>
-      <SearchField label={t('incidents.people.search')} value={search} onChange={setSearch} />
+    <SearchDrawer
+      title={title}
+      search={{ label: t('incidents.people.search'), value: search, onChange: setSearch }}
+      onClose={onClose}
+    >
       {found.slice(0, MOST_SHOWN).map((person) => (
         <ChoiceCard
           key={person.id}
@@ -102,6 +104,6 @@ export function PersonPicker({
           {t('incidents.people.more', { count: found.length - MOST_SHOWN })}
         </Text>
       )}
-    </Drawer>
+    </SearchDrawer>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { NotFoundScreen } from '@/components/layouts/NotFoundScreen';
 import { RecordLoader } from '@/components/layouts/RecordLoader';
 import { t } from '@/configs/translations';
-import { changedFields } from '../changedFields';
+import { changedFields } from '@/utils/changedFields';
 import { IncidentForm } from '../components/IncidentForm';
 import { useMayRun } from '../hooks/useIncidentRights';
 

@@ -6,7 +6,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { NotFoundScreen } from '@/components/layouts/NotFoundScreen';
 import { Banner } from '@/components/ui/Banner';
-import { Chips } from '@/components/ui/Chips';
+import { DepartmentChips } from '@/components/ui/DepartmentChips';
 import { Field } from '@/components/ui/Field';
 import { LinkIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
@@ -15,7 +15,6 @@ import { useMe } from '@/hooks/useMe';
 import { useRecord } from '@/hooks/useRecords';
 import { useRoutePlace } from '@/hooks/useRoutePlace';
 import { useServices } from '@/hooks/useServices';
-import { toggled } from '@/utils/toggled';
 import { IncidentForm } from '../components/IncidentForm';
 
 export function NewIncidentScreen(): ReactElement {
@@ -24,14 +23,14 @@ export function NewIncidentScreen(): ReactElement {
   const { objectId } = useLocalSearchParams<{ objectId?: string }>();
   const object = useRecord(objectRecords, objectId);
   const place = useRoutePlace() ?? (object && anchorsOf(object.geometry)[0]);
-  const neighbours = useSisterDepartments();
+  const neighbourIds = useSisterDepartments().map((department) => department.id);
   // The same id on every try, so that a lost answer cannot open a second incident.
   const [id] = useState(() => device.randomId());
   const [departmentIds, setDepartmentIds] = useState<string[]>([]);
   if (!canDispatch(me)) return <NotFoundScreen />;
 
   // The whole organization reads an incident's title.
-  const lendsTitle = object && neighbours.every((department) => isSeenBy(department.id, object));
+  const lendsTitle = object && neighbourIds.every((each) => isSeenBy(each, object));
   const objectIds = object ? [object.id] : [];
 
   return (
@@ -43,16 +42,12 @@ export function NewIncidentScreen(): ReactElement {
       save={(api, values) => api.post('/incidents', { ...values, id, objectIds, departmentIds })}
       leadsTo={`/incidents/${id}`}
     >
-      {neighbours.length > 0 && (
+      {neighbourIds.length > 0 && (
         <Field label={t('incidents.form.departments')} hint={t('incidents.form.departmentsHint')}>
-          <Chips
-            role="checkbox"
-            options={neighbours.map((department) => ({
-              value: department.id,
-              label: department.name,
-            }))}
-            chosen={departmentIds}
-            onPress={(departmentId) => setDepartmentIds(toggled(departmentIds, departmentId))}
+          <DepartmentChips
+            offeredIds={neighbourIds}
+            chosenIds={departmentIds}
+            onChange={setDepartmentIds}
           />
         </Field>
       )}

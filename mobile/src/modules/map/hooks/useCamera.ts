@@ -19,6 +19,7 @@ const FOLLOW_MS = 150;
 /** What a map shows first. With neither, it starts where the home map is. */
 export interface FirstView {
   fit?: Geometry | null;
+  fitFraming?: Framing;
   start?: Camera | null;
 }
 
@@ -37,12 +38,12 @@ function cameraFor(geometry: Geometry, size: Size, framing?: Framing): Camera {
 /** Steers a map view and follows where it is. */
 export function useCamera(
   viewRef: RefObject<MapViewHandle | null>,
-  { fit, start }: FirstView,
+  { fit, fitFraming, start }: FirstView,
 ): CameraControl {
   const [size, setSize] = useState<Size>(() => Dimensions.get('window'));
   const firstCamera = useFirstCamera();
   const [camera, setCamera] = useState(() =>
-    fit ? cameraFor(fit, size) : (start ?? firstCamera ?? WHOLE_WORLD),
+    fit ? cameraFor(fit, size, fitFraming) : (start ?? firstCamera ?? WHOLE_WORLD),
   );
   const latest = useRef(camera);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -91,7 +92,7 @@ export function useCamera(
     const isHidden = width === 0 || height === 0;
     if (isHidden) return;
     setSize({ width, height });
-    if (fit && !isMeasured.current) moveTo(cameraFor(fit, { width, height }), 0);
+    if (fit && !isMeasured.current) moveTo(cameraFor(fit, { width, height }, fitFraming), 0);
     isMeasured.current = true;
   }
 

@@ -13,11 +13,12 @@ import { ObjectTile } from './ObjectTile';
 interface Props {
   object: Local<MapObject>;
   trailing?: ReactNode;
+  control?: ReactNode;
   /** By default the row opens the object's detail. */
   onPress?: () => void;
 }
 
-export function ObjectRow({ object, trailing, onPress }: Props): ReactElement {
+export function ObjectRow({ object, trailing, control, onPress }: Props): ReactElement {
   const { id, title, isHazard, unverified, pendingLocal } = object;
   return (
     <Row
@@ -25,6 +26,7 @@ export function ObjectRow({ object, trailing, onPress }: Props): ReactElement {
       title={title}
       detail={useObjectSummary(object)}
       trailing={trailing}
+      control={control}
       onPress={onPress ?? (() => router.push(`/objects/${id}`))}
     >
       {(isHazard || unverified || pendingLocal) && (

@@ -2,15 +2,13 @@ import type { Visibility } from '@muster/domain/objects/mapObject';
 import type { SharingChoice } from '@muster/domain/objects/visibility';
 import { useState, type ReactElement } from 'react';
 import { Group } from '@/components/layouts/Group';
-import { Chips } from '@/components/ui/Chips';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
+import { DepartmentChips } from '@/components/ui/DepartmentChips';
 import { Field } from '@/components/ui/Field';
-import { CheckIcon, PlusIcon } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useDepartmentName, usePartnerDepartments } from '@/hooks/useDepartments';
 import { useMe } from '@/hooks/useMe';
-import { toggled } from '@/utils/toggled';
 import { VISIBILITY_ICONS } from '../visibilityIcons';
 
 interface Props {
@@ -51,15 +49,10 @@ export function VisibilityPicker({ value, onChange, error, unfolded }: Props): R
   }
 
   const departments = (
-    <Chips
-      role="checkbox"
-      options={offeredIds.map((id) => ({
-        value: id,
-        label: nameOf(id),
-        icon: sharedWith.includes(id) ? CheckIcon : PlusIcon,
-      }))}
-      chosen={sharedWith}
-      onPress={(id) => onChange({ visibility, sharedWith: toggled(sharedWith, id) })}
+    <DepartmentChips
+      offeredIds={offeredIds}
+      chosenIds={sharedWith}
+      onChange={(ids) => onChange({ visibility, sharedWith: ids })}
     />
   );
 

@@ -4,6 +4,7 @@ import { useStored } from '@/hooks/useStored';
 import { IncomingCall } from '@/modules/calls/components/IncomingCall';
 import { Emergencies } from '@/modules/emergency/components/Emergencies';
 import { RollCallPrompt } from '@/modules/incidents/components/rollCall/RollCallPrompt';
+import { UnsentHelpBanner } from '@/modules/incidents/components/rollCall/UnsentHelpBanner';
 import { useAwakeDuringIncidents } from '@/modules/incidents/hooks/useAwakeDuringIncidents';
 import { useDraftRecovery } from '@/modules/objectForm/hooks/useDraftRecovery';
 import { useEditNoticeToasts } from '@/modules/objects/hooks/useEditNoticeToasts';
@@ -27,6 +28,7 @@ function SessionWork(): ReactElement {
       <TopOverlay>
         <Emergencies />
         <RollCallPrompt />
+        <UnsentHelpBanner />
         <IncomingCall />
       </TopOverlay>
       <Warnings />

@@ -1,13 +1,12 @@
 import type { List } from '@muster/domain/input/list';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { Drawer } from '@/components/layouts/Drawer';
+import { SearchDrawer } from '@/components/layouts/SearchDrawer';
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { MagnifyingGlassIcon } from '@/components/ui/icons';
 import type { Option } from '@/components/ui/option';
 import { PickerBox } from '@/components/ui/PickerBox';
 import { Failed, Loading } from '@/components/ui/Placeholders';
-import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useServices } from '@/hooks/useServices';
@@ -35,8 +34,11 @@ function LookupDrawer<Item, Value>(
   });
 
   return (
-    <Drawer title={label} onClose={onClose}>
-      <SearchField label={searchLabel} value={search} onChange={setSearch} />
+    <SearchDrawer
+      title={label}
+      search={{ label: searchLabel, value: search, onChange: setSearch }}
+      onClose={onClose}
+    >
       {isPending && <Loading />}
       {error && <Failed error={error} onRetry={refetch} />}
       {data?.items.length === 0 && <Text color="muted">{t('imports.source.noMatches')}</Text>}
@@ -52,7 +54,7 @@ function LookupDrawer<Item, Value>(
           }}
         />
       ))}
-    </Drawer>
+    </SearchDrawer>
   );
 }
 

@@ -49,15 +49,17 @@ export function SortedTasks({ tasks, emptyTitle, namesIncident }: Props): ReactE
 
   return (
     <>
-      <SortAndFilter
-        summary={t('tasks.count', { count: shown.length })}
-        sorts={TASK_SORTS.map((value) => ({ value, label: t(`tasks.sorts.${value}`) }))}
-        sort={sort}
-        onSort={setSort}
-        groups={filterGroups()}
-        filters={filters}
-        onFilter={setFilters}
-      />
+      {tasks.length > 0 && (
+        <SortAndFilter
+          summary={t('tasks.count', { count: shown.length })}
+          sorts={TASK_SORTS.map((value) => ({ value, label: t(`tasks.sorts.${value}`) }))}
+          sort={sort}
+          onSort={setSort}
+          groups={filterGroups()}
+          filters={filters}
+          onFilter={setFilters}
+        />
+      )}
       <TaskList
         items={sortTasks(shown, sort)}
         isLoading={isLoading}

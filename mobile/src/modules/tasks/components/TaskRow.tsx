@@ -8,7 +8,6 @@ import { Row } from '@/components/ui/Row';
 import { useDepartmentName } from '@/hooks/useDepartments';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
-import { RowWithControl } from '@/modules/incidents/components/RowWithControl';
 import { ObjectTile } from '@/modules/objects/components/ObjectTile';
 import type { Local } from '@/store/records';
 import { joinParts } from '@/utils/joinParts';
@@ -35,24 +34,23 @@ export function TaskRow({ task, namesIncident }: Props): ReactElement {
     : joinParts(nameOf(task.departmentId), task.assigneeName);
 
   return (
-    <RowWithControl control={move && <MoveButton task={task} to={move} />}>
-      <Row
-        icon={ClipboardTextIcon}
-        leading={object && <ObjectTile object={object} />}
-        title={task.title}
-        detail={detail}
-        detailLines={2}
-        trailing={move ? <></> : <Pill {...statePillOf(task)} />}
-        onPress={() => router.push(`/tasks/${task.id}`)}
-      >
-        {pills.length > 0 && (
-          <PillRow>
-            {pills.map((pill) => (
-              <Pill key={pill.label} {...pill} />
-            ))}
-          </PillRow>
-        )}
-      </Row>
-    </RowWithControl>
+    <Row
+      icon={ClipboardTextIcon}
+      leading={object && <ObjectTile object={object} />}
+      title={task.title}
+      detail={detail}
+      detailLines={2}
+      trailing={!move && <Pill {...statePillOf(task)} />}
+      control={move && <MoveButton task={task} to={move} />}
+      onPress={() => router.push(`/tasks/${task.id}`)}
+    >
+      {pills.length > 0 && (
+        <PillRow>
+          {pills.map((pill) => (
+            <Pill key={pill.label} {...pill} />
+          ))}
+        </PillRow>
+      )}
+    </Row>
   );
 }

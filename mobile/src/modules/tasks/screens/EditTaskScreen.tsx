@@ -7,7 +7,7 @@ import { Screen } from '@/components/layouts/Screen';
 import { Button } from '@/components/ui/Button';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
-import { changedFields } from '@/modules/incidents/changedFields';
+import { changedFields } from '@/utils/changedFields';
 import { DueField, ObjectField, TitleField } from '../components/TaskFields';
 import { useTaskForm, type TaskValues } from '../hooks/useTaskForm';
 import { editTask } from '../writes';

@@ -8,8 +8,8 @@ import { RecordLoader } from '@/components/layouts/RecordLoader';
 import { Screen } from '@/components/layouts/Screen';
 import { FactRow } from '@/components/ui/FactRow';
 import { Pill, PillRow } from '@/components/ui/Pill';
+import { RecordTitle } from '@/components/ui/RecordTitle';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useDepartmentName } from '@/hooks/useDepartments';
 import { useMe } from '@/hooks/useMe';
@@ -46,9 +46,7 @@ function TaskDetail({ task }: { task: Local<Task> }): ReactElement {
       footer={(mayReassign || move) && buttons}
     >
       <Group inset>
-        <Text variant="heading" role="heading">
-          {task.title}
-        </Text>
+        <RecordTitle title={task.title} role="heading" />
         <PillRow>
           {[statePillOf(task), ...marksOf(task, now)].map((pill) => (
             <Pill key={pill.label} {...pill} />

@@ -6,7 +6,7 @@ import { StateBadge } from './StateBadge';
 import { Still } from './Still';
 import type { PictureProps } from './Stream';
 
-const REFRESH_MS = 2 * SECOND_MS;
+export const REFRESH_MS = 2 * SECOND_MS;
 
 /** Asks for the next still only once the last has arrived, so a slow link is never swamped. */
 export function Stills({ url, fit, onLost }: PictureProps): ReactElement {

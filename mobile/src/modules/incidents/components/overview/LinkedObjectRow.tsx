@@ -2,16 +2,10 @@ import { isSeenBy } from '@muster/domain/incidents/access';
 import type { WholeIncident } from '@muster/domain/incidents/incident';
 import type { MapObject } from '@muster/domain/objects/mapObject';
 import { mayChangeObject } from '@muster/domain/objects/visibility';
-import { useState, type ReactElement } from 'react';
-import { MenuDrawer } from '@/components/layouts/MenuDrawer';
+import type { ReactElement } from 'react';
+import { MenuButton } from '@/components/layouts/MenuButton';
 import { Banner } from '@/components/ui/Banner';
-import { IconButton } from '@/components/ui/IconButton';
-import {
-  DotsThreeIcon,
-  EyeSlashIcon,
-  LinkBreakIcon,
-  ShareNetworkIcon,
-} from '@/components/ui/icons';
+import { EyeSlashIcon, LinkBreakIcon, ShareNetworkIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useDepartmentName } from '@/hooks/useDepartments';
@@ -20,7 +14,6 @@ import { ObjectRow } from '@/modules/objects/components/ObjectRow';
 import { joinNames } from '@/utils/joinNames';
 import { useIncidentActions } from '../../hooks/useIncidentActions';
 import { useMayRun } from '../../hooks/useIncidentRights';
-import { RowWithControl } from '../RowWithControl';
 
 interface Props {
   incident: WholeIncident;
@@ -34,7 +27,7 @@ export function LinkedObjectRow({ incident, object }: Props): ReactElement {
   const confirm = useConfirm();
   const mayRun = useMayRun(incident);
   const actions = useIncidentActions(incident.id);
-  const [isMenuOpen, setMenuOpen] = useState(false);
+
   const departments = joinNames(
     incident.departmentIds.filter((each) => !isSeenBy(each, object)).map(nameOf),
   );
@@ -50,48 +43,32 @@ export function LinkedObjectRow({ incident, object }: Props): ReactElement {
     if (isConfirmed) await actions.share(id);
   }
 
-  const menuButton = (
-    <IconButton
-      icon={DotsThreeIcon}
-      label={t('incidents.links.actions', { title })}
-      onPress={() => setMenuOpen(true)}
-    />
+  const items = [
+    mayShare && {
+      icon: ShareNetworkIcon,
+      label: t('incidents.links.share'),
+      detail: departments,
+      onPress: () => actions.share(id),
+    },
+    {
+      icon: LinkBreakIcon,
+      label: t('incidents.links.unlink'),
+      onPress: () => actions.remove('objects', id),
+    },
+  ];
+  const menu = (
+    <MenuButton title={title} label={t('incidents.links.actions', { title })} items={items} />
   );
   return (
     <>
-      <RowWithControl control={mayRun && menuButton}>
-        <ObjectRow object={object} trailing={mayRun && <></>} />
-      </RowWithControl>
+      <ObjectRow object={object} control={mayRun && menu} />
       {departments !== '' && (
         <Banner
           shape="strip"
           tone="muted"
           icon={EyeSlashIcon}
           message={t('incidents.links.hiddenFrom', { departments })}
-          action={
-            mayShare
-              ? { label: t('incidents.links.shareShort'), onPress: () => void share() }
-              : undefined
-          }
-        />
-      )}
-      {isMenuOpen && (
-        <MenuDrawer
-          title={title}
-          onClose={() => setMenuOpen(false)}
-          items={[
-            mayShare && {
-              icon: ShareNetworkIcon,
-              label: t('incidents.links.share'),
-              detail: departments,
-              onPress: () => actions.share(id),
-            },
-            {
-              icon: LinkBreakIcon,
-              label: t('incidents.links.unlink'),
-              onPress: () => actions.remove('objects', id),
-            },
-          ]}
+          action={mayShare ? { label: t('incidents.links.shareShort'), onPress: share } : undefined}
         />
       )}
     </>

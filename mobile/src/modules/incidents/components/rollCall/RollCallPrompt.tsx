@@ -1,23 +1,16 @@
 import { incidentRecords, type Incident } from '@muster/domain/incidents/incident';
-import {
-  rollCallRecords,
-  standingOf,
-  type RollCall,
-  type RollCallAnswer,
-} from '@muster/domain/incidents/rollCall';
+import { rollCallRecords, standingOf, type RollCall } from '@muster/domain/incidents/rollCall';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { CheckIcon, CloudSlashIcon, HandWavingIcon, LifebuoyIcon } from '@/components/ui/icons';
+import { CheckIcon, HandWavingIcon, LifebuoyIcon } from '@/components/ui/icons';
 import { IconTile } from '@/components/ui/IconTile';
 import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
 import { useRecords } from '@/hooks/useRecords';
-import type { Local } from '@/store/records';
-import { FLOATING_SHADOW, radius, spacing, themed, TOUCH_SIZE } from '@/styles/theme';
+import { FLOATING_SHADOW, radius, spacing, themed } from '@/styles/theme';
 import { joinParts } from '@/utils/joinParts';
 import { useAnswerRollCall } from '../../hooks/useAnswerRollCall';
 
@@ -66,7 +59,6 @@ function Question({
 
 /** Lies over every screen until it is answered. */
 export function RollCallPrompt(): ReactElement | null {
-  const styles = useStyles();
   const me = useMe();
   const incidents = useRecords(incidentRecords);
   const rollCalls = useRecords(rollCallRecords);
@@ -77,32 +69,13 @@ export function RollCallPrompt(): ReactElement | null {
       const incident = incidents.find(({ id }) => id === rollCall.incidentId);
       return incident && incident.state !== 'closed' ? { rollCall, incident } : [];
     });
-  if (unanswered) return <Question key={unanswered.rollCall.id} {...unanswered} />;
-
-  const answers: Local<RollCallAnswer>[] = rollCalls.flatMap((rollCall) => rollCall.answers);
-  const isHelpUnsent = answers.some(
-    ({ status, pendingLocal }) => status === 'help' && pendingLocal,
-  );
-  if (!isHelpUnsent) return null;
-  return (
-    <View style={styles.notSent}>
-      <Banner
-        shape="floating"
-        tone="danger"
-        icon={CloudSlashIcon}
-        message={t('incidents.rollCall.notSent')}
-      />
-    </View>
-  );
+  return unanswered ? <Question key={unanswered.rollCall.id} {...unanswered} /> : null;
 }
 
-const CARD_WIDTH = { width: '100%', maxWidth: 520 } as const;
-
 const useStyles = themed((colors) => ({
-  // Clear of the header, and no obstacle to what lies under it.
-  notSent: { ...CARD_WIDTH, marginTop: TOUCH_SIZE, pointerEvents: 'none' },
   card: {
-    ...CARD_WIDTH,
+    width: '100%',
+    maxWidth: 520,
     gap: spacing.md,
     padding: spacing.md,
     borderWidth: 2,
