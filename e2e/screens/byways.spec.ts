@@ -33,12 +33,14 @@ test('a dispatcher’s', async ({ world, openPhone }) => {
 test('an admin’s', async ({ world, openPhone }) => {
   const { items: connectors } = await world.worksAdmin.get('/connectors');
   const { id } = connectors.find(({ name }) => name === 'River gauges');
+  const { items: alerts } = await world.worksAdmin.get('/public-alerts');
   const page = await openPhone(world.worksAdmin, { route: '/reports' });
   await expect(page.getByText(/bicycle wheel/)).toBeVisible();
   await capture(page, 'reports');
 
   await captureEach(page, {
     'public-alerts': '/public-alerts',
+    'public-alert': `/public-alerts/${alerts[0].id}`,
     'admin-type-new': '/admin/types/new',
     'connector-edit': `/admin/connectors/${id}/edit`,
   });

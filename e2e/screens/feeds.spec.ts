@@ -77,7 +77,7 @@ test('what a connector’s form warns of', async ({ world, openPhone }) => {
   await page.getByLabel('Name', { exact: true }).fill('Fire drones');
   await page.getByLabel('Feed address').fill(feed.url);
   await press(page, 'Test');
-  await expect(page.getByText('Continue anyway')).toBeVisible();
+  await expect(page.getByText('Go on anyway')).toBeVisible();
   await capture(page, 'connector-failed-test');
 
   feed.serve([
@@ -89,7 +89,7 @@ test('what a connector’s form warns of', async ({ world, openPhone }) => {
   await capture(page, 'connector-locked-video');
 
   await press(page, 'Next');
-  await press(page, 'Public', 'radio');
+  await press(page, 'All staff', 'radio');
   await capture(page, 'connector-staff-only');
   await feed.close();
 });

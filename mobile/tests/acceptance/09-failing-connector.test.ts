@@ -29,7 +29,7 @@ async function failThreePolls() {
   await tap('Sync every');
   await tap('1 h');
   await tap('Test');
-  await tap('Continue anyway');
+  await tap('Go on anyway');
   await tap('Save');
   await screen.findByText('Retrying');
   await nextPoll();

@@ -134,7 +134,7 @@ describe('a sensor feed', () => {
     await feed.close();
     await world.passTime(HOUR_MS);
     await openSensor();
-    expect(await screen.findByText(/^Gauges is not updating\. Last synced/)).toBeOnTheScreen();
+    expect(await screen.findByText(/“Gauges” is not updating\. Last synced/)).toBeOnTheScreen();
   });
 
   test('can be paused', async () => {

@@ -54,7 +54,7 @@ export function Failed({ error, onRetry }: { error: unknown; onRetry: () => void
       <Empty
         icon={LockSimpleIcon}
         title={t('common.notAvailable')}
-        message={describeFailure(error)}
+        message={t('shell.notFoundMessage')}
         action={{ label: t('common.goBack'), onPress: goBack }}
       />
     );

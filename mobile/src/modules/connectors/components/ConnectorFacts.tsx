@@ -1,4 +1,5 @@
 import type { Connector } from '@muster/domain/connectors/connector';
+import { isMovingKind } from '@muster/domain/connectors/kinds';
 import { objectTypeRecords } from '@muster/domain/objectTypes/objectType';
 import type { Threshold } from '@muster/domain/sensors/sensor';
 import type { ReactElement } from 'react';
@@ -21,6 +22,7 @@ export function ConnectorFacts({ connector }: { connector: Connector }): ReactEl
   const type = useRecord(objectTypeRecords, connector.typeId);
   const nameOf = useDepartmentName();
   const departments = [connector.departmentId, ...sharedWith].map(nameOf).join(', ');
+  const everyone = t(isMovingKind(kind) ? 'sharing.allStaff' : 'sharing.public');
 
   return (
     <View>
@@ -39,7 +41,7 @@ export function ConnectorFacts({ connector }: { connector: Connector }): ReactEl
       )}
       <FactRow
         label={t('sharing.whoCanSee')}
-        value={visibility === 'public' ? t('sharing.public') : departments}
+        value={visibility === 'public' ? everyone : departments}
       />
       <FactRow label={t('connectors.steps.address')} value={connector.endpoint} />
     </View>

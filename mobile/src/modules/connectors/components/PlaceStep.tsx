@@ -1,7 +1,8 @@
 import { toLatLng, toPosition } from '@muster/domain/geometry/distance';
 import type { ReactElement } from 'react';
 import { Group } from '@/components/layouts/Group';
-import { Text } from '@/components/ui/Text';
+import { Banner } from '@/components/ui/Banner';
+import { InfoIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
 import { ShapeEditor } from '@/modules/map/components/ShapeEditor';
 import type { ConnectorDraft } from '../connectorForm';
@@ -10,7 +11,7 @@ export function PlaceStep({ values: { fieldMap }, change }: ConnectorDraft): Rea
   return (
     <>
       <Group inset>
-        <Text color="muted">{t('connectors.placeHint')}</Text>
+        <Banner tone="info" icon={InfoIcon} message={t('connectors.placeHint')} />
       </Group>
       <ShapeEditor
         kinds={['point']}

@@ -30,7 +30,13 @@ export function IncidentsMap({ incidents }: { incidents: Incident[] }): ReactEle
       fitFraming={FRAMING}
     >
       <MyPosition />
-      <MapMarkers id="listed-incidents" level="incidents" markers={markers} onPress={open} />
+      <MapMarkers
+        labelsFromAfar
+        id="listed-incidents"
+        level="incidents"
+        markers={markers}
+        onPress={open}
+      />
     </MapCanvas>
   );
 }

@@ -16,13 +16,19 @@ interface Props {
   markers: readonly Marker[];
   /** Draws them smaller from afar, so that what is urgent stands out. */
   recedes?: boolean;
+  /** For a map that shows little else. */
+  labelsFromAfar?: boolean;
   onPress?: (id: string) => void;
 }
 
-export function MapMarkers({ id, level, markers, recedes, onPress }: Props): ReactElement {
+export function MapMarkers(props: Props): ReactElement {
+  const { id, level, markers, recedes, labelsFromAfar, onPress } = props;
   const { isDark, addMarkers, pressMarker } = useCanvas();
   const data = useMemo(() => collection(markers.map(markerFeature)), [markers]);
-  const layers = useMemo(() => markerLayers({ isDark, recedes }), [isDark, recedes]);
+  const layers = useMemo(
+    () => markerLayers({ isDark, recedes, labelsFromAfar }),
+    [isDark, recedes, labelsFromAfar],
+  );
 
   useEffect(
     () => onPress && addMarkers({ markers, open: onPress }),

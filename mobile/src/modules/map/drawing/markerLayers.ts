@@ -99,10 +99,10 @@ function uploadedIcon(scaled: Scale): MapLayer {
   };
 }
 
-function label(color: string, halo: string): MapLayer {
+function label(color: string, halo: string, minzoom: number): MapLayer {
   return {
     type: 'symbol',
-    minzoom: LABELS_FROM_ZOOM,
+    minzoom,
     filter: ['has', 'label'],
     layout: {
       'text-field': ['get', 'label'],
@@ -117,10 +117,17 @@ function label(color: string, halo: string): MapLayer {
 }
 
 /** Draws the features that `markerFeature` makes. */
-export function markerLayers(look: { isDark: boolean; recedes?: boolean }): MapLayer[] {
+export function markerLayers(look: {
+  isDark: boolean;
+  recedes?: boolean;
+  labelsFromAfar?: boolean;
+}): MapLayer[] {
   const scale = look.recedes ? receding : steady;
+  const minzoom = look.labelsFromAfar ? 0 : LABELS_FROM_ZOOM;
   return [
     ...[shadow, ring, headingArrow, face, uploadedIcon].map((layerAt) => layerAt(scale)),
-    look.isDark ? label(palette.white, palette.night) : label(palette.ink, palette.white),
+    look.isDark
+      ? label(palette.white, palette.night, minzoom)
+      : label(palette.ink, palette.white, minzoom),
   ];
 }

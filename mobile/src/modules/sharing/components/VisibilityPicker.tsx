@@ -17,10 +17,13 @@ interface Props {
   error?: string;
   /** Shows the departments at once. Otherwise they unfold when a card is tapped. */
   unfolded?: boolean;
+  /** For what residents never see, such as positions, so that public means all staff. */
+  isForStaffOnly?: boolean;
 }
 
 /** Who may see something that the user's own department owns. */
-export function VisibilityPicker({ value, onChange, error, unfolded }: Props): ReactElement {
+export function VisibilityPicker(props: Props): ReactElement {
+  const { value, onChange, error, unfolded, isForStaffOnly } = props;
   const { visibility, sharedWith } = value;
   const { departmentId } = useMe();
   const nameOf = useDepartmentName();
@@ -32,11 +35,11 @@ export function VisibilityPicker({ value, onChange, error, unfolded }: Props): R
   const isUnfolded = hasPartners && (unfolded || wasTapped || !!error);
   const chosenNames = visibility === 'shared' && sharedWith.map(nameOf).sort().join(', ');
 
-  function card(choice: Visibility, detail: string): ReactElement {
+  function card(choice: Visibility, detail: string, title?: string): ReactElement {
     return (
       <ChoiceCard
         icon={VISIBILITY_ICONS[choice]}
-        title={t(`sharing.${choice}`)}
+        title={title ?? t(`sharing.${choice}`)}
         detail={detail}
         checked={choice === visibility}
         disabled={choice === 'shared' && !hasPartners}
@@ -65,11 +68,13 @@ export function VisibilityPicker({ value, onChange, error, unfolded }: Props): R
           chosenNames || t(hasPartners ? 'sharing.chooseDepartments' : 'sharing.noPartners'),
         )}
         {isUnfolded && visibility === 'shared' && departments}
-        {card('public', t('sharing.everyone'))}
+        {isForStaffOnly
+          ? card('public', t('sharing.allStaffDetail'), t('sharing.allStaff'))
+          : card('public', t('sharing.everyone'))}
         {isUnfolded && visibility === 'public' && (
           <>
             <Text variant="detail" color="muted">
-              {t('sharing.seeEverything')}
+              {t(isForStaffOnly ? 'sharing.alsoSharedWith' : 'sharing.seeEverything')}
             </Text>
             {departments}
           </>

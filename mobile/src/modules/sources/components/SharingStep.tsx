@@ -64,13 +64,13 @@ export function SharingStep({ value, onChange, isForStaffOnly, ...fields }: Prop
   const isPublic = value.visibility === 'public';
   return (
     <>
-      <VisibilityPicker unfolded value={value} onChange={onChange} />
+      <VisibilityPicker
+        unfolded
+        isForStaffOnly={isForStaffOnly}
+        value={value}
+        onChange={onChange}
+      />
       {isPublic && !isForStaffOnly && <PublicFields {...fields} />}
-      {isPublic && isForStaffOnly && (
-        <Text variant="detail" color="muted">
-          {t('imports.source.staffOnly')}
-        </Text>
-      )}
     </>
   );
 }
