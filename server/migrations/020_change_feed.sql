@@ -13,7 +13,8 @@ create table published (
   primary key (kind, id)
 );
 create index on published (kind) where urgent;
-create index on published using spgist (shape) where shape is not null;
+-- SP-GiST is a little quicker to fill, but takes quadratic time for points that come along a line.
+create index on published using gist (shape) where shape is not null;
 
 -- `audiences` holds who could see the record before the change or after it.
 -- A cursor carries the `stamp`, so a number reused after a restore is not mistaken for the original.

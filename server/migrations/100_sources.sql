@@ -12,7 +12,7 @@ create table source_records (
   gone_at timestamptz,
   primary key (key, scope_id)
 );
-create index on source_records (content, scope_id);
+create index on source_records using hash (content);
 create index on source_records (scope_id) where gone_at is null;
 create index on source_records (gone_at) where gone_at is not null;
 

@@ -2,6 +2,7 @@ import type { Geometry } from '@muster/domain/geometry/schema';
 import type { Audience, View } from '@muster/domain/sync/audience';
 import type { RecordKind, SyncedRecord } from '@muster/domain/sync/feed';
 import sql, { type Sql } from 'sql-template-tag';
+import { prepared } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
 
 export interface Publication<Shape> {
@@ -13,11 +14,12 @@ export interface Publication<Shape> {
   geometry?: Geometry;
 }
 
-async function logChanges(tx: Transaction, kind: string, write: Sql): Promise<void> {
-  await tx.run(sql`
+/** Logs a change for each row that a write returns. */
+function logged(kind: RecordKind<SyncedRecord>, write: Sql): Sql {
+  return sql`
     with changed as (${write})
     insert into uncommitted_changes (kind, record_ids, audiences)
-    select ${kind}, array_agg(id), array_agg(audiences::text) from changed having count(*) > 0`);
+    select ${kind.name}, array_agg(id), array_agg(audiences::text) from changed having count(*) > 0`;
 }
 
 function lineOf({ id, views, urgent = false, geometry }: Publication<SyncedRecord>): string {
@@ -36,10 +38,10 @@ function lineOf({ id, views, urgent = false, geometry }: Publication<SyncedRecor
  * Inside a list, each record's JSON would be escaped and then parsed several times over. So records
  * are sent a line each, with tabs between their cells: JSON text holds neither character.
  */
-function insertion(kind: string, publications: Publication<SyncedRecord>[]): Sql {
+function insertion(kind: RecordKind<SyncedRecord>, publications: Publication<SyncedRecord>[]): Sql {
   return sql`
     insert into published (kind, id, urgent, audiences, view_audiences, shape, view_records)
-    select ${kind}, cell[1]::uuid, cell[2]::boolean, string_to_array(cell[3], ','), cell[4]::json,
+    select ${kind.name}, cell[1]::uuid, cell[2]::boolean, string_to_array(cell[3], ','), cell[4]::json,
       st_force2d(st_geomfromgeojson(nullif(cell[5], ''))), cell[6:]
     from (
       select string_to_array(string_to_table(${publications.map(lineOf).join('\n')}, ${'\n'}), ${'\t'})
@@ -56,19 +58,16 @@ export async function publish<Shape extends SyncedRecord>(
   publications: Publication<Shape>[],
 ): Promise<void> {
   if (publications.length === 0) return;
-  await logChanges(
-    tx,
-    kind.name,
-    sql`
-      ${insertion(kind.name, publications)}
-      on conflict (kind, id) do update set
-        former_audiences = published.audiences, audiences = excluded.audiences,
-        view_audiences = excluded.view_audiences, view_records = excluded.view_records,
-        urgent = excluded.urgent, shape = coalesce(excluded.shape, published.shape)
-      where published.view_audiences::text <> excluded.view_audiences::text
-        or published.view_records <> excluded.view_records
-      returning id, audiences || former_audiences as audiences`,
-  );
+  const write = sql`
+    ${insertion(kind, publications)}
+    on conflict (kind, id) do update set
+      former_audiences = published.audiences, audiences = excluded.audiences,
+      view_audiences = excluded.view_audiences, view_records = excluded.view_records,
+      urgent = excluded.urgent, shape = coalesce(excluded.shape, published.shape)
+    where published.view_audiences::text <> excluded.view_audiences::text
+      or published.view_records <> excluded.view_records
+    returning id, audiences || former_audiences as audiences`;
+  await tx.run(prepared('publish', logged(kind, write)));
 }
 
 /** A quicker `publish`, for records that were only just made. */
@@ -77,11 +76,8 @@ export async function publishNew<Shape extends SyncedRecord>(
   kind: RecordKind<Shape>,
   publications: Publication<Shape>[],
 ): Promise<void> {
-  await logChanges(
-    tx,
-    kind.name,
-    sql`${insertion(kind.name, publications)} returning id, audiences`,
-  );
+  const write = sql`${insertion(kind, publications)} returning id, audiences`;
+  await tx.run(prepared('publish new', logged(kind, write)));
 }
 
 /** Publishes one record that all of its audiences see alike. */
@@ -100,9 +96,6 @@ export async function unpublish(
   ids: string[],
 ): Promise<void> {
   if (ids.length === 0) return;
-  await logChanges(
-    tx,
-    kind.name,
-    sql`delete from published where kind = ${kind.name} and id = any(${ids}) returning id, audiences`,
-  );
+  const write = sql`delete from published where kind = ${kind.name} and id = any(${ids}) returning id, audiences`;
+  await tx.run(logged(kind, write));
 }

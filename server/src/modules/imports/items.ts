@@ -47,7 +47,7 @@ function overlay(
 }
 
 export async function saveItems(tx: Transaction, run: ImportRun, items: Item[]): Promise<Saved[]> {
-  const { order, type, author, mapped } = run;
+  const { order, type, author, mapped, isFirst } = run;
   const partnerIds = await partnerIdsOf(tx, order.departmentId);
   const sharing = sharingWithin({ ...order, ownerDeptId: order.departmentId }, partnerIds);
 
@@ -66,14 +66,13 @@ export async function saveItems(tx: Transaction, run: ImportRun, items: Item[]):
   }
 
   const stamp = stampOf(mapped.fieldMap, [sharing, type.fields]);
-  const matches = run.isFirst
-    ? items.map((item) => ({ item }))
-    : await matchItems(tx, type.id, items);
+  const matches = isFirst ? items.map((item) => ({ item })) : await matchItems(tx, type.id, items);
   return saveMatches(tx, matches, {
     scopeId: type.id,
     stamp,
     actor: author,
     quiet: true,
+    isFirst,
     toObject,
   });
 }

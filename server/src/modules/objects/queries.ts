@@ -2,7 +2,7 @@ import type { Geometry } from '@muster/domain/geometry/schema';
 import type { WholeObject } from '@muster/domain/objects/mapObject';
 import sql, { type Sql } from 'sql-template-tag';
 import { alikeRows } from '../../database/alikeRows';
-import type { Queryable } from '../../database/database';
+import { prepared, type Queryable } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
 
 export const objectColumns = sql`
@@ -53,7 +53,7 @@ function insertion(objects: WholeObject[]): Sql {
 }
 
 export async function insertObjects(tx: Transaction, objects: WholeObject[]): Promise<void> {
-  await tx.run(insertion(objects));
+  await tx.run(prepared('insert objects', insertion(objects)));
 }
 
 /** False when the id exists. */

@@ -1,6 +1,6 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { alikeRows } from '../../database/alikeRows';
-import type { Queryable } from '../../database/database';
+import { prepared, type Queryable } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
 
 export interface SourceRow {
@@ -45,6 +45,21 @@ export async function hasPresentRecords(db: Queryable, scopeId: string): Promise
   );
 }
 
+function insertion(scopeId: string, rows: SourceRow[]): Sql {
+  return sql`
+    insert into source_records (scope_id, ${rowColumns})
+    select ${scopeId}, ${rowColumns} from ${alikeRows(sql`source_records`, rows)}`;
+}
+
+/** A quicker `saveSourceRows`, for keys that are sure to be new. */
+export async function insertSourceRows(
+  tx: Transaction,
+  scopeId: string,
+  rows: SourceRow[],
+): Promise<void> {
+  await tx.run(prepared('insert source rows', insertion(scopeId, rows)));
+}
+
 export async function saveSourceRows(
   tx: Transaction,
   scopeId: string,
@@ -52,9 +67,7 @@ export async function saveSourceRows(
 ): Promise<void> {
   if (rows.length === 0) return;
   await tx.run(sql`
-    insert into source_records (scope_id, ${rowColumns})
-    select ${scopeId}, ${rowColumns}
-    from ${alikeRows(sql`source_records`, rows)}
+    ${insertion(scopeId, rows)}
     on conflict (scope_id, key) do update set
       object_id = excluded.object_id, content = excluded.content, stamp = excluded.stamp,
       keep_until = excluded.keep_until, gone_at = null`);

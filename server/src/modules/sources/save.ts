@@ -6,7 +6,13 @@ import type { Transaction } from '../../database/transaction';
 import { lockObjects } from '../objects/queries';
 import { addObjects, restoreObjects, reviseObjects } from '../objects/store';
 import type { Item } from './item';
-import { findKnownRecords, forgetKeys, saveSourceRows, type KnownRecord } from './queries';
+import {
+  findKnownRecords,
+  forgetKeys,
+  insertSourceRows,
+  saveSourceRows,
+  type KnownRecord,
+} from './queries';
 import { digest } from './text';
 
 export interface Match {
@@ -48,6 +54,8 @@ export interface Saving {
   stamp: string;
   actor: User | null;
   quiet: boolean;
+  /** The scope had no records before this reading of its source. */
+  isFirst?: boolean;
   /** `before` is the live object. To bring back a hidden one, return an object with its id. */
   toObject: (match: Match, before?: WholeObject) => WholeObject;
   keepUntil?: (match: Match) => string | null;
@@ -99,7 +107,8 @@ async function remember(tx: Transaction, drafts: Draft[], saving: Saving): Promi
     firstSeenAt: draft.known?.firstSeenAt ?? now,
     keepUntil: saving.keepUntil?.(draft) ?? null,
   }));
-  await saveSourceRows(tx, saving.scopeId, rows);
+  if (saving.isFirst) await insertSourceRows(tx, saving.scopeId, rows);
+  else await saveSourceRows(tx, saving.scopeId, rows);
 }
 
 /** A record that the source has not changed is left alone, and so are any edits to its object. */

@@ -2,7 +2,7 @@ import { audience } from '@muster/domain/sync/audience';
 import type { Transaction } from '../../../database/transaction';
 import { raiseAlerts, type NewAlert } from '../../alerts/service';
 import { placeOf, staffTitleOf, type Notice } from '../../sources/item';
-import { findKnownRecords, saveSourceRows } from '../../sources/queries';
+import { findKnownRecords, insertSourceRows } from '../../sources/queries';
 import type { Saved } from '../../sources/save';
 import type { OfficialWarning } from '../../sources/source';
 import { digest, shorten } from '../../sources/text';
@@ -71,7 +71,7 @@ export async function announceNotices(
     firstSeenAt: tx.now.toISOString(),
     keepUntil: null,
   }));
-  await saveSourceRows(tx, connector.id, rows);
+  await insertSourceRows(tx, connector.id, rows);
 
   const news = unseen
     .map(([, notice]) => notice)
