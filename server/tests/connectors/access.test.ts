@@ -61,10 +61,16 @@ describe('credentials', () => {
     expect(JSON.stringify([answer, stored, copy])).not.toContain('open-sesame');
   });
 
-  test('that were pasted in the address are sent, but not shown', async () => {
-    const { endpoint } = await connect([], { endpoint: `${feed.url}/?zone=4&api_key=open-sesame` });
-    expect(endpoint).toBe(`${feed.url}/?zone=4`);
+  const connectWithPastedKey = () =>
+    connect([], { endpoint: `${feed.url}/?zone=4&api_key=open-sesame` });
+
+  test('that were pasted in the address are sent', async () => {
+    await connectWithPastedKey();
     expect(feed.requests[0].url.search).toBe('?zone=4&api_key=open-sesame');
+  });
+
+  test('that were pasted in the address are not shown', async () => {
+    expect((await connectWithPastedKey()).endpoint).toBe(`${feed.url}/?zone=4`);
   });
 
   test('do not follow a redirect to another server', async () => {
@@ -140,6 +146,12 @@ describe('sharing', () => {
     await world.fireAdmin.delete(`/agreements/${agreement.id}`);
     await poll([aCall(1), aCall(2)]);
     expect(await objectsOf(world.deputy3)).toEqual([]);
+  });
+
+  test('that has ended takes the connector off the former partner’s phones', async () => {
+    const agreement = await agreeWithSheriff(world);
+    await connect([], sharedWith(world.sheriffAdmin));
+    await world.fireAdmin.delete(`/agreements/${agreement.id}`);
     expect(await copyOf(world.deputy3, connectorRecords)).toEqual([]);
   });
 

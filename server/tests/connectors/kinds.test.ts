@@ -59,9 +59,13 @@ describe('a gunshot', () => {
     expect(JSON.stringify(await alertsOf(world.fireDispatch))).toContain('Three rounds');
   });
 
-  test('from hours ago alerts nobody', async () => {
+  test('from hours ago is no hazard', async () => {
     await connect([shot(3 * HOUR_MS)], { kind: 'gunshot' });
     expect(await objectsOf(world.engine4)).toMatchObject([{ isHazard: false }]);
+  });
+
+  test('from hours ago alerts nobody', async () => {
+    await connect([shot(3 * HOUR_MS)], { kind: 'gunshot' });
     expect(await alertsOf(world.fireDispatch)).toEqual([]);
   });
 

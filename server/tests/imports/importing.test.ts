@@ -40,9 +40,10 @@ describe('an import', () => {
     expect(refused).toMatchObject([{ row: 2, code: 'invalid_shape' }]);
   });
 
-  test('saves a file of several chunks whole', async () => {
-    const rows = Array.from({ length: 2500 }, (_, index) => `H-${index},40.8,-96.7`);
-    expect(await importFile(world, ['name,lat,lng', ...rows].join('\n'))).toMatchObject({
+  test('saves a file of several stored parts and chunks whole', async () => {
+    const notes = 'Flushed. '.repeat(50);
+    const rows = Array.from({ length: 2500 }, (_, index) => `H-${index},40.8,-96.7,${notes}`);
+    expect(await importFile(world, ['name,lat,lng,notes', ...rows].join('\n'))).toMatchObject({
       created: 2500,
     });
   });
@@ -89,16 +90,24 @@ describe('an import', () => {
       status: 413,
     });
   });
+});
 
-  test('can be previewed without saving anything', async () => {
+describe('a preview', () => {
+  async function preview() {
     const file = await world.fireAdmin.post('/import-files', formWith(HYDRANTS, 'hydrants.csv'));
-    const preview = await world.fireAdmin.post(`/import-files/${file.id}/preview`, {
-      typeId: world.types.hydrant.id,
-    });
-    expect(preview).toMatchObject({
+    const typeId = world.types.hydrant.id;
+    return world.fireAdmin.post(`/import-files/${file.id}/preview`, { typeId });
+  }
+
+  test('shows what was made of the file', async () => {
+    expect(await preview()).toMatchObject({
       usableCount: 2,
       fieldMap: { id: 'Asset ID', lat: 'Latitude' },
     });
+  });
+
+  test('saves nothing', async () => {
+    await preview();
     expect(await objectsOf(world.fireAdmin)).toEqual([]);
   });
 });
