@@ -114,6 +114,15 @@ describe('notifications', () => {
     expect([own.shouldPlaySound, pushed.shouldPlaySound]).toEqual([true, false]);
   });
 
+  test('in front, show a warning’s banner, which no camera or document covers', async () => {
+    AppState.currentState = 'active';
+    const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+
+    expect(await handleNotification(notificationOf(WARNING))).toMatchObject({
+      shouldShowBanner: true,
+    });
+  });
+
   test.each([
     ['are silent when a push has just said the same', 'Danger', 10, false],
     ['sound when the same push came minutes ago', 'Danger', 300, true],

@@ -40,17 +40,19 @@ function contentOf({
   return { title, body, data, sound: true, interruptionLevel };
 }
 
-/** In front, the app draws a warning itself. Its own notification adds the sound, and a push nothing. */
+/**
+ * In front, the push of a warning adds nothing to the phone's own notification. That one keeps its
+ * banner, as an iPhone's camera or document viewer may be covering the warning that the app draws.
+ */
 async function handleNotification(
   notification: Notifications.Notification,
 ): Promise<Notifications.NotificationBehavior> {
-  const isOnScreen =
-    dataOf(notification)?.alertKind === 'proximity' && AppState.currentState === 'active';
-  const isHeard = !(isOnScreen && isPush(notification));
+  const isPushedWarning = isPush(notification) && dataOf(notification)?.alertKind === 'proximity';
+  const isShown = !isPushedWarning || AppState.currentState !== 'active';
   return {
-    shouldShowBanner: !isOnScreen,
-    shouldShowList: isHeard,
-    shouldPlaySound: isHeard,
+    shouldShowBanner: isShown,
+    shouldShowList: isShown,
+    shouldPlaySound: isShown,
     shouldSetBadge: false,
   };
 }
