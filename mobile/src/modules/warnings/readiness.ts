@@ -67,7 +67,8 @@ function ofBackground({ access, inBackground, isTracking, tracking }: Facts): Fi
   return tracking === 'granted' ? 'tracking' : 'notAlways';
 }
 
-function ofFix({ fix, now }: Facts): Finding {
+function ofFix({ access, fix, now }: Facts): Finding {
+  if (access.permission !== 'granted') return 'needsLocation';
   if (!fix) return 'noFix';
   if (isStale(fix.recordedAt, now)) return 'oldFix';
   return isApproximate(fix) ? 'roughFix' : 'goodFix';

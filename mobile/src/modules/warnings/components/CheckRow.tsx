@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import {
   BellRingingIcon,
@@ -20,7 +20,7 @@ import { useServices } from '@/hooks/useServices';
 import { useUnits } from '@/hooks/useUnits';
 import { askForLocation } from '@/services/myLocation';
 import type { Services } from '@/services/services';
-import { useColors, type Tone } from '@/styles/theme';
+import { spacing, useColors, type Tone } from '@/styles/theme';
 import { formatDistance } from '@/utils/formatDistance';
 import { formatAge, formatClock } from '@/utils/formatTime';
 import { hazardsCheckedAt } from '../hazardRefresh';
@@ -78,12 +78,16 @@ export function CheckRow({ check, fix, now }: Props): ReactElement {
       trailing={<Mark size={24} weight="fill" color={colors[tone]} />}
     >
       {remedy && (
-        <Button
-          variant="outline"
-          label={t(`warnings.remedies.${remedy}`)}
-          onPress={() => REMEDIES[remedy](services).catch(services.device.reportError)}
-        />
+        <View style={styles.remedy}>
+          <Button
+            variant="outline"
+            label={t(`warnings.remedies.${remedy}`)}
+            onPress={() => REMEDIES[remedy](services).catch(services.device.reportError)}
+          />
+        </View>
       )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ remedy: { marginTop: spacing.xs } });
