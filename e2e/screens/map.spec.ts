@@ -90,7 +90,7 @@ test('drawing an area', async ({ world, openPhone }) => {
   await page.mouse.click(290, 400);
   await page.mouse.click(280, 540);
   await page.mouse.down();
-  await page.mouse.move(140, 620, { steps: 10 });
+  await page.mouse.move(240, 640, { steps: 10 });
   await page.mouse.up();
   await page.mouse.click(290, 400);
   await capture(page, 'map-shape-editor');

@@ -4,7 +4,7 @@ import { darkColors, lightColors, type Colors } from './colors';
 
 export { gradients, tint, type ColorName, type Tone } from './colors';
 export { FLOATING_SHADOW, radius, spacing, TOUCH_SIZE } from './spacing';
-export { LARGEST_TEXT_SCALE, useIsCramped, useTextScale } from './textScale';
+export { LARGEST_TEXT_SCALE, MODEST_TEXT_SCALE, useIsCramped, useTextScale } from './textScale';
 export { fonts, typography, type TextVariant } from './typography';
 
 export const IsDarkContext = createContext(false);

@@ -2,7 +2,14 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { SirenIcon, type Icon } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
-import { FLOATING_SHADOW, radius, spacing, themed, useColors } from '@/styles/theme';
+import {
+  FLOATING_SHADOW,
+  MODEST_TEXT_SCALE,
+  radius,
+  spacing,
+  themed,
+  useColors,
+} from '@/styles/theme';
 
 interface Props {
   title: string;
@@ -26,7 +33,7 @@ export function AlarmCard(props: Props): ReactElement {
           variant="header"
           color="onColor"
           role="heading"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MODEST_TEXT_SCALE}
           style={styles.title}
         >
           {title}

@@ -7,6 +7,7 @@ import { useDepartmentName } from '@/hooks/useDepartments';
 import { useWayTo } from '@/hooks/useMyFix';
 import { useNow } from '@/hooks/useNow';
 import { pointAt } from '@/modules/map/drawing/geoJson';
+import { MODEST_TEXT_SCALE } from '@/styles/theme';
 import { formatAge } from '@/utils/formatTime';
 import { joinParts } from '@/utils/joinParts';
 
@@ -18,7 +19,7 @@ export function EmergencySummary({ emergency }: { emergency: Emergency }): React
   const where = fix ? way : t('emergency.positionUnknown');
   return (
     <View>
-      <Text variant="heading" maxFontSizeMultiplier={1.5}>
+      <Text variant="heading" maxFontSizeMultiplier={MODEST_TEXT_SCALE}>
         {t('emergency.needsHelp', { name: displayName })}
       </Text>
       <Text variant="label" color="muted">

@@ -54,6 +54,8 @@ export function MyEmergencyCard({ emergency }: { emergency: MyEmergency }): Reac
   const title = t(`emergency.mine.${state}`);
 
   async function cancel(): Promise<void> {
+    // With large text the card would cover its own question.
+    setHiddenAs(state);
     const isConfirmed = await confirm({
       title: t('emergency.mine.cancelTitle'),
       message: t('emergency.mine.cancelMessage'),
@@ -61,6 +63,7 @@ export function MyEmergencyCard({ emergency }: { emergency: MyEmergency }): Reac
       cancel: t('emergency.keep'),
       harmless: true,
     });
+    setHiddenAs(undefined);
     if (isConfirmed) caller.cancel(emergency);
   }
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Icon } from '@/components/ui/icons';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { spacing, TOUCH_SIZE, useColors, type Tone } from '@/styles/theme';
+import { MODEST_TEXT_SCALE, spacing, TOUCH_SIZE, useColors, type Tone } from '@/styles/theme';
 import { useFloatingStyles } from './floatingStyles';
 
 const HEIGHT = 32;
@@ -32,7 +32,7 @@ export function MapChip({ icon: Glyph, tone, label, hint, onPress }: Props): Rea
       <Text
         variant="label"
         color={tone === 'action' ? 'text' : tone}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MODEST_TEXT_SCALE}
         style={styles.label}
       >
         {label}

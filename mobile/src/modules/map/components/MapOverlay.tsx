@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
 import { AlertsBell } from '@/modules/alerts/components/AlertsBell';
-import { spacing, useColors } from '@/styles/theme';
+import { MODEST_TEXT_SCALE, spacing, useColors } from '@/styles/theme';
 import { useFloatingStyles } from './floatingStyles';
 
 interface Props {
@@ -39,7 +39,12 @@ export function MapOverlay({ left, children }: Props): ReactElement {
           style={[floating.capsule, floating.column, styles.search]}
         >
           <MagnifyingGlassIcon size={22} color={colors.muted} />
-          <Text color="muted" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.search}>
+          <Text
+            color="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MODEST_TEXT_SCALE}
+            style={styles.search}
+          >
             {t('map.search.label')}
           </Text>
         </Tappable>

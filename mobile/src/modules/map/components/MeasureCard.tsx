@@ -12,7 +12,7 @@ import { t } from '@/configs/translations';
 import { useSetStored } from '@/hooks/useStored';
 import { useUnits } from '@/hooks/useUnits';
 import { preferencesStore, type Units } from '@/store/preferences';
-import { FLOATING_SHADOW, radius, spacing, themed } from '@/styles/theme';
+import { FLOATING_SHADOW, MODEST_TEXT_SCALE, radius, spacing, themed } from '@/styles/theme';
 import { formatArea, formatDistance } from '@/utils/formatDistance';
 import type { Sketching } from '../hooks/useSketching';
 import { sketchHint } from '../sketchHint';
@@ -58,8 +58,10 @@ export function MeasureCard({ sketching, onClose }: Props): ReactElement {
         <IconButton icon={XIcon} color="muted" label={t('map.measure.close')} onPress={onClose} />
       </View>
       <View aria-live="polite" style={styles.reading}>
-        <Text variant="display">{figure}</Text>
-        <Text variant="detail" color="muted">
+        <Text variant="display" maxFontSizeMultiplier={MODEST_TEXT_SCALE}>
+          {figure}
+        </Text>
+        <Text variant="detail" color="muted" maxFontSizeMultiplier={MODEST_TEXT_SCALE}>
           {note && !holdsCorner ? note : sketchHint(sketching)}
         </Text>
       </View>

@@ -9,7 +9,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
-import { spacing, TOUCH_SIZE, useColors } from '@/styles/theme';
+import { MODEST_TEXT_SCALE, spacing, TOUCH_SIZE, useColors } from '@/styles/theme';
 import { useExpiryClock } from '../hooks/useExpiryClock';
 import { useHazards } from '../hooks/useHazards';
 import { useSteadyPosition } from '../hooks/useOrigin';
@@ -34,7 +34,7 @@ export function NearbyButton(): ReactElement {
   return (
     <Tappable onPress={() => router.push('/nearby')} style={[floating.capsule, styles.button]}>
       <ListBulletsIcon size={22} color={colors.text} />
-      <Text variant="label" maxFontSizeMultiplier={1.4}>
+      <Text variant="label" maxFontSizeMultiplier={MODEST_TEXT_SCALE}>
         {t('map.nearby.title')}
       </Text>
       {count > 0 && (

@@ -19,7 +19,7 @@ import {
 } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
-import { spacing } from '@/styles/theme';
+import { MODEST_TEXT_SCALE, spacing, useIsCramped } from '@/styles/theme';
 import { pointAt } from '../drawing/geoJson';
 import { PIN_LOOK, type MarkerLook } from '../drawing/marker';
 import { zoneLayers } from '../drawing/objects';
@@ -54,6 +54,7 @@ export function ShapeEditor(props: Props): ReactElement {
     zoneRadiusM,
   } = props;
 
+  const isCramped = useIsCramped();
   const map = useRef<MapHandle>(null);
   const sketching = useSketching(value, onChange);
 
@@ -84,13 +85,18 @@ export function ShapeEditor(props: Props): ReactElement {
             options={kinds.map((kind) => ({
               value: kind,
               label: t(`map.sketch.kinds.${kind}`),
-              icon: KIND_ICONS[kind],
+              icon: isCramped ? undefined : KIND_ICONS[kind],
             }))}
             chosen={[value.kind]}
             onPress={sketching.setKind}
           />
         )}
-        <Text variant="detail" color="muted" aria-live="polite">
+        <Text
+          variant="detail"
+          color="muted"
+          aria-live="polite"
+          maxFontSizeMultiplier={MODEST_TEXT_SCALE}
+        >
           {sketchHint(sketching)}
         </Text>
       </View>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
-import { radius, spacing, themed, TOUCH_SIZE } from '@/styles/theme';
+import { MODEST_TEXT_SCALE, radius, spacing, themed, TOUCH_SIZE } from '@/styles/theme';
 import type { Ends } from '../hooks/useEnds';
 
 /** The two ends. Tapping one lets the next tap on the map move it. */
@@ -21,10 +21,15 @@ export function EndsBar({ ends }: { ends: Ends }): ReactElement {
             onPress={() => ends.pick(isPicking ? undefined : side)}
             style={[styles.end, isPicking && styles.picking]}
           >
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" maxFontSizeMultiplier={MODEST_TEXT_SCALE}>
               {t(`route.${side}`)}
             </Text>
-            <Text variant="label" color={ends[side] ? 'text' : 'muted'} numberOfLines={2}>
+            <Text
+              variant="label"
+              color={ends[side] ? 'text' : 'muted'}
+              numberOfLines={2}
+              maxFontSizeMultiplier={MODEST_TEXT_SCALE}
+            >
               {ends[side]?.title ?? t('route.notChosen')}
             </Text>
           </Tappable>

@@ -7,6 +7,7 @@ import { ShieldCheckIcon, WarningIcon } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useUnits } from '@/hooks/useUnits';
+import { MODEST_TEXT_SCALE } from '@/styles/theme';
 import { formatDistance } from '@/utils/formatDistance';
 import { joinParts } from '@/utils/joinParts';
 
@@ -25,7 +26,7 @@ export function RouteSummary({ route }: { route: Route }): ReactElement {
   const units = useUnits();
   return (
     <>
-      <Text variant="title" aria-live="polite">
+      <Text variant="title" aria-live="polite" maxFontSizeMultiplier={MODEST_TEXT_SCALE}>
         {joinParts(formatDrivingTime(durationS), formatDistance(distanceM, units))}
       </Text>
       {crossed.length > 0 && (

@@ -13,7 +13,7 @@ import { useDepartmentName } from '@/hooks/useDepartments';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { useUnits } from '@/hooks/useUnits';
-import { spacing, useColors } from '@/styles/theme';
+import { MODEST_TEXT_SCALE, spacing, useColors } from '@/styles/theme';
 import { formatDistance } from '@/utils/formatDistance';
 import { formatAge } from '@/utils/formatTime';
 import { joinParts } from '@/utils/joinParts';
@@ -32,7 +32,7 @@ function Way({ fix, geometry }: { fix: Fix; geometry: Geometry }): ReactElement 
         <View style={{ transform: [{ rotate: `${bearing}deg` }] }}>
           <ArrowUpIcon size={22} color={colors.text} />
         </View>
-        <Text variant="display" maxFontSizeMultiplier={1.4}>
+        <Text variant="display" maxFontSizeMultiplier={MODEST_TEXT_SCALE}>
           {formatDistance(distanceM, units)}
         </Text>
       </View>

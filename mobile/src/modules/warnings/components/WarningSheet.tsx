@@ -9,7 +9,15 @@ import { t } from '@/configs/translations';
 import { useMyFix } from '@/hooks/useMyFix';
 import { useServices } from '@/hooks/useServices';
 import { OpenIncidentButton } from '@/modules/incidents/components/OpenIncidentButton';
-import { FLOATING_SHADOW, radius, spacing, themed, useColors, useIsCramped } from '@/styles/theme';
+import {
+  FLOATING_SHADOW,
+  MODEST_TEXT_SCALE,
+  radius,
+  spacing,
+  themed,
+  useColors,
+  useIsCramped,
+} from '@/styles/theme';
 import { acknowledgeWarnings } from '../acknowledgeWarnings';
 import { useWithHazards } from '../hooks/useOpenWarnings';
 import { mostPressingFirst } from '../myWarnings';
@@ -42,7 +50,13 @@ export function WarningSheet({ warnings }: { warnings: Warning[] }): ReactElemen
     <View role="alert" style={[styles.sheet, { maxHeight, paddingBottom: bottom }]}>
       <View style={styles.band}>
         <WarningIcon size={32} weight="fill" color={colors.onColor} />
-        <Text variant="header" color="onColor" role="heading" style={styles.headline}>
+        <Text
+          variant="header"
+          color="onColor"
+          role="heading"
+          maxFontSizeMultiplier={MODEST_TEXT_SCALE}
+          style={styles.headline}
+        >
           {headlineOf(first.warning, items.length)}
         </Text>
       </View>
