@@ -1,20 +1,17 @@
-import { hasAcknowledged } from '@muster/domain/emergencies/emergency';
 import { router, usePathname } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { t } from '@/configs/translations';
-import { useMe } from '@/hooks/useMe';
 import { useServices } from '@/hooks/useServices';
 import { emergencyCaller } from '../caller';
-import { useMyEmergency, useOthersEmergencies } from '../hooks/useEmergencies';
+import { useMyEmergency, useOthersEmergencies, useUnseenEmergency } from '../hooks/useEmergencies';
 import { AlarmPill } from './AlarmPill';
 import { IncomingEmergencyCard } from './IncomingEmergencyCard';
 import { MyEmergencyCard } from './MyEmergencyCard';
 
 function OthersEmergencies(): ReactElement | null {
-  const me = useMe();
   const emergencies = useOthersEmergencies();
   const isOnTheirScreen = usePathname().startsWith('/emergencies/');
-  const unseen = emergencies.find((emergency) => !hasAcknowledged(me, emergency));
+  const unseen = useUnseenEmergency();
   if (unseen) return <IncomingEmergencyCard key={unseen.id} emergency={unseen} />;
 
   const [newest] = emergencies;

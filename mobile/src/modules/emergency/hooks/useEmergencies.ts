@@ -1,4 +1,8 @@
-import { emergencyRecords, type Emergency } from '@muster/domain/emergencies/emergency';
+import {
+  emergencyRecords,
+  hasAcknowledged,
+  type Emergency,
+} from '@muster/domain/emergencies/emergency';
 import { useMemo } from 'react';
 import { useMe } from '@/hooks/useMe';
 import { useRecords } from '@/hooks/useRecords';
@@ -29,4 +33,10 @@ export function useOthersEmergencies(): Emergency[] {
         .sort((a, b) => b.raisedAt.localeCompare(a.raisedAt)),
     [emergencies, myId],
   );
+}
+
+/** The newest that I have not acknowledged. */
+export function useUnseenEmergency(): Emergency | undefined {
+  const me = useMe();
+  return useOthersEmergencies().find((emergency) => !hasAcknowledged(me, emergency));
 }

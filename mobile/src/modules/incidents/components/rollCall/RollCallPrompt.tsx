@@ -10,7 +10,8 @@ import { TitleAndDetail } from '@/components/ui/TitleAndDetail';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
 import { useRecords } from '@/hooks/useRecords';
-import { FLOATING_SHADOW, radius, spacing, themed } from '@/styles/theme';
+import { useUnseenEmergency } from '@/modules/emergency/hooks/useEmergencies';
+import { FLOATING_SHADOW, radius, spacing, themed, useIsCramped } from '@/styles/theme';
 import { joinParts } from '@/utils/joinParts';
 import { useAnswerRollCall } from '../../hooks/useAnswerRollCall';
 
@@ -62,6 +63,11 @@ export function RollCallPrompt(): ReactElement | null {
   const me = useMe();
   const incidents = useRecords(incidentRecords);
   const rollCalls = useRecords(rollCallRecords);
+  const isCramped = useIsCramped();
+  const emergency = useUnseenEmergency();
+
+  // With room for only one card, a colleague's emergency is acknowledged first.
+  if (isCramped && emergency) return null;
 
   const [unanswered] = rollCalls
     .filter((rollCall) => standingOf(rollCall, me.id) === 'waiting')
