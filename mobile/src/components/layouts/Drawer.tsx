@@ -1,9 +1,10 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/configs/translations';
 import { discardQuestion, useConfirm } from '@/hooks/useConfirm';
+import { useOnCovered } from '@/hooks/useOnCovered';
 import { spacing } from '@/styles/theme';
 import { IconButton } from '../ui/IconButton';
 import { XIcon } from '../ui/icons';
@@ -39,13 +40,10 @@ export function Drawer({
     if (!asksFirst || (await confirm(discardQuestion()))) onClose();
   }
 
-  // A call or a notification can open another screen. A drawer that holds work waits for its own.
-  const giveWay = useEffectEvent(() => {
+  // A drawer that holds work only hides, and is back when its screen is.
+  useOnCovered(() => {
     if (!asksFirst) onClose();
   });
-  useEffect(() => {
-    if (!isScreenOnTop) giveWay();
-  }, [isScreenOnTop]);
   if (!isScreenOnTop) return null;
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { spacing, themed, TOUCH_SIZE } from '@/styles/theme';
 import type { Option } from '../ui/option';
@@ -13,9 +13,19 @@ interface Props<Value> {
 
 export function UnderlinedTabs<Value>({ options, value, onChange }: Props<Value>): ReactElement {
   const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const isInSecondHalf = options.findIndex((each) => each.value === value) >= options.length / 2;
+
+  // With large text the tabs overflow, and the selected one may be out of sight.
+  function revealSelected(): void {
+    if (isInSecondHalf) scroller.current?.scrollToEnd({ animated: false });
+  }
+
   return (
     <View role="tablist">
       <ScrollView
+        ref={scroller}
+        onContentSizeChange={revealSelected}
         horizontal
         bounces={false}
         persistentScrollbar

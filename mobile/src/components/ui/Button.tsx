@@ -39,7 +39,7 @@ export function Button(props: Props): ReactElement {
   const { label, onPress, variant = 'filled', icon: Glyph, busy, disabled, rounded, grow } = props;
   const styles = useStyles();
   const color = useColors()[LABEL_COLORS[variant]];
-  const share = { flexGrow: 1, flexShrink: 1, flexBasis: NARROWEST_SHARE * useTextScale() };
+  const share = [styles.grow, { flexBasis: NARROWEST_SHARE * useTextScale() }];
   return (
     <Tappable
       aria-label={label}
@@ -72,5 +72,6 @@ const useStyles = themed((colors) => ({
   plain: { minHeight: TOUCH_SIZE, paddingHorizontal: spacing.sm },
   danger: { backgroundColor: colors.alarm },
   rounded: { borderRadius: radius.round },
+  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 }));

@@ -28,7 +28,7 @@ export function SearchField({ label, value, onChange, autoFocus }: Props): React
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        style={styles.input}
+        style={[styles.input, value === '' && styles.withoutButton]}
       />
       {value !== '' && (
         <IconButton
@@ -52,4 +52,5 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.tile,
   },
   input: { flex: 1, minWidth: 0, minHeight: TOUCH_SIZE },
+  withoutButton: { marginRight: spacing.lg },
 }));

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { TrashIcon, XIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
+import { useOnCovered } from '@/hooks/useOnCovered';
 import { OpenWarnings } from '@/modules/warnings/components/Warnings';
 import { spacing, themed } from '@/styles/theme';
 import { ServerPhoto, type PhotoProps } from './ServerPhoto';
@@ -19,6 +20,7 @@ interface Props extends PhotoProps {
 export function PhotoViewer({ onClose, onRemove, ...photo }: Props): ReactElement {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
+  useOnCovered(onClose);
   return (
     <Modal
       animationType="fade"

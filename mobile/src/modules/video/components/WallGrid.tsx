@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { READABLE_WIDTH } from '@/components/layouts/Screen';
-import { spacing } from '@/styles/theme';
+import { spacing, useTextScale } from '@/styles/theme';
 import { usePlayingTiles } from '../hooks/usePlayingTiles';
 import type { WallItem } from '../hooks/useWallItems';
 import { TILE_MARGIN, WallTile } from './WallTile';
@@ -13,8 +13,9 @@ const IN_VIEW = { itemVisiblePercentThreshold: 60, minimumViewTime: 250 };
 
 export function WallGrid({ items }: { items: WallItem[] }): ReactElement {
   const { playingIds, play, onViewableItemsChanged } = usePlayingTiles(items);
-  const { width, fontScale } = useWindowDimensions();
-  const fitting = Math.floor(Math.min(width, READABLE_WIDTH) / (NARROWEST_TILE * fontScale));
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
+  const fitting = Math.floor(Math.min(width, READABLE_WIDTH) / (NARROWEST_TILE * textScale));
 
   return (
     <FlashList

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useDepartmentName } from '@/hooks/useDepartments';
 import type { Local } from '@/store/records';
-import { radius, spacing, themed, useColors, type Tone } from '@/styles/theme';
+import { radius, spacing, themed, useColors, useTextScale, type Tone } from '@/styles/theme';
 import { formatClock, formatDay, formatMoment } from '@/utils/formatTime';
 import { joinParts } from '@/utils/joinParts';
 import { severityLabel } from '../../labels';
@@ -56,6 +56,7 @@ export function TimelineRow({ entry }: { entry: Local<TimelineEntry> }): ReactEl
   const { kind, doneAt, actorName, actorDeptId, pendingLocal } = entry;
   const styles = useStyles();
   const colors = useColors();
+  const textScale = useTextScale();
   const nameOf = useDepartmentName();
   const tone = TONES[kind];
   const byline = joinParts(
@@ -67,7 +68,11 @@ export function TimelineRow({ entry }: { entry: Local<TimelineEntry> }): ReactEl
 
   return (
     <View accessible role="listitem" style={styles.entry}>
-      <Text variant="detail" color="muted" style={styles.time}>
+      <Text
+        variant="detail"
+        color="muted"
+        style={[styles.time, { minWidth: TIME_WIDTH * textScale }]}
+      >
         {formatClock(doneAt)}
       </Text>
       <View style={styles.rail}>
@@ -97,10 +102,11 @@ export function TimelineRow({ entry }: { entry: Local<TimelineEntry> }): ReactEl
 }
 
 const DOT_SIZE = 10;
+const TIME_WIDTH = 38;
 
 const useStyles = themed((colors) => ({
   entry: { flexDirection: 'row', gap: spacing.lg, paddingHorizontal: spacing.lg },
-  time: { minWidth: 38, paddingTop: spacing.md },
+  time: { paddingTop: spacing.md },
   rail: { width: 2, alignItems: 'center', backgroundColor: colors.divider },
   dot: { width: DOT_SIZE, height: DOT_SIZE, marginTop: 17, borderRadius: radius.round },
   text: { flex: 1, gap: 2, paddingTop: spacing.md, paddingBottom: spacing.xs },
