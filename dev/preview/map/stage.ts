@@ -14,6 +14,9 @@ import { streetMap } from './streetMap';
 const REACH_PIXELS = 10;
 const LONG_PRESS_MS = 500;
 
+// A phone has its markers in the app, so a map that opens offline must have them here too.
+const loadedImages = new Map<string, HTMLImageElement | ImageBitmap>();
+
 type Listeners = Pick<MapViewProps, 'onMove' | 'onPress' | 'onLongPress'>;
 type Options = Pick<MapViewProps, 'initialCamera' | 'interactive'> & Listeners;
 
@@ -72,7 +75,8 @@ export class Stage {
   async addImage(name: string, { image, scale, sdf }: MapImage): Promise<void> {
     if (this.map.hasImage(name)) return;
     const { uri } = typeof image === 'object' ? image : Asset.fromModule(image);
-    const { data } = await this.map.loadImage(uri);
+    const data = loadedImages.get(uri) ?? (await this.map.loadImage(uri)).data;
+    loadedImages.set(uri, data);
     if (this.isRemoved || this.map.hasImage(name)) return;
     this.map.addImage(name, data, { pixelRatio: scale, sdf });
   }
