@@ -2,13 +2,16 @@ import { metresBetween } from '@muster/domain/geometry/distance';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { addObject } from '@/modules/objects/writes';
+import { defineWarningTask } from '@/modules/warnings/backgroundTask';
 import { assignTask } from '../../../dev/testing/incidents';
+import { setUpAppState } from '../support/appState';
 import { tap } from '../support/gestures';
 import { newPhone, openApp } from '../support/phone';
 import { addGasLeak, metresAway, pointAt, setUpWorld } from '../support/world';
-import { DANGER, NEARBY, passMinutes, soundsOf, walkTo, writesOf } from './support';
+import { carryTo, DANGER, NEARBY, passMinutes, soundsOf, walkTo, writesOf } from './support';
 
 const world = setUpWorld();
+const moveApp = setUpAppState();
 afterEach(() => jest.restoreAllMocks());
 
 async function sharePosition(caller, east) {
@@ -34,6 +37,19 @@ describe('a warning', () => {
     for (const text of ['Gas main strike', '200 m', 'west', 'No ignition sources.']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
+  });
+
+  test('that sounded in a pocket is measured from where the phone is taken out', async () => {
+    await addGasLeak(world);
+    const phone = await openApp(world, world.patrol12, '/sync');
+    defineWarningTask(phone.services);
+    await walkTo(phone, 5000);
+    await moveApp('background');
+    await carryTo(phone, 200);
+
+    await moveApp('active');
+
+    expect(screen.getByText('200 m')).toBeOnTheScreen();
   });
 
   test('from a poor fix says that it is approximate', async () => {
