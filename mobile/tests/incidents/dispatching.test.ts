@@ -73,6 +73,22 @@ describe('a new incident', () => {
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
   });
 
+  test('that is saved again after a lost answer takes what was changed meanwhile', async () => {
+    const { lat, lng } = metresAway(0);
+    const phone = await openApp(world, world.fireDispatch, `/incidents/new?lat=${lat}&lng=${lng}`);
+    await fillIn('Title', 'Crash');
+    phone.link.loseAnswerTo('POST /incidents');
+    await tap('Create incident');
+    await screen.findByText(/did not answer/);
+
+    await tap(/Critical/);
+    await tap('Police');
+    await saveWith('Create incident');
+
+    const departmentIds = [world.fireDispatch.departmentId, world.patrol12.departmentId];
+    await expectOnServer('/incidents', { items: [{ severity: 1, departmentIds }] });
+  });
+
   test('lies where the map was pressed and held', async () => {
     const phone = await openApp(world, world.fireDispatch);
 

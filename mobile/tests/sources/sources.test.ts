@@ -196,6 +196,25 @@ describe('setting up a connector', () => {
     expect(geometry.coordinates).toEqual([place.lng, place.lat]);
   });
 
+  test('keeps it private if that was chosen after a lost answer', async () => {
+    const { link } = await chooseKind('GIS layer');
+    await choose('Format', 'JSON');
+    await testFeed([{ id: 1, ...metresAway(0) }]);
+    await tap('Next');
+    await tap('Public');
+    link.loseAnswerTo('POST /connectors');
+    await tap('Save');
+    await screen.findByText(/did not answer/);
+
+    await tap('My department');
+    await tap('Save');
+
+    await screen.findByRole('heading', { name: 'Connector' });
+    expect((await world.fireAdmin.get('/connectors')).items).toMatchObject([
+      { visibility: 'department' },
+    ]);
+  });
+
   test('warns of a camera whose address holds a password', async () => {
     await chooseKind('Cameras');
     await testFeed([{ id: 1, stream_url: 'https://a:hunter2@video.test/1', ...metresAway(0) }]);

@@ -1,6 +1,6 @@
 import type { Connector } from '@muster/domain/connectors/connector';
 import { isMovingKind } from '@muster/domain/connectors/kinds';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import type { NextButton } from '@/components/layouts/StepScreen';
 import { t } from '@/configs/translations';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
@@ -57,11 +57,14 @@ export function ConnectorForm({ saved }: { saved?: Connector }): ReactElement {
     index >= steps.indexOf('fields'),
   );
 
-  const save = useOnlineAction((api): Promise<unknown> =>
-    saved
-      ? api.patch(`/connectors/${saved.id}`, values, PATIENT)
-      : api.post('/connectors', { ...values, id: newId }),
-  );
+  const tries = useRef(0);
+  const save = useOnlineAction(async (api) => {
+    tries.current += 1;
+    if (!saved) await api.post('/connectors', { ...values, id: newId });
+    // An earlier try whose answer was lost may have added it with older settings.
+    if (saved || tries.current > 1)
+      await api.patch(`/connectors/${saved?.id ?? newId}`, values, PATIENT);
+  });
 
   function leave(): void {
     draft.leave(saved ? undefined : `/admin/connectors/${newId}`);

@@ -20,6 +20,7 @@ import { SeverityField } from './SeverityField';
 
 const detailsSchema = newIncidentSchema.pick({ title: true, severity: true });
 type Details = Pick<NewIncident, 'title' | 'severity'>;
+export type IncidentValues = Details & LatLng;
 
 const MARKER = { icon: 'incident', color: palette.ink };
 
@@ -29,7 +30,7 @@ interface Props {
   details: Details;
   /** Without one, the form starts by asking for it. */
   place: LatLng | undefined;
-  save: (api: Api, values: Details & LatLng) => Promise<unknown>;
+  save: (api: Api, values: IncidentValues) => Promise<unknown>;
   /** Opens once it is saved. Without it, the form goes back. */
   leadsTo?: Href;
   /** Further fields. */

@@ -1,5 +1,6 @@
 import { canDispatch } from '@muster/domain/accounts/roles';
 import { isSeenBy } from '@muster/domain/incidents/access';
+import type { WholeIncident } from '@muster/domain/incidents/incident';
 import { anchorsOf } from '@muster/domain/map/anchors';
 import { objectRecords } from '@muster/domain/objects/mapObject';
 import { useLocalSearchParams } from 'expo-router';
@@ -15,7 +16,9 @@ import { useMe } from '@/hooks/useMe';
 import { useRecord } from '@/hooks/useRecords';
 import { useRoutePlace } from '@/hooks/useRoutePlace';
 import { useServices } from '@/hooks/useServices';
-import { IncidentForm } from '../components/IncidentForm';
+import type { Api } from '@/services/api';
+import { changedFields } from '@/utils/changedFields';
+import { IncidentForm, type IncidentValues } from '../components/IncidentForm';
 
 export function NewIncidentScreen(): ReactElement {
   const me = useMe();
@@ -33,13 +36,24 @@ export function NewIncidentScreen(): ReactElement {
   const lendsTitle = object && neighbourIds.every((each) => isSeenBy(each, object));
   const objectIds = object ? [object.id] : [];
 
+  async function create(api: Api, values: IncidentValues): Promise<void> {
+    const body = { ...values, id, objectIds, departmentIds };
+    const { data: stored } = await api.post<WholeIncident>('/incidents', body);
+
+    // An earlier try whose answer was lost may have opened it with older values.
+    const changes = changedFields<IncidentValues>(stored, values);
+    if (Object.keys(changes).length > 0) await api.patch(`/incidents/${id}`, changes);
+    const missingIds = departmentIds.filter((each) => !stored.departmentIds.includes(each));
+    for (const each of missingIds) await api.put(`/incidents/${id}/departments/${each}`);
+  }
+
   return (
     <IncidentForm
       title={t('incidents.new')}
       saveLabel={t('incidents.form.create')}
       details={{ title: lendsTitle ? object.title : '', severity: object?.isHazard ? 2 : 3 }}
       place={place}
-      save={(api, values) => api.post('/incidents', { ...values, id, objectIds, departmentIds })}
+      save={create}
       leadsTo={`/incidents/${id}`}
     >
       {neighbourIds.length > 0 && (
