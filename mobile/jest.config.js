@@ -21,6 +21,8 @@ function projectFor(platform) {
     testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
     resolver: '<rootDir>/tests/support/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+    // Reading a global is slow in Jest's sandbox, and React reads these for every element.
+    sandboxInjectedGlobals: ['Object', 'Array', 'Error', 'Math'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
   };
@@ -31,6 +33,7 @@ module.exports = {
   globalSetup: '<rootDir>/tests/support/startServers.ts',
   globalTeardown: '<rootDir>/tests/support/stopServers.ts',
   testTimeout: 120_000,
-  maxWorkers: Math.min(4, require('node:os').availableParallelism()),
+  // A worker often waits for its server, and more than four would use up PostgreSQL's connections.
+  maxWorkers: Math.min(4, require('node:os').availableParallelism() + 1),
   workerIdleMemoryLimit: '1500MB',
 };

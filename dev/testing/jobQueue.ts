@@ -22,6 +22,13 @@ export async function hastenJobs(db: Queryable, ms: number): Promise<void> {
     from graphile_worker.jobs`);
 }
 
+/** Ages each running job's lock and last heartbeat, as if that much time had passed. */
+export async function ageRunningJobs(db: Queryable, ms: number): Promise<void> {
+  const age = sql`${ms}::float * interval '1 millisecond'`;
+  await db.run(sql`update graphile_worker._private_jobs set locked_at = locked_at - ${age}`);
+  await db.run(sql`update job_heartbeats set beat_at = beat_at - ${age}`);
+}
+
 export async function dropJobs(db: Queryable): Promise<void> {
   while (await db.first(sql`select id from graphile_worker.jobs`)) {
     await db.run(

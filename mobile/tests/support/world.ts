@@ -1,3 +1,4 @@
+import { globalAgent } from 'node:http';
 import { resetWorld, type World } from '../../../dev/testing/world';
 import { putPhonesAway } from './phone';
 
@@ -17,6 +18,9 @@ export function setUpWorld() {
     await putPhonesAway();
     world.closeSockets();
   });
+
+  // The agent outlives this file, and its idle connections would keep the whole app in memory.
+  afterAll(() => globalAgent.destroy());
 
   return world;
 }

@@ -1,7 +1,8 @@
-import { MINUTE_MS } from '@muster/domain/time';
+import { SECOND_MS } from '@muster/domain/time';
 import sql from 'sql-template-tag';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { say } from '../../../dev/testing/conversations';
+import { ageRunningJobs } from '../../../dev/testing/jobQueue';
 import { openLink } from '../../../dev/testing/link';
 import { raiseEmergency, sharePosition } from '../../../dev/testing/positions';
 import { changeUser } from '../../src/modules/accounts/service';
@@ -111,7 +112,7 @@ describe('after a cut, a phone that stayed connected', () => {
   });
 });
 
-test('a job that ends during a cut is not left locked', { timeout: 2 * MINUTE_MS }, async () => {
+test('a job that ends during a cut is not left locked', async () => {
   const { db, gateway } = deployment;
   gateway.hang();
   await queuePushes(db, server.deputy3, ['Road closed']);
@@ -121,8 +122,9 @@ test('a job that ends during a cut is not left locked', { timeout: 2 * MINUTE_MS
   await expect.poll(server.log).toContain('Unhandled rejection');
 
   await restore();
+  await ageRunningJobs(db, 30 * SECOND_MS);
 
   const lockedJobs = () =>
     db.all(sql`select id from graphile_worker.jobs where locked_at is not null`);
-  await expect.poll(lockedJobs, { timeout: MINUTE_MS, interval: 500 }).toEqual([]);
+  await expect.poll(lockedJobs).toEqual([]);
 });

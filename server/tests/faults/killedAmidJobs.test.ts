@@ -1,7 +1,7 @@
-import { HOUR_MS, MINUTE_MS } from '@muster/domain/time';
+import { HOUR_MS, SECOND_MS } from '@muster/domain/time';
 import sql from 'sql-template-tag';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { hastenJobs } from '../../../dev/testing/jobQueue';
+import { ageRunningJobs, hastenJobs } from '../../../dev/testing/jobQueue';
 import { postFile, titlesOf } from '../imports/support';
 import { setUpDeployment } from './support/deployment';
 import {
@@ -14,7 +14,8 @@ import {
   whileLocked,
 } from './support/steps';
 
-const WITHIN_A_MINUTE = { timeout: MINUTE_MS, interval: 500 };
+const HALF_A_MINUTE_MS = 30 * SECOND_MS;
+const SOON = { timeout: HALF_A_MINUTE_MS, interval: 200 };
 
 const deployment = setUpDeployment();
 let successor, hazard, importOrder;
@@ -34,7 +35,7 @@ async function stallExpiryAndImport(server) {
   await untilWritesWait(deployment.db, 2);
 }
 
-describe('once a process is killed in the middle of its jobs', { timeout: 2 * MINUTE_MS }, () => {
+describe('half a minute after a process is killed in the middle of its jobs', () => {
   beforeAll(async () => {
     const { db, gateway, feed } = deployment;
     const server = await deployment.startServer();
@@ -51,28 +52,29 @@ describe('once a process is killed in the middle of its jobs', { timeout: 2 * MI
     feed.serve([{ id: 1, title: 'Structure fire', ...metresAway(0) }]);
     feed.recover();
     gateway.recover();
+    await ageRunningJobs(db, HALF_A_MINUTE_MS);
     successor = await deployment.startServer();
   });
 
-  test('its push is delivered within a minute', async () => {
-    await expect.poll(deployment.gateway.titles, WITHIN_A_MINUTE).toEqual(['Road closed']);
+  test('its push is delivered', async () => {
+    await expect.poll(deployment.gateway.titles, SOON).toEqual(['Road closed']);
   });
 
   test('its hazard expires', async () => {
     const read = () => successor.engine4.get(`/objects/${hazard.id}`);
 
-    await expect.poll(read, WITHIN_A_MINUTE).toMatchObject({ isHazard: false });
+    await expect.poll(read, SOON).toMatchObject({ isHazard: false });
   });
 
   test('its poll of an hourly feed is made again', async () => {
     const read = () => titlesOf(successor.engine4);
 
-    await expect.poll(read, WITHIN_A_MINUTE).toContain('Structure fire');
+    await expect.poll(read, SOON).toContain('Structure fire');
   });
 
   test('its import finishes', async () => {
     const read = () => successor.fireAdmin.get(`/imports/${importOrder.id}`);
 
-    await expect.poll(read, WITHIN_A_MINUTE).toMatchObject({ state: 'done', created: 1 });
+    await expect.poll(read, SOON).toMatchObject({ state: 'done', created: 1 });
   });
 });
