@@ -7,11 +7,12 @@ const world = setUpWorld();
 
 /** Sends a call's headers, and its body only once something else has been done. */
 async function statusOfSlowCall({ token }, { body, ...call }, doMeanwhile) {
+  const encoded = body instanceof FormData ? new Response(body) : Response.json(body);
   async function* arriveLate() {
     await doMeanwhile();
-    yield JSON.stringify(body);
+    yield await encoded.text();
   }
-  const headers = { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' };
+  const headers = { Authorization: `Bearer ${token}`, ...Object.fromEntries(encoded.headers) };
   const payload = Readable.from(arriveLate());
   return (await world.server.app.inject({ ...call, headers, payload })).statusCode;
 }
@@ -36,4 +37,19 @@ test('a member who is deactivated meanwhile is refused', async () => {
   });
 
   expect(status).toBe(401);
+});
+
+test('an admin who is demoted during an upload imports nothing', async () => {
+  await world.fireAdmin.patch(`/members/${world.fireDispatch.id}`, { role: 'admin' });
+  const body = new FormData();
+  body.append('typeId', world.types.hydrant.id);
+  body.append('file', new File(['name,lat,lng\nMill,40.8112,-96.6998'], 'hydrants.csv'));
+  const call = { method: 'POST', url: '/imports', body };
+
+  const status = await statusOfSlowCall(world.fireDispatch, call, async () => {
+    await world.fireAdmin.patch(`/members/${world.fireDispatch.id}`, { role: 'responder' });
+    await world.passTime(MINUTE_MS);
+  });
+
+  expect(status).toBe(403);
 });

@@ -40,6 +40,7 @@ async function readPart(request: FastifyRequest): Promise<Upload | undefined> {
 export async function readUpload(request: FastifyRequest): Promise<Upload> {
   const upload = await readPart(request);
   if (!upload?.content.length) throw invalid({ file: 'Send one file, as a multipart form.' });
+  await request.server.recheckSession(request);
   return upload;
 }
 

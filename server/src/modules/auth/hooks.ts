@@ -12,6 +12,10 @@ declare module 'fastify' {
     /** Opts a route out of authentication. Its requests have no `user`. */
     anonymous?: boolean;
   }
+  interface FastifyInstance {
+    /** A body may take minutes to arrive, in which its sender may be demoted or signed out. */
+    recheckSession: (request: FastifyRequest) => Promise<void>;
+  }
   interface FastifyRequest {
     user: User;
     sessionId: string;
@@ -34,14 +38,16 @@ export function requireSessions(app: App, context: Context): void {
     request.identifiedAtMs = clock.now().getTime();
   }
 
+  async function recheckSession(request: FastifyRequest): Promise<void> {
+    if (clock.now().getTime() - request.identifiedAtMs > SLOW_BODY_MS) await identify(request);
+  }
+
+  app.decorate('recheckSession', recheckSession);
   app.decorateRequest('user');
   app.decorateRequest('sessionId', '');
   app.decorateRequest('identifiedAtMs', 0);
   app.addHook('onRequest', identify);
-  // A body may take minutes to arrive, in which its sender may have been demoted or signed out.
-  app.addHook('preHandler', async (request) => {
-    if (clock.now().getTime() - request.identifiedAtMs > SLOW_BODY_MS) await identify(request);
-  });
+  app.addHook('preHandler', recheckSession);
 
   realtime.io.use(async (socket, next) => {
     const given: unknown = socket.handshake.auth.token;

@@ -1,7 +1,9 @@
 import type { Multipart } from '@fastify/multipart';
+import type { StaffUser } from '@muster/domain/accounts/user';
 import { limits } from '@muster/domain/limits';
 import type { FastifyRequest } from 'fastify';
 import { invalid, Refusal } from '../../refusals';
+import { requireAdmin } from '../auth/permissions';
 import { readableName, readContent } from '../attachments/transfer';
 import type { NamedFile } from '../sources/formats/file';
 
@@ -21,9 +23,11 @@ function noFile(): Refusal {
   return invalid({ file: 'Send one file, as a multipart form.' });
 }
 
+/** Its sender must be an admin both before the upload, to be refused quickly, and after it. */
 export async function readForm(
   request: FastifyRequest,
-): Promise<{ fields: Record<string, unknown>; file: NamedFile }> {
+): Promise<{ admin: StaffUser; fields: Record<string, unknown>; file: NamedFile }> {
+  requireAdmin(request.user);
   const parts: (Multipart & { type: 'field' })[] = [];
   let file: NamedFile | undefined;
   try {
@@ -36,5 +40,7 @@ export async function readForm(
     throw new Refusal(413, { code: 'too_large', message: 'A file to import has at most 50 MB.' });
   }
   if (!file) throw noFile();
-  return { file, fields: Object.fromEntries(parts.map((part) => [part.fieldname, valueOf(part)])) };
+  await request.server.recheckSession(request);
+  const fields = Object.fromEntries(parts.map((part) => [part.fieldname, valueOf(part)]));
+  return { admin: requireAdmin(request.user), fields, file };
 }

@@ -36,8 +36,7 @@ export function registerImports(app: App, context: Context): void {
       },
     },
     async (request, reply) => {
-      const admin = requireAdmin(request.user);
-      const { fields, file } = await readForm(request);
+      const { admin, fields, file } = await readForm(request);
       const input = parseInput(newImportSchema, fields);
       reply.code(201);
       return writeOnce(db, request, async (tx) =>

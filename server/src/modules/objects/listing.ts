@@ -21,7 +21,9 @@ function objectsSeenBy({ departmentId }: Viewer): Sql {
 }
 
 function within(boxes: Bounds[]): Sql {
-  const touches = boxes.map((box) => sql`st_intersects(shape, st_makeenvelope(${join(box)}, 4326))`);
+  const touches = boxes.map(
+    (box) => sql`st_intersects(shape, st_makeenvelope(${join(box)}, 4326))`,
+  );
   return sql`(${join(touches, ' or ')})`;
 }
 
@@ -33,7 +35,10 @@ async function findRows(db: Queryable, viewer: Viewer, query: ObjectQuery): Prom
   const inView = sql`${objectsSeenBy(viewer)} and ${within(boxes)}`;
   if (!cursor) {
     // Most views fit on one page. Unsorted, they all have one plan, and rows are sent as they are found.
-    const unsorted = prepared(`objects in ${boxes.length} boxes`, sql`${inView} limit ${limit + 1}`);
+    const unsorted = prepared(
+      `objects in ${boxes.length} boxes`,
+      sql`${inView} limit ${limit + 1}`,
+    );
     const rows = await db.all<Row>(unsorted);
     if (rows.length <= limit) return rows.sort((a, b) => (a.id < b.id ? -1 : 1));
   }
