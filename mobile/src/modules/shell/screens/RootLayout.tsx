@@ -7,6 +7,7 @@ import { BehindDrawers } from '@/components/layouts/BehindDrawers';
 import { Confirmation } from '@/components/layouts/Confirmation';
 import { Toasts } from '@/components/ui/Toasts';
 import { useServices } from '@/hooks/useServices';
+import { ViewedPhoto } from '@/modules/attachments/components/PhotoViewer';
 import { AppTheme } from '../components/AppTheme';
 import { CurrentUser } from '../components/CurrentUser';
 import { RootStack } from '../components/RootStack';
@@ -32,6 +33,7 @@ export function RootLayout(): ReactElement | null {
                 </BehindDrawers>
                 <Confirmation />
               </BottomSheetModalProvider>
+              <ViewedPhoto />
               <WhileSignedIn />
               <Toasts />
             </CurrentUser>

@@ -4,15 +4,10 @@ import { useLookout } from '../hooks/useLookout';
 import { useOpenWarnings } from '../hooks/useOpenWarnings';
 import { WarningSheet } from './WarningSheet';
 
-/** The open warnings, if any. A native modal covers the root, so it mounts its own. */
-export function OpenWarnings(): ReactElement | null {
-  const warnings = useOpenWarnings();
-  return warnings.length > 0 ? <WarningSheet warnings={warnings} /> : null;
-}
-
 /** Mounted once, above every screen, for as long as a user is signed in. */
-export function Warnings(): ReactElement {
+export function Warnings(): ReactElement | null {
   useNotifications();
   useLookout();
-  return <OpenWarnings />;
+  const warnings = useOpenWarnings();
+  return warnings.length > 0 ? <WarningSheet warnings={warnings} /> : null;
 }
