@@ -5,9 +5,9 @@ import {
   expectToSeeAndHear,
   goLive,
   openChat,
-  press,
   watch,
 } from '../support/media';
+import { press } from '../support/press';
 import { expect, test } from '../support/test';
 
 test('two people on an incident see and hear each other until one hangs up', async ({

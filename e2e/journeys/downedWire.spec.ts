@@ -1,6 +1,6 @@
+import { press } from '../support/press';
 import { expect, metresAway, test } from '../support/test';
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 const expectText = (page, text) =>
   expect(page.getByText(text, { exact: true }).filter({ visible: true }).first()).toBeVisible();
 

@@ -1,7 +1,7 @@
+import { press } from '../support/press';
 import { expect, metresAway, test } from '../support/test';
 
 const control = (page, name, role = 'button') => page.getByRole(role, { name, exact: true }).last();
-const press = (page, name, role?) => control(page, name, role).click();
 const fillIn = (page, label, text) => control(page, label, 'textbox').fill(text);
 const sees = (page, text) =>
   expect(page.getByText(text, { exact: true }).filter({ visible: true }).last()).toBeVisible();

@@ -17,6 +17,20 @@ test('signing in', async ({ world, openPhone }) => {
   await capture(page, 'welcome');
 });
 
+test('signing in as a deactivated member', async ({ world, openPhone }) => {
+  const { id, email } = world.engine4;
+  await world.fireAdmin.patch(`/members/${id}`, { active: false });
+  const page = await openPhone();
+
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await expect(page.getByLabel('Code', { exact: true })).toBeVisible();
+  await page.getByLabel('Code', { exact: true }).fill(await world.mailedCode(email));
+
+  await expect(page.getByRole('button', { name: 'Delete account' })).toBeVisible();
+  await capture(page, 'sign-in-deactivated');
+});
+
 test('more and sync', async ({ world, openPhone }) => {
   const page = await openPhone(world.fireDispatch, { route: '/more' });
   await expect(page.getByText('Dispatcher · Fire')).toBeVisible();

@@ -1,6 +1,7 @@
 import { openIncidentChat } from '../../dev/testing/conversations';
 import { capture } from '../support/capture';
-import { goLive, openChat, press, watch } from '../support/media';
+import { goLive, openChat, watch } from '../support/media';
+import { press } from '../support/press';
 import { addGasLeak, expect, metresAway, test } from '../support/test';
 
 test('a call', async ({ world, openPhone }) => {

@@ -1,11 +1,14 @@
+import { randomUUID } from 'node:crypto';
+import { raiseEmergency } from '../../dev/testing/positions';
+import { formWith } from '../../dev/testing/uploads';
 import { drawTrenchPhoto } from '../../dev/town/attachments';
 import { area } from '../../dev/town/shapes';
 import { capture } from '../support/capture';
-import { expect, test } from '../support/test';
+import { press } from '../support/press';
+import { addHydrant, expect, test } from '../support/test';
 
 test.use({ demo: true });
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 async function findObject(world, title) {
@@ -37,6 +40,19 @@ test('adding a hazard', async ({ world, openPhone }) => {
 
   await page.getByRole('button', { name: /^Photo 1/ }).dispatchEvent('click');
   await capture(page, 'object-photo-viewer');
+});
+
+test('an emergency over an open photo', async ({ world, openPhone }) => {
+  const { id } = await addHydrant(world);
+  const photo = formWith(await drawTrenchPhoto());
+  await world.fireDispatch.post(`/objects/${id}/photos/${randomUUID()}`, photo);
+  const page = await openPhone(world.fireDispatch, { route: `/objects/${id}`, position: null });
+  await press(page, /^Photo 1/);
+
+  await raiseEmergency(world.engine4);
+
+  await page.getByRole('button', { name: 'Acknowledge' }).click({ trial: true });
+  await capture(page, 'object-photo-under-emergency');
 });
 
 test('an object’s sheet and sharing', async ({ world, openPhone }) => {

@@ -1,13 +1,12 @@
 import { fixAt, raiseEmergency } from '../../dev/testing/positions';
 import { capture } from '../support/capture';
+import { press } from '../support/press';
 import { addGasLeak, expect, metresAway, pointAt, test } from '../support/test';
 
 test.use({ demo: true });
 
 // Clear of the demo's hazards, so that no warning covers the screen.
 const position = metresAway(-700, -1650);
-
-const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 
 async function captureMap(page, name, sourceId) {
   await page.waitForFunction((wanted) => {

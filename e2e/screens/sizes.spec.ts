@@ -1,10 +1,10 @@
 import { capture } from '../support/capture';
 import { DEVICES } from '../support/devices';
+import { press } from '../support/press';
 import { expect, metresAway, test } from '../support/test';
 
 const IN_THE_DANGER_ZONE = metresAway(-200, -141);
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 const openTab = (page, name) => page.getByRole('tab', { name }).last().click();
 
 async function openHydrant(page) {

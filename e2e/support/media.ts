@@ -1,6 +1,5 @@
+import { press } from './press';
 import { expect } from './test';
-
-export const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 
 /** Keeps hold of the connections and tracks that the page opens from now on. */
 function observeMedia(page) {
