@@ -47,3 +47,4 @@ create table objects (
   updated_at timestamptz not null,
   deleted_at timestamptz
 );
+create index on objects (created_by) where created_by is not null;
