@@ -59,7 +59,11 @@ export function membersOf(url: string, { people, tokens, types }: SignedInTown):
 /** Empties a test server and seeds it anew: with nothing on the map, or as the whole demo town. */
 export async function resetWorld(url: string, { demo = false } = {}): Promise<World> {
   const anonymous = createClient(url);
-  const town: SignedInTown = await anonymous.post('/test/reset', { demo });
+  const reset = (): Promise<SignedInTown> => anonymous.post('/test/reset', { demo });
+  // The last test's final write may still be under way, and deadlock with the emptying.
+  const town = await reset().catch((error: { status?: number }) =>
+    error.status === 503 ? reset() : Promise.reject(error),
+  );
 
   const recordings = (): Promise<Recordings> => anonymous.post('/test/recordings', {});
 
