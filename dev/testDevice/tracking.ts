@@ -1,7 +1,7 @@
 import type { Fix } from '@muster/domain/geometry/fix';
 import type { LatLng } from '@muster/domain/geometry/schema';
 import type { Permission } from '@/device/permission';
-import type { TrackingAdapter } from '@/device/tracking/types';
+import type { TrackingAdapter, TrackingTask } from '@/device/tracking/types';
 import type { TestLocation } from './location';
 
 export interface TestTracking extends TrackingAdapter {
@@ -12,7 +12,7 @@ export interface TestTracking extends TrackingAdapter {
 }
 
 export function createTestTracking(location: TestLocation): TestTracking {
-  let task: ((fixes: Fix[]) => Promise<void>) | undefined;
+  let task: TrackingTask | undefined;
 
   const tracking: TestTracking = {
     isRunning: false,

@@ -3,14 +3,18 @@ import * as Notifications from 'expo-notifications';
 import * as Speech from 'expo-speech';
 import * as TaskManager from 'expo-task-manager';
 import { AppState, Platform } from 'react-native';
+import { nativeLocation } from '@/device/location/native';
 import { nativeNotifications } from '@/device/notifications/native';
 import { nativeSpeech } from '@/device/speech/native';
+import { AndroidJobs } from '@/device/tracking/androidJobs';
 import { nativeTracking } from '@/device/tracking/native';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
 jest.mock('expo-location', () => ({
   Accuracy: jest.requireActual('expo-location').Accuracy,
+  watchPositionAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(async () => true),
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: async () => false,
@@ -32,6 +36,7 @@ jest.mock('expo-notifications', () => ({
   getNotificationChannelAsync: jest.fn(),
 }));
 
+const NOTICE = { title: 'On', body: 'Checking' };
 const WARNING = { link: '/objects/leak', tag: 'leak', urgent: true, alertKind: 'proximity' };
 const notificationOf = (data, trigger = null) => ({
   request: { identifier: data.tag, content: { data }, trigger },
@@ -59,7 +64,7 @@ function allowNotifications({ allowsSound = true, importance = 5 }) {
 
 describe('tracking', () => {
   test('keeps reporting while the phone stands still', async () => {
-    await nativeTracking.start({ title: 'On', body: 'Checking' });
+    await nativeTracking.start(NOTICE);
 
     expect(Location.startLocationUpdatesAsync.mock.lastCall[1]).toMatchObject({
       distanceInterval: 0,
@@ -69,8 +74,9 @@ describe('tracking', () => {
   });
 
   test('hands the task the system’s locations as fixes', async () => {
-    const task = jest.fn();
+    const task = jest.fn(async () => {});
     nativeTracking.defineTask(task);
+    await nativeTracking.start(NOTICE);
     const coords = { latitude: 40, longitude: -96, accuracy: 8, heading: -1, speed: 0 };
 
     await TaskManager.defineTask.mock.lastCall[1]({
@@ -78,6 +84,12 @@ describe('tracking', () => {
     });
 
     expect(task.mock.lastCall[0]).toMatchObject([{ lat: 40, lng: -96, accuracyM: 8 }]);
+  });
+
+  test('does not pass for started while the phone’s location is off', async () => {
+    Location.hasServicesEnabledAsync.mockResolvedValueOnce(false);
+
+    await expect(nativeTracking.start(NOTICE)).rejects.toThrow('Location is switched off.');
   });
 
   test('is not stopped unless it runs, as the system would throw', async () => {
@@ -91,6 +103,53 @@ describe('tracking', () => {
 
     expect(await nativeTracking.checkPermission()).toBe(expected);
   });
+});
+
+describe('Android’s job for a fix', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  function hangOnServer(_fixes, onChecked) {
+    onChecked();
+    return new Promise(() => {});
+  }
+
+  async function hasEnded(run) {
+    const ended = jest.fn();
+    void run.then(ended);
+    await jest.runAllTimersAsync();
+    return ended.mock.calls.length > 0;
+  }
+
+  test('ends without waiting for the server', async () => {
+    const jobs = new AndroidJobs();
+    jobs.noteAppOpened();
+
+    expect(await hasEnded(jobs.run(hangOnServer, []))).toBe(true);
+  });
+
+  test('keeps an app with no screen loaded until it is opened', async () => {
+    const jobs = new AndroidJobs();
+    const run = jobs.run(hangOnServer, []);
+    expect(await hasEnded(run)).toBe(false);
+
+    jobs.noteAppOpened();
+
+    expect(await hasEnded(run)).toBe(true);
+  });
+
+  test('ends while an earlier one keeps the app loaded', async () => {
+    const jobs = new AndroidJobs();
+    void jobs.run(hangOnServer, []);
+
+    expect(await hasEnded(jobs.run(hangOnServer, []))).toBe(true);
+  });
+});
+
+test('watching the position opens no dialog, which would return each time it is declined', async () => {
+  await nativeLocation.watch(jest.fn());
+
+  expect(Location.watchPositionAsync.mock.lastCall[0].mayShowUserSettingsDialog).toBe(false);
 });
 
 describe('notifications', () => {

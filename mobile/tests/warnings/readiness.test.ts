@@ -27,6 +27,18 @@ describe('“Will I be warned?”', () => {
     await waitFor(() => expect(phone.device.tracking.isRunning).toBe(true));
   });
 
+  test('starts tracking at the first fix after location is switched on', async () => {
+    const phone = await newPhone(world, world.patrol12);
+    const start = jest.spyOn(phone.device.tracking, 'start').mockRejectedValue(new Error('Off'));
+    await phone.launch('/warnings');
+    await screen.findByText(/^It could not start/);
+
+    start.mockRestore();
+    await walkTo(phone, 0);
+
+    await waitFor(() => expect(phone.device.tracking.isRunning).toBe(true));
+  });
+
   test('says for how long tracking lapsed', async () => {
     const phone = await openApp(world, world.patrol12, '/warnings');
     await walkTo(phone, 0);

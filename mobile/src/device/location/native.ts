@@ -32,8 +32,14 @@ export const nativeLocation: LocationAdapter = {
 
   async watch(listener) {
     const subscription = await Location.watchPositionAsync(
-      // Android's default distance filter would silence a phone that stands still.
-      { accuracy: Location.Accuracy.High, timeInterval: SECOND_MS, distanceInterval: 0 },
+      {
+        accuracy: Location.Accuracy.High,
+        timeInterval: SECOND_MS,
+        // Android's default distance filter would silence a phone that stands still.
+        distanceInterval: 0,
+        // Declining Android's dialog returns to the app, which would watch anew and ask for ever.
+        mayShowUserSettingsDialog: false,
+      },
       (location) => listener(toFix(location)),
     );
     return () => subscription.remove();

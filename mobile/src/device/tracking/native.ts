@@ -4,6 +4,7 @@ import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { toFix } from '../location/native';
 import { toPermission } from '../permission';
+import { AndroidJobs } from './androidJobs';
 import type { TrackingAdapter } from './types';
 
 const TASK = 'hazard-warnings';
@@ -11,16 +12,22 @@ const TASK = 'hazard-warnings';
 // Android's foreground service runs on the permission to use location in front.
 const needsPermission = Platform.OS === 'ios';
 
+const androidJobs = new AndroidJobs();
+
 export const nativeTracking: TrackingAdapter = {
   defineTask(task) {
     // An error, such as a lost signal, comes without locations. Hazards are still refreshed.
-    TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, ({ data }) =>
-      task(data?.locations?.map(toFix) ?? []),
-    );
+    TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, ({ data }) => {
+      const fixes = data?.locations?.map(toFix) ?? [];
+      return Platform.OS === 'android' ? androidJobs.run(task, fixes) : task(fixes);
+    });
   },
 
-  start: ({ title, body }) =>
-    Location.startLocationUpdatesAsync(TASK, {
+  async start({ title, body }) {
+    androidJobs.noteAppOpened();
+    // Android would report success, and bring no fix even once location is switched on.
+    if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location is switched off.');
+    await Location.startLocationUpdatesAsync(TASK, {
       accuracy: Location.Accuracy.High,
       timeInterval: 2 * SECOND_MS,
       // By default, each of these two silences a phone that stands still.
@@ -32,7 +39,8 @@ export const nativeTracking: TrackingAdapter = {
         notificationBody: body,
         killServiceOnDestroy: false,
       },
-    }),
+    });
+  },
 
   async stop() {
     if (await Location.hasStartedLocationUpdatesAsync(TASK)) {

@@ -42,10 +42,7 @@ const sendUnsentWork: Errand = (services) =>
 
 const errandsUnderWay = oncePerApp(() => new Set<Errand>());
 
-/**
- * Android hands over each fix as a job, and runs only a few jobs at once. If every run waited for a
- * call that hangs on a weak signal, the fixes behind them would be checked late.
- */
+/** On a weak signal a call outlasts many fixes, whose runs must not pile up behind it. */
 async function runUnlessUnderWay(services: Services, errand: Errand, fix?: Fix): Promise<void> {
   const underWay = errandsUnderWay(services);
   if (underWay.has(errand)) return;
@@ -53,7 +50,11 @@ async function runUnlessUnderWay(services: Services, errand: Errand, fix?: Fix):
   await errand(services, fix).finally(() => underWay.delete(errand));
 }
 
-async function handleFixes(services: Services, fixes: Fix[]): Promise<void> {
+async function handleFixes(
+  services: Services,
+  fixes: Fix[],
+  onChecked?: () => void,
+): Promise<void> {
   // Of the map's objects, this loads only the hazards.
   await loadFirstScreen(services);
   if (!services.account.user) return services.device.tracking.stop();
@@ -65,6 +66,7 @@ async function handleFixes(services: Services, fixes: Fix[]): Promise<void> {
   for (const fix of fixes) await watch.see(fix);
   const newest = fixes.at(-1);
   if (newest) await lapseAlarm(services).putOff();
+  onChecked?.();
 
   const errands = [sendEmergency, tellServer, fetchHazards, sendUnsentWork];
   await Promise.all(errands.map((errand) => runUnlessUnderWay(services, errand, newest)));
@@ -73,5 +75,7 @@ async function handleFixes(services: Services, fixes: Fix[]): Promise<void> {
 /** Warns a phone that is locked, or that the system started with no screen. */
 export function defineWarningTask(services: Services): void {
   const { tracking, reportError } = services.device;
-  tracking.defineTask((fixes) => handleFixes(services, fixes).catch(reportError));
+  tracking.defineTask((fixes, onChecked) =>
+    handleFixes(services, fixes, onChecked).catch(reportError),
+  );
 }

@@ -71,9 +71,11 @@ export function keepTracking(services: Services): () => void {
   return stopAll(
     onForeground(update),
     stores.get(warningChoicesStore).subscribe(update),
-    stores
-      .get(myLocationStore)
-      .subscribe((now, before) => now.access !== before.access && update()),
+    stores.get(myLocationStore).subscribe((now, before) => {
+      // Android's quick settings switch location on without leaving the app, and only a fix tells.
+      const hasFailed = stores.get(systemStore).getState().isTracking === false;
+      if (now.access !== before.access || hasFailed) void update();
+    }),
     stores
       .get(sessionStore)
       .subscribe((now, before) => now.needsSetUp !== before.needsSetUp && update()),
