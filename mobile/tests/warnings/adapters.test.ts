@@ -28,6 +28,8 @@ jest.mock('expo-notifications', () => ({
   getPresentedNotificationsAsync: jest.fn(async () => []),
   setNotificationHandler: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -195,13 +197,35 @@ describe('notifications', () => {
     expect(Notifications.scheduleNotificationAsync.mock.lastCall[0].content.sound).toBe(sound);
   });
 
-  test('leave a later one with the system, under its tag', async () => {
+  async function scheduleNotice() {
+    Notifications.scheduleNotificationAsync.mockClear();
     await nativeNotifications.schedule({ title: 'Stopped', body: '', data: WARNING }, 600_000);
+    return Notifications.scheduleNotificationAsync.mock.calls.flat();
+  }
 
-    expect(Notifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
+  test('leave a later one with the system, under its tag', async () => {
+    const [request] = await scheduleNotice();
+
+    expect(request).toMatchObject({
       identifier: 'leak',
       trigger: { type: 'timeInterval', seconds: 600 },
     });
+  });
+
+  test('repeat a later one on Android, so that it outlasts a flat battery', async () => {
+    const requests = await scheduleNotice();
+
+    expect(requests.some(({ trigger }) => trigger.repeats)).toBe(Platform.OS === 'android');
+  });
+
+  test('leave nothing with the system once a later one is called off', async () => {
+    const requests = await scheduleNotice();
+
+    await nativeNotifications.unschedule('leak');
+
+    expect(Notifications.cancelScheduledNotificationAsync.mock.calls.flat()).toEqual(
+      expect.arrayContaining(requests.map(({ identifier }) => identifier)),
+    );
   });
 
   test('of hazards sound as alarms on Android', async () => {

@@ -1,11 +1,12 @@
 import { channelOf, channels, pushDataSchema, type PushData } from '@muster/domain/alerts/push';
-import { MINUTE_MS, SECOND_MS } from '@muster/domain/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@muster/domain/time';
 import * as Notifications from 'expo-notifications';
 import { AppState, Platform } from 'react-native';
 import { toPermission } from '../permission';
 import type { LocalNotification, NotificationsAdapter } from './types';
 
 const URGENT_VIBRATION_MS = [0, 600, 200, 600, 200, 600];
+const REMIND_EVERY_MS = 4 * HOUR_MS;
 
 function dataOf({ request }: Notifications.Notification): PushData | undefined {
   return pushDataSchema.safeParse(request.content.data).data;
@@ -66,13 +67,39 @@ async function isUrgentChannelSilent(): Promise<boolean> {
   return channel.sound === null || channel.importance < Notifications.AndroidImportance.DEFAULT;
 }
 
+async function scheduleAs(
+  identifier: string,
+  notification: LocalNotification,
+  { afterMs, repeats }: { afterMs: number; repeats: boolean },
+): Promise<void> {
+  await Notifications.scheduleNotificationAsync({
+    identifier,
+    content: contentOf(notification),
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+      seconds: afterMs / SECOND_MS,
+      repeats,
+      channelId: channelOf(notification.data),
+    },
+  });
+}
+
+const reminderOf = (tag: string): string => `${tag}-reminder`;
+
+/** Android drops a notification that fell due while the phone was off, unless it repeats. */
+async function scheduleReminder(notification: LocalNotification): Promise<void> {
+  const identifier = reminderOf(notification.data.tag);
+  await Notifications.dismissNotificationAsync(identifier);
+  await scheduleAs(identifier, notification, { afterMs: REMIND_EVERY_MS, repeats: true });
+}
+
 export const nativeNotifications: NotificationsAdapter = {
   async createChannels(names) {
     if (Platform.OS !== 'android') return;
     await Notifications.setNotificationChannelAsync(channels.urgent, {
       name: names.urgent,
       importance: Notifications.AndroidImportance.MAX,
-      // As an alarm, it sounds on a phone whose ringer is off.
+      // Where the phone honours it, an alarm sounds even with the ringer off.
       audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
       enableVibrate: true,
       vibrationPattern: URGENT_VIBRATION_MS,
@@ -90,7 +117,11 @@ export const nativeNotifications: NotificationsAdapter = {
     return isSilent ? 'denied' : 'granted';
   },
 
-  requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
+  async requestPermission() {
+    // By default iOS is asked for a badge too, which Muster never sets.
+    const ios = { allowAlert: true, allowSound: true };
+    return toPermission(await Notifications.requestPermissionsAsync({ ios }));
+  },
 
   // It rejects without Google's services, or in a build without google-services.json.
   getPushDevice: () =>
@@ -109,18 +140,15 @@ export const nativeNotifications: NotificationsAdapter = {
   },
 
   async schedule(notification, afterMs) {
-    await Notifications.scheduleNotificationAsync({
-      identifier: notification.data.tag,
-      content: contentOf(notification),
-      trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
-        seconds: afterMs / SECOND_MS,
-        channelId: channelOf(notification.data),
-      },
-    });
+    await scheduleAs(notification.data.tag, notification, { afterMs, repeats: false });
+    if (Platform.OS === 'android') await scheduleReminder(notification);
   },
 
-  unschedule: (tag) => Notifications.cancelScheduledNotificationAsync(tag),
+  async unschedule(tag) {
+    await Notifications.cancelScheduledNotificationAsync(tag);
+    await Notifications.cancelScheduledNotificationAsync(reminderOf(tag));
+  },
+
   dismiss: (tag) => Notifications.dismissNotificationAsync(tag),
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
 

@@ -16,7 +16,10 @@ export interface NotificationsAdapter {
   getPushDevice: () => Promise<PushDevice | null>;
   /** It makes no sound if a push has just said the same. */
   show: (notification: LocalNotification) => Promise<void>;
-  /** The system shows it even if the app has ended by then. It replaces a waiting one with its tag. */
+  /**
+   * The system shows it even if the app has ended by then, and Android repeats it every few hours.
+   * It replaces a waiting one with its tag.
+   */
   schedule: (notification: LocalNotification, afterMs: number) => Promise<void>;
   unschedule: (tag: string) => Promise<void>;
   dismiss: (tag: string) => Promise<void>;
