@@ -63,10 +63,18 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.ACTIVITY_RECOGNITION',
+      // The system's pickers need none. Writing stays, as the camera needs it before Android 10.
+      'android.permission.READ_EXTERNAL_STORAGE',
     ],
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
-    // Without the high rate, Android samples the compass only five times a second.
-    permissions: ['VIBRATE', 'HIGH_SAMPLING_RATE_SENSORS', 'RECEIVE_BOOT_COMPLETED'],
+    permissions: [
+      'VIBRATE',
+      'RECEIVE_BOOT_COMPLETED',
+      // For calls through a headset.
+      'BLUETOOTH_CONNECT',
+      // Without the high rate, Android samples the compass only five times a second.
+      'HIGH_SAMPLING_RATE_SENSORS',
+    ],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: OLIVE },
   },
   plugins: [

@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
+import spanish from '@/configs/translations/es/permissions.json';
 
 const printed = execFileSync(
   process.execPath,
@@ -22,6 +23,12 @@ test('every usage string is written for Muster', () => {
   expect(strings.filter(([, text]) => !text.startsWith('Muster '))).toEqual([]);
 });
 
+test('every usage string has its Spanish', () => {
+  const keys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
+
+  expect(Object.keys(spanish.ios).sort()).toEqual(keys.sort());
+});
+
 test('iOS lets a warning through Focus', () => {
   expect(ios.entitlements['com.apple.developer.usernotifications.time-sensitive']).toBe(true);
 });
@@ -36,13 +43,13 @@ test('Android is asked only for the permissions in use', () => {
     'ACCESS_FINE_LOCATION',
     'ACCESS_NETWORK_STATE',
     'BLUETOOTH',
+    'BLUETOOTH_CONNECT',
     'CAMERA',
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_LOCATION',
     'HIGH_SAMPLING_RATE_SENSORS',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
-    'READ_EXTERNAL_STORAGE',
     'RECEIVE_BOOT_COMPLETED',
     'RECORD_AUDIO',
     'VIBRATE',

@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { NativeModules, PermissionsAndroid } from 'react-native';
+import { NativeModules, PermissionsAndroid, Platform } from 'react-native';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: async () => {},
@@ -16,6 +16,8 @@ const inCall = mockModule('InCallManager', [
   'start',
   'stop',
   'setKeepScreenOn',
+  'setForceSpeakerphoneOn',
+  'chooseAudioRoute',
   'startRingtone',
   'stopRingtone',
 ]);
@@ -72,6 +74,23 @@ test('the ringtone sounds until it is stopped', () => {
   stop();
 
   expect(inCall.stopRingtone).toHaveBeenCalled();
+});
+
+test('a call asks for Bluetooth on Android 12, where a headset needs it', async () => {
+  const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(31);
+
+  await capture();
+  version.mockRestore();
+
+  const asked = PermissionsAndroid.request.mock.calls.flat();
+  expect(asked.includes('android.permission.BLUETOOTH_CONNECT')).toBe(Platform.OS === 'android');
+});
+
+test('switching the speaker off returns to a headset, which Android must be told', () => {
+  nativeWebrtc.setSpeaker(false);
+
+  const routes = Platform.select({ ios: [], android: ['WIRED_HEADSET', 'BLUETOOTH'] });
+  expect(inCall.chooseAudioRoute.mock.calls.flat()).toEqual(routes);
 });
 
 test('closing a broadcast during a call leaves the call its sound', () => {

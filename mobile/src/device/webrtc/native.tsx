@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Vibration } from 'react-native';
+import { PermissionsAndroid, Platform, StyleSheet, Vibration } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, RTCPeerConnection, RTCView, type MediaStream } from 'react-native-webrtc';
 import { isScreenHeld } from '../keepAwake/native';
@@ -8,6 +8,7 @@ import type { Connection, StreamViewProps, WebrtcAdapter } from './types';
 const RING_VIBRATION_MS = [0, 1000, 1500];
 const NO_VIBRATION = 0;
 const UNTIL_STOPPED = -1;
+const ANDROID_12 = 31;
 
 function StreamView({ stream, fit, isMirrored, isOnTop }: StreamViewProps): ReactElement {
   return (
@@ -21,6 +22,21 @@ function StreamView({ stream, fit, isMirrored, isOnTop }: StreamViewProps): Reac
   );
 }
 
+/** Refusing costs only the use of a Bluetooth headset or a vehicle's speakers. */
+async function askForBluetooth(): Promise<void> {
+  if (Platform.OS === 'android' && Platform.Version >= ANDROID_12) {
+    await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT');
+  }
+}
+
+function setSpeaker(isOn: boolean): void {
+  InCallManager.setForceSpeakerphoneOn(isOn);
+  if (isOn || Platform.OS !== 'android') return;
+  // Android has now forced the earpiece. It takes the last of these that is connected instead.
+  void InCallManager.chooseAudioRoute('WIRED_HEADSET');
+  void InCallManager.chooseAudioRoute('BLUETOOTH');
+}
+
 // A broadcast can be watched during a call, and the library has one audio session for both.
 let listeners = 0;
 
@@ -28,6 +44,7 @@ export const nativeWebrtc: WebrtcAdapter = {
   StreamView,
 
   async capture(video) {
+    await askForBluetooth();
     const stream = await mediaDevices.getUserMedia({ audio: true, video });
     // Here a track's `stop` only disables it. `release` is what frees the hardware.
     return { stream, release: () => stream.release() };
@@ -62,5 +79,5 @@ export const nativeWebrtc: WebrtcAdapter = {
     };
   },
 
-  setSpeaker: (isOn) => InCallManager.setForceSpeakerphoneOn(isOn),
+  setSpeaker,
 };
