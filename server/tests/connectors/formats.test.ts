@@ -71,6 +71,18 @@ describe('an ArcGIS layer', () => {
     expect(recordCount).toBe(502);
   });
 
+  test('is paged when it is connected as plain GeoJSON too', async () => {
+    const pages = [
+      { features: [{ id: 1, geometry: POINT }], properties: { exceededTransferLimit: true } },
+      { features: [{ id: 2, geometry: POINT }] },
+    ];
+    const { recordCount } = await connect(
+      (url) => pages[Number(url.searchParams.get('resultOffset'))],
+      { format: 'geojson' },
+    );
+    expect(recordCount).toBe(2);
+  });
+
   test('that asks for a token with HTTP 200 has failed', async () => {
     const { lastError } = await connect(
       { error: { code: 499, message: 'Token Required' } },

@@ -85,13 +85,21 @@ function pageAtNextOffset(address: string, count: number): string {
   return withParameters(address, { resultOffset, resultRecordCount: size });
 }
 
+function limitFlagIn({ exceededTransferLimit, properties }: Tree): unknown {
+  return exceededTransferLimit ?? treeOf(properties).exceededTransferLimit;
+}
+
+/** An address with a count of its own and no offset asks for just those rows. */
+export function isCutShortByArcgis(json: unknown, { url }: Page): boolean {
+  const asksForFew = parameterOf(url, 'resultRecordCount') && !parameterOf(url, 'resultOffset');
+  return Boolean(limitFlagIn(treeOf(json))) && !asksForFew;
+}
+
 export function withArcgisPaging(source: Source, json: unknown, page: Page): PageSource {
   const document = treeOf(json);
   const count = source.records.length;
-  const exceeded =
-    document.exceededTransferLimit ?? treeOf(document.properties).exceededTransferLimit;
   // Old servers cut a page short without saying so.
-  const hasMore = exceeded ?? (count > 0 && count % SMALLEST_CAP === 0);
+  const hasMore = limitFlagIn(document) ?? (count > 0 && count % SMALLEST_CAP === 0);
   if (!hasMore) return source;
 
   const pagesById = AFTER_ID.test(parameterOf(page.url, 'where') ?? '');

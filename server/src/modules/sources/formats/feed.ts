@@ -1,7 +1,7 @@
 import type { FeedFormat } from '@muster/domain/connectors/kinds';
 import { SourceError } from '../faults';
 import type { Page, PageSource, Source } from '../source';
-import { isEsriJson, readEsriFeatures, withArcgisPaging } from './arcgis';
+import { isCutShortByArcgis, isEsriJson, readEsriFeatures, withArcgisPaging } from './arcgis';
 import { isCapGeoJson, readCapGeoJson, readCapXml } from './cap';
 import { readCsv } from './csv';
 import { decodeJson, decodeText, decodeXml, treeOf } from './decode';
@@ -18,7 +18,9 @@ export interface FeedReading {
   now: number;
 }
 
-function withNextLink(source: Source, json: unknown): PageSource {
+function withNextPage(source: Source, json: unknown, page: Page): PageSource {
+  // The "GeoJSON" link of an open data portal is often an ArcGIS query.
+  if (isCutShortByArcgis(json, page)) return withArcgisPaging(source, json, page);
   return { ...source, next: source.records.length > 0 ? nextLinkIn(json) : [] };
 }
 
@@ -33,9 +35,10 @@ function readJsonPage(page: Page, { format, recordsPath, now }: FeedReading): Pa
     case 'json':
     case 'geojson':
       if (isCapGeoJson(json)) return readCapGeoJson(json, now);
-      return withNextLink(
+      return withNextPage(
         format === 'json' ? readJson(json, recordsPath) : readAnyFeatures(json),
         json,
+        page,
       );
     case 'arcgis':
       if (!treeOf(json).features) throw new SourceError('not_a_layer');
