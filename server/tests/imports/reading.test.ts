@@ -43,10 +43,26 @@ describe('a CSV', () => {
     ['X and Y', 'X,Y\n-96.6998,40.8112'],
     ['names that only contain the axis', 'GPS_Lat,GPS_Lon\n40.8112,-96.6998'],
     ['hemispheres', 'lat,lon\n40.8112 N,96.6998 W'],
+    ['hemispheres in front of minutes', "lat,lon\nN40° 48.672',W096° 41.988'"],
+    ['hemispheres in one cell', 'kind,Position\nDry,40.8112° N 96.6998° W'],
     ['WKT', 'the_geom\nPOINT (-96.6998 40.8112)'],
     ['"(lat, lng)" after an address', 'kind,Location\nDry,"12 Mill St\n(40.8112, -96.6998)"'],
   ])('is located by %s', async (_way, content) => {
     expect(await objectsIn(content)).toMatchObject([{ geometry: MILL_STREET }]);
+  });
+
+  test.each([
+    ['hemispheres in the wrong columns', '76.7 W,40.8 N'],
+    ['more than 60 minutes', "40°75'N,96°41'W"],
+    ['brackets for a minus', '40.8,(96.7)'],
+  ])('refuses a row with %s', async (_fault, row) => {
+    const { refused } = await read(`lat,lng\n${row}`);
+    expect(refused).toMatchObject([{ code: 'unreadable_location' }]);
+  });
+
+  test('that would land in Antarctica has its axes swapped', async () => {
+    const { fault } = await read('lat,lng\n-76.7,40.8');
+    expect(fault.code).toBe('swapped_coordinates');
   });
 
   test('with no title column takes the type’s name', async () => {

@@ -1,4 +1,6 @@
 import { toPosition } from '@muster/domain/geometry/distance';
+import type { Geometry, LatLng } from '@muster/domain/geometry/schema';
+import { parseCoordinates } from '@muster/domain/map/coordinates';
 import type { FieldMap } from '@muster/domain/sources/fieldMap';
 import { wktToGeoJSON } from '@terraformer/wkt';
 import { RowError } from '../faults';
@@ -9,7 +11,6 @@ const WKT = /^(?:SRID=(\d{1,6});)?((?:MULTI)?(?:POINT|LINESTRING|POLYGON)\s*[ZM]
 const DEGREES = String.raw`([-+]?\d{1,3}(?:\.\d+)?)°?`;
 const BRACKETED_PAIR = new RegExp(String.raw`\(\s*${DEGREES}\s*,\s*${DEGREES}\s*\)$`);
 const BARE_PAIR = /^([-+]?\d{1,3}\.\d+)\s*[, ]\s*([-+]?\d{1,3}\.\d+)$/;
-const WITH_HEMISPHERE = /^([\d.]+)[°d]? ?(?:([\d.]+)['′] ?)?(?:([\d.]+)["″] ?)?([NSEW])$/i;
 
 export function isGeoJsonText(cell: Cell): boolean {
   return typeof cell === 'string' && cell.startsWith('{') && cell.includes('"coordinates"');
@@ -19,9 +20,20 @@ export function isShapeText(cell: Cell): boolean {
   return WKT.test(String(cell)) || isGeoJsonText(cell);
 }
 
+function parseWithHemispheres(text: string): LatLng | null {
+  // Some programs write the degree sign as "d".
+  return /[NS]/i.test(text) ? parseCoordinates(text.replace(/(?<=\d)d/gi, '°')) : null;
+}
+
+function parsePair(text: string): LatLng | null {
+  const [, lat, lng] = BRACKETED_PAIR.exec(text) ?? BARE_PAIR.exec(text) ?? [];
+  return lat ? { lat: Number(lat), lng: Number(lng) } : parseWithHemispheres(text);
+}
+
+/** Whole numbers alone are likelier an address, as "40 N 100 W" is. */
 export function isPairText(cell: Cell): boolean {
   const text = String(cell);
-  return text.includes('.') && (BRACKETED_PAIR.test(text) || BARE_PAIR.test(text));
+  return /[.°]/.test(text) && parsePair(text) !== null;
 }
 
 /** PostGIS writes its system in front of WKT. */
@@ -29,13 +41,20 @@ export function systemNamedIn(cell: Cell | undefined): number | undefined {
   return Number(WKT.exec(String(cell))?.[1]) || undefined;
 }
 
-function readCoordinate(cell: Cell): number {
-  const plain = toNumber(typeof cell === 'string' ? cell.replace(/°$/, '') : cell);
-  if (plain !== undefined) return plain;
-  const [, degrees, minutes = 0, seconds = 0, side = ''] = WITH_HEMISPHERE.exec(String(cell)) ?? [];
-  const size = Number(degrees) + Number(minutes) / 60 + Number(seconds) / 3600;
-  if (Number.isNaN(size)) throw new RowError('unreadable_location', cell);
-  return /[SW]/i.test(side) ? -size : size;
+function toPoint(place: LatLng): Geometry {
+  return { type: 'Point', coordinates: toPosition(place) };
+}
+
+function toCoordinate(cell: Cell): number | undefined {
+  return toNumber(typeof cell === 'string' ? cell.replace(/°$/, '') : cell);
+}
+
+function readAxisCells(y: Cell, x: Cell): Geometry {
+  const [lat, lng] = [toCoordinate(y), toCoordinate(x)];
+  if (lat !== undefined && lng !== undefined) return toPoint({ lat, lng });
+  const place = parseWithHemispheres(`${y} ${x}`);
+  if (!place) throw new RowError('unreadable_location', `${y}, ${x}`);
+  return toPoint(place);
 }
 
 function readLocationCell(text: string): unknown {
@@ -46,9 +65,9 @@ function readLocationCell(text: string): unknown {
   } catch {
     throw new RowError('unreadable_location', text);
   }
-  const [, lat, lng] = BRACKETED_PAIR.exec(text) ?? BARE_PAIR.exec(text) ?? [];
-  if (!lat) throw new RowError('unreadable_location', text);
-  return { type: 'Point', coordinates: [Number(lng), Number(lat)] };
+  const place = parsePair(text);
+  if (!place) throw new RowError('unreadable_location', text);
+  return toPoint(place);
 }
 
 function ownShape({ fields, shape }: SourceRecord, { location, lat, lng }: FieldMap): unknown {
@@ -59,12 +78,12 @@ function ownShape({ fields, shape }: SourceRecord, { location, lat, lng }: Field
   if (!lat || !lng) return shape;
   const [x, y] = [fields.get(lng), fields.get(lat)];
   if (x === undefined || y === undefined) return undefined;
-  return { type: 'Point', coordinates: [readCoordinate(x), readCoordinate(y)] };
+  return readAxisCells(y, x);
 }
 
 /** A record's location as GeoJSON, not yet checked. Undefined when it has none. */
 export function readLocation(record: SourceRecord, fieldMap: FieldMap): unknown {
   const { place } = fieldMap;
-  const fallback = place ? { type: 'Point', coordinates: toPosition(place) } : undefined;
+  const fallback = place ? toPoint(place) : undefined;
   return ownShape(record, fieldMap) ?? fallback;
 }

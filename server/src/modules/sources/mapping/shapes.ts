@@ -47,10 +47,15 @@ export function toGeometry(shape: unknown): Geometry {
 
 export type Extent = 'degrees' | 'swapped' | 'projected';
 
+// No city lies south of this, but all of eastern America does once its axes are swapped.
+const ANTARCTIC_LATITUDE = -60;
+
 export function extentOf(geometry: Geometry): Extent {
   const positions = positionsOf(geometry);
   const fits = (width: number, height: number): boolean =>
     positions.every(([x, y]) => Math.abs(x) <= width && Math.abs(y) <= height);
+  const isAntarctic = positions.every(([, y]) => y < ANTARCTIC_LATITUDE);
+  if (isAntarctic && fits(90, 180)) return 'swapped';
   if (fits(180, 90)) return 'degrees';
   return fits(90, 180) ? 'swapped' : 'projected';
 }
