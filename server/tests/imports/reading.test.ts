@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { readFile } from '../../src/modules/sources/formats/file';
 import { mapSource } from '../../src/modules/sources/mapping/mapSource';
 import { unpack } from '../../src/modules/sources/packing';
-import { shpOfPoint, UTM_14N, workbookOf, zipOf } from './fixtures';
+import { dbfOfName, MILL_SHP, shapefileWith, UTM_14N, workbookOf, zipOf } from './fixtures';
 
 const type = {
   name: 'Hydrant',
@@ -113,15 +113,32 @@ describe('a CSV', () => {
 });
 
 describe('other formats', () => {
+  const ROWS = [
+    ['Name', 'Lat', 'Lon', 'ZIP'],
+    ['Mill', 40.8112, -96.6998, '01234'],
+  ];
+  const PLACEMARK =
+    '<Placemark><Point><coordinates>-96.6998,40.8112</coordinates></Point></Placemark>';
+
   test('a workbook is read from below its title row', async () => {
-    const workbook = workbookOf([
-      ['Hydrants'],
-      ['Name', 'Lat', 'Lon', 'ZIP'],
-      ['Mill', 40.8112, -96.6998, '01234'],
-    ]);
+    const workbook = workbookOf({ Hydrants: [['Hydrants'], ...ROWS] });
     expect(await objectsIn(workbook, 'a.xlsx')).toMatchObject([
       { title: 'Mill', geometry: MILL_STREET, props: { ZIP: '01234' } },
     ]);
+  });
+
+  test.each([
+    ['a chart', 'chart'],
+    [
+      'an explanation of its columns',
+      [
+        ['Lat', 'Degrees north'],
+        ['Lon', 'Degrees east'],
+      ],
+    ],
+  ])('a workbook is read past a sheet with %s', async (_content, About) => {
+    const workbook = workbookOf({ About, Hydrants: ROWS });
+    expect(await objectsIn(workbook, 'a.xlsx')).toMatchObject([{ title: 'Mill' }]);
   });
 
   test('GeoJSON’s own coordinate system wins over a picked one', async () => {
@@ -147,10 +164,43 @@ describe('other formats', () => {
     expect({ geometry, props }).toEqual({ geometry: MILL_STREET, props: { flow: 870 } });
   });
 
-  test('a shapefile uses the system in its .prj', async () => {
-    const zip = zipOf({ 'a.shp': shpOfPoint(500_000, 4_500_000), 'a.prj': UTM_14N });
-    const [{ geometry }] = await objectsIn(zip, 'a.zip');
+  test('a picture that KML lays over the ground makes no object', async () => {
+    const box = '<north>41</north><south>40</south><east>-96</east><west>-97</west>';
+    const kml = `<kml>${PLACEMARK}<GroundOverlay><LatLonBox>${box}</LatLonBox></GroundOverlay></kml>`;
+    expect(await objectsIn(kml, 'a.kml')).toMatchObject([{ geometry: MILL_STREET }]);
+  });
+
+  test('a KMZ is read past a document that only links to its layer', async () => {
+    const kmz = zipOf({
+      'doc.kml': '<kml><NetworkLink><Link><href>layers/a.kml</href></Link></NetworkLink></kml>',
+      'layers/a.kml': `<kml>${PLACEMARK}</kml>`,
+    });
+    expect(await objectsIn(kmz, 'a.kmz')).toMatchObject([{ geometry: MILL_STREET }]);
+  });
+});
+
+describe('a shapefile', () => {
+  test('uses the system in its .prj', async () => {
+    const [{ geometry }] = await objectsIn(shapefileWith({ 'a.prj': UTM_14N }), 'a.zip');
     expect(geometry.coordinates).toEqual([expect.closeTo(-99), expect.closeTo(40.65)]);
+  });
+
+  test('finds its fields in a .dbf of other letter case', async () => {
+    const zip = zipOf({ 'a.shp': MILL_SHP, 'A.DBF': dbfOfName('Mill'), 'a.prj': UTM_14N });
+    expect(await objectsIn(zip, 'a.zip')).toMatchObject([{ title: 'Mill' }]);
+  });
+
+  test.each([
+    ['no .dbf', 'bad_shapefile', zipOf({ 'a.shp': MILL_SHP, 'a.prj': UTM_14N })],
+    ['no .prj', 'needs_projection', zipOf({ 'a.shp': MILL_SHP, 'a.dbf': dbfOfName('Mill') })],
+    ['an unnamed encoding', 'not_utf8', shapefileWith({ 'a.dbf': dbfOfName('Café', 'latin1') })],
+    [
+      'the datum of 1927',
+      'unknown_projection',
+      shapefileWith({ 'a.prj': UTM_14N.replace('D_WGS_1984', 'D_North_American_1927') }),
+    ],
+  ])('with %s is answered with %s', async (_fault, code, zip) => {
+    expect((await read(zip, 'a.zip')).fault.code).toBe(code);
   });
 });
 
@@ -166,7 +216,6 @@ test.each([
   ['bad_json', 'a.geojson', '{"features": ['],
   ['bad_xml', 'a.kml', '<kml><Placemark>'],
   ['bad_zip', 'a.xlsx', 'name,lat,lng'],
-  ['needs_projection', 'a.zip', zipOf({ 'a.shp': shpOfPoint(500_000, 4_500_000) })],
   ['several_layers', 'a.zip', zipOf({ 'a.shp': '', 'b.shp': '' })],
   ['too_large', 'a.zip', zipOf({ 'a.shp': new Uint8Array(51 * 1024 * 1024) })],
   ['unknown_format', 'a.pdf', '%PDF'],

@@ -11,7 +11,7 @@ const FAULTS: Record<FaultCode, string> = {
   bad_xml: 'This is not valid XML.',
   bad_zip: 'The file is damaged, or is not the zip or workbook that its name says.',
   bad_workbook: 'This is not a readable .xlsx workbook.',
-  bad_shapefile: 'The zip holds no readable shapefile.',
+  bad_shapefile: 'The zip holds no readable shapefile. It needs the .shp, .dbf and .prj files.',
   several_layers: 'The file holds several layers or sheets. Import one at a time.',
   wrong_format: 'The content is not in the stated format.',
   too_large: 'The limit is 50 MB, also after unzipping.',

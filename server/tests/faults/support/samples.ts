@@ -1,4 +1,4 @@
-import { shpOfPoint, UTM_14N, workbookOf, zipOf } from '../../imports/fixtures';
+import { shapefileWith, workbookOf, zipOf } from '../../imports/fixtures';
 
 const POINT = { type: 'Point', coordinates: [-96.6998, 40.8112] };
 const ROW = {
@@ -22,12 +22,12 @@ const KML = `<kml><Document><Placemark><name>Main</name><LineString>
 export const FILES = {
   'table.csv': CSV,
   'shapes.csv': 'name,wkt\nPark,"POLYGON ((-97 40, -97 41, -96 41, -97 40))"',
-  'table.xlsx': workbookOf([Object.keys(ROW), Object.values(ROW)]),
+  'table.xlsx': workbookOf({ Hydrants: [Object.keys(ROW), Object.values(ROW)] }),
   'table.json': JSON.stringify([ROW]),
   'layer.geojson': GEOJSON,
   'layer.kml': KML,
   'layer.kmz': zipOf({ 'doc.kml': KML }),
-  'shapefile.zip': zipOf({ 'layer.shp': shpOfPoint(694_000, 4_520_000), 'layer.prj': UTM_14N }),
+  'shapefile.zip': shapefileWith({ 'a.cpg': 'UTF-8' }),
 };
 
 /** A small, sound page of each format of feed. */

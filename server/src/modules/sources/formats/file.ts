@@ -5,8 +5,9 @@ import { readCsv } from './csv';
 import { decodeJson } from './decode';
 import { readFeatures } from './geojson';
 import { readJson } from './json';
-import { readKml } from './kml';
-import { readKmz, readShapefile, readWorkbook } from './zipped';
+import { readKml, readKmz } from './kml';
+import { readShapefile } from './shapefile';
+import { readWorkbook } from './workbook';
 
 export interface NamedFile {
   name: string;

@@ -1,10 +1,12 @@
 import { kml } from '@tmcw/togeojson';
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import { parse as parseHtml } from 'node-html-parser';
-import { orFault } from '../faults';
+import { orFault, SourceError } from '../faults';
+import { hasOwnShapes } from '../mapping/guess';
 import type { Source } from '../source';
 import { decodeText, htmlToText, isTree, textOf, type Tree } from './decode';
 import { toFields } from './fields';
+import { onlyLayer, unzip } from './zipped';
 
 const STYLE_PROPERTY = /^(styleUrl|styleHash|visibility|open|(icon|label|stroke|fill)(-.*)?)$/;
 
@@ -22,7 +24,11 @@ export function readKml(bytes: Uint8Array): Source {
   const parser = new DOMParser({ onError: onErrorStopParsing });
   const { features } = orFault('bad_xml', () => kml(parser.parseFromString(text, 'text/xml')));
 
-  const records = features.map(({ properties, geometry }) => {
+  // A picture laid over the ground comes as the outline of its frame.
+  const placemarks = features.filter(
+    ({ properties }) => properties?.['@geometry-type'] !== 'groundoverlay',
+  );
+  const records = placemarks.map(({ properties, geometry }) => {
     const { description, ...others } = properties ?? {};
     const data = Object.entries(others).filter(([name]) => !STYLE_PROPERTY.test(name));
     const html = textOf(isTree(description) ? description.value : description);
@@ -30,4 +36,14 @@ export function readKml(bytes: Uint8Array): Source {
     return { fields, shape: geometry ?? undefined };
   });
   return { records };
+}
+
+export function readKmz(bytes: Uint8Array): Source {
+  const files = Object.entries(unzip(bytes, /\.kml$/i));
+  if (files.length === 0) throw new SourceError('wrong_format');
+  // QGIS and GDAL add a document that only links to the layer.
+  const layers = files
+    .map(([name, content]) => ({ name, ...readKml(content) }))
+    .filter(hasOwnShapes);
+  return onlyLayer(layers) ?? { records: [] };
 }
