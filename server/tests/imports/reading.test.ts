@@ -32,6 +32,7 @@ describe('a CSV', () => {
     ['Windows line ends', CLEAN.replaceAll('\n', '\r\n')],
     ['a title row', `Hydrants of Cedar Bend,,,\n\n${CLEAN}`],
     ['empty rows', CLEAN.replaceAll('\n', '\n,,,\n\n')],
+    ['a comma after each record', CLEAN.replace(/(\d)\n/g, '$1,\n')],
     ['other letter case', CLEAN.replace('name,lat,lng,flow', 'NAME,Lat,LNG,Flow')],
   ])('with %s gives the same objects as the clean one', async (_change, content) => {
     const objects = await objectsIn(content);
@@ -109,6 +110,11 @@ describe('a CSV', () => {
   test('refuses a row whose cells have shifted', async () => {
     const { refused } = await read('name,lat,lng\nMill,40.8,-96.7\nGate,12,40.8,-96.7');
     expect(refused).toMatchObject([{ row: 3, code: 'extra_cells' }]);
+  });
+
+  test('refuses a row whose cells have shifted into a blank last column', async () => {
+    const { refused } = await read(`${CLEAN}Gate,12,40.8,-96.7,`);
+    expect(refused).toMatchObject([{ row: 4, code: 'extra_cells' }]);
   });
 });
 

@@ -41,17 +41,27 @@ function nameColumns(header: unknown[]): string[] {
   return names;
 }
 
+/** Blank cells count, since some programs end every row but the header with a delimiter. */
+function usualLength([header = [], ...rows]: unknown[][]): number {
+  const lengths = rows.filter((row) => filledCells(row).length > 1).map((row) => row.length);
+  const median = lengths.sort((a, b) => a - b)[Math.floor(lengths.length / 2)] ?? 0;
+  return Math.max(header.length, median);
+}
+
 /** Takes a table's rows one by one, from the very first, so that a large one is never held twice. */
 export class Table {
   readonly columns: string[];
   readonly records: (SourceRecord & { fields: TableRow })[] = [];
   rowCount = 0;
   private readonly headerRow: number;
+  private readonly rowLength: number;
   private readonly sheet: Sheet;
 
   constructor(firstRows: unknown[][]) {
-    const headerIndex = findHeader(firstRows.slice(0, HEADER_SEARCH_ROWS));
+    const top = firstRows.slice(0, HEADER_SEARCH_ROWS);
+    const headerIndex = findHeader(top);
     this.headerRow = headerIndex + 1;
+    this.rowLength = usualLength(top.slice(headerIndex));
     this.columns = nameColumns(firstRows[headerIndex] ?? []);
     this.sheet = { positions: new Map(this.columns.map((name, position) => [name, position])) };
   }
@@ -64,7 +74,8 @@ export class Table {
     if (this.records.length === limits.importRecords) throw new SourceError('too_many_records');
 
     // Its cells have shifted, so its coordinates cannot be trusted.
-    const fault = width > this.columns.length ? 'extra_cells' : undefined;
+    const isTooLong = width > this.columns.length || cells.length > this.rowLength;
+    const fault = isTooLong ? 'extra_cells' : undefined;
     this.records.push({ row: this.rowCount, fields: new TableRow(this.sheet, cells), fault });
   }
 }
