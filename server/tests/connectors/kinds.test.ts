@@ -189,6 +189,13 @@ describe('a sensor', () => {
     return (await alertsOf(world.fireDispatch)).map(({ title }) => title).reverse();
   }
 
+  test('goes by its time series, where each reading has an id of its own', async () => {
+    await connect([gauge(7, { id: 'first', time_series_id: 'stage' })], settings);
+    const [{ id }] = await objectsOf(world.engine4);
+    await poll([gauge(8, { id: 'second', time_series_id: 'stage' })]);
+    expect(await objectsOf(world.engine4)).toMatchObject([{ id, props: { value: 8 } }]);
+  });
+
   test('carries its value and threshold in its object', async () => {
     await connect([gauge('7.5')], settings);
     expect(await objectsOf(world.engine4)).toMatchObject([

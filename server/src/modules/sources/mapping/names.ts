@@ -81,7 +81,7 @@ const RECORD_ID_NAMES = list(
 );
 const UNIT_ID_NAMES = list('vehicleid droneid unitid uid id callsign unit label name');
 const SENSOR_ID_NAMES = list(
-  'sensorid stationid siteid monitoringlocationid sensor station id name',
+  'sensorid stationid siteid monitoringlocationid timeseriesid sensor station id name',
 );
 
 export function idNamesFor(kind: SourceKind, typeName: string): string[] {
