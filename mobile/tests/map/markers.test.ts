@@ -1,7 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { pointsBetween } from '@muster/domain/map/viewport';
 import { objectRecords } from '@muster/domain/objects/mapObject';
 import { BackHandler } from 'react-native';
 import { effect } from '@/store/outbox/write';
+import { openIncident } from '../../../dev/testing/incidents';
 import { area, line } from '../../../dev/town/shapes';
 import { tap } from '../support/gestures';
 import {
@@ -40,6 +42,16 @@ test.each([
   const { map } = await openMap(world);
 
   expect(map.markers()).toMatchObject([{ icon }]);
+});
+
+test('an incident on a hazard’s spot is drawn beside the hazard', async () => {
+  await addGasLeak(world, { geometry: pointAt(metresAway(0)) });
+  await openIncident(world, metresAway(0));
+
+  const { map } = await openMap(world, world.engine4, 10);
+
+  const [hazard, incident] = map.markers();
+  expect(pointsBetween(hazard, incident, 10)).toBeCloseTo(42, 0);
 });
 
 test('Android’s Back closes the sheet', async () => {
