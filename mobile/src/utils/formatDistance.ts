@@ -11,32 +11,35 @@ const SQUARE_FEET_PER_ACRE = 43_560;
 /** The unit that distances are typed in. */
 export const METRES_PER_UNIT = { metric: 1, imperial: METRES_PER_FOOT };
 
-function inLargeUnit(amount: number): string {
-  return formatNumber(amount, amount < 10 ? 2 : 1);
+/** Keeps a number and its unit on one line. */
+const NO_BREAK_SPACE = '\u00a0';
+
+function inSmallUnit(amount: number, unit: string): string {
+  return formatNumber(amount, 0) + NO_BREAK_SPACE + unit;
+}
+
+function inLargeUnit(amount: number, unit: string): string {
+  return formatNumber(amount, amount < 10 ? 2 : 1) + NO_BREAK_SPACE + unit;
 }
 
 export function formatDistance(metres: number, units: Units): string {
   if (units === 'metric') {
-    return Math.round(metres) < 1000
-      ? `${formatNumber(metres, 0)} m`
-      : `${inLargeUnit(metres / 1000)} km`;
+    return Math.round(metres) < 1000 ? inSmallUnit(metres, 'm') : inLargeUnit(metres / 1000, 'km');
   }
   const feet = metres / METRES_PER_FOOT;
-  return feet < FEET_PER_MILE
-    ? `${formatNumber(feet, 0)} ft`
-    : `${inLargeUnit(feet / FEET_PER_MILE)} mi`;
+  return feet < FEET_PER_MILE ? inSmallUnit(feet, 'ft') : inLargeUnit(feet / FEET_PER_MILE, 'mi');
 }
 
 export function formatArea(squareMetres: number, units: Units): string {
   if (units === 'metric') {
     return squareMetres < 100_000
-      ? `${formatNumber(squareMetres, 0)} m²`
-      : `${inLargeUnit(squareMetres / 1_000_000)} km²`;
+      ? inSmallUnit(squareMetres, 'm²')
+      : inLargeUnit(squareMetres / 1_000_000, 'km²');
   }
   const squareFeet = squareMetres / METRES_PER_FOOT ** 2;
   return squareFeet < SQUARE_FEET_PER_ACRE
-    ? `${formatNumber(squareFeet, 0)} ft²`
-    : `${inLargeUnit(squareFeet / SQUARE_FEET_PER_ACRE)} ac`;
+    ? inSmallUnit(squareFeet, 'ft²')
+    : inLargeUnit(squareFeet / SQUARE_FEET_PER_ACRE, 'ac');
 }
 
 /** "140 m northwest" */

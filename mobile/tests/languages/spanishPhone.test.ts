@@ -117,6 +117,6 @@ test('a phone started for the background task alone warns in Spanish', async () 
   await carryTo(phone, 200);
 
   expect(phone.device.notifications.shown).toMatchObject([
-    { title: 'Zona de peligro: Fuga de gas', body: 'Está a 200 m al oeste. No fume.' },
+    { title: 'Zona de peligro: Fuga de gas', body: 'Está a 200\u00a0m al oeste. No fume.' },
   ]);
 });

@@ -170,8 +170,8 @@ test('the map goes to my position when asked', async () => {
 
 describe('Nearby', () => {
   const listed = () => screen.getAllByText(/ · Fire · /).map(({ props }) => props.children);
-  const LEAK = 'Gas leak · Fire · 800 m north';
-  const HYDRANT = 'Hydrant · Fire · 140 m west';
+  const LEAK = 'Gas leak · Fire · 800\u00a0m north';
+  const HYDRANT = 'Hydrant · Fire · 140\u00a0m west';
 
   beforeEach(async () => {
     await addGasLeak(world, { geometry: pointAt(metresAway(0, 800)) });
@@ -194,6 +194,6 @@ describe('Nearby', () => {
   test('a longer distance brings more', async () => {
     await tap('5 km');
 
-    expect(listed()).toContain('Hydrant · Fire · 3.00 km east');
+    expect(listed()).toContain('Hydrant · Fire · 3.00\u00a0km east');
   });
 });

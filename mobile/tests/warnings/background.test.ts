@@ -28,7 +28,7 @@ test('an offline phone with sharing off and no screen warns once, across restart
   await carryTo(await pocket(phone), 150);
 
   expect(phone.device.notifications.shown).toMatchObject([
-    { title: DANGER, body: 'It is 200 m west. No ignition sources.', data: { urgent: true } },
+    { title: DANGER, body: 'It is 200\u00a0m west. No ignition sources.', data: { urgent: true } },
   ]);
   expect(phone.device.reportedErrors).toEqual([]);
 });
@@ -162,7 +162,7 @@ test('a resident is warned of a public hazard', async () => {
   await carryTo(phone, 200);
 
   expect(phone.device.notifications.shown).toMatchObject([
-    { title: DANGER, body: 'It is 200 m west. Keep away.' },
+    { title: DANGER, body: 'It is 200\u00a0m west. Keep away.' },
   ]);
 });
 

@@ -80,7 +80,9 @@ describe('a warning', () => {
 
     await walkTo(phone, 200);
 
-    expect(phone.device.speech.said).toEqual([`${DANGER}. It is 200 m west. No ignition sources.`]);
+    expect(phone.device.speech.said).toEqual([
+      `${DANGER}. It is 200\u00a0m west. No ignition sources.`,
+    ]);
   });
 
   test('is read aloud when notifications are denied', async () => {
@@ -90,7 +92,7 @@ describe('a warning', () => {
 
     await walkTo(phone, 200);
 
-    expect(phone.device.speech.said).toEqual([`${DANGER}. It is 200 m west. Keep away.`]);
+    expect(phone.device.speech.said).toEqual([`${DANGER}. It is 200\u00a0m west. Keep away.`]);
   });
 
   test('that only the server noticed sounds on a phone that has no fix', async () => {
