@@ -4,10 +4,13 @@ import { useEffect, type ReactElement } from 'react';
 import { List } from '@/components/layouts/List';
 import { Screen } from '@/components/layouts/Screen';
 import type { EmptyProps } from '@/components/ui/Placeholders';
+import { Row } from '@/components/ui/Row';
 import { useFetchedList } from '@/hooks/useFetchedList';
 import { useServices } from '@/hooks/useServices';
 import { useObject } from '../hooks/useObject';
+import { useObjectSummary } from '../hooks/useObjectSummary';
 import { MissingObject } from './MissingObject';
+import { ObjectTile } from './ObjectTile';
 
 interface Props<Item> {
   title: string;
@@ -15,6 +18,11 @@ interface Props<Item> {
   list: 'history' | 'field-notes';
   empty: EmptyProps;
   renderItem: (item: Item, object: MapObject) => ReactElement;
+}
+
+function ObjectName({ object }: { object: MapObject }): ReactElement {
+  const summary = useObjectSummary(object);
+  return <Row leading={<ObjectTile object={object} />} title={object.title} detail={summary} />;
 }
 
 /** One of the route's object's long lists, paged from the server and refreshed when it changes. */
@@ -31,7 +39,12 @@ export function ObjectListScreen<Item extends { id: string }>(props: Props<Item>
   return (
     <Screen title={title} body="fixed">
       {object ? (
-        <List {...fetched} empty={empty} renderItem={(item) => renderItem(item, object)} />
+        <List
+          {...fetched}
+          header={<ObjectName object={object} />}
+          empty={empty}
+          renderItem={(item) => renderItem(item, object)}
+        />
       ) : (
         <MissingObject isLoading={isLoading} />
       )}
