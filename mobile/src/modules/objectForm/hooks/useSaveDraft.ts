@@ -2,6 +2,7 @@ import { applyChange, buildObject } from '@muster/domain/objects/editing';
 import type { WholeObject } from '@muster/domain/objects/mapObject';
 import type { ObjectType } from '@muster/domain/objectTypes/objectType';
 import { useState } from 'react';
+import { useLeave } from '@/hooks/useLeave';
 import { useMe } from '@/hooks/useMe';
 import { useSave } from '@/hooks/useOutbox';
 import { useServices } from '@/hooks/useServices';
@@ -9,7 +10,6 @@ import { addAttachment } from '@/modules/attachments/writes';
 import { showOnMap } from '@/modules/map/showOnMap';
 import { useChangeObject } from '@/modules/objects/hooks/useChangeObject';
 import { addObject } from '@/modules/objects/writes';
-import { goBack } from '@/utils/goBack';
 import { valuesOf } from '../draft';
 import type { Drafting } from './useObjectDraft';
 
@@ -26,6 +26,7 @@ export function useSaveDraft({ draft, finish }: Drafting, type: ObjectType | und
   const author = useMe();
   const queue = useSave();
   const changeObject = useChangeObject();
+  const leave = useLeave();
   const [isSaving, setSaving] = useState(false);
   const [previewed, setPreviewed] = useState<WholeObject | null>(null);
 
@@ -40,7 +41,7 @@ export function useSaveDraft({ draft, finish }: Drafting, type: ObjectType | und
     if (!isSaved) return setSaving(false);
 
     finish();
-    if (original) goBack();
+    if (original) leave();
     else showOnMap(services, { selection: { kind: 'object', id } });
   }
 

@@ -6,6 +6,7 @@ import { Screen } from '@/components/layouts/Screen';
 import { IconButton } from '@/components/ui/IconButton';
 import { ArrowsOutIcon, MapTrifoldIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
+import { useLeave } from '@/hooks/useLeave';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { DrawnObjects } from '@/modules/map/components/DrawnObjects';
@@ -13,7 +14,6 @@ import { MapPicture } from '@/modules/map/components/MapPicture';
 import { extentOf } from '@/modules/map/drawing/objects';
 import { showOnMap } from '@/modules/map/showOnMap';
 import { spacing } from '@/styles/theme';
-import { goBack } from '@/utils/goBack';
 import { MissingObject } from '../components/MissingObject';
 import { ObjectBody } from '../components/ObjectBody';
 import { ObjectMenu } from '../components/ObjectMenu';
@@ -23,6 +23,7 @@ import { useObject } from '../hooks/useObject';
 function ObjectDetail({ object }: { object: MapObject }): ReactElement {
   const services = useServices();
   const now = useNow();
+  const leave = useLeave();
   const drawn = useMemo(() => [object], [object]);
   const { id, geometry } = object;
   const toMap = {
@@ -37,7 +38,7 @@ function ObjectDetail({ object }: { object: MapObject }): ReactElement {
         <ObjectMenu
           object={object}
           firstItem={{ ...toMap, icon: MapTrifoldIcon }}
-          onDeleted={goBack}
+          onDeleted={leave}
         />
       }
     >

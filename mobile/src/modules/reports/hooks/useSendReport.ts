@@ -3,9 +3,9 @@ import { objectRecords } from '@muster/domain/objects/mapObject';
 import { publicViewOf } from '@muster/domain/objects/visibility';
 import type { ObjectType } from '@muster/domain/objectTypes/objectType';
 import { buildReport, myReportRecords, objectOfReport } from '@muster/domain/reports/report';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { t } from '@/configs/translations';
+import { useLeave } from '@/hooks/useLeave';
 import { useMe } from '@/hooks/useMe';
 import { useSave } from '@/hooks/useOutbox';
 import { useServices } from '@/hooks/useServices';
@@ -22,6 +22,7 @@ export function useSendReport({ draft, finish }: ReportDrafting): Sending {
   const { randomId } = useServices().device;
   const me = useMe();
   const save = useSave();
+  const leave = useLeave();
   const [isSaving, setSaving] = useState(false);
 
   async function send(type: ObjectType, place: LatLng): Promise<void> {
@@ -42,7 +43,7 @@ export function useSendReport({ draft, finish }: ReportDrafting): Sending {
     if (!(await save(write, ...uploads))) return setSaving(false);
 
     finish();
-    router.replace(`/reports/${body.id}`);
+    leave(`/reports/${body.id}`);
   }
 
   return { isSaving, send };
