@@ -82,7 +82,7 @@ test('a hazard type takes a zone and advice', async () => {
   await startType('Chlorine leak');
 
   await tap('Hazard');
-  await fillIn('Danger zone in metres', '800');
+  await fillIn('Danger zone (metres)', '800');
   await fillIn('What a warning tells people', 'Move uphill.');
 
   expect(await saveType('Chlorine leak')).toMatchObject({

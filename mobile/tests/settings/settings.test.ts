@@ -37,10 +37,21 @@ test('an alert radius under 100 m is refused beside its field', async () => {
   await openSettings(world.engine4);
 
   await tap(/^Alert radius/);
-  await fillIn('Radius in metres', '99');
+  await fillIn('Radius (metres)', '99');
   await tap('Save');
 
-  expect(screen.getByText('Choose a radius from 100 to 10,000 metres.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter a number from 100 to 10,000.')).toBeOnTheScreen();
+});
+
+test('with feet and miles, an alert radius is typed in feet', async () => {
+  await openSettings(world.engine4);
+  await tap('Feet and miles');
+
+  await tap(/^Alert radius/);
+  await fillIn('Radius (feet)', '1000');
+  await tap('Save');
+
+  await expectAccount(world.engine4, { alertRadiusM: 305 });
 });
 
 test('my units outlive a restart', async () => {

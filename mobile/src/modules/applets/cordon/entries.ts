@@ -40,7 +40,7 @@ export function readEntries(
   const range = { least: formatDistance(LEAST_M, units), most: formatDistance(MOST_M, units) };
   const problems: Problems = {};
 
-  const isIsolationSound = isolationM >= LEAST_M && isolationM <= MOST_M;
+  const isIsolationSound = Math.round(isolationM) >= LEAST_M && isolationM <= MOST_M;
   if (!isIsolationSound) problems.isolation = t('applets.cordon.badIsolation', range);
   if (downwind !== null || windFrom) {
     const isDownwindSound = downwindM >= isolationM && downwindM <= MOST_M;

@@ -1,16 +1,16 @@
+import { limits } from '@muster/domain/limits';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Group } from '@/components/layouts/Group';
 import { DateField } from '@/components/ui/DateField';
+import { DistanceField } from '@/components/ui/DistanceField';
 import { WarningIcon } from '@/components/ui/icons';
-import { NumberField } from '@/components/ui/NumberField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useUnits } from '@/hooks/useUnits';
 import { formatHazard, type HazardSettings } from '@/modules/objects/formatHazard';
-import { METRES_PER_UNIT } from '@/utils/formatDistance';
 import type { Problems } from '../problems';
 
 interface Props {
@@ -20,21 +20,14 @@ interface Props {
 }
 
 function ZoneAndExpiry({ value, onChange, problems }: Props): ReactElement {
-  const units = useUnits();
-  const unitM = METRES_PER_UNIT[units];
-  // Kept as typed, since feet do not survive the trip through whole metres.
-  const [typed, setTyped] = useState<number | null>(Math.round(value.hazardRadiusM / unitM));
   return (
     <>
-      <NumberField
-        whole
-        label={t(`objects.form.radius.${units}`)}
-        value={typed}
-        onChange={(amount) => {
-          setTyped(amount);
-          onChange({ hazardRadiusM: Math.round((amount ?? NaN) * unitM) });
-        }}
-        error={problems.hazardRadiusM}
+      <DistanceField
+        label={t('objects.form.radius')}
+        metres={value.hazardRadiusM}
+        onChange={(hazardRadiusM) => onChange({ hazardRadiusM })}
+        isRefused={!!problems.hazardRadiusM}
+        mostM={limits.hazardRadiusM}
       />
       <DateField
         mode="datetime"

@@ -1,15 +1,12 @@
 import { limits } from '@muster/domain/limits';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { NumberField } from '@/components/ui/NumberField';
+import { DistanceField } from '@/components/ui/DistanceField';
 import { BoundTextField } from '@/components/ui/TextField';
 import { t } from '@/configs/translations';
-import { useUnits } from '@/hooks/useUnits';
-import { formatDistance } from '@/utils/formatDistance';
 import type { TypeControl } from '../hooks/useTypeForm';
 
 export function HazardDefaults({ control }: { control: TypeControl }): ReactElement | null {
-  const units = useUnits();
   const category = useWatch({ control, name: 'category' });
   const {
     field: { value, onChange },
@@ -20,13 +17,13 @@ export function HazardDefaults({ control }: { control: TypeControl }): ReactElem
 
   return (
     <>
-      <NumberField
-        whole
+      <DistanceField
         label={t('objectTypes.dangerZone')}
-        hint={t('objectTypes.dangerZoneHint', { distance: formatDistance(value || 0, units) })}
-        error={error?.message}
-        value={value}
+        hint={t('objectTypes.dangerZoneHint')}
+        metres={value}
         onChange={onChange}
+        isRefused={!!error}
+        mostM={limits.hazardRadiusM}
       />
       <BoundTextField
         multiline

@@ -1,10 +1,11 @@
 import { alertRadiusSchema } from '@muster/domain/accounts/user';
+import { limits } from '@muster/domain/limits';
 import { useState, type ReactElement } from 'react';
 import { Drawer } from '@/components/layouts/Drawer';
 import { Group } from '@/components/layouts/Group';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
-import { NumberField } from '@/components/ui/NumberField';
+import { DistanceField } from '@/components/ui/DistanceField';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
@@ -21,7 +22,7 @@ const PRESETS_M = {
 export function RadiusDrawer({ onClose }: { onClose: () => void }): ReactElement {
   const units = useUnits();
   const change = useChangeProfile();
-  const [metres, setMetres] = useState<number | null>(useMe().alertRadiusM);
+  const [metres, setMetres] = useState(useMe().alertRadiusM);
   const [wasSubmitted, setSubmitted] = useState(false);
   const { data: alertRadiusM, error } = alertRadiusSchema.safeParse(metres);
 
@@ -46,13 +47,13 @@ export function RadiusDrawer({ onClose }: { onClose: () => void }): ReactElement
           chosen={[metres]}
           onPress={setMetres}
         />
-        <NumberField
-          whole
-          label={t('settings.radiusInMetres')}
-          hint={t('settings.radiusRange')}
-          error={wasSubmitted ? error?.issues[0]?.message : undefined}
-          value={metres}
+        <DistanceField
+          label={t('settings.radius')}
+          metres={metres}
           onChange={setMetres}
+          isRefused={wasSubmitted && !!error}
+          leastM={limits.minAlertRadiusM}
+          mostM={limits.maxAlertRadiusM}
         />
       </Group>
     </Drawer>
