@@ -4,10 +4,10 @@ import { objectTypeRecords } from '@muster/domain/objectTypes/objectType';
 import { agreementRecords } from '@muster/domain/organizations/agreement';
 import { DAY_MS } from '@muster/domain/time';
 import { createObject } from '@muster/server/modules/objects/service';
-import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { agreeWithSheriff, proposeToSheriff } from '../../../dev/testing/agreements';
 import { copyOf } from '../support/feed';
+import { untilBlocked } from '../support/locks';
 import { addHydrant, aHydrant, setUpWorld, sharedWith } from '../support/world';
 
 const world = setUpWorld();
@@ -117,16 +117,12 @@ test('shares made while it ends are refused or withdrawn', async () => {
 
 test('ending waits for a share that is still being saved, and withdraws it', async () => {
   const { db } = world.server.context;
-  const findWaitingQuery = () =>
-    db.first(sql`
-      select pid from pg_stat_activity
-      where datname = current_database() and wait_event_type = 'Lock'`);
   const agreement = await agreeWithSheriff(world);
 
   const { ending } = await db.transaction(async (tx) => {
     await createObject(tx, world.fireDispatch, aHydrant(world, sharedWith(world.deputy3)));
     const ending = end(agreement);
-    await expect.poll(findWaitingQuery, { timeout: 15_000 }).toBeDefined();
+    await untilBlocked(db);
     return { ending };
   });
   await ending;

@@ -3,8 +3,11 @@ import { taskRecords } from '@muster/domain/tasks/task';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { activeIncident, assignTask } from '../../../dev/testing/incidents';
+import { sharePosition } from '../../../dev/testing/positions';
+import { changeObject, lockForChange } from '../../src/modules/objects/service';
 import { copyOf } from '../support/feed';
-import { setUpWorld } from '../support/world';
+import { untilBlocked } from '../support/locks';
+import { addGasLeak, setUpWorld } from '../support/world';
 
 const world = setUpWorld();
 
@@ -174,4 +177,20 @@ test('a task finished three days ago leaves phones, while an open one stays', as
   await world.passTime(limits.finishedWorkOnPhoneMs);
 
   expect(await copyOf(world.engine4, taskRecords)).toEqual([open]);
+});
+
+test('a task about a hazard can go to someone near it while the hazard is being edited', async () => {
+  const { db } = world.server.context;
+  const { id: objectId } = await addGasLeak(world);
+  await sharePosition(world.engine4);
+
+  const { assigning } = await db.transaction(async (tx) => {
+    await lockForChange(tx, world.fireDispatch, objectId);
+    const assigning = assignTask(world, { objectId });
+    await untilBlocked(db);
+    await changeObject(tx, world.fireDispatch, objectId, { hazardRadiusM: 500 });
+    return { assigning };
+  });
+
+  expect(await assigning).toMatchObject({ state: 'assigned' });
 });

@@ -134,6 +134,14 @@ test('Police replacing the links leaves those that only Fire can see', async () 
   expect((await world.fireDispatch.get(path)).objectIds).toEqual([preplan.id]);
 });
 
+test('Police clearing a task’s link leaves one that only Fire can see', async () => {
+  const { task, preplan } = await incidentWithPreplan();
+
+  await world.policeDispatch.patch(`/tasks/${task.id}`, { objectId: null });
+
+  expect(await world.fireDispatch.get(`/tasks/${task.id}`)).toMatchObject({ objectId: preplan.id });
+});
+
 test('a deleted object leaves its incident and its task without the link', async () => {
   const { preplan } = await incidentWithPreplan();
 

@@ -54,7 +54,7 @@ export function listVisibleIncidents(
   return readablePage(db, listing, query);
 }
 
-// Locks are taken in one order everywhere: user, object, incident, task.
+// Locks are taken in one order everywhere: object, user, incident, task.
 function lockWhere(tx: Transaction, condition: Sql): Promise<WholeIncident[]> {
   return tx.all(
     sql`select ${columns} from incidents where ${condition} order by id for no key update`,

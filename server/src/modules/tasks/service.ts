@@ -40,15 +40,14 @@ export async function getTask(db: Queryable, user: User, id: string): Promise<Ta
   return taskAsSeenBy(user.departmentId, task, objects);
 }
 
-/** Locks the assignee and the object that a write names, and returns the assignee. */
+/** Locks the object and the assignee that a write names, and returns the assignee. */
 async function lockNamed(
   tx: Transaction,
   user: User,
   input: TaskChange,
 ): Promise<StaffUser | null> {
-  const assignee = await lockAssignee(tx, input.assigneeId);
   await lockLinkable(tx, user, input.objectId ? [input.objectId] : [], 'objectId');
-  return assignee;
+  return lockAssignee(tx, input.assigneeId);
 }
 
 export async function createTask(tx: Transaction, user: User, input: NewTask): Promise<Task> {
@@ -124,14 +123,16 @@ export async function changeTask(
   change: TaskChange,
 ): Promise<Task> {
   const { assigneeId, state, doneAt } = change;
-  const { incidentId } = await getTask(tx, actor, id);
+  const { incidentId, objectId: seenObjectId } = await getTask(tx, actor, id);
   const assignee = await lockNamed(tx, actor, change);
   const incident = incidentId ? await lockForWork(tx, actor, incidentId) : null;
   const before = await lockTask(tx, id);
   const problem = finishedProblem(before.state);
   if (problem) throw conflict('illegal_move', problem);
 
-  let task = await editTask(tx, actor, before, change);
+  // A link that the actor cannot see reads as null, and sending that back must not remove it.
+  const edit = change.objectId === seenObjectId ? { ...change, objectId: before.objectId } : change;
+  let task = await editTask(tx, actor, before, edit);
   const isReassigned = assigneeId !== undefined && assigneeId !== task.assigneeId;
   if (isReassigned) {
     if (!canDispatch(actor)) throw forbidden('Only a dispatcher can reassign a task.');
