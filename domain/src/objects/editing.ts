@@ -1,6 +1,7 @@
 import type { StaffUser } from '../accounts/user';
 import type { Props } from '../objectTypes/fields';
 import type { ObjectType } from '../objectTypes/objectType';
+import { CLEARED } from '../warnings/hazard';
 import type { Editable, NewObject, ObjectChange, WholeObject } from './mapObject';
 import type { Sharing, SharingChoice } from './visibility';
 
@@ -27,6 +28,8 @@ export function applyChange(object: WholeObject, change: ObjectChange, now: Date
     ...object,
     ...change,
     ...sharingAfter(object, change),
+    // An expiry left behind would silence the hazard if it were raised again.
+    ...(change.isHazard === false && CLEARED),
     props: propsAfter(object.props, change.props),
     // Staff who make a report a hazard vouch for it.
     unverified: object.unverified && !change.isHazard,

@@ -1,8 +1,10 @@
-import { HOUR_MS, MINUTE_MS } from '@muster/domain/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@muster/domain/time';
 import { arrivalRecords } from '@muster/domain/warnings/arrival';
 import { warningRecords } from '@muster/domain/warnings/warning';
 import { describe, expect, test } from 'vitest';
+import { finishDueJobs, hastenJobs } from '../../../dev/testing/jobQueue';
 import { fixAt } from '../../../dev/testing/positions';
+import { lockObjects } from '../../src/modules/objects/queries';
 import { reportPositions } from '../../src/modules/positions/service';
 import { findWarningsOf } from '../../src/modules/warnings/queries';
 import { reportWarning as takeReport } from '../../src/modules/warnings/service';
@@ -100,6 +102,43 @@ describe('someone who stands still is warned when a hazard', () => {
     await addGasLeak(world);
 
     expect(await pushTitlesOf(world, world.patrol12)).toEqual([DANGER]);
+  });
+
+  test('appears while their position is being saved', async () => {
+    const { id: userId } = await world.patrol12.patch('/me', { shareLocation: true });
+
+    await world.server.context.db.transaction(async (tx) => {
+      await reportPositions(tx, [{ userId, fix: fixAt(metresAway(200)) }]);
+      await addGasLeak(world);
+    });
+    await world.passTime(2 * SECOND_MS);
+
+    expect(await alertTitlesOf(world.patrol12)).toEqual([DANGER]);
+  });
+
+  test('was held by another write as they arrived', async () => {
+    const { id } = await addGasLeak(world);
+    await world.passTime(MINUTE_MS);
+
+    await world.server.context.db.transaction(async (tx) => {
+      await lockObjects(tx, [id]);
+      await beAt(world.patrol12, 200);
+    });
+    await world.passTime(2 * SECOND_MS);
+
+    expect(await alertTitlesOf(world.patrol12)).toEqual([DANGER]);
+  });
+
+  test('that was cleared is raised again, after its former expiry', async () => {
+    const hazardExpiresAt = new Date(Date.now() + HOUR_MS).toISOString();
+    const { id } = await addGasLeak(world, { hazardExpiresAt });
+    await world.fireDispatch.patch(`/objects/${id}`, { isHazard: false });
+    await world.passTime(2 * HOUR_MS);
+    await beAt(world.patrol12, 200);
+
+    await world.fireDispatch.patch(`/objects/${id}`, { isHazard: true });
+
+    expect(await alertTitlesOf(world.patrol12)).toEqual([DANGER]);
   });
 
   test('appears within a radius that they widened since their last position', async () => {
@@ -233,6 +272,17 @@ describe('the end of a hazard', () => {
     await world.passTime(HOUR_MS);
 
     expect(await alertTitlesOf(world.patrol12)).toEqual([ALL_CLEAR, DANGER]);
+    expect(await world.patrol12.get(`/objects/${id}`)).toMatchObject({ isHazard: false });
+  });
+
+  test('comes also when the server’s clock is behind the database’s', async () => {
+    const { db } = world.server.context;
+    const hazardExpiresAt = new Date(Date.now() + MINUTE_MS).toISOString();
+    const { id } = await addGasLeak(world, { hazardExpiresAt });
+
+    await hastenJobs(db, MINUTE_MS);
+    await finishDueJobs(db);
+
     expect(await world.patrol12.get(`/objects/${id}`)).toMatchObject({ isHazard: false });
   });
 

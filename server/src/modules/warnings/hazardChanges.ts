@@ -9,24 +9,25 @@ import { enqueue, type Job } from '../../jobs';
 import { findRecipients } from '../accounts/recipients';
 import { raiseAlerts, type NewAlert } from '../alerts/service';
 import { reviseObjects, type Revision } from '../objects/store';
-import { lockExpiredHazards } from './hazardQueries';
-import { warnBystanders } from './lookout';
+import { lockHazardsExpiredBy } from './hazardQueries';
+import { scheduleSecondLook, warnBystanders } from './lookout';
 import { findWarningsAbout, type WarningRow } from './queries';
 import { removeWarnings } from './store';
 import { allClearText } from './wording';
 
-export const expireHazardsJob: Job<object> = { name: 'expire_hazards' };
+export const expireHazardsJob: Job<{ instant: string }> = { name: 'expire_hazards' };
 
 /** A job for an expiry that has since been moved finds nothing to do. */
 async function scheduleExpiries(tx: Transaction, hazards: WholeObject[]): Promise<void> {
   for (const instant of new Set(hazards.flatMap(({ hazardExpiresAt }) => hazardExpiresAt ?? []))) {
     const key = `expire hazards at ${instant}`;
-    await enqueue(tx, expireHazardsJob, {}, { runAt: new Date(instant), key });
+    await enqueue(tx, expireHazardsJob, { instant }, { runAt: new Date(instant), key });
   }
 }
 
-export async function expireHazards(tx: Transaction): Promise<void> {
-  const revisions = (await lockExpiredHazards(tx)).map((before) => ({
+/** Goes by the job's instant, as this process's clock may be behind the one that timed the job. */
+export async function expireHazards(tx: Transaction, instant: string): Promise<void> {
+  const revisions = (await lockHazardsExpiredBy(tx, instant)).map((before) => ({
     before,
     after: applyChange(before, CLEARED, tx.now),
   }));
@@ -66,7 +67,9 @@ export async function followHazards(tx: Transaction, revisions: Revision[]): Pro
   const ofHazards = revisions.filter(({ before, after }) => before?.isHazard || after?.isHazard);
   if (ofHazards.length === 0) return;
   const hazards = ofHazards.flatMap(({ after }) => (after?.isHazard ? after : []));
-  if (hazards.length > 0) await warnBystanders(tx, hazards);
+  const hazardIds = hazards.map(({ id }) => id);
+  await warnBystanders(tx, hazards);
+  await scheduleSecondLook(tx, hazardIds);
   await endWarnings(tx, ofHazards);
   await scheduleExpiries(tx, hazards);
 }

@@ -30,14 +30,15 @@ export function holdSettledHazards(tx: Transaction, ids: string[]): Promise<Whol
     for share skip locked`);
 }
 
-export function holdObject(tx: Transaction, id: string): Promise<WholeObject | undefined> {
-  return tx.first(sql`
-    select ${objectColumns} from objects where id = ${id} and deleted_at is null for share`);
+export function holdObjects(tx: Transaction, ids: string[]): Promise<WholeObject[]> {
+  return tx.all(sql`
+    select ${objectColumns} from objects where id = any(${ids}) and deleted_at is null
+    order by id for share`);
 }
 
-export function lockExpiredHazards(tx: Transaction): Promise<WholeObject[]> {
+export function lockHazardsExpiredBy(tx: Transaction, instant: string): Promise<WholeObject[]> {
   return tx.all(sql`
-    select ${objectColumns} from objects where ${isHazard} and hazard_expires_at <= ${tx.now}
+    select ${objectColumns} from objects where ${isHazard} and hazard_expires_at <= ${instant}
     order by id for no key update`);
 }
 

@@ -11,7 +11,7 @@ import { objectsChanged } from '../objects/store';
 import { positionsReported } from '../positions/service';
 import { followNewObjects, forgetArrivalsJob } from './followedTypes';
 import { expireHazards, expireHazardsJob, followHazards } from './hazardChanges';
-import { warnMovers } from './lookout';
+import { secondLookJob, takeSecondLook, warnMovers } from './lookout';
 import { pushUnconfirmed, pushWarningsJob } from './push';
 import { listReach } from './reach';
 import { forgetLeaversWarnings, pruneWarnings, reportWarning } from './service';
@@ -56,7 +56,12 @@ export function registerWarnings(app: App, context: Context): void {
   jobs.handle(pushWarningsJob, ({ sounded }) =>
     db.transaction((tx) => pushUnconfirmed(tx, sounded)),
   );
-  jobs.handle(expireHazardsJob, () => db.transaction(expireHazards));
+  jobs.handle(secondLookJob, ({ hazardIds }) =>
+    db.transaction((tx) => takeSecondLook(tx, hazardIds)),
+  );
+  jobs.handle(expireHazardsJob, ({ instant }) =>
+    db.transaction((tx) => expireHazards(tx, instant)),
+  );
   jobs.handle(forgetArrivalsJob, ({ ids }) =>
     db.transaction((tx) => unpublish(tx, arrivalRecords, ids)),
   );

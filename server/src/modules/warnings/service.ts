@@ -12,7 +12,7 @@ import { forbidden, notFound } from '../../refusals';
 import { lockUser } from '../accounts/queries';
 import { hasLeft, type UserRevision } from '../accounts/service';
 import { markRead, raiseAlerts } from '../alerts/service';
-import { holdObject } from './hazardQueries';
+import { holdObjects } from './hazardQueries';
 import { findWarning, findWarningsBefore, findWarningsOf, type WarningRow } from './queries';
 import { alertsFor, removeWarnings, storeWarnings } from './store';
 
@@ -43,7 +43,7 @@ export async function reportWarning(
   hazardId: string,
   input: WarningReport,
 ): Promise<void> {
-  const hazard = await holdObject(tx, hazardId);
+  const [hazard] = await holdObjects(tx, [hazardId]);
   const user = await lockUser(tx, userId);
   if (!hazard || !objectAsSeenBy(user, hazard)) throw notFound('hazard');
   if (!user.shareLocation) throw forbidden('Location sharing is off.');
