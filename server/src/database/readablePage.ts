@@ -1,6 +1,7 @@
 import type { ListQuery } from '@muster/domain/input/list';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Queryable } from './database';
+import { requireCursorRow } from './paging';
 
 interface Listing {
   table: Sql;
@@ -25,8 +26,11 @@ const PAGES_TO_SKIM = 20;
 export async function readablePage<Row>(
   db: Queryable,
   { table, columns, keys, isReadable, filters = {} }: Listing,
-  { cursor, limit }: ListQuery,
+  query: ListQuery,
 ): Promise<Row[]> {
+  await requireCursorRow(db, query, table, isReadable);
+
+  const { cursor, limit } = query;
   const key = raw(keys.join());
   const order = raw(keys.map((name) => `${name} desc`).join());
   const conditions = Object.entries(filters)

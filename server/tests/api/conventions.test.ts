@@ -63,3 +63,14 @@ test('a list pages through the caller’s few records behind many of someone els
     { items: [{ title: 'Older' }], nextCursor: null },
   ]);
 });
+
+test('a list does not seem to end when its cursor’s item has gone', async () => {
+  await Promise.all([addPost(world.engine4), addPost(world.engine4)]);
+  const { nextCursor } = await world.engine4.get('/posts?limit=1');
+
+  await world.engine4.delete(`/posts/${nextCursor}`);
+
+  await expect(world.engine4.get(`/posts?cursor=${nextCursor}`)).rejects.toHaveProperty(
+    'fields.cursor',
+  );
+});

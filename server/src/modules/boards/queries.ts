@@ -5,6 +5,7 @@ import type { ListQuery } from '@muster/domain/input/list';
 import { audiencesOf } from '@muster/domain/sync/audience';
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { toJsonRows, type Queryable } from '../../database/database';
+import { requireCursorRow } from '../../database/paging';
 import { readablePage } from '../../database/readablePage';
 import type { Transaction } from '../../database/transaction';
 import type { Parting } from '../agreements/partners';
@@ -76,11 +77,14 @@ export function findAllReplies(db: Queryable, postId: string): Promise<Reply[]> 
   return db.all(sql`select ${replyColumns} from replies where parent_id = ${postId}`);
 }
 
-export function findReplies(
+export async function findReplies(
   db: Queryable,
   postId: string,
-  { cursor, limit }: ListQuery,
+  query: ListQuery,
 ): Promise<Reply[]> {
+  await requireCursorRow(db, query, sql`replies`, sql`parent_id = ${postId}`);
+
+  const { cursor, limit } = query;
   const newer = sql`and (created_at, id) > (select created_at, id from replies where id = ${cursor})`;
   return db.all(sql`
     select ${replyColumns} from replies where parent_id = ${postId} ${cursor ? newer : empty}

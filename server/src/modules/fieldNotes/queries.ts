@@ -3,6 +3,7 @@ import { limits } from '@muster/domain/limits';
 import type { FieldNote } from '@muster/domain/objects/fieldNote';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../../database/database';
+import { requireCursorRow } from '../../database/paging';
 import type { Transaction } from '../../database/transaction';
 import { newestFirst } from '../objects/newestFirst';
 
@@ -24,7 +25,12 @@ export function listLatestNotes(
     order by seq`);
 }
 
-export function listNotes(db: Queryable, objectId: string, query: ListQuery): Promise<FieldNote[]> {
+export async function listNotes(
+  db: Queryable,
+  objectId: string,
+  query: ListQuery,
+): Promise<FieldNote[]> {
+  await requireCursorRow(db, query, sql`field_notes`, sql`object_id = ${objectId}`);
   return db.all(sql`select ${noteColumns} ${newestFirst(sql`field_notes`, objectId, query)}`);
 }
 
