@@ -22,7 +22,7 @@ export type PhoneSocket = Socket<Events, Events, Events, SocketData>;
 type SocketServer = Server<Events, Events, Events, SocketData>;
 
 type AnyEvent = ClientEvent<z.ZodType, unknown>;
-type Handler<Input, Reply> = (input: Input, socket: PhoneSocket) => Promise<Reply> | Reply;
+export type Handler<Input, Reply> = (input: Input, socket: PhoneSocket) => Promise<Reply> | Reply;
 
 export interface Realtime {
   /** Each socket is in one room for each audience of its user. */

@@ -35,6 +35,19 @@ test('two people who call at the same moment are in one call', async () => {
   expect(second.reply.callId).toBe(first.reply.callId);
 });
 
+test('signals arrive in the order that they were sent', async () => {
+  const [caller, callee] = await callFire(world.engine4, world.ladder2);
+  const signals = [...'abcdefghijkl'].map((candidate) => ({
+    toSeatId: callee.seatId,
+    attempt: 1,
+    candidate: { candidate },
+  }));
+
+  await Promise.all(signals.map((signal) => caller.ask('call:signal', signal)));
+
+  await expect.poll(() => callee.signals).toMatchObject(signals);
+});
+
 test('a call that nobody answers is left in the channel as missed', async () => {
   const [caller] = await callFire(world.engine4);
 

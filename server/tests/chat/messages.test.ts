@@ -28,6 +28,17 @@ test('other members hear a new message', async () => {
   await expect.poll(() => heard).toMatchObject([{ text: 'On scene' }]);
 });
 
+test('messages that one socket sends without waiting keep their order', async () => {
+  const channelId = world.engine4.departmentId;
+  const socket = await world.connect(world.engine4);
+  const texts = [...'abcdefghijkl'];
+
+  await Promise.all(texts.map((text) => socket.emitWithAck('message:send', { channelId, text })));
+
+  const history = await historyOf(world.engine4, channelId);
+  expect(history.map(({ text }) => text).reverse()).toEqual(texts);
+});
+
 test('a message sent twice with one id is stored once', async () => {
   const { id } = await openGroup(world);
   const message = { id: randomUUID(), channelId: id, text: 'On scene' };

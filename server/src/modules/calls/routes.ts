@@ -10,6 +10,7 @@ import {
 import type { App, Context } from '../../context';
 import type { Transaction } from '../../database/transaction';
 import { whileRunning } from '../../lifecycle';
+import { inOrder } from '../../realtime/inOrder';
 import type { PhoneSocket } from '../../realtime/realtime';
 import { userChanged } from '../accounts/service';
 import { channelChanged } from '../chat/channelStore';
@@ -65,9 +66,12 @@ function handleEvents({ db, realtime, settings, clock }: Context): void {
     await change((tx) => declineCall(tx, data.user, callId));
   });
 
-  realtime.on(signalEvent, async (signal, { data }) => {
-    realtime.emit([roomOf(await getAddressee(db, data, signal))], signalEvent, signal);
-  });
+  realtime.on(
+    signalEvent,
+    inOrder(async (signal, { data }) => {
+      realtime.emit([roomOf(await getAddressee(db, data, signal))], signalEvent, signal);
+    }),
+  );
 
   realtime.on(iceServersEvent, async ({ seatId }, { data }) => {
     await getMySeat(db, data, seatId);

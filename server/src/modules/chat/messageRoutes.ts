@@ -10,6 +10,7 @@ import { listSchemaOf } from '@muster/domain/input/list';
 import { PHOTO_TYPE } from '@muster/domain/objects/attachment';
 import type { App, Context } from '../../context';
 import type { Transaction } from '../../database/transaction';
+import { inOrder } from '../../realtime/inOrder';
 import { cleanPhoto } from '../attachments/cleanPhoto';
 import { readUpload, sendFile } from '../attachments/transfer';
 import { requireStaff } from '../auth/permissions';
@@ -26,8 +27,9 @@ export function registerMessageRoutes(app: App, { db, realtime }: Context): void
     return broadcast(realtime, await db.transaction(write));
   }
 
-  realtime.on(sendMessageEvent, (input, socket) =>
-    deliver((tx) => sendMessage(tx, socket.data.user, input)),
+  realtime.on(
+    sendMessageEvent,
+    inOrder((input, socket) => deliver((tx) => sendMessage(tx, socket.data.user, input))),
   );
 
   app.post(
