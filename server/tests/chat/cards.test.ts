@@ -63,6 +63,15 @@ test('a card goes once its object is no longer shared', async () => {
   expect(await copyOf(world.patrol12, messageRecords)).toMatchObject([{ objectId: null }]);
 });
 
+test('a card returns once its object’s deletion is undone', async () => {
+  const { object } = await postCard(sharedWith(world.policeAdmin));
+  await world.fireDispatch.delete(`/objects/${object.id}`);
+
+  await world.fireDispatch.post(`/objects/${object.id}/restore`);
+
+  expect(await copyOf(world.patrol12, messageRecords)).toMatchObject([{ objectId: object.id }]);
+});
+
 test('a card of an object that its author cannot see is left off', async () => {
   const channelId = await openIncidentChat(world);
   const { id } = await addHydrant(world);

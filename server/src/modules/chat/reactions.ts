@@ -2,6 +2,7 @@ import { canDispatch } from '@muster/domain/accounts/roles';
 import type { User } from '@muster/domain/accounts/user';
 import type { Channel } from '@muster/domain/chat/channel';
 import type { WholeIncident } from '@muster/domain/incidents/incident';
+import { viewersOf } from '@muster/domain/objects/visibility';
 import { audience } from '@muster/domain/sync/audience';
 import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from '../../database/transaction';
@@ -12,7 +13,7 @@ import type { Parting } from '../agreements/partners';
 import { withdrawn } from '../conversations/partners';
 import { lockIncidentsWithRemovals } from '../incidents/queries';
 import type { IncidentRevision } from '../incidents/store';
-import type { Revision } from '../objects/store';
+import type { ObjectsChanged, Revision } from '../objects/store';
 import {
   lockChannel,
   lockChannelsWithCards,
@@ -84,15 +85,16 @@ export async function dropLeaver(tx: Transaction, { before, after }: UserRevisio
   }
 }
 
-function changesWhoSees({ before, after }: Revision): boolean {
-  return (
-    before?.visibility !== after?.visibility ||
-    !isDeepStrictEqual(before?.sharedWith, after?.sharedWith)
-  );
+function keepsViewers({ before, after }: Revision): boolean {
+  return before !== null && isDeepStrictEqual(viewersOf(before), viewersOf(after));
 }
 
-export async function followCards(tx: Transaction, revisions: Revision[]): Promise<void> {
-  const objectIds = revisions.filter(changesWhoSees).flatMap(({ before }) => before?.id ?? []);
+export async function followCards(
+  tx: Transaction,
+  { revisions, linkableIds }: ObjectsChanged,
+): Promise<void> {
+  const unaffectedIds = new Set(revisions.filter(keepsViewers).map(({ after }) => after?.id));
+  const objectIds = linkableIds.filter((id) => !unaffectedIds.has(id));
   if (objectIds.length === 0) return;
   for (const channel of await lockChannelsWithCards(tx, objectIds)) {
     await publishChannel(tx, channel);

@@ -25,6 +25,6 @@ export function registerChat(app: App, context: Context): void {
   reactions.on(incidentChanged, followIncident);
   reactions.on(userChanged, followDispatchers);
   reactions.on(userChanged, dropLeaver);
-  reactions.on(objectsChanged, (tx, { revisions }) => followCards(tx, revisions));
+  reactions.on(objectsChanged, followCards);
   reactions.on(agreementEnded, withdrawGroups);
 }
