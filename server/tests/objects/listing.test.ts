@@ -14,6 +14,12 @@ test('a box leaves out what lies beyond it', async () => {
   expect(await listed(FAR_AWAY)).toEqual([]);
 });
 
+test('a box of no size finds the object at that spot', async () => {
+  await addHydrant(world, { geometry: pointAt({ lat: 52, lng: 10 }) });
+
+  expect(await listed('bbox=10,52,10,52')).toHaveLength(1);
+});
+
 test('a box across the antimeridian finds objects on both sides', async () => {
   await addHydrant(world, { geometry: pointAt({ lat: 52, lng: 179.5 }) });
   await addHydrant(world, { geometry: pointAt({ lat: 52, lng: -179.5 }) });

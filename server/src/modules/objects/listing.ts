@@ -20,9 +20,14 @@ function objectsSeenBy({ departmentId }: Viewer): Sql {
     where kind = ${objectRecords.name} and (${isInsider} or ${audience.everyone} = any(audiences))`;
 }
 
+/** PostGIS finds nothing in a box of no size, such as the one around a single point. */
+function withSomeHeight([west, south, east, north]: Bounds): Bounds {
+  return [west, south, east, Math.max(north, south + 1e-9)];
+}
+
 function within(boxes: Bounds[]): Sql {
   const touches = boxes.map(
-    (box) => sql`st_intersects(shape, st_makeenvelope(${join(box)}, 4326))`,
+    (box) => sql`st_intersects(shape, st_makeenvelope(${join(withSomeHeight(box))}, 4326))`,
   );
   return sql`(${join(touches, ' or ')})`;
 }
