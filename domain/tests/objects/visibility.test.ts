@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { isSeenBy } from '../../src/incidents/access';
 import { applyChange, buildObject } from '../../src/objects/editing';
 import { mayChangeObject, objectAsSeenBy, publicViewOf } from '../../src/objects/visibility';
 import { viewOf, visibilityCases } from './visibilityCases';
@@ -22,6 +23,10 @@ describe.each(visibilityCases)('$viewer and a $visibility object of Fire', (row)
 
   test(`the view is ${row.sees}`, () => {
     expect(viewOf(objectAsSeenBy(viewer, fireObject(row.visibility)))).toBe(row.sees);
+  });
+
+  test('links to it follow the view', () => {
+    expect(isSeenBy(row.department, fireObject(row.visibility))).toBe(row.sees !== 'none');
   });
 
   test(`changing it is ${row.mayChange ? 'allowed' : 'not allowed'}`, () => {

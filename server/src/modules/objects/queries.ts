@@ -10,11 +10,14 @@ export const objectColumns = sql`
   hazard_radius_m, hazard_expires_at, source, connector_id, unverified, public_props, created_by,
   created_by_name, created_at, updated_at`;
 
-/** The visibility rule, for a department's id, a column that holds one, or a resident's null. */
-export function visibleTo(departmentId: string | null | Sql): Sql {
-  return sql`(objects.deleted_at is null and (
-    objects.visibility = 'public' or objects.owner_dept_id = ${departmentId}
-    or ${departmentId} = any(objects.shared_with)))`;
+/** The visibility rule, for a department's id or a resident's null. */
+export function sharingAdmits(departmentId: string | null): Sql {
+  return sql`(objects.visibility = 'public' or objects.owner_dept_id = ${departmentId}
+    or ${departmentId} = any(objects.shared_with))`;
+}
+
+export function visibleTo(departmentId: string | null): Sql {
+  return sql`(objects.deleted_at is null and ${sharingAdmits(departmentId)})`;
 }
 
 export function findObjects(db: Queryable, ids: string[]): Promise<WholeObject[]> {

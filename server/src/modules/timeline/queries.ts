@@ -3,6 +3,7 @@ import type { TimelineEntry, TimelineQuery } from '@muster/domain/incidents/time
 import sql, { empty } from 'sql-template-tag';
 import { toJsonRows, type Queryable } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
+import { sharingAdmits } from '../objects/queries';
 
 // An entry about an object shows its present title, and only to those who can see the object.
 // Once the object is deleted, the entry stays for those who could see it last, without the link.
@@ -51,8 +52,7 @@ export function listVisibleEntries(
   return db.all(sql`
     select ${columns} from ${entries}
     where incident_id = ${incidentId} ${cursor ? pastCursor : empty}
-      and (objects.id is null or objects.visibility = 'public'
-        or ${departmentId} = any(objects.shared_with || objects.owner_dept_id))
+      and (objects.id is null or ${sharingAdmits(departmentId)})
     order by done_at ${direction}, seq ${direction} limit ${limit + 1}`);
 }
 
