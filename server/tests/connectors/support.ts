@@ -12,7 +12,7 @@ export const aCall = (id, changes = {}) => ({ id, title: `Call ${id}`, ...HERE, 
 
 /** A world with a feed on loopback, and Fire's connector to it. */
 export function setUpFeed() {
-  const world = setUpWorld({ CONNECTOR_ALLOWED_HOSTS: '127.0.0.1' });
+  const world = setUpWorld();
   const feed = {} as FeedServer;
   let path = '';
   beforeEach(async () => void Object.assign(feed, await startFeedServer()));
