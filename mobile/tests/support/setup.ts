@@ -17,6 +17,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: area(70),
   };
 });
+// No test looks at an icon, and they are slow to load and to draw.
+jest.mock('@/components/ui/icons', () => {
+  const NoIcon = () => null;
+  return new Proxy({}, { get: () => NoIcon });
+});
 
 // React records a stack for every element, and Jest makes each 100 frames deep.
 Error.stackTraceLimit = 10;
