@@ -56,6 +56,8 @@ export class Stage {
       dragRotate: false,
       attributionControl: false,
       trackResize: false,
+      // Fading redraws the map some 20 times for each change, which is slow with no graphics card.
+      fadeDuration: 0,
     });
     // A covered screen has no size in a browser, while on a phone it keeps its own.
     this.sizeWatcher = new ResizeObserver(() => container.clientWidth > 0 && this.map.resize());
