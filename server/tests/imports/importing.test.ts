@@ -10,6 +10,41 @@ const HYDRANTS = `Asset ID,Name,Latitude,Longitude,Flow,ZIP
 H-1,Mill Street,40.8112,-96.6998,1060,01234
 H-2,Union Street,40.8131,-96.7012,870.5,01235`;
 
+describe('a file far from home', () => {
+  const UNSIGNED = HYDRANTS.replaceAll('-96', '96');
+  const setHome = (lat, lng) =>
+    world.fireAdmin.patch('/organization', { homeView: { lat, lng, zoom: 13 } });
+
+  test('is stopped when a minus sign would bring it to the home view', async () => {
+    await setHome(40.8, -96.7);
+    const { fault } = await importFile(world, UNSIGNED);
+    expect(fault).toEqual({ code: 'missing_minus', detail: '40.8112, 96.6998' });
+  });
+
+  test('is stopped when a minus sign would bring it to the existing objects', async () => {
+    await importFile(world, HYDRANTS);
+    expect((await importFile(world, UNSIGNED)).fault.code).toBe('missing_minus');
+  });
+
+  test('is stopped when swapping its axes would bring it home', async () => {
+    await setHome(52.5, 13.4);
+    expect((await importFile(world, 'lat,lng\n13.41,52.52')).fault.code).toBe('swapped_from_home');
+  });
+
+  test('in one row loses only that row', async () => {
+    await setHome(40.8, -96.7);
+    expect(await importFile(world, `${HYDRANTS}\nH-3,Gate,40.8,96.7`)).toMatchObject({
+      created: 2,
+      refused: [{ row: 4, code: 'missing_minus' }],
+    });
+  });
+
+  test('is imported when it is simply another city’s', async () => {
+    await setHome(52.5, 13.4);
+    expect(await importFile(world, HYDRANTS)).toMatchObject({ created: 2 });
+  });
+});
+
 describe('an import', () => {
   test('makes an object of each row, with its other columns as fields', async () => {
     expect(await importFile(world, HYDRANTS)).toMatchObject({

@@ -6,6 +6,7 @@ import type { ObjectType } from '@muster/domain/objectTypes/objectType';
 import type { Context } from '../../context';
 import { SourceError } from '../sources/faults';
 import type { FeedReading } from '../sources/formats/feed';
+import { findHome } from '../sources/home';
 import type { Mapped, Mapping } from '../sources/item';
 import type { Reader } from '../sources/reader';
 import type { Page } from '../sources/source';
@@ -61,7 +62,7 @@ async function downloadPages(
 
 /** Downloads every page before any record is used, so a poll that fails midway changes nothing. */
 export async function readFeed(
-  { settings, clock }: Context,
+  { db, settings, clock }: Context,
   reader: Reader,
   connector: StoredConnector,
   type?: ObjectType,
@@ -70,9 +71,11 @@ export async function readFeed(
   const secrets = unseal(connector.sealedSecrets, settings.SECRET_KEY);
   const access = { endpoint, format, secrets, allowedHosts: settings.CONNECTOR_ALLOWED_HOSTS };
   const reading = { format, recordsPath: fieldMap.recordsPath, now: clock.now().getTime() };
+  const home = await findHome(db, connector.departmentId);
+  const mapping = { ...mappingOf(connector, type), home };
   try {
     const { pages, cursor } = await downloadPages(reader, access, reading, connector.cursor);
-    return { ...(await reader('mapPages', pages, reading, mappingOf(connector, type))), cursor };
+    return { ...(await reader('mapPages', pages, reading, mapping)), cursor };
   } catch (error) {
     if (!(error instanceof SourceError) || !error.fault.detail) throw error;
     throw new SourceError(error.fault.code, withoutSecrets(error.fault.detail, secrets));

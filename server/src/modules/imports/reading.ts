@@ -11,9 +11,10 @@ import { partsOf } from './files';
 export function fileMapping(
   { mapping, visibility }: Pick<NewImport, 'mapping' | 'visibility'>,
   type: ObjectType,
+  home: Mapping['home'],
 ): Mapping {
   const isPublic = visibility === 'public';
-  return { kind: 'file', fieldMap: mapping, type, isPublic, isHazard: false };
+  return { kind: 'file', fieldMap: mapping, type, isPublic, isHazard: false, home };
 }
 
 /** The file goes by way of the disk. In a message, both processes would hold it several times over. */

@@ -8,6 +8,7 @@ import { toRefusal } from '../../refusals';
 import { findUser } from '../accounts/queries';
 import { findObjectType } from '../objectTypes/queries';
 import { SourceError } from '../sources/faults';
+import { findHome } from '../sources/home';
 import { unpack } from '../sources/packing';
 import { checkMapped, placeItems } from '../sources/placing';
 import { hasPresentRecords } from '../sources/queries';
@@ -59,7 +60,8 @@ async function importFile(db: Database, reader: Reader, order: ImportOrder): Pro
   if (!type || !author) throw new SourceError('server_error');
 
   const file = { id: order.fileId, name: order.fileName };
-  const mapped = await mapUploadedFile(db, reader, file, fileMapping(order, type));
+  const mapping = fileMapping(order, type, await findHome(db, order.departmentId));
+  const mapped = await mapUploadedFile(db, reader, file, mapping);
   await checkMapped(db, mapped);
   await setTotal(db, order.id, mapped.itemCount + mapped.refused.length);
   const isFirst = !(await hasPresentRecords(db, type.id));

@@ -16,6 +16,7 @@ import type { Queryable } from '../../database/database';
 import type { Transaction } from '../../database/transaction';
 import { conflict, idTaken, notFound } from '../../refusals';
 import { checkSharing, refuseArchived, requireOwnType } from '../objects/validation';
+import { findHome } from '../sources/home';
 import { previewSource } from '../sources/preview';
 import type { Reader } from '../sources/reader';
 import { faultMessage, refusalReason } from '../sources/wording';
@@ -64,7 +65,7 @@ export async function previewImport(
 ): Promise<Preview> {
   const file = await requireFile(db, admin, fileId);
   const type = await requireOwnType(db, admin.departmentId, input.typeId);
-  const mapping = fileMapping(input, type);
+  const mapping = fileMapping(input, type, await findHome(db, admin.departmentId));
   return previewSource(db, () => mapUploadedFile(db, reader, file, mapping), { repairs: false });
 }
 

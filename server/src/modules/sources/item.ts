@@ -19,6 +19,8 @@ export interface Mapping {
   type: Pick<ObjectType, 'name' | 'fields'>;
   isPublic: boolean;
   isHazard: boolean;
+  /** Where the organization is, if that is known. */
+  home?: LatLng;
 }
 
 export interface Measurement {

@@ -24,6 +24,10 @@ const FAULTS: Record<FaultCode, string> = {
     'No location was found. Name the latitude and longitude columns, or give a feed a place.',
   rival_location_fields: 'Several columns could hold the location. Name lat and lng, or location.',
   swapped_coordinates: 'Latitude and longitude seem to be swapped.',
+  swapped_from_home:
+    'Latitude and longitude seem to be swapped, which puts the records far from the rest of the map. If they are right, set the home view there.',
+  missing_minus:
+    'The coordinates seem to lack a minus sign, which puts the records far from the rest of the map. West and south are negative.',
   needs_projection: 'The coordinates are projected. Name their coordinate system in epsg.',
   unknown_projection: 'The coordinate system is not a known EPSG code.',
   not_projected: 'The coordinates are degrees, but the coordinate system is a projected one.',
@@ -52,6 +56,8 @@ const ROW_FAULTS: Record<RowFaultCode, string> = {
   unreadable_location: 'Its location could not be read.',
   zero_location: 'Its location is 0, 0.',
   out_of_range: 'Its latitude or longitude is out of range.',
+  swapped_from_home: 'Its latitude and longitude seem to be swapped.',
+  missing_minus: 'Its location seems to lack a minus sign.',
   invalid_shape: 'Its shape is not valid.',
   shape_too_detailed: 'Its shape has more than 20,000 points.',
   extra_cells: 'It has more cells than the header has columns.',

@@ -8,6 +8,7 @@ import { mayRepeatIds } from './guess';
 import type { Identity } from './identity';
 import { readLocation } from './location';
 import { checkInDegrees, extentOf, toGeometry, type Extent } from './shapes';
+import { checkForSlip } from './slips';
 
 interface Plan {
   mapping: Mapping;
@@ -58,7 +59,10 @@ function mapRecord(outcome: Outcome, record: SourceRecord, row: number, plan: Pl
     if (record.fault) throw new RowError(record.fault);
     const geometry = toGeometry(readLocation(record, mapping.fieldMap));
     outcome.extents[extentOf(geometry)] += 1;
-    if (epsg === WGS84) checkInDegrees(geometry);
+    if (epsg === WGS84) {
+      checkInDegrees(geometry);
+      checkForSlip(geometry, mapping.home);
+    }
 
     const { key, content } = identity;
     const { title, staffTitle, notes, props } = readContent(fields, columns, mapping);

@@ -12,6 +12,7 @@ import type { Examples } from './guessLocation';
 import { createIdentifier } from './identity';
 import { isGeoJsonText, systemNamedIn } from './location';
 import { mapRecords, type Outcome } from './mapRecords';
+import { checkForCommonSlip } from './slips';
 
 const EXAMPLE_LENGTH = 60;
 
@@ -61,6 +62,7 @@ function toItems(
   const identify = createIdentifier(source, names, mapping, isIdChosen);
   const { extents, ...outcome } = mapRecords(source.records, { mapping, columns, epsg, identify });
   if (epsg === WGS84) checkExtents(extents);
+  checkForCommonSlip(outcome.refused, outcome.keys.size);
 
   const reports = [...outcome.reports.values()];
   const ticked = columns.filter(({ name }) => fieldMap.publicFields?.includes(name));
