@@ -13,7 +13,7 @@ type Rows = (string | number)[][];
 function worksheetOf(rows: Rows) {
   const cell = (value, place) =>
     typeof value === 'number'
-      ? `<c r="${place}"><v>${value}</v></c>`
+      ? `<c r="${place}" s="0"><v>${value}</v></c>`
       : `<c r="${place}" t="inlineStr"><is><t>${value}</t></is></c>`;
   const lines = rows.map(
     (row, index) =>
@@ -22,7 +22,7 @@ function worksheetOf(rows: Rows) {
   return `<worksheet><sheetData>${lines.join('')}</sheetData></worksheet>`;
 }
 
-export function workbookOf(sheets: Record<string, Rows | 'chart'>) {
+export function workbookOf(sheets: Record<string, Rows | 'chart'>, numberFormat = 'General') {
   const relationships = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
   const files = {};
   let tabs = '';
@@ -35,6 +35,7 @@ export function workbookOf(sheets: Record<string, Rows | 'chart'>) {
   }
   return zipOf({
     ...files,
+    'xl/styles.xml': `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="${numberFormat}"/></numFmts><cellXfs><xf numFmtId="164"/></cellXfs></styleSheet>`,
     'xl/workbook.xml': `<workbook xmlns:r="${relationships}"><sheets>${tabs}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${links}</Relationships>`,
   });

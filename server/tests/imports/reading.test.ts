@@ -31,6 +31,7 @@ describe('a CSV', () => {
     ['a byte order mark', `\uFEFF${CLEAN}`],
     ['Windows line ends', CLEAN.replaceAll('\n', '\r\n')],
     ['a title row', `Hydrants of Cedar Bend,,,\n\n${CLEAN}`],
+    ['a title as wide as the header', `Hydrants,Location,Cedar Bend,May\n${CLEAN}`],
     ['empty rows', CLEAN.replaceAll('\n', '\n,,,\n\n')],
     ['a comma after each record', CLEAN.replace(/(\d)\n/g, '$1,\n')],
     ['other letter case', CLEAN.replace('name,lat,lng,flow', 'NAME,Lat,LNG,Flow')],
@@ -46,6 +47,10 @@ describe('a CSV', () => {
     ['hemispheres', 'lat,lon\n40.8112 N,96.6998 W'],
     ['hemispheres in front of minutes', "lat,lon\nN40° 48.672',W096° 41.988'"],
     ['hemispheres in one cell', 'kind,Position\nDry,40.8112° N 96.6998° W'],
+    [
+      'WKT below a title that says "Location"',
+      'Location,East\nkind,wkt\nDry,POINT (-96.6998 40.8112)',
+    ],
     ['WKT', 'the_geom\nPOINT (-96.6998 40.8112)'],
     ['"(lat, lng)" after an address', 'kind,Location\nDry,"12 Mill St\n(40.8112, -96.6998)"'],
   ])('is located by %s', async (_way, content) => {
@@ -147,6 +152,40 @@ describe('other formats', () => {
     expect(await objectsIn(workbook, 'a.xlsx')).toMatchObject([{ title: 'Mill' }]);
   });
 
+  test.each([
+    ['00000', '00412'],
+    ['000\\-00', '004-12'],
+    ['0.00', 412],
+  ])('a workbook’s 412 in the format %s is read as %j', async (format, Tag) => {
+    const rows = [
+      ['Lat', 'Lon', 'Tag'],
+      [40.8, -96.7, 412],
+    ];
+    const [{ props }] = await objectsIn(workbookOf({ Hydrants: rows }, format), 'a.xlsx');
+    expect(props).toEqual({ Tag });
+  });
+
+  test('a collection of a point and a line is refused as mixed', async () => {
+    const line = { type: 'LineString', coordinates: [MILL_STREET.coordinates, [-96.6, 40.9]] };
+    const { refused } = await read(
+      JSON.stringify({ geometries: [MILL_STREET, line] }),
+      'a.geojson',
+    );
+    expect(refused).toMatchObject([{ code: 'mixed_shape' }]);
+  });
+
+  test.each(['-96.7, 40.8, 0 -96.6, 40.9, 0', '-96.7,40.8, -96.6,40.9'])(
+    'a KML line is read from "%s"',
+    async (text) => {
+      const kml = `<kml><Placemark><LineString><coordinates>${text}</coordinates></LineString></Placemark></kml>`;
+      const [{ geometry }] = await objectsIn(kml, 'a.kml');
+      expect(geometry.coordinates).toEqual([
+        [-96.7, 40.8],
+        [-96.6, 40.9],
+      ]);
+    },
+  );
+
   test('GeoJSON’s own coordinate system wins over a picked one', async () => {
     const crs = { properties: { name: 'urn:ogc:def:crs:EPSG::2263' } };
     const features = [{ geometry: { type: 'Point', coordinates: [1041150, 220683] } }];
@@ -199,7 +238,11 @@ describe('a shapefile', () => {
   test.each([
     ['no .dbf', 'bad_shapefile', zipOf({ 'a.shp': MILL_SHP, 'a.prj': UTM_14N })],
     ['no .prj', 'needs_projection', zipOf({ 'a.shp': MILL_SHP, 'a.dbf': dbfOfName('Mill') })],
-    ['an unnamed encoding', 'not_utf8', shapefileWith({ 'a.dbf': dbfOfName('Café', 'latin1') })],
+    [
+      'an unnamed encoding',
+      'shapefile_encoding',
+      shapefileWith({ 'a.dbf': dbfOfName('Café', 'latin1') }),
+    ],
     [
       'the datum of 1927',
       'unknown_projection',

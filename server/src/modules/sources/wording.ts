@@ -12,6 +12,8 @@ const FAULTS: Record<FaultCode, string> = {
   bad_zip: 'The file is damaged, or is not the zip or workbook that its name says.',
   bad_workbook: 'This is not a readable .xlsx workbook.',
   bad_shapefile: 'The zip holds no readable shapefile. It needs the .shp, .dbf and .prj files.',
+  shapefile_encoding:
+    'The shapefile’s text is in an unknown encoding. Add its .cpg file to the zip, or export it as UTF-8.',
   several_layers: 'The file holds several layers or sheets. Import one at a time.',
   wrong_format: 'The content is not in the stated format.',
   too_large: 'The limit is 50 MB, also after unzipping.',
@@ -59,6 +61,7 @@ const ROW_FAULTS: Record<RowFaultCode, string> = {
   swapped_from_home: 'Its latitude and longitude seem to be swapped.',
   missing_minus: 'Its location seems to lack a minus sign.',
   invalid_shape: 'Its shape is not valid.',
+  mixed_shape: 'Its shape mixes points, lines or areas. Give each sort a record of its own.',
   shape_too_detailed: 'Its shape has more than 20,000 points.',
   extra_cells: 'It has more cells than the header has columns.',
   text_too_long: 'A value has more than 4,000 characters.',

@@ -1,5 +1,5 @@
 import { kml } from '@tmcw/togeojson';
-import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
+import { DOMParser, onErrorStopParsing, type Document } from '@xmldom/xmldom';
 import { parse as parseHtml } from 'node-html-parser';
 import { orFault, SourceError } from '../faults';
 import { hasOwnShapes } from '../mapping/guess';
@@ -19,10 +19,26 @@ function readDescription(html: string): Tree {
   return pairs.length > 0 ? Object.fromEntries(pairs) : { description: htmlToText(html) };
 }
 
+/** KML separates positions by spaces, yet Google Earth also takes "lng, lat", so people write that. */
+function closeUpPositions(document: Document): Document {
+  for (const element of document.getElementsByTagName('coordinates')) {
+    const text = element.textContent?.trim() ?? '';
+    const startsWell = /^[^\s,]+,\S/.test(text);
+    if (!startsWell)
+      element.textContent = text
+        .split(',')
+        .map((part) => part.trim())
+        .join();
+  }
+  return document;
+}
+
 export function readKml(bytes: Uint8Array): Source {
   const text = decodeText(bytes).trim();
   const parser = new DOMParser({ onError: onErrorStopParsing });
-  const { features } = orFault('bad_xml', () => kml(parser.parseFromString(text, 'text/xml')));
+  const { features } = orFault('bad_xml', () =>
+    kml(closeUpPositions(parser.parseFromString(text, 'text/xml'))),
+  );
 
   // A picture laid over the ground comes as the outline of its frame.
   const placemarks = features.filter(

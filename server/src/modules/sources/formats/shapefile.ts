@@ -24,7 +24,7 @@ function checkEncoding({ records }: Source, cpg: Uint8Array | undefined): void {
   if (cpg && /UTF-?8/i.test(strFromU8(cpg))) return;
   for (const { fields } of records) {
     fields.forEach((cell) => {
-      if (String(cell).includes(UNREADABLE_LETTER)) throw new SourceError('not_utf8');
+      if (String(cell).includes(UNREADABLE_LETTER)) throw new SourceError('shapefile_encoding');
     });
   }
 }

@@ -1,6 +1,8 @@
 import { limits } from '@muster/domain/limits';
 import { SourceError } from '../faults';
-import { isLocationName } from '../mapping/names';
+import { isPairText, isShapeText } from '../mapping/location';
+import { isDegreesName, isLocationName } from '../mapping/names';
+import { toNumber } from '../mapping/values';
 import type { Cell, SourceRecord } from '../source';
 import { toCell, toFieldName } from './fields';
 import { TableRow, type Sheet } from './tableRow';
@@ -18,15 +20,30 @@ export function headerScore(row: unknown[]): number {
   return cells.some((cell) => isLocationName(String(cell))) ? cells.length : 0;
 }
 
+/** A title may say "Location" too. A header names both axes, or has a location below that word. */
+function headsLocations(row: unknown[], rowsBelow: unknown[][]): boolean {
+  const names = row.map((value) => String(toCell(value) ?? ''));
+  if (names.filter(isDegreesName).length > 1) return true;
+  return names.some((name, column) => {
+    const [next = ''] = filledCells(rowsBelow.map((below) => below[column]));
+    const isLocation = toNumber(next) !== undefined || isShapeText(next) || isPairText(next);
+    return isLocationName(name) && isLocation;
+  });
+}
+
 function findHeader(top: unknown[][]): number {
   const widest = Math.max(...top.map((row) => filledCells(row).length));
   const isWide = (row: unknown[]): boolean => filledCells(row).length > widest / 2;
   const isAllText = (row: unknown[]): boolean =>
-    filledCells(row).every((cell) => !/^-?\d+[.,]\d+$/.test(String(cell)));
+    filledCells(row).every((cell) => !/^-?\d+[.,]\d+$/.test(String(cell)) && !isShapeText(cell));
 
   const scores = top.map((row) => (isWide(row) && isAllText(row) ? headerScore(row) : 0));
   const best = Math.max(...scores);
-  return best > 0 ? scores.indexOf(best) : top.findIndex(isWide);
+  if (best <= 0) return top.findIndex(isWide);
+  const sure = top.findIndex(
+    (row, index) => scores[index] === best && headsLocations(row, top.slice(index + 1)),
+  );
+  return sure >= 0 ? sure : scores.indexOf(best);
 }
 
 function nameColumns(header: unknown[]): string[] {

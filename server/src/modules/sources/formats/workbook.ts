@@ -1,6 +1,7 @@
 import { SourceError } from '../faults';
 import { examplesOf, locationCandidates } from '../mapping/guess';
 import type { Source } from '../source';
+import { withLeadingZeros } from './leadingZeros';
 import { Table } from './table';
 import { onlyLayer, repack, unzip } from './zipped';
 
@@ -14,7 +15,8 @@ function readSheet(rows: unknown[][] = []): Source {
 export async function readWorkbook(bytes: Uint8Array): Promise<Source> {
   // The library is slow to load, so it waits until a file needs it.
   const { default: readWorkbookSheets } = await import('read-excel-file/node');
-  const sheets = await readWorkbookSheets(repack(unzip(bytes, /\.(xml|rels)$/))).catch(() => {
+  const parts = withLeadingZeros(unzip(bytes, /\.(xml|rels)$/));
+  const sheets = await readWorkbookSheets(repack(parts)).catch(() => {
     throw new SourceError('bad_workbook');
   });
   const tables = sheets

@@ -23,7 +23,8 @@ const collectionSchema = z.object({ geometries: z.array(partSchema).min(1) });
 function joinCollection(shape: unknown): unknown {
   const parts = collectionSchema.safeParse(shape).data?.geometries ?? [];
   const [sort, ...others] = new Set(parts.map(({ type }) => type.replace('Multi', '')));
-  if (!sort || others.length > 0) return undefined;
+  if (!sort) return undefined;
+  if (others.length > 0) throw new RowError('mixed_shape');
   const coordinates = parts.flatMap((part): unknown[] =>
     part.type.startsWith('Multi') ? part.coordinates : [part.coordinates],
   );
