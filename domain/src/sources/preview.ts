@@ -21,6 +21,10 @@ export const previewSchema = z.object({
   metrics: z.array(z.string()),
   /** How many records have a video address that is left out, as it holds a password. */
   lockedVideoCount: z.int(),
+  /** How many of an event feed's records are older than `keepHours`. They do not count as usable. */
+  tooOldCount: z.int(),
+  /** How many official warnings have expired or were cancelled. Nor do these. */
+  endedCount: z.int(),
   usableCount: z.int(),
   refusedCount: z.int(),
   /** The first few of each. */

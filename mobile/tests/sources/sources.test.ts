@@ -215,6 +215,15 @@ describe('setting up a connector', () => {
     ]);
   });
 
+  test('says that an old gunshot will not show', async () => {
+    await chooseKind('Gunshot detection');
+    await testFeed([
+      { id: 1, time: new Date(), ...metresAway(0) },
+      { id: 2, time: '2020-01-01T00:00:00Z', ...metresAway(0) },
+    ]);
+    expect(screen.getByText(/^1 record is too old to show/)).toBeOnTheScreen();
+  });
+
   test('warns of a camera whose address holds a password', async () => {
     await chooseKind('Cameras');
     await testFeed([{ id: 1, stream_url: 'https://a:hunter2@video.test/1', ...metresAway(0) }]);

@@ -161,6 +161,15 @@ describe('a CAP warning', () => {
         <instruction>Take cover.</instruction><area><areaDesc>Prairie County</areaDesc>${shape}</area></info>
     </alert>`;
 
+  test('that has expired is counted as ended by Test', async () => {
+    feed.serve(message().replace('2099', '2020'));
+    const preview = await world.fireAdmin.post('/connectors/test', {
+      ...settings,
+      endpoint: feed.url,
+    });
+    expect(preview).toMatchObject({ usableCount: 0, endedCount: 1 });
+  });
+
   test('becomes a hazard that expires', async () => {
     await connect(message(), settings);
     expect(await objectsOf(world.engine4)).toMatchObject([

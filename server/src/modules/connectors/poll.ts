@@ -31,7 +31,7 @@ function whileUnchanged(
 
 function checkUsable({ connector, feed }: Poll): void {
   const enough = connector.lastSyncAt ? ENOUGH_TO_JUDGE : 1;
-  if (feed.itemCount > 0 || feed.refused.length < enough) return;
+  if (feed.itemCount + feed.tooOldCount > 0 || feed.refused.length < enough) return;
   const lacksLocations = feed.refused.every(({ code }) => code === 'no_location');
   throw new SourceError(lacksLocations ? 'no_location_fields' : 'nothing_usable');
 }

@@ -1,8 +1,8 @@
-import type { ConnectorSettings } from '@muster/domain/connectors/connector';
-import { makesHazards } from '@muster/domain/connectors/kinds';
+import { isEventKind, makesHazards } from '@muster/domain/connectors/kinds';
 import { limits } from '@muster/domain/limits';
 import { noFields } from '@muster/domain/objectTypes/fields';
 import type { ObjectType } from '@muster/domain/objectTypes/objectType';
+import { subHours } from 'date-fns/subHours';
 import type { Context } from '../../context';
 import { SourceError } from '../sources/faults';
 import type { FeedReading } from '../sources/formats/feed';
@@ -18,13 +18,20 @@ export interface Feed extends Mapped {
   cursor: string | null;
 }
 
-function mappingOf(connector: ConnectorSettings, type?: ObjectType): Mapping {
+async function mappingOf(
+  { db, clock }: Context,
+  connector: StoredConnector,
+  type?: ObjectType,
+): Promise<Mapping> {
+  const keptSince = subHours(clock.now(), connector.keepHours).toISOString();
   return {
     kind: connector.kind,
     fieldMap: connector.fieldMap,
     type: type ?? { name: connector.name, fields: noFields },
     isPublic: connector.visibility === 'public',
     isHazard: makesHazards(connector.kind, type),
+    home: await findHome(db, connector.departmentId),
+    keptSince: isEventKind(connector.kind) ? keptSince : undefined,
   };
 }
 
@@ -62,17 +69,17 @@ async function downloadPages(
 
 /** Downloads every page before any record is used, so a poll that fails midway changes nothing. */
 export async function readFeed(
-  { db, settings, clock }: Context,
+  context: Context,
   reader: Reader,
   connector: StoredConnector,
   type?: ObjectType,
 ): Promise<Feed> {
+  const { settings, clock } = context;
   const { endpoint, format, fieldMap } = connector;
   const secrets = unseal(connector.sealedSecrets, settings.SECRET_KEY);
   const access = { endpoint, format, secrets, allowedHosts: settings.CONNECTOR_ALLOWED_HOSTS };
   const reading = { format, recordsPath: fieldMap.recordsPath, now: clock.now().getTime() };
-  const home = await findHome(db, connector.departmentId);
-  const mapping = { ...mappingOf(connector, type), home };
+  const mapping = await mappingOf(context, connector, type);
   try {
     const { pages, cursor } = await downloadPages(reader, access, reading, connector.cursor);
     return { ...(await reader('mapPages', pages, reading, mapping)), cursor };

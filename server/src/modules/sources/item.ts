@@ -21,6 +21,8 @@ export interface Mapping {
   isHazard: boolean;
   /** Where the organization is, if that is known. */
   home?: LatLng;
+  /** An event feed shows only what happened after this. */
+  keptSince?: string;
 }
 
 export interface Measurement {
@@ -56,7 +58,15 @@ export type Notice = Pick<Item, 'key' | 'title'> & OfficialWarning;
 
 export interface Mapped extends Pick<
   Preview,
-  'fields' | 'fieldMap' | 'hasShapes' | 'recordPaths' | 'metrics' | 'lockedVideoCount' | 'fault'
+  | 'fields'
+  | 'fieldMap'
+  | 'hasShapes'
+  | 'recordPaths'
+  | 'metrics'
+  | 'lockedVideoCount'
+  | 'tooOldCount'
+  | 'endedCount'
+  | 'fault'
 > {
   /** The system that the items' shapes are still in. */
   epsg: number;
@@ -80,6 +90,8 @@ export const nothingMapped: Mapped = {
   recordPaths: [],
   metrics: [],
   lockedVideoCount: 0,
+  tooOldCount: 0,
+  endedCount: 0,
   fault: null,
   epsg: WGS84,
   looksLikeDegrees: false,

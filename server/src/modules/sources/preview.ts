@@ -18,6 +18,8 @@ function describe(mapped: Mapped): Preview {
     recordPaths,
     metrics,
     lockedVideoCount,
+    tooOldCount: mapped.tooOldCount,
+    endedCount: mapped.endedCount,
     fault,
     coordinateSystem: null,
     ...nothingUsable,

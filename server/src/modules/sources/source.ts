@@ -41,6 +41,8 @@ export interface Source {
   recordPaths?: string[];
   /** The ids of warnings that later messages updated or cancelled. */
   superseded?: string[];
+  /** How many messages make no record, as their warning is over. */
+  endedCount?: number;
 }
 
 /** One answer from a feed. */

@@ -30,7 +30,7 @@ const CHECKED_FIELDS: Partial<Record<Step, (keyof ConnectorValues)[]>> = {
 
 /** Only what changes the records, so that the feed is not fetched again for anything else. */
 function testOf(values: ConnectorValues, id?: string): object {
-  const { kind, format, endpoint, credentials, typeId, fieldMap } = values;
+  const { kind, format, endpoint, credentials, typeId, keepHours, fieldMap } = values;
   return {
     id,
     kind,
@@ -38,6 +38,7 @@ function testOf(values: ConnectorValues, id?: string): object {
     endpoint,
     credentials,
     typeId,
+    keepHours,
     fieldMap: { ...fieldMap, publicFields: undefined },
   };
 }

@@ -1,4 +1,6 @@
 import type { Connector } from '@muster/domain/connectors/connector';
+import { isEventKind } from '@muster/domain/connectors/kinds';
+import { HOUR_MS } from '@muster/domain/time';
 import type { ReactElement } from 'react';
 import {
   CheckCircleIcon,
@@ -12,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useNow } from '@/hooks/useNow';
 import { describeFault } from '@/modules/sources/describeFault';
-import { formatAge } from '@/utils/formatTime';
+import { formatAge, formatDuration } from '@/utils/formatTime';
 import { joinParts } from '@/utils/joinParts';
 import { KIND_ICONS } from '../kindIcons';
 
@@ -31,6 +33,15 @@ function healthOf({ status, failures, lastSyncAt }: Connector): keyof typeof LOO
   return lastSyncAt ? 'ok' : 'starting';
 }
 
+/** A feed may list many records and show none, since they are over. */
+function describeCount({ recordCount, kind, format, keepHours }: Connector): string {
+  if (recordCount === 0 && isEventKind(kind)) {
+    return t('connectors.nothingRecent', { period: formatDuration(keepHours * HOUR_MS) });
+  }
+  if (recordCount === 0 && format === 'cap') return t('connectors.noneInForce');
+  return t('connectors.recordCount', { count: recordCount });
+}
+
 export function ConnectorRow({
   connector,
   onPress,
@@ -38,13 +49,13 @@ export function ConnectorRow({
   connector: Connector;
   onPress?: () => void;
 }): ReactElement {
-  const { name, kind, recordCount, lastSyncAt, lastError } = connector;
+  const { name, kind, lastSyncAt, lastError } = connector;
   const now = useNow();
   const health = healthOf(connector);
   const synced =
     lastSyncAt &&
     joinParts(
-      t('connectors.recordCount', { count: recordCount }),
+      describeCount(connector),
       t('connectors.synced', { age: formatAge(lastSyncAt, now) }),
     );
 

@@ -15,6 +15,7 @@ import { radius, spacing, themed } from '@/styles/theme';
 import { joinParts } from '@/utils/joinParts';
 import { describeFault, describeRowFault } from '../describeFault';
 import type { PreviewQuery } from '../hooks/usePreview';
+import { LeftOutNotes } from './LeftOutNotes';
 import { PreviewMap, type MarkerLook } from './PreviewMap';
 
 const LISTED_SAMPLES = 3;
@@ -50,18 +51,18 @@ export function SourcePreview({
   if (error && !isFetching) return <Failed error={error} onRetry={refetch} />;
   if (!data || (data.fault && isFetching)) return <Loading />;
 
-  const { fault, samples, usableCount, refusedCount, refused, lockedVideoCount } = data;
+  const { fault, samples, usableCount, refusedCount, refused, tooOldCount, endedCount } = data;
   if (fault)
     return <Banner tone="danger" icon={WarningCircleIcon} message={describeFault(fault)} />;
-  if (usableCount + refusedCount === 0) {
+  if (usableCount + refusedCount + tooOldCount + endedCount === 0) {
     return <Banner tone="info" icon={InfoIcon} message={t('imports.source.none')} />;
   }
   return (
     <Group gap="md">
       <PillRow>
         <Pill
-          tone="action"
-          icon={CheckCircleIcon}
+          tone={usableCount > 0 ? 'action' : 'muted'}
+          icon={usableCount > 0 ? CheckCircleIcon : InfoIcon}
           label={t('imports.source.usable', { count: usableCount })}
         />
         {refusedCount > 0 && (
@@ -73,13 +74,7 @@ export function SourcePreview({
         )}
         {isFetching && <Pill tone="muted" icon={ClockIcon} label={t('imports.source.checking')} />}
       </PillRow>
-      {lockedVideoCount > 0 && (
-        <Banner
-          tone="pending"
-          icon={WarningCircleIcon}
-          message={t('imports.source.lockedVideo', { count: lockedVideoCount })}
-        />
-      )}
+      <LeftOutNotes preview={data} />
       {samples.length > 0 && <PreviewMap samples={samples} look={look} />}
       {samples.length > 0 && <SampleRows samples={samples} />}
       {refused.length > 0 && (

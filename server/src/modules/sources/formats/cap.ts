@@ -7,8 +7,10 @@ import { nextLinkIn } from './json';
 
 function readMessages(messages: Tree[], now: number, next: string[] = []): PageSource {
   const actual = messages.filter(isActual);
+  const records = actual.flatMap((message) => toWarningRecord(message, now) ?? []);
   return {
-    records: actual.flatMap((message) => toWarningRecord(message, now) ?? []),
+    records,
+    endedCount: actual.length - records.length,
     roles: { id: 'id', title: 'event', notes: 'instruction', expires: 'expires' },
     superseded: actual
       .filter(({ msgType }) => /^(Update|Cancel)$/.test(textOf(msgType)))

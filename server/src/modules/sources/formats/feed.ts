@@ -85,5 +85,6 @@ export function readPages(pages: Page[], reading: FeedReading): Source {
   const records = sources
     .flatMap((source) => source.records)
     .filter(({ fields }) => !superseded.has(fields.get('id')));
-  return { ...sources[0], records };
+  const endedCount = sources.reduce((sum, source) => sum + (source.endedCount ?? 0), 0);
+  return { ...sources[0], records, endedCount };
 }

@@ -17,7 +17,10 @@ interface Plan {
   identify: (record: SourceRecord) => Identity;
 }
 
-export interface Outcome extends Pick<Mapped, 'refused' | 'refusedKeys' | 'notices'> {
+export interface Outcome extends Pick<
+  Mapped,
+  'refused' | 'refusedKeys' | 'notices' | 'tooOldCount'
+> {
   keys: Set<string>;
   packer: Packer;
   /** Of each sensor or vehicle. They are packed last, as a further report may change one. */
@@ -43,7 +46,9 @@ function keep(outcome: Outcome, item: Item, record: SourceRecord, mapping: Mappi
     throw new RowError('repeated_id', id);
   }
   keys.add(item.key);
-  if (mayRepeatIds(mapping.kind)) {
+  if (item.time && mapping.keptSince && item.time <= mapping.keptSince) {
+    outcome.tooOldCount += 1;
+  } else if (mayRepeatIds(mapping.kind)) {
     reports.set(item.key, earlier ? mergeReports(earlier, item) : item);
   } else {
     packer.add(item);
@@ -100,6 +105,7 @@ export function mapRecords(records: SourceRecord[], plan: Plan): Outcome {
     refused: [],
     refusedKeys: [],
     notices: [],
+    tooOldCount: 0,
     extents: { degrees: 0, swapped: 0, projected: 0 },
   };
   records.forEach((record, index) => mapRecord(outcome, record, record.row ?? index + 1, plan));
