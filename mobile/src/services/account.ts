@@ -74,17 +74,17 @@ export class Account {
   }
 
   private async wipe(): Promise<void> {
-    const { tokens, outbox } = this.core;
     await this.forgetUser({ keepsOutbox: false });
-    await outbox.remove(outbox.entries.map(({ id }) => id));
-    await tokens.retire();
+    await this.core.tokens.retire();
     this.endRetiredSession();
   }
 
   private async forgetUser(wipe: Wipe): Promise<void> {
-    const { stores, copy } = this.core;
+    const { stores, copy, outbox } = this.core;
     this.sync.stop();
     await Promise.allSettled([...this.cleanUps].map(async (cleanUp) => cleanUp(wipe)));
-    await Promise.all([stores.forgetUser(), copy.wipe()]);
+    const unwantedIds = wipe.keepsOutbox ? [] : outbox.entries.map(({ id }) => id);
+    // A large copy takes long to wipe. After a kill the next start finishes that, but keeps an outbox.
+    await Promise.all([stores.forgetUser(), outbox.remove(unwantedIds), copy.wipe()]);
   }
 }

@@ -145,6 +145,17 @@ test('one user’s outbox is never sent as another’s', async () => {
   expect(await titlesOnServer()).toEqual([]);
 });
 
+test('unsent work leaves the disk though a sign-out is cut short while the copy is wiped', async () => {
+  const phone = await offlinePhone(world.engine4);
+  const id = await queueHydrant(world, phone, 'H-1');
+  const wipe = jest.spyOn(phone.services.copy, 'wipe').mockReturnValue(new Promise(() => {}));
+
+  void phone.services.account.signOut();
+  await waitFor(() => expect(wipe).toHaveBeenCalled());
+
+  expect([...phone.device.storage.rows.values()].join()).not.toContain(id);
+});
+
 test('a full disk never costs the outbox', async () => {
   await addHydrant(world, { title: 'H-1', notes: 'x'.repeat(4000) });
   const phone = await offlinePhone(world.engine4);
