@@ -58,6 +58,20 @@ test('a hazard learnt in the background still warns after a restart offline', as
   expect(soundsOf(phone)).toEqual([DANGER]);
 });
 
+test('a hazard learnt on a full disk still warns after a restart offline', async () => {
+  await addHydrant(world, { notes: 'x'.repeat(4000) });
+  const phone = await runApp(world, world.engine4);
+  await phone.services.copy.save();
+  phone.device.storage.capacity = phone.device.storage.used();
+  await addGasLeak(world);
+  await phone.synced();
+  await phone.goOffline();
+
+  await carryTo(await pocket(phone), 200);
+
+  expect(soundsOf(phone)).toEqual([DANGER]);
+});
+
 test('work left unsent goes from a pocket once the network returns', async () => {
   const phone = await runApp(world, world.engine4);
   await phone.goOffline();

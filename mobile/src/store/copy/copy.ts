@@ -10,6 +10,7 @@ import { Chunks, type Chunk } from './chunks';
 import {
   CHUNK_PREFIX,
   CURSOR_KEY,
+  holdsHazards,
   inGrowingBatches,
   isOnFirstShelf,
   nearestFirst,
@@ -112,7 +113,7 @@ export class Copy {
     const cursor = this.unreadKeys.size === 0 ? this.cursor : undefined;
     for (const [key, chunk] of this.unsaved) {
       if (this.unreadKeys.has(key) || (this.isDiskFull && !isOnFirstShelf(key))) continue;
-      await this.saveChunk(key, chunk);
+      await this.saveChunk(key, chunk).catch((error: unknown) => this.makeRoomForHazards(error));
       if (this.diskHoldsOldCopy) return;
     }
     if (cursor && !this.isDiskFull) await storage.setItem(CURSOR_KEY, cursor);
@@ -126,6 +127,12 @@ export class Copy {
       if (!this.diskHoldsOldCopy) this.unsaved.set(key, chunk);
       throw error;
     }
+  }
+
+  /** An unsaved hazard would not warn after a restart offline, so other objects give way to it. */
+  private async makeRoomForHazards(failure: unknown): Promise<void> {
+    if (this.isDiskFull || ![...this.unsaved.keys()].some(holdsHazards)) throw failure;
+    await this.giveUpDiskSpace();
   }
 
   private async removeOldCopy(): Promise<void> {

@@ -1,4 +1,5 @@
 import type { LatLng } from '@muster/domain/geometry/schema';
+import { objectRecords } from '@muster/domain/objects/mapObject';
 import { FIRST_SHELF, remotenessOf } from './shelves';
 
 export const CURSOR_KEY = 'copy/1/cursor';
@@ -14,6 +15,10 @@ export function partsOf(key: string): { kind: string; shelf: string; number: num
 
 export function isOnFirstShelf(key: string): boolean {
   return key.includes(`/${FIRST_SHELF}/`);
+}
+
+export function holdsHazards(key: string): boolean {
+  return isOnFirstShelf(key) && partsOf(key).kind === objectRecords.name;
 }
 
 export function nearestFirst(keys: string[], place: LatLng): string[] {
