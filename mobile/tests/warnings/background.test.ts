@@ -100,6 +100,23 @@ test('a hazard that was cleared from a pocket warns when someone marks it again'
   expect(soundsOf(phone)).toEqual([DANGER]);
 });
 
+test('a clearing whose answer was lost does not hide the hazard once it is marked again', async () => {
+  const leak = await addGasLeak(world);
+  const phone = await phoneInPocket(world, world.fireDispatch);
+  await carryTo(phone, 5000);
+  await phone.services.outbox.add(editObject(leak, { isHazard: false }, leak.updatedAt));
+  phone.link.loseAnswerTo('PATCH');
+  await carryTo(phone, 5000);
+
+  await world.fireAdmin.patch(`/objects/${leak.id}`, { isHazard: true });
+  for (const east of [5000, 200]) {
+    passMinutes(2);
+    await carryTo(phone, east);
+  }
+
+  expect(soundsOf(phone)).toEqual([DANGER]);
+});
+
 test('a car that crosses a small zone between two runs of the task is warned', async () => {
   await world.patrol12.patch('/me', { alertRadiusM: 100 });
   await addGasLeak(world, { hazardRadiusM: 20 });
@@ -190,6 +207,55 @@ test('a cleared hazard gives an all-clear', async () => {
   await carryTo(phone, 200);
 
   expect(soundsOf(phone)).toEqual([DANGER, ALL_CLEAR]);
+});
+
+test('a phone whose clock is slow gets the all-clear as soon as any other', async () => {
+  const { id } = await addGasLeak(world);
+  passMinutes(-10);
+  const phone = await phoneInPocket(world, world.patrol12);
+  await carryTo(phone, 200);
+  await world.fireDispatch.patch(`/objects/${id}`, { isHazard: false });
+
+  passMinutes(1);
+  await carryTo(phone, 200);
+
+  expect(soundsOf(phone)).toEqual([DANGER, ALL_CLEAR]);
+});
+
+describe('a hazard that was due to expire between two refreshes', () => {
+  async function warnedJustBeforeExpiry() {
+    const hazardExpiresAt = new Date(Date.now() + 300_000).toISOString();
+    const { id } = await addGasLeak(world, { hazardExpiresAt });
+    const phone = await phoneInPocket(world, world.patrol12);
+    jest.spyOn(Date, 'now').mockReturnValue(Date.parse(hazardExpiresAt) - 1);
+    await carryTo(phone, 200);
+    return { id, phone };
+  }
+
+  async function stayUntilNextRefresh(phone) {
+    for (const minutes of [0.1, 0.5]) {
+      passMinutes(minutes);
+      await carryTo(phone, 200);
+    }
+  }
+
+  test('gives an all-clear once the server has confirmed it', async () => {
+    const { phone } = await warnedJustBeforeExpiry();
+    await world.passTime(600_000);
+
+    await stayUntilNextRefresh(phone);
+
+    expect(soundsOf(phone)).toEqual([DANGER, ALL_CLEAR]);
+  });
+
+  test('gives none if it was extended at the last moment', async () => {
+    const { id, phone } = await warnedJustBeforeExpiry();
+    await world.fireDispatch.patch(`/objects/${id}`, { hazardExpiresAt: null });
+
+    await stayUntilNextRefresh(phone);
+
+    expect(soundsOf(phone)).not.toContain(ALL_CLEAR);
+  });
 });
 
 test('an offline phone says that a hazard expired, and does not call it clear', async () => {

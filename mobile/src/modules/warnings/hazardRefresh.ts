@@ -23,23 +23,34 @@ export function areHazardsFresh(core: Core, now: number): boolean {
   return now - hazardsCheckedAt(core) < FRESH_FOR_MS;
 }
 
+function holdsHazard({ copy }: Core, id: string): boolean {
+  return (copy.get(objectRecords.name, id) as MapObject | undefined)?.isHazard === true;
+}
+
 /**
  * Ordinary objects lie on shelves that the task has not loaded and so must not write. A cleared
  * hazard therefore stays on the first shelf, as an expired one, until the app next syncs.
  */
-function forFirstShelf({ copy }: Core, change: Change): Change[] {
+function forFirstShelf(core: Core, change: Change): Change[] {
   const object = change.kind === objectRecords.name ? (change.record as MapObject | null) : null;
   if (!object || object.isHazard) return [change];
-  const held = copy.get(change.kind, change.id) as MapObject | undefined;
-  if (!held?.isHazard) return [];
-  const record: MapObject = { ...object, isHazard: true, hazardExpiresAt: object.updatedAt };
+  if (!holdsHazard(core, change.id)) return [];
+  // On a slow clock, the server's time of clearing is still to come.
+  const endedAt = new Date(Math.min(Date.parse(object.updatedAt), Date.now()));
+  const record: MapObject = { ...object, isHazard: true, hazardExpiresAt: endedAt.toISOString() };
   return [{ ...change, record }];
 }
 
-/** A sent write still lies over its record, where it would hide what others have changed since. */
-function settle({ outbox }: Core, sent: OutboxEntry[], changes: Change[]): Promise<void> {
-  const settled = sent.filter(({ subjectId }) => changes.some(({ id }) => id === subjectId));
-  return outbox.remove(settled.map(({ id }) => id));
+/**
+ * A sent write still lies over its record, where it would hide what others have changed since. If
+ * it had to be sent again, an earlier page may have brought its hazard, and no later one will.
+ */
+function settle(core: Core, sent: OutboxEntry[], { changes, more }: FeedPage): Promise<void> {
+  const settled = sent.filter(
+    ({ subjectId }) =>
+      changes.some(({ id }) => id === subjectId) || (!more && holdsHazard(core, subjectId)),
+  );
+  return core.outbox.remove(settled.map(({ id }) => id));
 }
 
 /** Returns whether more pages follow. The copy keeps its cursor, so the app later reads all it skipped. */
@@ -60,7 +71,7 @@ async function pullPage(services: Services): Promise<boolean> {
   if (!page.more) progress.setState({ refreshedAt: Date.now() });
   copy.apply({ ...page, changes, cursor });
   await copy.save();
-  await settle(services, sent, changes);
+  await settle(services, sent, { ...page, changes });
   progress.setState({ cursor: page.cursor, startedFrom: cursor });
   return page.more;
 }

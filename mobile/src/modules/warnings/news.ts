@@ -11,7 +11,7 @@ import {
   type ShownAlert,
 } from '@/modules/alerts/localAlerts';
 import type { Core } from '@/services/core';
-import { areHazardsFresh } from './hazardRefresh';
+import { areHazardsFresh, hazardsCheckedAt } from './hazardRefresh';
 import { dropWarnings, myWarnings } from './myWarnings';
 
 function tell(core: Core, news: Omit<ShownAlert, 'urgent' | 'isRead'>): void {
@@ -22,8 +22,11 @@ function tell(core: Core, news: Omit<ShownAlert, 'urgent' | 'isRead'>): void {
 
 function giveAllClear(core: Core, object: MapObject): void {
   const expiredAt = object.isHazard ? object.hazardExpiresAt : null;
-  // A phone that is out of touch cannot know whether the hazard was extended.
-  const ending = expiredAt && !areHazardsFresh(core, Date.now()) ? 'expired' : 'allClear';
+  const mayBeExtended = expiredAt !== null && hazardsCheckedAt(core) < Date.parse(expiredAt);
+  // A phone that is in touch is about to learn whether it was. Any other can say only that it expired.
+  if (mayBeExtended && areHazardsFresh(core, Date.now())) return;
+
+  const ending = mayBeExtended ? 'expired' : 'allClear';
   dropWarnings(core, new Set([object.id]));
   tell(core, {
     ...aboutObject(object),
