@@ -117,6 +117,17 @@ test('a clearing whose answer was lost does not hide the hazard once it is marke
   expect(soundsOf(phone)).toEqual([DANGER]);
 });
 
+test('a clock that is set back holds up no warning', async () => {
+  await addGasLeak(world);
+  const phone = await phoneInPocket(world, world.patrol12);
+  await carryTo(phone, 1100);
+
+  passMinutes(-0.5);
+  await carryTo(phone, 200);
+
+  expect(soundsOf(phone)).toEqual([DANGER]);
+});
+
 test('a car that crosses a small zone between two runs of the task is warned', async () => {
   await world.patrol12.patch('/me', { alertRadiusM: 100 });
   await addGasLeak(world, { hazardRadiusM: 20 });
@@ -280,6 +291,20 @@ test('a hazard that is unshared leaves the phone, with its warning', async () =>
   await carryTo(phone, 200);
 
   expect(phone.device.notifications.tray.size).toBe(0);
+  expect([...phone.device.storage.rows.values()].join()).not.toContain('Gas main strike');
+});
+
+test('an unshared hazard takes its warning along though the app synced before its first fix', async () => {
+  const { id } = await addGasLeak(world);
+  const phone = await phoneInPocket(world, world.patrol12);
+  await carryTo(phone, 200);
+  await pocket(phone);
+  await world.fireDispatch.patch(`/objects/${id}`, { visibility: 'department' });
+
+  await phone.launchWithoutScreens();
+  await phone.synced();
+  await carryTo(phone, 200);
+
   expect([...phone.device.storage.rows.values()].join()).not.toContain('Gas main strike');
 });
 

@@ -5,11 +5,11 @@ import { arrivalRecords } from '@muster/domain/warnings/arrival';
 import { moveTo, PRESENCE_MS, type Move } from '@muster/domain/warnings/move';
 import { applyRule, lookoutRadius, type Check } from '@muster/domain/warnings/rule';
 import { acknowledge, warningRecords, type Warning } from '@muster/domain/warnings/warning';
-import { dropLocalAlertsAbout } from '@/modules/alerts/localAlerts';
 import { currentUser } from '@/services/profile';
 import { oncePerApp, type Services } from '@/services/services';
 import { KnownHazards } from './knownHazards';
-import { dropWarnings, myWarnings, saveWarnings } from './myWarnings';
+import { forgetObjects, keepForgettingLostObjects } from './lostObjects';
+import { myWarnings, saveWarnings } from './myWarnings';
 import { giveAllClears, tellOfArrivals } from './news';
 import { warningReporter } from './reporter';
 import { compareWithServer } from './serverWarnings';
@@ -19,6 +19,7 @@ import { msBetween, trail } from './trail';
 /** Applies the warning rule to every fix and every change of a hazard. It needs no screen. */
 class Lookout {
   private readonly hazards: KnownHazards;
+  private lookedAt = 0;
 
   constructor(private readonly services: Services) {
     const { records } = services;
@@ -26,6 +27,7 @@ class Lookout {
     records.subscribe(objectRecords, (ids) => this.followObjects(ids));
     records.subscribe(warningRecords, () => this.review());
     records.subscribe(arrivalRecords, () => this.review());
+    keepForgettingLostObjects(services);
   }
 
   /** Resolves once any warning has been handed to the system. It waits for no network. */
@@ -35,7 +37,10 @@ class Lookout {
     const previous = trail(services).latest;
     const sinceMs = previous ? msBetween(previous, fix) : 0;
     // In front, fixes come from both the screen's watch and the task, and one may lag.
-    if (sinceMs < 0 && sinceMs > -MINUTE_MS) return;
+    const isLagging = sinceMs < 0 && sinceMs > -MINUTE_MS;
+    const wasClockSetBack = Date.now() < this.lookedAt;
+    if (isLagging && !wasClockSetBack) return;
+    this.lookedAt = Date.now();
     if (sinceMs >= PRESENCE_MS) this.assumeLeft();
 
     trail(services).add(fix);
@@ -107,9 +112,8 @@ class Lookout {
 
   private followObjects(ids: string[]): void {
     const { services } = this;
-    const goneIds = new Set(ids.filter((id) => !services.records.get(objectRecords, id)));
-    dropWarnings(services, goneIds);
-    dropLocalAlertsAbout(services, goneIds);
+    const goneIds = ids.filter((id) => !services.records.get(objectRecords, id));
+    forgetObjects(services, goneIds);
     this.acknowledgeOwn(this.hazardsJustAddedHere(ids));
     if (this.hazards.update(ids)) this.review();
   }
