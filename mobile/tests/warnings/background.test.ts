@@ -1,8 +1,9 @@
 import { objectRecords } from '@muster/domain/objects/mapObject';
 import { waitFor } from '@testing-library/react-native';
 import { editObject } from '@/modules/objects/writes';
+import { positionUploader } from '@/modules/positions/uploader';
 import { runApp } from '../support/phone';
-import { addGasLeak, addHydrant, setUpWorld } from '../support/world';
+import { addGasLeak, addHydrant, metresAway, setUpWorld } from '../support/world';
 import { queueHydrant } from '../sync/support';
 import {
   ALL_CLEAR,
@@ -306,6 +307,19 @@ test('an unshared hazard takes its warning along though the app synced before it
   await carryTo(phone, 200);
 
   expect([...phone.device.storage.rows.values()].join()).not.toContain('Gas main strike');
+});
+
+test('the fix from when the app was last open is not uploaded after the task’s', async () => {
+  await world.patrol12.patch('/me', { shareLocation: true });
+  const phone = await phoneInPocket(world, world.patrol12);
+  const recordedAt = new Date().toISOString();
+  const lastOnScreen = { ...metresAway(0), accuracyM: 5, heading: null, recordedAt };
+  passMinutes(2);
+  await carryTo(phone, 200);
+
+  await positionUploader(phone.services).offer(lastOnScreen);
+
+  expect(writesOf(phone)).toEqual(['POST /positions']);
 });
 
 test('with sharing on, dispatch sees that the warning was delivered', async () => {

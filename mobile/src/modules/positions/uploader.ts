@@ -25,7 +25,7 @@ class PositionUploader {
   async offer(fix: Fix): Promise<void> {
     const hasJustFailed = Math.abs(Date.now() - this.failedAt) < MOVING_UPLOAD_MS;
     if (this.isSending || hasJustFailed) return;
-    if (!this.isSharing() || !isUploadDue(this.lastSent, fix)) return;
+    if (!this.isSharing() || this.isOutdated(fix) || !isUploadDue(this.lastSent, fix)) return;
 
     this.isSending = true;
     try {
@@ -36,6 +36,13 @@ class PositionUploader {
     } finally {
       this.isSending = false;
     }
+  }
+
+  /** The screens go on offering their last fix while the background task sends later ones. */
+  private isOutdated({ recordedAt }: Fix): boolean {
+    const lastAt = this.lastSent ? Date.parse(this.lastSent.recordedAt) : 0;
+    // A fix that was dated in the future must not hold back the rest.
+    return Date.parse(recordedAt) < lastAt && lastAt <= Date.now();
   }
 
   /** Switching off counts at once. Switching on counts once the server knows, as it would refuse. */
