@@ -27,6 +27,8 @@ const orderColumns = sql`
 
 /** False when the id exists. */
 export async function insertImport(tx: Transaction, order: ImportOrder): Promise<boolean> {
+  // Turns go by `seq`, so a later import must not commit, and start, before an earlier one shows.
+  await tx.run(sql`select pg_advisory_xact_lock(hashtext(${order.typeId}))`);
   const inserted = await tx.first(sql`
     insert into imports (${orderColumns})
     select ${orderColumns} from json_populate_recordset(null::imports, ${toJsonRows([order])})
