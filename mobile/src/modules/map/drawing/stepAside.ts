@@ -4,17 +4,16 @@ import { placeAtOffset, pointsBetween, worldPointsAt } from '@muster/domain/map/
 /** Markers this far apart on the screen both show whole. */
 const CLEAR_POINTS = 38;
 
-const UP_AND_RIGHT = { x: 30, y: -30 };
+// Clockwise from north, best first. None leads straight down, where the other marker has its label.
+const BEARINGS = [45, -45, 90, -90, 0, 125, -125];
 
-// Best first. None lies straight below, where the other marker has its label.
-const STEPS = [
-  UP_AND_RIGHT,
-  { x: -30, y: -30 },
-  { x: 42, y: 0 },
-  { x: -42, y: 0 },
-  { x: 42, y: 30 },
-  { x: -42, y: 30 },
-];
+/** The shortest first, so that a marker stays as near its place as it can. */
+const STEPS = [14, 28, 42, 56].flatMap((points) =>
+  BEARINGS.map((degrees) => {
+    const angle = (degrees * Math.PI) / 180;
+    return { x: points * Math.sin(angle), y: -points * Math.cos(angle) };
+  }),
+);
 
 /** Where to draw a marker so that it covers none of the others: at its place, or a step away. */
 export function stepAside({ lat, lng }: LatLng, others: readonly LatLng[], zoom: number): LatLng {
@@ -29,6 +28,6 @@ export function stepAside({ lat, lng }: LatLng, others: readonly LatLng[], zoom:
     );
 
   if (isFree(place)) return place;
-  const step = STEPS.find((each) => isFree(placeAtOffset(place, each, zoom))) ?? UP_AND_RIGHT;
-  return placeAtOffset(place, step, zoom);
+  const step = STEPS.find((each) => isFree(placeAtOffset(place, each, zoom)));
+  return step ? placeAtOffset(place, step, zoom) : place;
 }
