@@ -105,7 +105,7 @@ describe('the map', () => {
     await moveApp('active');
     clock.mockRestore();
 
-    expect(markersOn(phone)).toMatchObject([{ label: 'Engine 4 · 7 min ago', isFaded: true }]);
+    expect(markersOn(phone)).toMatchObject([{ label: 'Engine 4 · 7\u00a0min ago', isFaded: true }]);
   });
 
   test('a marker goes when its user stops sharing', async () => {
