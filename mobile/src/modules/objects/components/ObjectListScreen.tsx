@@ -1,16 +1,15 @@
 import type { MapObject } from '@muster/domain/objects/mapObject';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import { Group } from '@/components/layouts/Group';
 import { List } from '@/components/layouts/List';
 import { Screen } from '@/components/layouts/Screen';
 import type { EmptyProps } from '@/components/ui/Placeholders';
-import { Row } from '@/components/ui/Row';
 import { useFetchedList } from '@/hooks/useFetchedList';
 import { useServices } from '@/hooks/useServices';
 import { useObject } from '../hooks/useObject';
-import { useObjectSummary } from '../hooks/useObjectSummary';
 import { MissingObject } from './MissingObject';
-import { ObjectTile } from './ObjectTile';
+import { ObjectHeading } from './ObjectHeading';
 
 interface Props<Item> {
   title: string;
@@ -18,11 +17,6 @@ interface Props<Item> {
   list: 'history' | 'field-notes';
   empty: EmptyProps;
   renderItem: (item: Item, object: MapObject) => ReactElement;
-}
-
-function ObjectName({ object }: { object: MapObject }): ReactElement {
-  const summary = useObjectSummary(object);
-  return <Row leading={<ObjectTile object={object} />} title={object.title} detail={summary} />;
 }
 
 /** One of the route's object's long lists, paged from the server and refreshed when it changes. */
@@ -41,7 +35,11 @@ export function ObjectListScreen<Item extends { id: string }>(props: Props<Item>
       {object ? (
         <List
           {...fetched}
-          header={<ObjectName object={object} />}
+          header={
+            <Group inset>
+              <ObjectHeading object={object} />
+            </Group>
+          }
           empty={empty}
           renderItem={(item) => renderItem(item, object)}
         />
