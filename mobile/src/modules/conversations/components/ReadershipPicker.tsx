@@ -27,7 +27,7 @@ export function ReadershipPicker<Scope extends Readership['scope']>(
   const offered = scopes.filter((each) => each !== 'cross_agency' || partners.length > 0);
 
   return (
-    <Group gap="md">
+    <Group gap="lg">
       <Field label={t('chat.readers.label')}>
         <Chips
           options={offered.map((value) => ({ value, label: scopeName(value) }))}
