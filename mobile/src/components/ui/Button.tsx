@@ -6,6 +6,7 @@ import {
   themed,
   TOUCH_SIZE,
   useColors,
+  useIsCramped,
   useTextScale,
   type ColorName,
 } from '@/styles/theme';
@@ -39,7 +40,9 @@ export function Button(props: Props): ReactElement {
   const { label, onPress, variant = 'filled', icon: Glyph, busy, disabled, rounded, grow } = props;
   const styles = useStyles();
   const color = useColors()[LABEL_COLORS[variant]];
-  const share = [styles.grow, { flexBasis: NARROWEST_SHARE * useTextScale() }];
+  const evenShare = NARROWEST_SHARE * useTextScale();
+  // Where even shares cannot fit, short labels still stand side by side.
+  const share = [styles.grow, !useIsCramped() && { flexBasis: evenShare }];
   return (
     <Tappable
       aria-label={label}

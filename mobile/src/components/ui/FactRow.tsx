@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { fonts, spacing, themed } from '@/styles/theme';
+import { fonts, spacing, themed, useIsCramped } from '@/styles/theme';
 import { Text } from './Text';
 
 export function FactRow({ label, value }: { label: string; value: string }): ReactElement {
   const styles = useStyles();
+  const isBeside = !useIsCramped();
   return (
-    <View accessible style={styles.row}>
-      <Text variant="label" color="muted" style={styles.label}>
+    <View accessible style={[styles.row, isBeside && styles.sideBySide]}>
+      <Text variant="label" color="muted" style={[styles.label, isBeside && styles.left]}>
         {label}
       </Text>
-      <Text variant="label" selectable style={styles.value}>
+      <Text variant="label" selectable style={isBeside && styles.right}>
         {value}
       </Text>
     </View>
@@ -19,12 +20,12 @@ export function FactRow({ label, value }: { label: string; value: string }): Rea
 
 const useStyles = themed((colors) => ({
   row: {
-    flexDirection: 'row',
-    gap: spacing.lg,
     paddingVertical: 10,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  label: { maxWidth: '50%', fontFamily: fonts.regular },
-  value: { flex: 1, textAlign: 'right' },
+  sideBySide: { flexDirection: 'row', gap: spacing.lg },
+  label: { fontFamily: fonts.regular },
+  left: { maxWidth: '50%' },
+  right: { flex: 1, textAlign: 'right' },
 }));

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import {
   LARGEST_TEXT_SCALE,
+  MODEST_TEXT_SCALE,
   typography,
   useColors,
   type ColorName,
@@ -14,6 +15,13 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
+const LargestScaleContext = createContext(LARGEST_TEXT_SCALE);
+
+/** Holds back the growth of all text inside it, which would leave a map or a form no room. */
+export function ModestText({ children }: { children: ReactNode }): ReactElement {
+  return <LargestScaleContext value={MODEST_TEXT_SCALE}>{children}</LargestScaleContext>;
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -24,7 +32,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      maxFontSizeMultiplier={use(LargestScaleContext)}
       style={[
         typography[variant],
         { color: colors[color] },

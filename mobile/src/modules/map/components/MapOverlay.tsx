@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
 import { AlertsBell } from '@/modules/alerts/components/AlertsBell';
-import { MODEST_TEXT_SCALE, spacing, useColors } from '@/styles/theme';
+import { MODEST_TEXT_SCALE, spacing, useColors, useIsCramped } from '@/styles/theme';
 import { useFloatingStyles } from './floatingStyles';
 
 interface Props {
@@ -23,6 +23,7 @@ interface Props {
 export function MapOverlay({ left, children }: Props): ReactElement {
   const floating = useFloatingStyles();
   const colors = useColors();
+  const isCramped = useIsCramped();
   const me = useMe();
   const insets = useSafeAreaInsets();
   const edges = {
@@ -45,7 +46,7 @@ export function MapOverlay({ left, children }: Props): ReactElement {
             maxFontSizeMultiplier={MODEST_TEXT_SCALE}
             style={styles.search}
           >
-            {t('map.search.label')}
+            {t(isCramped ? 'map.search.title' : 'map.search.label')}
           </Text>
         </Tappable>
         {isStaff(me) && <AlertsBell />}

@@ -6,10 +6,10 @@ import { StyleSheet } from 'react-native';
 import { ListBulletsIcon, WarningIcon } from '@/components/ui/icons';
 import { Pill } from '@/components/ui/Pill';
 import { Tappable } from '@/components/ui/Tappable';
-import { Text } from '@/components/ui/Text';
+import { ModestText, Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
-import { MODEST_TEXT_SCALE, spacing, TOUCH_SIZE, useColors } from '@/styles/theme';
+import { spacing, TOUCH_SIZE, useColors } from '@/styles/theme';
 import { useExpiryClock } from '../hooks/useExpiryClock';
 import { useHazards } from '../hooks/useHazards';
 import { useSteadyPosition } from '../hooks/useOrigin';
@@ -34,12 +34,12 @@ export function NearbyButton(): ReactElement {
   return (
     <Tappable onPress={() => router.push('/nearby')} style={[floating.capsule, styles.button]}>
       <ListBulletsIcon size={22} color={colors.text} />
-      <Text variant="label" maxFontSizeMultiplier={MODEST_TEXT_SCALE}>
-        {t('map.nearby.title')}
-      </Text>
-      {count > 0 && (
-        <Pill tone="danger" icon={WarningIcon} label={t('map.nearby.hazards', { count })} />
-      )}
+      <ModestText>
+        <Text variant="label">{t('map.nearby.title')}</Text>
+        {count > 0 && (
+          <Pill tone="danger" icon={WarningIcon} label={t('map.nearby.hazards', { count })} />
+        )}
+      </ModestText>
     </Tappable>
   );
 }

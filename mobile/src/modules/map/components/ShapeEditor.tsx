@@ -17,9 +17,9 @@ import {
   PolygonIcon,
   TrashIcon,
 } from '@/components/ui/icons';
-import { Text } from '@/components/ui/Text';
+import { ModestText, Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
-import { MODEST_TEXT_SCALE, spacing, useIsCramped } from '@/styles/theme';
+import { spacing, useIsCramped } from '@/styles/theme';
 import { pointAt } from '../drawing/geoJson';
 import { PIN_LOOK, type MarkerLook } from '../drawing/marker';
 import { zoneLayers } from '../drawing/objects';
@@ -80,25 +80,22 @@ export function ShapeEditor(props: Props): ReactElement {
   return (
     <View style={styles.fill}>
       <View style={styles.header}>
-        {kinds.length > 1 && (
-          <Chips
-            options={kinds.map((kind) => ({
-              value: kind,
-              label: t(`map.sketch.kinds.${kind}`),
-              icon: isCramped ? undefined : KIND_ICONS[kind],
-            }))}
-            chosen={[value.kind]}
-            onPress={sketching.setKind}
-          />
-        )}
-        <Text
-          variant="detail"
-          color="muted"
-          aria-live="polite"
-          maxFontSizeMultiplier={MODEST_TEXT_SCALE}
-        >
-          {sketchHint(sketching)}
-        </Text>
+        <ModestText>
+          {kinds.length > 1 && (
+            <Chips
+              options={kinds.map((kind) => ({
+                value: kind,
+                label: t(`map.sketch.kinds.${kind}`),
+                icon: isCramped ? undefined : KIND_ICONS[kind],
+              }))}
+              chosen={[value.kind]}
+              onPress={sketching.setKind}
+            />
+          )}
+          <Text variant="detail" color="muted" aria-live="polite">
+            {sketchHint(sketching)}
+          </Text>
+        </ModestText>
       </View>
       <View style={styles.fill}>
         <MapCanvas

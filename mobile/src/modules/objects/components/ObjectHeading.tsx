@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RecordTitle } from '@/components/ui/RecordTitle';
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/styles/theme';
+import { spacing, useIsCramped } from '@/styles/theme';
 import { useObjectSummary } from '../hooks/useObjectSummary';
 import { ObjectTile } from './ObjectTile';
 
@@ -15,9 +15,10 @@ interface Props {
 
 export function ObjectHeading({ object, children }: Props): ReactElement {
   const summary = useObjectSummary(object);
+  const isCramped = useIsCramped();
   return (
     <View style={styles.row}>
-      <ObjectTile object={object} />
+      {!isCramped && <ObjectTile object={object} />}
       <View style={styles.text}>
         <RecordTitle role="heading" title={object.title} />
         <Text variant="detail" color="muted">

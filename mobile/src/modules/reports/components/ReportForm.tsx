@@ -12,6 +12,7 @@ import { useServices } from '@/hooks/useServices';
 import { markerLookOf } from '@/modules/map/drawing/marker';
 import { PlaceStep } from '@/modules/objectForm/components/PlaceStep';
 import { usePhotoPicker } from '@/modules/objectForm/hooks/usePhotoPicker';
+import { useIsCramped } from '@/styles/theme';
 import { findSimilar } from '../findSimilar';
 import { REPORT_STEPS, useReportDraft } from '../hooks/useReportDraft';
 import { useSendReport } from '../hooks/useSendReport';
@@ -23,6 +24,7 @@ import { SimilarDrawer } from './SimilarDrawer';
 export function ReportForm({ startAt }: { startAt: LatLng | undefined }): ReactElement {
   const { records } = useServices();
   const isOffline = useIsOffline();
+  const isCramped = useIsCramped();
   const drafting = useReportDraft(startAt);
   const { draft, update } = drafting;
   const { isSaving, send } = useSendReport(drafting);
@@ -45,6 +47,8 @@ export function ReportForm({ startAt }: { startAt: LatLng | undefined }): ReactE
     else goToDetails();
   }
 
+  // In large text, the map and the keyboard of the later steps need the room.
+  const hasRoomForCall = !isCramped || step === 'type';
   const sendLabel = t(isOffline ? 'reports.form.sendLater' : 'reports.form.send');
   const next: NextButton = {
     label: step === 'details' ? sendLabel : t('common.next'),
@@ -63,7 +67,7 @@ export function ReportForm({ startAt }: { startAt: LatLng | undefined }): ReactE
       body={step === 'place' ? 'fixed' : 'padded'}
       banner={
         <>
-          <EmergencyCall shape="strip" />
+          {hasRoomForCall && <EmergencyCall shape="strip" />}
           <ConnectionBanner offlineMessage={t('reports.form.offline')} />
         </>
       }

@@ -5,7 +5,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
-import { themed, useColors } from '@/styles/theme';
+import { themed, useColors, useIsCramped } from '@/styles/theme';
 import { useTabs } from '../hooks/useTabs';
 
 interface Props {
@@ -17,6 +17,7 @@ export function TabBar({ current, onOpen }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const isCramped = useIsCramped();
   const tabs = useTabs();
 
   return (
@@ -31,7 +32,7 @@ export function TabBar({ current, onOpen }: Props): ReactElement {
             aria-label={count > 0 ? t('shell.tabWithCount', { label, count }) : label}
             aria-selected={isCurrent}
             onPress={() => onOpen(route)}
-            style={styles.tab}
+            style={[styles.tab, isCramped ? styles.fitted : styles.even]}
           >
             <Glyph size={24} weight={isCurrent ? 'fill' : 'regular'} color={colors[color]} />
             <Text
@@ -61,12 +62,13 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.ground,
   },
   tab: {
-    flex: 1,
     maxWidth: 200,
     height: 60,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
   },
+  even: { flex: 1 },
+  fitted: { flexGrow: 1, flexShrink: 1 },
   badge: { position: 'absolute', top: 3, left: '50%', marginLeft: 5 },
 }));

@@ -13,7 +13,7 @@ import { useDepartmentName } from '@/hooks/useDepartments';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { useUnits } from '@/hooks/useUnits';
-import { MODEST_TEXT_SCALE, spacing, useColors } from '@/styles/theme';
+import { MODEST_TEXT_SCALE, spacing, useColors, useIsCramped } from '@/styles/theme';
 import { formatDistance } from '@/utils/formatDistance';
 import { formatAge } from '@/utils/formatTime';
 import { joinParts } from '@/utils/joinParts';
@@ -22,12 +22,13 @@ import { adviceFor, type HazardWarning } from '../myWarnings';
 function Way({ fix, geometry }: { fix: Fix; geometry: Geometry }): ReactElement {
   const colors = useColors();
   const units = useUnits();
+  const isCramped = useIsCramped();
   const { spot, distanceM } = nearestTo(fix, geometry);
   if (distanceM < 1) return <Text variant="heading">{t('warnings.here')}</Text>;
 
   const bearing = bearingBetween(fix, spot);
   return (
-    <View style={styles.way}>
+    <View style={isCramped ? styles.wayInLine : styles.way}>
       <View style={styles.distance}>
         <View style={{ transform: [{ rotate: `${bearing}deg` }] }}>
           <ArrowUpIcon size={22} color={colors.text} />
@@ -43,7 +44,10 @@ function Way({ fix, geometry }: { fix: Fix; geometry: Geometry }): ReactElement 
   );
 }
 
-/** What the hazard is, how far and which way it lies, and what to do. */
+/**
+ * What the hazard is, how far and which way it lies, and what to do. In large text the advice
+ * comes before the hazard's origin, so that it shows without scrolling.
+ */
 export function WarningItem({
   hazard,
   warning,
@@ -52,19 +56,23 @@ export function WarningItem({
   const departmentName = useDepartmentName();
   const now = useNow();
   const units = useUnits();
+  const isCramped = useIsCramped();
   const advice = adviceFor(useServices(), hazard);
   const { title, ownerDeptId, updatedAt, hazardRadiusM, geometry } = hazard;
   const zone =
     hazardRadiusM > 0 && t('warnings.zone', { size: formatDistance(hazardRadiusM, units) });
+  const origin = (
+    <Text variant="detail" color="muted">
+      {joinParts(departmentName(ownerDeptId), formatAge(updatedAt, now), zone)}
+    </Text>
+  );
 
   return (
     <View accessible style={styles.item}>
       <View style={styles.summary}>
         <View style={styles.what}>
           <RecordTitle title={title} numberOfLines={3} />
-          <Text variant="detail" color="muted">
-            {joinParts(departmentName(ownerDeptId), formatAge(updatedAt, now), zone)}
-          </Text>
+          {!isCramped && origin}
         </View>
         {fix && <Way fix={fix} geometry={geometry} />}
       </View>
@@ -73,7 +81,8 @@ export function WarningItem({
           <Pill tone="pending" icon={GpsSlashIcon} label={t('warnings.approximate')} />
         </PillRow>
       )}
-      {!!advice && <Text>{advice}</Text>}
+      {!!advice && <Text variant={isCramped ? 'label' : 'body'}>{advice}</Text>}
+      {isCramped && origin}
     </View>
   );
 }
@@ -88,5 +97,12 @@ const styles = StyleSheet.create({
   },
   what: { flexGrow: 1, flexBasis: 150, paddingTop: 6 },
   way: { alignItems: 'flex-end' },
+  wayInLine: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   distance: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

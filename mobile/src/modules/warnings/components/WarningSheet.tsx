@@ -2,6 +2,7 @@ import type { Warning } from '@muster/domain/warnings/warning';
 import { useEffect, type ReactElement } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Group } from '@/components/layouts/Group';
 import { Button } from '@/components/ui/Button';
 import { CheckIcon, WarningIcon } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
@@ -35,7 +36,8 @@ export function WarningSheet({ warnings }: { warnings: Warning[] }): ReactElemen
   const styles = useStyles();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
-  const maxHeight = useIsCramped() ? '88%' : '75%';
+  const isCramped = useIsCramped();
+  const maxHeight = isCramped ? '88%' : '75%';
   const services = useServices();
   const fix = useMyFix();
   const items = mostPressingFirst(useWithHazards(warnings), fix);
@@ -46,6 +48,14 @@ export function WarningSheet({ warnings }: { warnings: Warning[] }): ReactElemen
 
   const [first] = items;
   if (!first) return null;
+
+  // In large text it scrolls, and leaves its room to the advice.
+  const toIncident = items.length === 1 && (
+    <OpenIncidentButton
+      objectId={first.hazard.id}
+      onOpen={() => acknowledgeWarnings(services, items)}
+    />
+  );
   return (
     <View role="alert" style={[styles.sheet, { maxHeight, paddingBottom: bottom }]}>
       <View style={styles.band}>
@@ -66,6 +76,7 @@ export function WarningSheet({ warnings }: { warnings: Warning[] }): ReactElemen
             <WarningItem {...item} fix={fix} />
           </View>
         ))}
+        {isCramped && <Group inset>{toIncident}</Group>}
       </ScrollView>
       <View style={styles.actions}>
         <Button
@@ -73,12 +84,7 @@ export function WarningSheet({ warnings }: { warnings: Warning[] }): ReactElemen
           label={t('warnings.acknowledge', { count: items.length })}
           onPress={() => acknowledgeWarnings(services, items)}
         />
-        {items.length === 1 && (
-          <OpenIncidentButton
-            objectId={first.hazard.id}
-            onOpen={() => acknowledgeWarnings(services, items)}
-          />
-        )}
+        {!isCramped && toIncident}
       </View>
     </View>
   );
