@@ -2,6 +2,7 @@ import { objectRecords } from '@muster/domain/objects/mapObject';
 import { waitFor } from '@testing-library/react-native';
 import { editObject } from '@/modules/objects/writes';
 import { positionUploader } from '@/modules/positions/uploader';
+import { reportWire } from '../../../dev/testing/residents';
 import { runApp } from '../support/phone';
 import { addGasLeak, addHydrant, metresAway, setUpWorld } from '../support/world';
 import { queueHydrant } from '../sync/support';
@@ -344,6 +345,19 @@ test('without a gateway, an alert from the server becomes one local notification
   await phone.synced();
 
   expect(phone.device.notifications.shown).toMatchObject([{ data: { link: `/tasks/${task.id}` } }]);
+});
+
+test('the notification of an alert goes when the server withdraws the alert', async () => {
+  const phone = await phoneInPocket(world, world.utilitiesDispatch);
+  const { id } = await reportWire(world);
+  await carryTo(phone, 5000);
+  await waitFor(() => expect(phone.device.notifications.tray.size).toBe(1));
+
+  await world.utilitiesAdmin.delete(`/objects/${id}`);
+  passMinutes(1);
+  await carryTo(phone, 5000);
+
+  expect(phone.device.notifications.tray.size).toBe(0);
 });
 
 test('a follower who shares no position is told once of a new object nearby', async () => {

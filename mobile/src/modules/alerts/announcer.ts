@@ -1,4 +1,5 @@
 import { alertRecords } from '@muster/domain/alerts/alert';
+import { pushDataOf } from '@muster/domain/alerts/push';
 import { DAY_MS } from '@muster/domain/time';
 import { AppState } from 'react-native';
 import { oncePerApp, type Services } from '@/services/services';
@@ -7,13 +8,14 @@ import type { StoreDefinition } from '@/store/stores';
 import { coalesce } from '@/utils/coalesce';
 import { newestFirst } from '@/utils/newestFirst';
 import { serverAlerts, sourcesOf } from './feed';
-import { notify, type ShownAlert } from './localAlerts';
+import { localAlertsStore, notify, type ShownAlert } from './localAlerts';
 import { pushStore } from './push';
 
 interface Seen {
   id: string;
   /** A reworded alert is announced again. */
   wording: string;
+  tag: string;
   createdAt: string;
 }
 
@@ -35,12 +37,23 @@ function takeUnseenIds({ stores, records }: Services): Set<string> {
   const store = stores.get(seenStore);
   const seen = new Map(store.getState().seen.map((entry) => [entry.id, entry]));
   const unseenIds = new Set<string>();
-  for (const { id, text, createdAt } of records.all(alertRecords).filter(isOfLastDay)) {
+  for (const alert of records.all(alertRecords).filter(isOfLastDay)) {
+    const { id, text, createdAt } = alert;
     if (seen.get(id)?.wording !== text.en.title) unseenIds.add(id);
-    seen.set(id, { id, wording: text.en.title, createdAt });
+    seen.set(id, { id, wording: text.en.title, tag: pushDataOf(alert).tag, createdAt });
   }
   if (unseenIds.size > 0) store.setState({ seen: [...seen.values()].filter(isOfLastDay) });
   return unseenIds;
+}
+
+/** The server withdraws an alert whose subject the user may no longer see. */
+function dismissWithdrawn({ stores, records, device }: Services, changedIds: string[]): void {
+  const held = [...records.all(alertRecords), ...stores.get(localAlertsStore).getState().alerts];
+  const heldTags = new Set(held.map((alert) => pushDataOf(alert).tag));
+  for (const { id, tag } of stores.get(seenStore).getState().seen) {
+    const isWithdrawn = !heldTags.has(tag) && changedIds.includes(id);
+    if (isWithdrawn) device.notifications.dismiss(tag).catch(device.reportError);
+  }
 }
 
 /** A gateway can be down, so an urgent alert that reaches a pocket does not wait for its push. */
@@ -64,7 +77,8 @@ export const announceAlerts = oncePerApp((services) => {
     for (const alert of chosen.reverse()) await notify(services, alert);
   });
 
-  records.subscribe(alertRecords, () => {
+  records.subscribe(alertRecords, (changedIds) => {
+    dismissWithdrawn(services, changedIds);
     const unseenIds = takeUnseenIds(services);
     const isFirstSync = stores.get(freshnessStore).getState().syncedAt === null;
     if (isFirstSync || unseenIds.size === 0) return;
