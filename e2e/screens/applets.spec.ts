@@ -1,8 +1,6 @@
 import { capture } from '../support/capture';
+import { press } from '../support/press';
 import { addHydrant, expect, test } from '../support/test';
-
-const press = (page, name) => page.getByRole('button', { name }).last().click();
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 test('the switches, and an inspection', async ({ world, openPhone }) => {
   const { id } = await addHydrant(world);
@@ -12,7 +10,7 @@ test('the switches, and an inspection', async ({ world, openPhone }) => {
 
   await page.goto(`/objects/${id}`);
   await press(page, 'Inspect');
-  await choose(page, 'Fail');
+  await press(page, 'Fail', 'radio');
   await page.getByLabel('Note', { exact: true }).fill('The steamer cap is seized.');
   await capture(page, 'inspection');
   await page.mouse.click(195, 120);
@@ -30,10 +28,10 @@ test('a cordon', async ({ world, openPhone }) => {
   await press(page, 'Next');
   await page.getByLabel(/Isolation distance/).fill('150');
   await press(page, 'The wind blows from');
-  await choose(page, 'From the southwest');
+  await press(page, 'From the southwest', 'radio');
   await page.getByLabel(/Downwind distance/).fill('600');
   await press(page, 'Kind of hazard');
-  await choose(page, 'Gas leak');
+  await press(page, 'Gas leak', 'radio');
   await capture(page, 'cordon');
   await press(page, 'Next');
   await expect(page.getByLabel('Title')).toHaveValue('Cordon: Gas leak');

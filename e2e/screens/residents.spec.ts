@@ -1,10 +1,10 @@
 import { capture } from '../support/capture';
+import { press } from '../support/press';
 import { expect, metresAway, test } from '../support/test';
 
 test.use({ demo: true });
 
 const CLEAR_OF_HAZARDS = metresAway(2400, -400);
-const press = (page, name) => page.getByRole('button', { name }).last().click();
 
 async function captureMap(page, name, sourceId) {
   await page.waitForFunction(
@@ -42,7 +42,7 @@ test('a resident’s map, report form and reports', async ({ world, openPhone })
   await page.getByText('Fixed').click();
   await captureMap(page, 'my-report', 'report');
   await page.goto('/settings');
-  await press(page, 'Delete account');
+  await press(page, /^Delete account/);
   await capture(page, 'delete-account');
 });
 
