@@ -35,7 +35,9 @@ test('adding a hazard', async ({ world, openPhone }) => {
   await capture(page, 'object-photo');
 
   await press(page, 'Save');
-  await expect.poll(async () => (await findObject(world, 'Gas leak'))?.photos?.length).toBe(1);
+  const countPhotos = async () => (await findObject(world, 'Gas leak'))?.photos?.length;
+  // Without a graphics card, drawing the town's map holds up the page's upload.
+  await expect.poll(countPhotos, { timeout: 60_000 }).toBe(1);
   await capture(page, 'object-saved');
 
   await page.getByRole('button', { name: /^Photo 1/ }).dispatchEvent('click');
