@@ -24,7 +24,7 @@ function projectFor(platform) {
     sandboxInjectedGlobals: ['Object', 'Array', 'Error', 'Math'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     transform: {
-      '/node_modules/(react-native-reanimated|@shopify/flash-list)/.+\\.[jt]sx?$':
+      '/node_modules/(react-native-(reanimated|svg|screens|gesture-handler)|@shopify/flash-list)/.+\\.[jt]sx?$':
         '<rootDir>/tests/support/quickTransform.js',
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],

@@ -13,12 +13,9 @@ export async function dialFrom(world, caller, changes = {}) {
     ...changes,
   };
   const call = await act(async () => dial(phone.services, dialling));
-  calls.push(call);
+  phone.onKill = () => act(async () => call.end());
   return { phone, call, webrtc: phone.device.webrtc };
 }
-
-const calls = [];
-afterEach(() => act(async () => calls.splice(0).forEach((call) => call.end())));
 
 /** Engine 4, on screen, has accepted Ladder 2's video call. */
 export async function inVideoCall(world, route = '/more') {

@@ -8,7 +8,7 @@ import { carryTo, phoneInPocket } from '../warnings/support';
 
 const world = setUpWorld();
 const moveApp = setUpAppState();
-beforeEach(() => setLanguage('en'));
+afterEach(() => setLanguage('en'));
 
 function setToSpanish(phone) {
   phone.device.languageTags = () => ['es-MX', 'en-US'];

@@ -7,6 +7,7 @@ import { formatNumber } from '@/utils/formatNumber';
 import { formatDay } from '@/utils/formatTime';
 
 beforeEach(() => setLanguage('es'));
+afterEach(() => setLanguage('en'));
 
 const messageOf = (schema, input) => schema.safeParse(input).error.issues[0].message;
 

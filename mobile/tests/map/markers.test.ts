@@ -20,8 +20,6 @@ const world = setUpWorld();
 
 const sheetOf = (name) => screen.queryByRole('heading', { name });
 
-afterEach(() => jest.restoreAllMocks());
-
 test('a tapped marker is drawn selected and opens its sheet', async () => {
   await addHydrant(world);
   const { map } = await openMap(world);

@@ -13,6 +13,8 @@ export function setUpAppState() {
     });
   });
 
+  afterEach(() => void (AppState.currentState = 'active'));
+
   return async function moveApp(state: 'active' | 'background') {
     AppState.currentState = state;
     await act(async () => [...listeners].forEach((listener) => listener(state)));

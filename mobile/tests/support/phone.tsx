@@ -27,6 +27,8 @@ Toast.show = (toast) => show({ ...toast, autoHide: false });
 /** A phone whose storage outlives the app. Only one at a time can show screens. */
 export class Phone {
   services: Services;
+  /** Ends what a test started on this phone outside the app's screens. */
+  onKill?: () => Promise<void>;
   private stop?: () => void;
 
   constructor(
@@ -57,6 +59,7 @@ export class Phone {
 
   /** Ends the app. What it held only in memory is gone. */
   async kill() {
+    await this.onKill?.();
     this.stop?.();
     this.stop = undefined;
     this.services.queries.clear();

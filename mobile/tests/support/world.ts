@@ -17,6 +17,8 @@ export function setUpWorld() {
   afterEach(async () => {
     await putPhonesAway();
     world.closeSockets();
+    jest.restoreAllMocks();
+    jest.clearAllMocks();
   });
 
   // The agent outlives this file, and its idle connections would keep the whole app in memory.

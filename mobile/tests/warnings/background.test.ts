@@ -18,7 +18,6 @@ import {
 } from './support';
 
 const world = setUpWorld();
-afterEach(() => jest.restoreAllMocks());
 
 test('an offline phone with sharing off and no screen warns once, across restarts', async () => {
   await addGasLeak(world, { notes: 'No ignition sources.' });

@@ -5,7 +5,6 @@ import { addGasLeak, setUpWorld } from '../support/world';
 import { passMinutes, walkTo } from './support';
 
 const world = setUpWorld();
-afterEach(() => jest.restoreAllMocks());
 
 describe('“Will I be warned?”', () => {
   test('opens from the map’s chip, and says that push is off', async () => {

@@ -12,7 +12,6 @@ import { carryTo, DANGER, NEARBY, passMinutes, soundsOf, walkTo, writesOf } from
 
 const world = setUpWorld();
 const moveApp = setUpAppState();
-afterEach(() => jest.restoreAllMocks());
 
 async function sharePosition(caller, east) {
   await caller.patch('/me', { shareLocation: true });

@@ -18,7 +18,7 @@ export async function walkTo(phone, east, changes = {}) {
   await act(async () => phone.device.location.moveTo({ ...fixAt(east), ...changes }));
 }
 
-/** Moves the phone's clock until `jest.restoreAllMocks`. */
+/** Moves the phone's clock until the test ends. */
 export function passMinutes(minutes) {
   const later = Date.now() + minutes * MINUTE_MS;
   const start = performance.now();

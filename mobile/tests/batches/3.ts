@@ -1,0 +1,3 @@
+import { describeBatch } from '../support/batches';
+
+describeBatch(3);
