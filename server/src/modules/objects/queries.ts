@@ -10,13 +10,13 @@ export const objectColumns = sql`
   hazard_radius_m, hazard_expires_at, source, connector_id, unverified, public_props, created_by,
   created_by_name, created_at, updated_at`;
 
-/** The visibility rule, for a department's id or a resident's null. */
-export function sharingAdmits(departmentId: string | null): Sql {
+/** The visibility rule, for a department's id, SQL that gives one, or a resident's null. */
+export function sharingAdmits(departmentId: string | null | Sql): Sql {
   return sql`(objects.visibility = 'public' or objects.owner_dept_id = ${departmentId}
     or ${departmentId} = any(objects.shared_with))`;
 }
 
-export function visibleTo(departmentId: string | null): Sql {
+export function visibleTo(departmentId: string | null | Sql): Sql {
   return sql`(objects.deleted_at is null and ${sharingAdmits(departmentId)})`;
 }
 
