@@ -155,7 +155,9 @@ describe('other formats', () => {
   test.each([
     ['00000', '00412'],
     ['000\\-00', '004-12'],
+    ['&quot;H-&quot;0000', 'H-0412'],
     ['0.00', 412],
+    ['0&quot; psi&quot;', 412],
   ])('a workbook’s 412 in the format %s is read as %j', async (format, Tag) => {
     const rows = [
       ['Lat', 'Lon', 'Tag'],
