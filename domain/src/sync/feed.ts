@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { instantSchema } from '../input/fields';
 import type { ClientEvent, ServerEvent } from '../socket';
 
 export interface SyncedRecord {
@@ -28,7 +29,14 @@ export interface FeedPage {
   more: boolean;
 }
 
-export const feedPageSchema: z.ZodType<FeedPage> = z.object({
+/** Phones check their clocks by it. */
+export interface ServerTime {
+  serverTime: string;
+}
+
+export type FeedAnswer = FeedPage & ServerTime;
+
+export const feedAnswerSchema: z.ZodType<FeedAnswer> = z.object({
   fresh: z.boolean(),
   changes: z.array(
     z.object({
@@ -39,12 +47,13 @@ export const feedPageSchema: z.ZodType<FeedPage> = z.object({
   ),
   cursor: z.string(),
   more: z.boolean(),
+  serverTime: instantSchema,
 });
 
 export const feedQuerySchema = z.object({ cursor: z.string().max(1000).optional() });
 
 /** Answered by one `feed:page`. Live pages follow until one says `more`. */
-export const followFeedEvent: ClientEvent<typeof feedQuerySchema, void> = {
+export const followFeedEvent: ClientEvent<typeof feedQuerySchema, ServerTime> = {
   name: 'feed:follow',
   schema: feedQuerySchema,
 };

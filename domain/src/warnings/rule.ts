@@ -10,6 +10,8 @@ export interface Check {
   move: Move;
   alertRadiusM: number;
   now: number;
+  /** Hazards expire by this, as a phone's clock may be fast. */
+  serverNow: number;
   newId: () => string;
 }
 
@@ -93,7 +95,7 @@ export function applyRule<Item extends Hazard>(
   const outcome: Outcome<Item> = { sounded: [], moved: [] };
   const unmatched = new Map(warnings.map((warning) => [warning.hazardId, warning]));
 
-  for (const hazard of nearby.filter((each) => isLiveHazard(each, check.now))) {
+  for (const hazard of nearby.filter((each) => isLiveHazard(each, check.serverNow))) {
     const before = unmatched.get(hazard.id);
     unmatched.delete(hazard.id);
     const { distanceM } = nearestTo(check.move.to, hazard.geometry);

@@ -57,7 +57,7 @@ class Walker {
     const { sounded, moved } = applyRule(
       this.index.near(move, lookoutRadius(alertRadiusM)),
       this.warning ? [this.warning] : [],
-      { move, alertRadiusM, now, newId: () => `alert at ${now}` },
+      { move, alertRadiusM, now, serverNow: now, newId: () => `alert at ${now}` },
     );
     this.fix = fix;
     this.warning = sounded[0]?.warning ?? moved[0] ?? this.warning;

@@ -1,10 +1,17 @@
-import { feedPageEvent, followFeedEvent, type FeedPage } from '@muster/domain/sync/feed';
+import {
+  feedPageEvent,
+  followFeedEvent,
+  type FeedAnswer,
+  type FeedPage,
+} from '@muster/domain/sync/feed';
 import { MINUTE_MS, SECOND_MS } from '@muster/domain/time';
+import type { AxiosRequestConfig } from 'axios';
 import { connectionStore, freshnessStore } from '@/store/connection';
 import { backoffMs } from '@/utils/backoff';
 import { coalesce } from '@/utils/coalesce';
 import type { Core } from './core';
 import { onForeground } from './foreground';
+import { withClockCheck } from './serverTime';
 import { connectedEvent, disconnectedEvent } from './socket';
 import { stopAll } from './subscriptions';
 
@@ -19,8 +26,16 @@ export interface FeedSync {
   stop: () => void;
 }
 
+export function fetchFeedPage(core: Core, options: AxiosRequestConfig): Promise<FeedPage> {
+  return withClockCheck(core, async () => {
+    const { data } = await core.api.get<FeedAnswer>('/changes', options);
+    return data;
+  });
+}
+
 /** Keeps the copy in step with the server, and with it knows whether the phone is online. */
-export function startFeedSync({ device, stores, api, socket, copy, outbox }: Core): FeedSync {
+export function startFeedSync(core: Core): FeedSync {
+  const { device, stores, socket, copy, outbox } = core;
   const connection = stores.get(connectionStore);
   const freshness = stores.get(freshnessStore);
   const stopping = new AbortController();
@@ -41,10 +56,12 @@ export function startFeedSync({ device, stores, api, socket, copy, outbox }: Cor
   }
 
   async function fetchPage(): Promise<void> {
-    const params = { cursor: copy.cursor };
-    accept(
-      (await api.get<FeedPage>('/changes', { params, signal, timeout: PAGE_TIMEOUT_MS })).data,
-    );
+    const options = { params: { cursor: copy.cursor }, signal, timeout: PAGE_TIMEOUT_MS };
+    accept(await fetchFeedPage(core, options));
+  }
+
+  async function follow(): Promise<void> {
+    await withClockCheck(core, () => socket.ask(followFeedEvent, { cursor: copy.cursor }));
   }
 
   // Long runs come over HTTP, which is compressed. The socket takes over once they end.
@@ -52,7 +69,7 @@ export function startFeedSync({ device, stores, api, socket, copy, outbox }: Cor
     if (!socket.isConnected() || !copy.cursor) isBehind = true;
     do {
       while (isBehind) await fetchPage();
-      if (socket.isConnected()) await socket.ask(followFeedEvent, { cursor: copy.cursor });
+      if (socket.isConnected()) await follow();
     } while (isBehind);
   }
 

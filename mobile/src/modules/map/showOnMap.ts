@@ -2,6 +2,7 @@ import type { Geometry, LatLng } from '@muster/domain/geometry/schema';
 import { objectRecords } from '@muster/domain/objects/mapObject';
 import { router } from 'expo-router';
 import type { Core } from '@/services/core';
+import { serverNow } from '@/services/serverTime';
 import { pointAt } from './drawing/geoJson';
 import { extentOf } from './drawing/objects';
 import { focusStore, type Selection } from './stores';
@@ -15,10 +16,10 @@ export interface MapTarget {
 
 type Needs = Pick<Core, 'records' | 'stores'>;
 
-function destinationOf({ records }: Needs, target: MapTarget): Geometry | null {
+function destinationOf(services: Needs, target: MapTarget): Geometry | null {
   const { geometry, place, selection } = target;
-  const object = selection?.kind === 'object' && records.get(objectRecords, selection.id);
-  if (object) return extentOf(object, Date.now());
+  const object = selection?.kind === 'object' && services.records.get(objectRecords, selection.id);
+  if (object) return extentOf(object, serverNow(services));
   return geometry ?? (place ? pointAt(place) : null);
 }
 

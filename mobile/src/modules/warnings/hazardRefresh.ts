@@ -3,6 +3,8 @@ import type { Change, FeedPage } from '@muster/domain/sync/feed';
 import { MINUTE_MS, SECOND_MS } from '@muster/domain/time';
 import type { Core } from '@/services/core';
 import { CallFailure } from '@/services/failure';
+import { fetchFeedPage } from '@/services/feedSync';
+import { serverNow } from '@/services/serverTime';
 import type { Services } from '@/services/services';
 import { freshnessStore } from '@/store/connection';
 import type { OutboxEntry } from '@/store/outbox/entry';
@@ -36,7 +38,7 @@ function forFirstShelf(core: Core, change: Change): Change[] {
   if (!object || object.isHazard) return [change];
   if (!holdsHazard(core, change.id)) return [];
   // On a slow clock, the server's time of clearing is still to come.
-  const endedAt = new Date(Math.min(Date.parse(object.updatedAt), Date.now()));
+  const endedAt = new Date(Math.min(Date.parse(object.updatedAt), serverNow(core)));
   const record: MapObject = { ...object, isHazard: true, hazardExpiresAt: endedAt.toISOString() };
   return [{ ...change, record }];
 }
@@ -55,7 +57,7 @@ function settle(core: Core, sent: OutboxEntry[], { changes, more }: FeedPage): P
 
 /** Returns whether more pages follow. The copy keeps its cursor, so the app later reads all it skipped. */
 async function pullPage(services: Services): Promise<boolean> {
-  const { api, copy, stores, sync, account, outbox } = services;
+  const { copy, stores, sync, account, outbox } = services;
   const progress = stores.get(refreshStore);
   const { cursor: ownCursor, startedFrom } = progress.getState();
   const copyCursor = copy.cursor ?? '';
@@ -63,7 +65,7 @@ async function pullPage(services: Services): Promise<boolean> {
   const sent = outbox.entries.filter(({ state }) => state === 'sent');
 
   const params = { cursor: startedFrom === copyCursor ? ownCursor : copyCursor };
-  const { data: page } = await api.get<FeedPage>('/changes', { params, timeout: REFRESH_MS });
+  const page = await fetchFeedPage(services, { params, timeout: REFRESH_MS });
   if (sync.isRunning || account.user?.id !== userId) return false;
 
   const cursor = page.fresh ? '' : copyCursor;

@@ -6,6 +6,7 @@ import { moveTo, PRESENCE_MS, type Move } from '@muster/domain/warnings/move';
 import { applyRule, lookoutRadius, type Check } from '@muster/domain/warnings/rule';
 import { acknowledge, warningRecords, type Warning } from '@muster/domain/warnings/warning';
 import { currentUser } from '@/services/profile';
+import { serverNow } from '@/services/serverTime';
 import { oncePerApp, type Services } from '@/services/services';
 import { KnownHazards } from './knownHazards';
 import { forgetObjects, keepForgettingLostObjects } from './lostObjects';
@@ -78,7 +79,9 @@ class Lookout {
   }
 
   private checkOf(move: Move, alertRadiusM: number): Check {
-    return { move, alertRadiusM, now: Date.now(), newId: this.services.device.randomId };
+    const { services } = this;
+    const newId = services.device.randomId;
+    return { move, alertRadiusM, now: Date.now(), serverNow: serverNow(services), newId };
   }
 
   /** Whoever adds a hazard knows of it where they stand. Entering its zone later still sounds. */

@@ -11,6 +11,7 @@ import {
   type ShownAlert,
 } from '@/modules/alerts/localAlerts';
 import type { Core } from '@/services/core';
+import { serverNow, toServerTime } from '@/services/serverTime';
 import { areHazardsFresh, hazardsCheckedAt } from './hazardRefresh';
 import { dropWarnings, myWarnings } from './myWarnings';
 
@@ -22,7 +23,8 @@ function tell(core: Core, news: Omit<ShownAlert, 'urgent' | 'isRead'>): void {
 
 function giveAllClear(core: Core, object: MapObject): void {
   const expiredAt = object.isHazard ? object.hazardExpiresAt : null;
-  const mayBeExtended = expiredAt !== null && hazardsCheckedAt(core) < Date.parse(expiredAt);
+  const checkedAt = toServerTime(core, hazardsCheckedAt(core));
+  const mayBeExtended = expiredAt !== null && checkedAt < Date.parse(expiredAt);
   // A phone that is in touch is about to learn whether it was. Any other can say only that it expired.
   if (mayBeExtended && areHazardsFresh(core, Date.now())) return;
 
@@ -42,7 +44,7 @@ function giveAllClear(core: Core, object: MapObject): void {
 export function giveAllClears(core: Core): void {
   for (const { hazardId } of myWarnings(core)) {
     const object = core.records.get(objectRecords, hazardId);
-    const isOver = object && !object.pendingLocal && !isLiveHazard(object, Date.now());
+    const isOver = object && !object.pendingLocal && !isLiveHazard(object, serverNow(core));
     if (isOver) giveAllClear(core, object);
   }
 }

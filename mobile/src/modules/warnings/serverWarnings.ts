@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@muster/domain/time';
 import { isLiveHazard } from '@muster/domain/warnings/hazard';
 import { isNewsTo, withServerWarning } from '@muster/domain/warnings/merge';
 import { warningRecords } from '@muster/domain/warnings/warning';
+import { serverNow } from '@/services/serverTime';
 import type { Services } from '@/services/services';
 import { myWarningOf, saveWarnings, type HazardWarning } from './myWarnings';
 import { warningReporter } from './reporter';
@@ -22,7 +23,7 @@ export function compareWithServer(services: Services): void {
     const hazard = records.get(objectRecords, theirs.hazardId);
     const mine = myWarningOf(services, theirs.hazardId);
     const warning = withServerWarning(mine, theirs, now);
-    if (!warning || !hazard || !isLiveHazard(hazard, now)) continue;
+    if (!warning || !hazard || !isLiveHazard(hazard, serverNow(services))) continue;
 
     const isNews = isNewsTo(mine, theirs, now);
     if (isNews && knowsBetter) continue;

@@ -1,5 +1,5 @@
 import { audiencesOf } from '@muster/domain/sync/audience';
-import { feedPageSchema, feedQuerySchema, followFeedEvent } from '@muster/domain/sync/feed';
+import { feedAnswerSchema, feedQuerySchema, followFeedEvent } from '@muster/domain/sync/feed';
 import { SECOND_MS } from '@muster/domain/time';
 import type { App, Context } from '../../context';
 import { listenToDatabase } from '../../database/notifications';
@@ -21,13 +21,20 @@ export function registerFeed(app: App, context: Context): void {
       schema: {
         summary: 'Read what changed past a cursor, or start a copy of all that I may see',
         querystring: feedQuerySchema,
-        response: { 200: feedPageSchema },
+        response: { 200: feedAnswerSchema },
       },
     },
-    async ({ user, query }) => toPage(await readFeed(db, audiencesOf(user), query.cursor)),
+    async ({ user, query }) => {
+      const serverTime = clock.now().toISOString();
+      return { ...toPage(await readFeed(db, audiencesOf(user), query.cursor)), serverTime };
+    },
   );
 
-  realtime.on(followFeedEvent, ({ cursor }, socket) => liveFeed.follow(socket, cursor));
+  realtime.on(followFeedEvent, async ({ cursor }, socket) => {
+    const serverTime = clock.now().toISOString();
+    await liveFeed.follow(socket, cursor);
+    return { serverTime };
+  });
   realtime.io.on('connection', (socket) => socket.on('disconnect', () => liveFeed.drop(socket)));
 
   whileRunning(app, async () => {

@@ -73,6 +73,7 @@ async function warn(
   const warningsOf = byUser(warnings);
   const due: (Sounding & { user: User })[] = [];
   const moved: UsersWarning[] = [];
+  const now = tx.now.getTime();
 
   for (const { user, move } of movers) {
     const { id: userId, alertRadiusM } = user;
@@ -80,7 +81,7 @@ async function warn(
     const outcome = applyRule(
       nearby.filter((hazard) => objectAsSeenBy(user, hazard)),
       warningsOf.get(userId) ?? [],
-      { move, alertRadiusM, now: tx.now.getTime(), newId: randomUUID },
+      { move, alertRadiusM, now, serverNow: now, newId: randomUUID },
     );
     for (const warning of outcome.moved) moved.push({ ...warning, userId });
     for (const { hazard, warning } of outcome.sounded) {

@@ -1,10 +1,10 @@
 import type { MapObject } from '@muster/domain/objects/mapObject';
 import { useMemo } from 'react';
-import { useNow } from '@/hooks/useNow';
+import { useServerNow } from '@/hooks/useServerNow';
 
 /** A time to judge hazards by, which moves only when one of them expires, so nothing redraws idly. */
 export function useExpiryClock(objects: readonly MapObject[]): number {
-  const now = useNow();
+  const now = useServerNow();
   return useMemo(
     () =>
       objects

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ArrowsOutIcon, MapTrifoldIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
 import { useLeave } from '@/hooks/useLeave';
-import { useNow } from '@/hooks/useNow';
+import { useServerNow } from '@/hooks/useServerNow';
 import { useServices } from '@/hooks/useServices';
 import { DrawnObjects } from '@/modules/map/components/DrawnObjects';
 import { MapPicture } from '@/modules/map/components/MapPicture';
@@ -22,7 +22,7 @@ import { useObject } from '../hooks/useObject';
 
 function ObjectDetail({ object }: { object: MapObject }): ReactElement {
   const services = useServices();
-  const now = useNow();
+  const now = useServerNow();
   const leave = useLeave();
   const drawn = useMemo(() => [object], [object]);
   const { id, geometry } = object;

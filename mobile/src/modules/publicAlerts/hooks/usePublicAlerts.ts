@@ -4,8 +4,8 @@ import type { Geometry } from '@muster/domain/geometry/schema';
 import { useMemo } from 'react';
 import { t } from '@/configs/translations';
 import { useWayTo } from '@/hooks/useMyFix';
-import { useNow } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
+import { useServerNow } from '@/hooks/useServerNow';
 import { useStored } from '@/hooks/useStored';
 import { myLocationStore } from '@/store/myLocation';
 import { newestFirst } from '@/utils/newestFirst';
@@ -13,7 +13,7 @@ import { newestFirst } from '@/utils/newestFirst';
 /** Those in force, newest first. */
 export function usePublicAlerts(): PublicAlert[] {
   const alerts = useRecords(publicAlertRecords);
-  const now = useNow();
+  const now = useServerNow();
   return useMemo(() => newestFirst(alerts.filter((alert) => isInForce(alert, now))), [alerts, now]);
 }
 

@@ -9,8 +9,8 @@ import { Empty } from '@/components/ui/Placeholders';
 import { t } from '@/configs/translations';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useMe } from '@/hooks/useMe';
-import { useNow } from '@/hooks/useNow';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
+import { useServerNow } from '@/hooks/useServerNow';
 import { useServices } from '@/hooks/useServices';
 import { showOnMap } from '@/modules/map/showOnMap';
 import { AlertBody } from '../components/AlertBody';
@@ -50,7 +50,7 @@ function Buttons({ id, title, area }: PublicAlert): ReactElement {
 }
 
 export function PublicAlertScreen(): ReactElement {
-  const now = useNow();
+  const now = useServerNow();
   const title = t('publicAlerts.title');
   return (
     <RecordLoader kind={publicAlertRecords} path="/public-alerts" title={title}>

@@ -7,8 +7,8 @@ import { ShieldCheckIcon } from '@/components/ui/icons';
 import { t } from '@/configs/translations';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useMe } from '@/hooks/useMe';
-import { useNow } from '@/hooks/useNow';
 import { useSave } from '@/hooks/useOutbox';
+import { useServerNow } from '@/hooks/useServerNow';
 import { effect, type Write } from '@/store/outbox/write';
 
 function clearHazard({ id, title }: MapObject): Write {
@@ -23,7 +23,7 @@ function clearHazard({ id, title }: MapObject): Write {
 /** Shows only for a live hazard that the user may change. */
 export function ClearHazardButton({ object }: { object: MapObject }): ReactElement | null {
   const me = useMe();
-  const now = useNow();
+  const now = useServerNow();
   const confirm = useConfirm();
   const save = useSave();
   if (!isLiveHazard(object, now) || !mayChangeObject(me, object)) return null;

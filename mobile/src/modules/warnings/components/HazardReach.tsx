@@ -10,8 +10,8 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useMe } from '@/hooks/useMe';
-import { useNow } from '@/hooks/useNow';
 import { useRecord } from '@/hooks/useRecords';
+import { useServerNow } from '@/hooks/useServerNow';
 import { radius, spacing, themed, TOUCH_SIZE, useColors } from '@/styles/theme';
 import { formatClock } from '@/utils/formatTime';
 import { useReach } from '../hooks/useReach';
@@ -88,7 +88,7 @@ function ReachCard({ hazardId }: { hazardId: string }): ReactElement {
 /** Whom a hazard's warning has reached. It shows only to dispatchers, and only for a live hazard. */
 export function HazardReach({ objectId }: { objectId: string }): ReactElement | null {
   const me = useMe();
-  const now = useNow();
+  const now = useServerNow();
   const object = useRecord(objectRecords, objectId);
   const applies = object && isLiveHazard(object, now) && canDispatch(me);
   return applies ? <ReachCard hazardId={objectId} /> : null;

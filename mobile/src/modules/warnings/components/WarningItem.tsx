@@ -10,7 +10,7 @@ import { RecordTitle } from '@/components/ui/RecordTitle';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/configs/translations';
 import { useDepartmentName } from '@/hooks/useDepartments';
-import { useNow } from '@/hooks/useNow';
+import { useServerNow } from '@/hooks/useServerNow';
 import { useServices } from '@/hooks/useServices';
 import { useUnits } from '@/hooks/useUnits';
 import { MODEST_TEXT_SCALE, spacing, useColors, useIsCramped } from '@/styles/theme';
@@ -54,7 +54,7 @@ export function WarningItem({
   fix,
 }: HazardWarning & { fix: Fix | null }): ReactElement {
   const departmentName = useDepartmentName();
-  const now = useNow();
+  const now = useServerNow();
   const units = useUnits();
   const isCramped = useIsCramped();
   const advice = adviceFor(useServices(), hazard);

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@muster/domain/time';
 import { isLiveHazard } from '@muster/domain/warnings/hazard';
 import { QUIET_MS, type Warning } from '@muster/domain/warnings/warning';
 import { useNow } from '@/hooks/useNow';
+import { useServerNow } from '@/hooks/useServerNow';
 import { useServices } from '@/hooks/useServices';
 import { useStored } from '@/hooks/useStored';
 import { useHazards } from '@/modules/map/hooks/useHazards';
@@ -25,7 +26,7 @@ export function useOpenWarnings(): Warning[] {
 
 export function useWithHazards(warnings: Warning[]): HazardWarning[] {
   const { records } = useServices();
-  const now = useNow();
+  const now = useServerNow();
   // Renders again when a hazard's title or advice changes.
   useHazards();
   return warnings.flatMap((warning) => {
