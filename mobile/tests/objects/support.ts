@@ -50,3 +50,8 @@ export async function addHydrantOffline(world) {
   await tap('Save');
   return phone;
 }
+
+export async function restart(phone) {
+  await phone.kill();
+  await phone.launch();
+}

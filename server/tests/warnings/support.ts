@@ -1,6 +1,10 @@
 import { SECOND_MS } from '@muster/domain/time';
 import { metresAway } from '../support/world';
 
+export const NEARBY = 'Hazard nearby: Gas main strike';
+export const DANGER = 'Danger zone: Gas main strike';
+export const ALL_CLEAR = 'All clear: Gas main strike';
+
 export const IN_RANGE = { level: 'range', whereabouts: 'range' };
 
 /** Shares a position so many metres east of the town's centre. A date in the future counts as now. */
