@@ -1,9 +1,11 @@
-import { clockLeadStore } from '@/services/serverTime';
+import { clockLeadStore, toServerTime } from '@/services/serverTime';
 import { useNow } from './useNow';
+import { useServices } from './useServices';
 import { useStored } from './useStored';
 
 /** `serverNow`, for screens. */
 export function useServerNow(): number {
-  const leadMs = useStored(clockLeadStore, (state) => state.leadMs);
-  return useNow() - leadMs;
+  const services = useServices();
+  const now = useNow();
+  return useStored(clockLeadStore, () => toServerTime(services, now));
 }

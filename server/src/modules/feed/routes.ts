@@ -14,6 +14,8 @@ const POLL_MS = 2 * SECOND_MS;
 export function registerFeed(app: App, context: Context): void {
   const { db, clock, jobs, realtime, settings, log } = context;
   const liveFeed = new LiveFeed(context);
+  // Read as a call arrives, since the phone compares it with the moment that it called.
+  const readClock = (): string => clock.now().toISOString();
 
   app.get(
     '/changes',
@@ -25,13 +27,13 @@ export function registerFeed(app: App, context: Context): void {
       },
     },
     async ({ user, query }) => {
-      const serverTime = clock.now().toISOString();
+      const serverTime = readClock();
       return { ...toPage(await readFeed(db, audiencesOf(user), query.cursor)), serverTime };
     },
   );
 
   realtime.on(followFeedEvent, async ({ cursor }, socket) => {
-    const serverTime = clock.now().toISOString();
+    const serverTime = readClock();
     await liveFeed.follow(socket, cursor);
     return { serverTime };
   });
