@@ -3,6 +3,13 @@ import { defineConfig } from 'vitest/config';
 // These need pgRouting and MediaMTX, which only a deployment has.
 const DEPLOYMENT_TESTS = 'server/tests/deployment/**/*.test.ts';
 
+// Beside the workers' shared servers, theirs would use up PostgreSQL's connections. So they run last.
+const TESTS_WITH_OWN_SERVERS = [
+  'server/tests/{faults,access}/*.test.ts',
+  'server/tests/alerts/gateway.test.ts',
+  'server/tests/calls/access.test.ts',
+];
+
 export default defineConfig({
   test: {
     // Each test server holds up to 19 of PostgreSQL's default 100 connections.
@@ -17,9 +24,17 @@ export default defineConfig({
       {
         extends: true,
         test: {
-          name: 'product',
+          name: 'shared-server',
           include: ['{domain,server}/tests/**/*.test.ts'],
-          exclude: [DEPLOYMENT_TESTS],
+          exclude: [DEPLOYMENT_TESTS, ...TESTS_WITH_OWN_SERVERS],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'own-servers',
+          include: TESTS_WITH_OWN_SERVERS,
+          sequence: { groupOrder: 1 },
           globalSetup: 'server/tests/faults/support/build.ts',
         },
       },
